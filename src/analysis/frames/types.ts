@@ -1,0 +1,52 @@
+/** A rectangle in upright pixels. It may be fractional, and may reach outside the frame. */
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** A box turned clockwise about its centre, in radians. */
+export interface TurnedBox extends Box {
+  angle?: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** One channel, row by row, from 0 to 255. */
+export interface Plane extends Size {
+  data: Uint8Array;
+}
+
+/**
+ * One frame's pixels, upright whatever the file's rotation. Each method resamples a box to the size asked
+ * for, so its cost follows that size and not the clip's resolution.
+ */
+export interface Picture extends Size {
+  /** Brightness. The frame's edge repeats outside it. Pass `into` to reuse a buffer. */
+  luma(box: Box, size: Size, into?: Uint8Array): Plane;
+  /** Blue and red difference; 128 is grey. */
+  chroma(box: Box, size: Size): { u: Plane; v: Plane };
+  /** Interleaved red, green and blue from 0 to 1, black outside the frame: what models take. */
+  rgb(box: TurnedBox, size: Size): Float32Array;
+  /** A picture that outlives its turn of the loop. It holds the whole frame, so keep few. */
+  copy(): Picture;
+}
+
+export interface Frame {
+  /** Position in `Clip.times`. */
+  index: number;
+  timeSec: number;
+  /** Valid until the next frame is asked for. */
+  picture: Picture;
+}
+
+export interface Clip extends Size {
+  /** Every frame's true timestamp in seconds, ascending. */
+  times: readonly number[];
+  /** Decodes the frames at these ascending indices, skipping stretches between key frames that hold none. */
+  frames(indices: readonly number[]): AsyncIterable<Frame>;
+}

@@ -1,0 +1,37 @@
+import type { Point } from '../contract';
+import type { Picture, TurnedBox } from '../frames/types';
+
+export type ModelKey = 'personDetector' | 'poseLite' | 'poseFull';
+
+/** Runs a model on one input and returns its outputs in order. */
+export type Model = (input: Float32Array) => Promise<Float32Array[]>;
+
+/** Loads a model the first time that it is asked for. */
+export type ModelLoader = (key: ModelKey) => Promise<Model>;
+
+export interface Landmark extends Point {
+  /** From 0 to 1. */
+  visibility: number;
+}
+
+export interface Pose {
+  /** BlazePose's 33 landmarks in upright pixels, indexed by `JOINT`. */
+  landmarks: Landmark[];
+  /** From 0 to 1: how sure the model is that the crop holds a person. */
+  presence: number;
+  /** Where to look for the same person in a nearby frame. */
+  nextCrop: TurnedBox;
+}
+
+export interface Person {
+  score: number;
+  /** The crop to give `pose`. */
+  crop: TurnedBox;
+}
+
+export interface People {
+  /** Everyone whose face the detector finds in a square crop (by default, around the frame), surest first. */
+  find(picture: Picture, within?: TurnedBox): Promise<Person[]>;
+  /** The pose in a square crop that is centred on the hips and about 1.4 body heights wide. */
+  pose(picture: Picture, crop: TurnedBox, quality: 'lite' | 'full'): Promise<Pose>;
+}
