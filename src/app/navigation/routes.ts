@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DrillCode } from '@/constants/drills';
+
+export type TabRoutes = {
+  Home: undefined;
+  Record: { drill: DrillCode } | undefined;
+  Log: undefined;
+  Health: undefined;
+  Settings: undefined;
+};
+
+/** The screens of a signed-in athlete. All but the tabs cover the tab bar. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  DrillHistory: { drill: DrillCode };
+  Attempt: { id: string };
+  Capture: { drill: DrillCode };
+  ParentInfo: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+declare global {
+  // React Navigation types `useNavigation` from this interface.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
