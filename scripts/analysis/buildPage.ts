@@ -1,0 +1,37 @@
+import { build, type BuildOptions, transform } from 'esbuild';
+import { LITERT_BUILD } from '../models';
+import { packageFile, PROJECT_ROOT } from '../packageFile';
+
+/** No source but the page itself. `file:` is for Android's ranges; pages from the web cannot use it. */
+const CONTENT_POLICY = [
+  "default-src 'none'",
+  "script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:",
+  'worker-src blob:',
+  'connect-src file:',
+  "form-action 'none'",
+].join('; ');
+
+/** Expo 57's oldest iOS, and the first Android WebView with WebCodecs and 'wasm-unsafe-eval'. */
+const TARGET = ['safari16.4', 'chrome97'];
+
+async function bundle(entry: string, options: BuildOptions): Promise<string> {
+  const { outputFiles } = await build({
+    absWorkingDir: PROJECT_ROOT,
+    entryPoints: [`src/analysis/page/${entry}`],
+    bundle: true,
+    minifySyntax: true,
+    minifyWhitespace: true,
+    target: TARGET,
+    ...options,
+    write: false,
+  });
+  return outputFiles[0].text;
+}
+
+/** The analysis page: one HTML file with its worker, LiteRT's glue and every drill inside. */
+export async function buildPage(): Promise<string> {
+  const glue = await transform(packageFile(`${LITERT_BUILD}.js`), { minify: true, target: TARGET });
+  const worker = await bundle('worker.ts', { banner: { js: glue.code } });
+  const script = await bundle('main.ts', { define: { WORKER_SOURCE: JSON.stringify(worker) } });
+  return `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}"><script>${script}</script>`;
+}

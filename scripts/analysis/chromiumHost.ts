@@ -1,0 +1,84 @@
+import { createReadStream, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { pathToFileURL } from 'node:url';
+import { type Browser, chromium, type Page } from 'playwright-core';
+import type { FileKey, PageFiles, PageMessage, PageResult, PageTask } from '@/analysis/protocol';
+import { type PageHost, supervise, type Supervision } from '@/services/analyser/supervise';
+import { chromiumPath, QUIET_CHROMIUM_ARGS } from '../chromium';
+import { ASSET_KEYS, assetPath, PAGE_PATH } from './assets';
+
+/** `file` is how Android reads, by ranges of `file:` URLs. `messages` is how iOS does, through its host. */
+export type Transport = 'file' | 'messages';
+
+/** The origin that the page is given on iOS. Nothing is served there. */
+const PHONE_ORIGIN = 'https://localhost/';
+
+export const launchChromium = (extraArgs = ['--allow-file-access-from-files']): Promise<Browser> =>
+  chromium.launch({
+    executablePath: chromiumPath(),
+    args: [...QUIET_CHROMIUM_ARGS, '--disable-gpu', ...extraArgs],
+  });
+
+/** The files of one analysis as a host on this computer offers them. */
+export function localFiles(clipPath: string, transport: Transport): Omit<PageHost, 'open'> {
+  const pathOf = (key: FileKey): string => (key === 'clip' ? resolve(clipPath) : assetPath(key));
+  const entries = (['clip', ...ASSET_KEYS] as const).map((key) => [
+    key,
+    {
+      size: statSync(pathOf(key)).size,
+      url: transport === 'file' ? pathToFileURL(pathOf(key)).href : undefined,
+    },
+  ]);
+  return {
+    files: Object.fromEntries(entries) as PageFiles,
+    readBase64: async ({ key, start, end }) =>
+      (await buffer(createReadStream(pathOf(key), { start, end: end - 1 }))).toString('base64'),
+  };
+}
+
+async function load(
+  page: Page,
+  transport: Transport,
+  onMessage: (message: PageMessage) => void,
+): Promise<void> {
+  page.on('crash', () => onMessage({ type: 'crashed', detail: 'Chromium ended the page.' }));
+  await page.exposeFunction('tellHost', (text: string) => onMessage(JSON.parse(text)));
+  await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => tellHost(text) }');
+  if (transport === 'messages') await page.route(PHONE_ORIGIN, (route) => route.fulfill({ path: PAGE_PATH }));
+  await page.goto(transport === 'file' ? pathToFileURL(PAGE_PATH).href : PHONE_ORIGIN);
+}
+
+/** Plays react-native-webview's part, so the page runs here just as it does on a phone. */
+export function chromiumHost(browser: Browser, clipPath: string, transport: Transport = 'file'): PageHost {
+  const target = transport === 'file' ? 'document' : 'window';
+  return {
+    ...localFiles(clipPath, transport),
+    open(onMessage) {
+      const opening = browser.newPage();
+      const withPage = (use: (page: Page) => Promise<unknown>): void =>
+        void opening.then(use).catch((error) => onMessage({ type: 'crashed', detail: String(error) }));
+      withPage((page) => load(page, transport, onMessage));
+      return {
+        send(message) {
+          const event = `new MessageEvent('message', ${JSON.stringify({ data: JSON.stringify(message) })})`;
+          withPage((page) => page.evaluate(`${target}.dispatchEvent(${event})`));
+        },
+        close: () => withPage((page) => page.close()),
+      };
+    },
+  };
+}
+
+/** Runs a task on a computer, where nothing is ever backgrounded. */
+export const runTask = <Task extends PageTask>(
+  host: PageHost,
+  task: Task,
+  options: Partial<Supervision> = {},
+): Promise<PageResult<Task>> =>
+  supervise(host, task, {
+    signal: new AbortController().signal,
+    onProgress: () => undefined,
+    foreground: { isActive: () => true, onChange: () => () => undefined },
+    ...options,
+  });

@@ -1,0 +1,3 @@
+import { prepareAnalysisAssets } from './assets';
+
+void prepareAnalysisAssets();

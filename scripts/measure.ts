@@ -1,0 +1,67 @@
+import { accessSync, constants, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import type { Outcome } from '@/analysis/contract';
+import { DRILLS } from '@/constants/drills';
+import { prepareAnalysisAssets } from './analysis/assets';
+import { chromiumHost, launchChromium, runTask } from './analysis/chromiumHost';
+import { type MeasureCall, parseMeasureCall, USAGE } from './analysis/measureCall';
+
+const EXIT = { ready: 0, failed: 1, wrongCall: 2 };
+const UNIT_SUFFIX = { inches: ' in', seconds: ' s', percent: '%', count: '' };
+const UNIT_DECIMALS = { inches: 1, seconds: 2, percent: 1, count: 0 };
+
+function isReadableFile(path: string): boolean {
+  try {
+    accessSync(path, constants.R_OK);
+    return statSync(path).isFile();
+  } catch {
+    return false;
+  }
+}
+
+function progressPrinter(): (fraction: number) => void {
+  let shownTenths = 0;
+  return (fraction) => {
+    const tenths = Math.floor(fraction * 10);
+    if (tenths > shownTenths) console.error(`Analyzing ${tenths * 10}%`);
+    shownTenths = tenths;
+  };
+}
+
+async function measure({ clipPath, request }: MeasureCall): Promise<Outcome> {
+  // npm runs scripts from the project's root, and keeps the caller's folder here.
+  const path = resolve(process.env.INIT_CWD ?? '', clipPath);
+  if (!isReadableFile(path)) {
+    return { status: 'failed', code: 'unreadable', reason: `There is no readable file at ${path}.` };
+  }
+  await prepareAnalysisAssets();
+  const browser = await launchChromium();
+  try {
+    return await runTask(chromiumHost(browser, path), request, { onProgress: progressPrinter() });
+  } finally {
+    await browser.close();
+  }
+}
+
+function describe(outcome: Outcome, { request }: MeasureCall): string {
+  if (outcome.status === 'failed') return `Not measured: ${outcome.reason}`;
+  const { name, unit } = DRILLS[request.drill];
+  const { finding, advice = '' } = outcome.details.weakest;
+  const value = outcome.value.toFixed(UNIT_DECIMALS[unit]) + UNIT_SUFFIX[unit];
+  return `${name}: ${value}, ${outcome.confidence} confidence\n${finding} ${advice}`.trim();
+}
+
+async function main(): Promise<number> {
+  const call = parseMeasureCall(process.argv.slice(2));
+  const outcome = await measure(call);
+  console.log(call.json ? JSON.stringify(outcome) : describe(outcome, call));
+  return EXIT[outcome.status];
+}
+
+main().then(
+  (code) => (process.exitCode = code),
+  (error: Error) => {
+    console.error(`${error.message}\n\n${USAGE}`);
+    process.exitCode = EXIT.wrongCall;
+  },
+);

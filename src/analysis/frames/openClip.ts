@@ -1,0 +1,112 @@
+import {
+  CustomSource,
+  EncodedPacketSink,
+  Input,
+  type InputVideoTrack,
+  MATROSKA,
+  MP4,
+  QTFF,
+  UnsupportedInputFormatError,
+  VideoSampleSink,
+  WEBM,
+} from 'mediabunny';
+import { Refusal } from '../refusal';
+import { pictureReader } from './pictureReader';
+import type { Clip, Frame, Size } from './types';
+
+export interface ByteSource {
+  size: number;
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
+const MAX_DURATION_SEC = 20 * 60;
+const MAX_PIXELS = 4096 * 2304;
+/** A container's stated length also covers the last frame's duration and the encoder's delay. */
+const STATED_LENGTH_SLACK_SEC = 1;
+/** Far below the spacing of frames at 240 fps, and above any container's rounding. */
+const SAME_TIME_SEC = 0.0005;
+
+const unreadable = (reason: string): Refusal => new Refusal('unreadable', reason);
+const cutShort = (): Refusal => unreadable('The video file is cut short or damaged.');
+const damagedFrames = (): Refusal => unreadable('Some of the video’s frames could not be decoded.');
+
+function checkDuration(durationSec: number): void {
+  if (durationSec > MAX_DURATION_SEC) throw new Refusal('too_long', 'The video is longer than 20 minutes.');
+}
+
+async function findTrack(source: ByteSource): Promise<InputVideoTrack> {
+  if (source.size === 0) throw unreadable('The video file is empty.');
+  const input = new Input({
+    formats: [MP4, QTFF, WEBM, MATROSKA],
+    source: new CustomSource({ getSize: () => source.size, read: source.read }),
+  });
+  const track = await input.getPrimaryVideoTrack();
+  if (track) return track;
+  throw (await input.getPrimaryAudioTrack()) ? unreadable('The file has sound but no video.') : cutShort();
+}
+
+async function frameTimes(track: InputVideoTrack): Promise<number[]> {
+  const statedSec = (await track.getDurationFromMetadata()) ?? 0;
+  checkDuration(statedSec - (await track.getFirstTimestamp()));
+
+  const packets = new EncodedPacketSink(track);
+  const first = await packets.getFirstKeyPacket({ metadataOnly: true });
+  if (!first) throw cutShort();
+  const shown = new Set<number>();
+  for await (const { timestamp, duration } of packets.packets(first, undefined, { metadataOnly: true })) {
+    checkDuration(timestamp - first.timestamp);
+    // A trimmed clip keeps frames before zero, only for the decoder.
+    const trimmedAway = timestamp < 0 && timestamp + duration < SAME_TIME_SEC;
+    if (!trimmedAway && timestamp >= first.timestamp) shown.add(timestamp);
+  }
+  const times = [...shown].sort((a, b) => a - b);
+
+  const last = await packets.getPacket(Infinity);
+  if (!last || times.length === 0) throw cutShort();
+  if (last.timestamp + last.duration < statedSec - STATED_LENGTH_SLACK_SEC) throw cutShort();
+  return times;
+}
+
+async function* decode(
+  track: InputVideoTrack,
+  clip: Size & Pick<Clip, 'times'>,
+  indices: readonly number[],
+): AsyncGenerator<Frame> {
+  const readPicture = pictureReader(clip);
+  const samples = new VideoSampleSink(track).samplesAtTimestamps(indices.map((index) => clip.times[index]));
+  try {
+    for (const index of indices) {
+      const timeSec = clip.times[index];
+      const { value: sample } = await samples.next().catch(() => Promise.reject(damagedFrames()));
+      // Chromium stamps frames by their order, so one that it drops shows as a late mismatch.
+      if (!sample || Math.abs(sample.timestamp - timeSec) > SAME_TIME_SEC) throw damagedFrames();
+      const picture = await readPicture(sample).finally(() => sample.close());
+      yield { index, timeSec, picture };
+    }
+  } finally {
+    await samples.return();
+  }
+}
+
+async function inspect(source: ByteSource): Promise<Clip> {
+  const track = await findTrack(source);
+  const size = { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() };
+  if (size.width * size.height > MAX_PIXELS) throw new Refusal('too_large', 'The video is larger than 4K.');
+  const times = await frameTimes(track);
+  if (!(await track.canDecode())) {
+    const codec = (await track.getCodec()) ?? 'unknown';
+    throw unreadable(`This device cannot decode the video’s format (${codec.toUpperCase()}).`);
+  }
+  return { ...size, times, frames: (indices) => decode(track, { ...size, times }, indices) };
+}
+
+/** Opens an MP4, MOV or WebM file, or refuses it with the cause before decoding anything. */
+export async function openClip(source: ByteSource): Promise<Clip> {
+  try {
+    return await inspect(source);
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    const isOtherFormat = error instanceof UnsupportedInputFormatError;
+    throw isOtherFormat ? unreadable('The file is not an MP4, MOV or WebM video.') : cutShort();
+  }
+}

@@ -1,0 +1,46 @@
+import type { VideoSample } from 'mediabunny';
+import { upright } from './channel';
+import { YuvPicture } from './picture';
+import type { Picture, Size } from './types';
+import { packedI420, rgbToI420, yuvChannels, type YuvChannels } from './yuvLayout';
+
+/** Hands out one buffer again and again, so that reading frames makes no garbage. */
+function reusedBuffer(): (byteLength: number) => Uint8Array {
+  let buffer = new Uint8Array(0);
+  return (byteLength) => (buffer.length === byteLength ? buffer : (buffer = new Uint8Array(byteLength)));
+}
+
+interface StoredFrame {
+  bytes: Uint8Array;
+  channels: YuvChannels;
+  fullRange: boolean;
+}
+
+/** Reads decoded samples as pictures of the clip's upright size. Each picture overwrites the last. */
+export function pictureReader({ width, height }: Size): (sample: VideoSample) => Promise<Picture> {
+  const yuvBuffer = reusedBuffer();
+  const rgbBuffer = reusedBuffer();
+
+  async function readYuv(sample: VideoSample): Promise<StoredFrame> {
+    const bytes = yuvBuffer(sample.allocationSize());
+    const channels = yuvChannels(sample.visibleRect, await sample.copyTo(bytes));
+    return { bytes, channels, fullRange: sample.colorSpace.fullRange === true };
+  }
+
+  // Android's decoder hands over RGB, and the browser converts the rarer formats (10-bit, 4:4:4) to it.
+  async function readRgb(sample: VideoSample): Promise<StoredFrame> {
+    const order = sample.format?.startsWith('BGR') ? 'bgr' : 'rgb';
+    const options: VideoFrameCopyToOptions = /^(RGB|BGR)/.test(sample.format ?? '') ? {} : { format: 'RGBX' };
+    const pixels = rgbBuffer(sample.allocationSize(options));
+    await sample.copyTo(pixels, options);
+    const bytes = yuvBuffer(packedI420(sample.visibleRect).byteLength);
+    return { bytes, channels: rgbToI420(pixels, order, sample.visibleRect, bytes), fullRange: true };
+  }
+
+  return async (sample) => {
+    const isYuv = sample.format === 'I420' || sample.format === 'NV12';
+    const { bytes, channels, fullRange } = await (isYuv ? readYuv(sample) : readRgb(sample));
+    const [y, u, v] = [channels.y, channels.u, channels.v].map((channel) => upright(channel, sample));
+    return new YuvPicture({ width, height, bytes, y, u, v, fullRange });
+  };
+}

@@ -1,0 +1,45 @@
+import { frameIndices } from './frames/select';
+import type { TurnedBox } from './frames/types';
+import type { Workbench } from './measureClip';
+import { squareAroundFrame } from './models/crop';
+import { peopleFrom } from './models/people';
+
+/** Work on every frame that measures the device, not a drill: the benchmark's baselines, and the phone check. */
+export interface ProbeRequest {
+  probe: 'decode' | 'pose';
+  toSec?: number;
+}
+
+export interface ProbeReport {
+  status: 'probed';
+  frames: number;
+  width: number;
+  height: number;
+  lastFrameSec: number;
+  /** Without the time to start the page and load the model. */
+  msPerFrame: number;
+}
+
+const MIN_PRESENCE = 0.5;
+
+export async function probeClip({ probe, toSec }: ProbeRequest, workbench: Workbench): Promise<ProbeReport> {
+  const { clip, loadModel, onProgress } = workbench;
+  const people = peopleFrom(loadModel);
+  const indices = frameIndices(clip, { toSec });
+  if (probe === 'pose') await loadModel('poseFull');
+
+  const startedMs = performance.now();
+  let crop: TurnedBox = squareAroundFrame(clip);
+  let frames = 0;
+  let lastFrameSec = 0;
+  for await (const { picture, timeSec } of clip.frames(indices)) {
+    if (probe === 'pose') {
+      const pose = await people.pose(picture, crop, 'full');
+      crop = pose.presence > MIN_PRESENCE ? pose.nextCrop : squareAroundFrame(clip);
+    }
+    lastFrameSec = timeSec;
+    onProgress(++frames / indices.length);
+  }
+  const msPerFrame = (performance.now() - startedMs) / frames;
+  return { status: 'probed', frames, width: clip.width, height: clip.height, lastFrameSec, msPerFrame };
+}
