@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 export const MINIMUM_AGE = 13;
 export const ADULT_AGE = 18;
 
@@ -14,8 +12,7 @@ export function ageOn(birthDate: string, day: string): number {
   return day.slice(5) < birthDate.slice(5) ? years - 1 : years;
 }
 
-/** `day` defaults to today where the device is. */
-export function ageGroupOf(birthDate: string, day: string = DateTime.now().toISODate()): AgeGroup {
+export function ageGroupOf(birthDate: string, day: string): AgeGroup {
   const age = ageOn(birthDate, day);
   if (age < MINIMUM_AGE) return 'tooYoung';
   return age < ADULT_AGE ? 'minor' : 'adult';

@@ -9,6 +9,7 @@ async function seedUser(db: Database, age: number, id: string): Promise<User> {
     authSubject: `subject-${id}`,
     birthDate: DateTime.now().minus({ years: age }).toISODate(),
     isMinor: age < 18,
+    units: 'imperial' as const,
     createdAt: new Date(),
   };
   await db.insert(users).values(user);

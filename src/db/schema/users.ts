@@ -8,6 +8,10 @@ export const users = sqliteTable('users', {
   birthDate: text('birth_date').notNull(),
   /** As it was at sign-up. */
   isMinor: integer('is_minor', { mode: 'boolean' }).notNull(),
+  /** As they were at sign-up. A later choice is a setting on this phone. */
+  units: text('units', { enum: ['imperial', 'metric'] })
+    .notNull()
+    .default('imperial'),
   createdAt: integer('created_at', { mode: 'timestamp_ms' }).notNull(),
 });
 

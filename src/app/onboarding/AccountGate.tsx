@@ -1,0 +1,24 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useAccount, UserContext } from '@/context/AccountContext';
+import { showToast } from '@/lib/toast';
+import { DeletingScreen } from './DeletingScreen';
+import { OnboardingNavigator } from './OnboardingNavigator';
+
+/** Shows its children to an athlete who has finished signing up, and onboarding to anyone else. */
+export function AccountGate({ children }: { children: ReactNode }): ReactElement | null {
+  const { state } = useAccount();
+  const deletionFailed = state.step === 'ready' && state.deletionFailed;
+
+  useEffect(() => {
+    if (deletionFailed) showToast('Delete all did not finish. Try again from Settings.', 'error');
+  }, [deletionFailed]);
+
+  if (state.step === 'starting') return null;
+  if (state.step === 'deleting') return <DeletingScreen />;
+  if (state.step !== 'ready') return <OnboardingNavigator />;
+  return (
+    <UserContext key={state.user.id} value={state.user}>
+      {children}
+    </UserContext>
+  );
+}

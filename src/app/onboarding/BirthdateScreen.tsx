@@ -1,0 +1,35 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { MomentField } from '@/components/form/MomentField';
+import { SignUpStep } from '@/components/onboarding/SignUpStep';
+import { useAccount } from '@/context/AccountContext';
+import { birthDateSchema } from '@/utils/accountSchemas';
+import { today } from '@/utils/calendar';
+
+export function BirthdateScreen(): ReactElement {
+  const { flow } = useAccount();
+  const form = useForm({
+    resolver: zodResolver(z.object({ birthDate: birthDateSchema(today()) })),
+    defaultValues: { birthDate: '' },
+  });
+  const chosen = useWatch({ control: form.control, name: 'birthDate' });
+
+  return (
+    <SignUpStep
+      question="When were you born?"
+      percentDone={50}
+      form={form}
+      canContinue={chosen !== ''}
+      onContinue={({ birthDate }) => flow.submitBirthDate(birthDate)}
+    >
+      <MomentField
+        name="birthDate"
+        mode="date"
+        label="Date of birth"
+        help="The athlete’s own. It cannot be changed later."
+      />
+    </SignUpStep>
+  );
+}

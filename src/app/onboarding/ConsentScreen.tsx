@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { TextField } from '@/components/form/TextField';
+import { Bullets } from '@/components/onboarding/Bullets';
+import { SignUpStep } from '@/components/onboarding/SignUpStep';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Checkbox } from '@/components/ui/checkbox';
+import { Text } from '@/components/ui/text';
+import { CONSENT_SUMMARY } from '@/constants/parentInfo';
+import { useAccount } from '@/context/AccountContext';
+import { guardianSchema } from '@/utils/accountSchemas';
+
+const RELATIONSHIP_OPTIONS = [
+  { value: 'parent', label: 'Parent' },
+  { value: 'guardian', label: 'Guardian' },
+];
+
+export function ConsentScreen(): ReactElement {
+  const { flow } = useAccount();
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: zodResolver(guardianSchema),
+    defaultValues: { guardianName: '', relationship: 'parent', contactEmail: '', consented: false },
+  });
+  const [name, consented] = useWatch({ control: form.control, name: ['guardianName', 'consented'] });
+
+  return (
+    <SignUpStep
+      question="Does a parent or guardian consent?"
+      percentDone={85}
+      form={form}
+      canContinue={consented && name.trim() !== ''}
+      onContinue={(guardian) => flow.submitConsent(guardian)}
+    >
+      <Text className="text-muted-foreground">
+        Athletes under 18 need consent. Hand them the phone to read this and fill in the form below.
+      </Text>
+      <Card tinted>
+        <Bullets points={CONSENT_SUMMARY} />
+        <Button
+          label="Read Parent Info"
+          variant="outline"
+          onPress={() => navigation.navigate('ParentInfo')}
+        />
+      </Card>
+      <TextField
+        name="guardianName"
+        label="Parent or guardian’s name"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <ChoiceField name="relationship" label="Relationship" options={RELATIONSHIP_OPTIONS} segmented />
+      <TextField
+        name="contactEmail"
+        label="Contact email (optional)"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Checkbox
+        label="I consent to this athlete using the app as described above"
+        checked={consented}
+        onCheckedChange={(checked) => form.setValue('consented', checked)}
+      />
+    </SignUpStep>
+  );
+}

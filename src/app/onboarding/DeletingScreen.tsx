@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/ui/text';
+import { useThemeColors } from '@/lib/theme';
+
+export function DeletingScreen(): ReactElement {
+  return (
+    <Screen frame="bare">
+      <View className="grow items-center justify-center gap-4">
+        <ActivityIndicator aria-hidden size="large" color={useThemeColors().foreground} />
+        <Text variant="heading">Deleting your data…</Text>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useAccount } from '@/context/AccountContext';
+import { BirthdateScreen } from './BirthdateScreen';
+import { ConsentScreen } from './ConsentScreen';
+import { ParentInfoScreen } from './ParentInfoScreen';
+import { OnboardingStack as Stack } from './routes';
+import { TooYoungScreen } from './TooYoungScreen';
+import { WelcomeScreen } from './WelcomeScreen';
+
+/** Holds only the current step's screen, so no gesture or back button can skip one. */
+export function OnboardingNavigator(): ReactElement {
+  const { state } = useAccount();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {state.step === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+      {state.step === 'birthdate' && <Stack.Screen name="Birthdate" component={BirthdateScreen} />}
+      {state.step === 'consent' && <Stack.Screen name="Consent" component={ConsentScreen} />}
+      {state.step === 'tooYoung' && (
+        <Stack.Screen
+          name="TooYoung"
+          component={TooYoungScreen}
+          initialParams={{ accountDeleted: state.accountDeleted }}
+          options={{ title: 'Not available' }}
+        />
+      )}
+      <Stack.Screen
+        name="ParentInfo"
+        navigationKey={state.step}
+        component={ParentInfoScreen}
+        options={{ headerShown: true, title: 'Parent Info' }}
+      />
+    </Stack.Navigator>
+  );
+}

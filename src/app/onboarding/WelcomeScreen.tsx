@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Video from 'lucide-react-native/icons/video';
+import { useTransition, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { JumpDrawing } from '@/components/onboarding/JumpDrawing';
+import { useAccount } from '@/context/AccountContext';
+import { showToast } from '@/lib/toast';
+
+const PURPOSES = [
+  { icon: Video, text: 'Measure jumps, sprints, shots, dribbles and juggles with your camera.' },
+  { icon: ShieldCheck, text: 'Video stays on this phone, and is deleted unless you keep it.' },
+  { icon: ChartLine, text: 'See your progress, and log games, sleep and injuries.' },
+];
+
+export function WelcomeScreen(): ReactElement {
+  const { flow } = useAccount();
+  const navigation = useNavigation();
+  const [signingIn, startSigningIn] = useTransition();
+
+  const signIn = async (): Promise<void> => {
+    try {
+      if (!(await flow.signIn())) showToast('Sign-in cancelled');
+    } catch {
+      showToast('Sign-in failed, try again', 'error');
+    }
+  };
+
+  return (
+    <Screen
+      frame="bare"
+      footer={
+        <>
+          <Button label="Sign in" busy={signingIn} onPress={() => startSigningIn(signIn)} />
+          <Button label="Parent Info" variant="ghost" onPress={() => navigation.navigate('ParentInfo')} />
+        </>
+      }
+    >
+      <View className="grow justify-center gap-4">
+        <JumpDrawing />
+        <Text variant="title">Film a drill.{'\n'}Get your number.</Text>
+        {PURPOSES.map(({ icon, text }) => (
+          <View key={text} className="flex-row items-center gap-3">
+            <Icon as={icon} />
+            <Text className="flex-1 text-muted-foreground">{text}</Text>
+          </View>
+        ))}
+        <Text variant="help">For athletes aged 13 and up. New here? Sign in to create an account.</Text>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+/** What the app and the backend must agree on to complete a sign-in. */
+export const APP_SCHEME = 'athletedrills';
+export const OAUTH_CLIENT_ID = 'athlete-drills-app';
+export const OAUTH_SCOPE = 'account';
+export const AUTHORIZE_PATH = '/auth/oauth2/authorize';
+export const RETURN_PATH = 'signed-in';
+export const PHONE_RETURN_URL = `${APP_SCHEME}://${RETURN_PATH}`;
