@@ -1,0 +1,45 @@
+import { exists, read, readFile, stat } from '@dr.pogodin/react-native-fs';
+import { Asset } from 'expo-asset';
+import { Platform } from 'react-native';
+import type { PageFile } from '@/analysis/protocol';
+import { mapModelAssets, PAGE_ASSET } from './assets';
+import type { PageHost } from './supervise';
+import { openWebView, type PageSource } from './webViewSlot';
+
+/** WebCodecs needs a secure origin. Nothing is served or fetched at this one. */
+const SECURE_ORIGIN = 'https://localhost/';
+
+const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:(\/\/)?/, ''));
+
+async function uriOfAsset(id: number): Promise<string> {
+  const asset = Asset.fromModule(id);
+  // Android unpacks assets into the cache, which it empties when the disk runs low.
+  if (asset.localUri && !(await exists(pathOf(asset.localUri)))) asset.downloaded = false;
+  const { localUri } = await asset.downloadAsync();
+  if (!localUri) throw new Error(`${asset.name} is missing from the app.`);
+  return localUri;
+}
+
+/** Android's page reads `file:` URLs itself. WKWebView cannot, so there it asks for each range. */
+const readsFiles = Platform.OS === 'android';
+
+async function pageFileAt(uri: string): Promise<PageFile> {
+  const { size } = await stat(pathOf(uri));
+  return { size, url: readsFiles ? uri : undefined };
+}
+
+async function pageSource(): Promise<PageSource> {
+  const uri = await uriOfAsset(PAGE_ASSET);
+  return readsFiles ? { uri } : { html: await readFile(pathOf(uri)), baseUrl: SECURE_ORIGIN };
+}
+
+export async function hostFor(clipUri: string): Promise<PageHost> {
+  const source = await pageSource();
+  const uris = { ...(await mapModelAssets(uriOfAsset)), clip: clipUri };
+  const modelFiles = await mapModelAssets(async (id) => pageFileAt(await uriOfAsset(id)));
+  return {
+    files: { ...modelFiles, clip: await pageFileAt(clipUri) },
+    open: (onMessage) => openWebView(source, onMessage),
+    readBase64: ({ key, start, end }) => read(pathOf(uris[key]), end - start, start, 'base64'),
+  };
+}
