@@ -15,3 +15,8 @@ export function formatDrillValue(drill: DrillCode, value: number, units: Units):
       return drill === 'juggles' ? pluralise(value, 'touch', 'touches') : pluralise(value, 'dribble');
   }
 }
+
+/** "7/10": what stands beside every percentage. */
+export function formatShare(makes: number, attempts: number): string {
+  return `${makes}/${attempts}`;
+}

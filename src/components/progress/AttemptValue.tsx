@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { DrillCode } from '@/constants/drills';
+import { useUnits } from '@/context/UnitsContext';
+import { formatDrillValue, formatShare } from '@/utils/formatDrillValue';
+import { Text } from '../ui/text';
+
+interface AttemptValueProps {
+  drill: DrillCode;
+  attempt: { value: number; makes: number | null; attempts: number | null };
+  className?: string;
+}
+
+/** A saved value in a list, with the attempts beside a percentage. */
+export function AttemptValue({
+  drill,
+  attempt: { value, makes, attempts },
+  className,
+}: AttemptValueProps): ReactElement {
+  return (
+    <Text variant="value" className={className}>
+      {formatDrillValue(drill, value, useUnits().units)}
+      {makes !== null && attempts !== null && (
+        <Text variant="help" className="tracking-normal">{` (${formatShare(makes, attempts)})`}</Text>
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,30 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { DrillDetails } from '@/analysis/contract';
+
+import { DRILL_CODES } from '../../constants/drills';
+import { users } from './users';
+
+/** Saved, camera-verified results. An attempt that is analysing, failed or unsaved has no row. */
+export const drillResults = sqliteTable(
+  'drill_results',
+  {
+    id: text('id').primaryKey(),
+    userId: text('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    drillCode: text('drill_code', { enum: DRILL_CODES }).notNull(),
+    recordedAt: integer('recorded_at', { mode: 'timestamp_ms' }).notNull(),
+    value: real('value').notNull(),
+    confidence: text('confidence', { enum: ['low', 'medium', 'high'] }).notNull(),
+    details: text('details', { mode: 'json' }).$type<DrillDetails>().notNull(),
+    /** The kept clip's file name. Not a URI, because iOS moves the app's folder on an update. */
+    clipName: text('clip_name').unique(),
+  },
+  (table) => [
+    index('drill_results_by_drill').on(table.userId, table.drillCode, table.recordedAt, table.value),
+    index('drill_results_by_value').on(table.userId, table.drillCode, table.value, table.recordedAt),
+  ],
+);
+
+export type DrillResult = typeof drillResults.$inferSelect;
