@@ -1,0 +1,35 @@
+const UNCOMPILED_PACKAGES = [
+  '(@dr.pogodin/|@kingstinct/|@shopify/)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@rn-primitives',
+  '@?expo',
+  'd3-',
+  'internmap',
+  'its-fine',
+  'nativewind',
+  'react-error-boundary',
+  'standard-navigation',
+  'victory-native',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+  testMatch: ['**/*.native.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
+  transform: { '\\.(wasm|tflite|html|wav)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/tests/native/noStyles.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

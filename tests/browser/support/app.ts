@@ -1,0 +1,45 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+/** Tells a stand-in what to do, from now on and after reloads. It reads the value with `standInSetting`. */
+export async function setStandIn(page: Page, name: string, value: unknown): Promise<void> {
+  // Start-up scripts run in no set order, so each carries the time at which it was given.
+  const apply = (setting) => {
+    const scope = globalThis as any;
+    scope.standInTimes ??= {};
+    if (scope.standInTimes[setting.name] > setting.at) return;
+    scope.standInTimes[setting.name] = setting.at;
+    scope.standIns = { ...scope.standIns, [setting.name]: setting.value };
+  };
+  const setting = { name, value, at: performance.now() };
+  await page.addInitScript(apply, setting);
+  await page.evaluate(apply, setting);
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tablist', { name: 'Sections' }).getByRole('tab', { name }).click();
+}
+
+export async function goBack(page: Page): Promise<void> {
+  await page
+    .getByLabel('Go back')
+    .or(page.getByLabel(/, back$/))
+    .filter({ visible: true })
+    .click();
+}
+
+/** Screens below the top one stay in the page, so a plain text search also finds what is hidden. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Playwright's `test`, which also fails on an uncaught error in the page. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

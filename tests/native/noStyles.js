@@ -1,0 +1,1 @@
+// Stands in for the style sheet, which only Metro can compile.
