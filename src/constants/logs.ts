@@ -36,3 +36,5 @@ export const STATUS_LABELS: Record<InjuryStatus, string> = {
   rehab: 'In rehab',
   returned: 'Returned',
 };
+
+export const PAIN_HELP = 'From 0, none, to 10, the worst.';

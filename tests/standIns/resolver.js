@@ -4,6 +4,7 @@ const path = require('node:path');
 const STAND_INS = {
   'src/services/analyser/analyse.ts': 'analyse.ts',
   'src/services/account/index.ts': 'account.ts',
+  'src/services/health/store.ts': 'healthStore.ts',
   'src/services/analyser/analyse.ts': 'analyse.ts',
   'src/services/health/store.web.ts': 'healthStore.ts',
 };

@@ -15,8 +15,15 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   DrillHistory: { drill: DrillCode };
   Attempt: { id: string };
-  Capture: { drill: DrillCode };
+  RecordFlow: { drill: DrillCode };
   ParentInfo: undefined;
+  /** A form with no id adds a new entry. */
+  GameForm: { id?: number };
+  SleepForm: { id?: number };
+  BodyForm: { id?: number };
+  InjuryForm: { id?: number };
+  RehabForm: { id?: number; injuryId: number; onsetDate: string };
+  Injury: { id: number };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

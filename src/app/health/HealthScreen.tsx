@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { HealthNotice } from '@/components/health/HealthNotice';
+import { HealthTable } from '@/components/health/HealthTable';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/ui/text';
+import { useUser } from '@/context/AccountContext';
+import { useLiveQuery } from '@/context/DatabaseContext';
+import { listSleepSince } from '@/db/queries/sleepLogs';
+import { useThemeColors } from '@/lib/theme';
+import { healthStore } from '@/services/health/store';
+import { firstShownDay, HEALTH_DAYS_SHOWN, loggedSleepByDay, shownDays } from '@/utils/healthDays';
+import { useHealth } from './useHealth';
+
+export function HealthScreen(): ReactElement {
+  const { view, connecting, connect } = useHealth();
+  const logged = useLiveQuery(listSleepSince, useUser().id, firstShownDay());
+  const { foreground } = useThemeColors();
+
+  return (
+    <Screen frame="tab" title="Health">
+      {view && logged ? (
+        <>
+          {view.status !== 'read' && (
+            <HealthNotice
+              status={view.status}
+              settings={healthStore.settings}
+              connecting={connecting}
+              onConnect={connect}
+            />
+          )}
+          <Text variant="heading">Last {HEALTH_DAYS_SHOWN} days</Text>
+          <HealthTable
+            days={shownDays()}
+            totals={{ loggedMin: loggedSleepByDay(logged), ...(view.status === 'read' && view.days) }}
+          />
+          <Text variant="help">
+            Sleep includes naps, and counts on the day you woke. A dash means no data. Log your sleep in the
+            Log tab.
+          </Text>
+          {view.status === 'read' && (
+            <Text variant="help">
+              Watch data is read from this phone’s health store each time. It is never stored or sent.
+            </Text>
+          )}
+        </>
+      ) : (
+        <ActivityIndicator aria-label="Loading" color={foreground} />
+      )}
+    </Screen>
+  );
+}

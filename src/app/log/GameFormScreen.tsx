@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { MomentField } from '@/components/form/MomentField';
+import { NumberField, TextField } from '@/components/form/TextField';
+import { EntryForm } from '@/components/log/EntryForm';
+import { Text } from '@/components/ui/text';
+import { GAME_SPORTS, GAME_STATS, SPORT_LABELS } from '@/constants/logs';
+import { gameRule, gameValues, readGame, type GameValues } from '@/utils/logs/game';
+import type { ScreenProps } from '../navigation/routes';
+import { GAMES } from './kinds';
+
+const SPORTS = GAME_SPORTS.map((value) => ({ value, label: SPORT_LABELS[value] }));
+
+function StatFields(): ReactElement {
+  const sport = useWatch<GameValues, 'sport'>({ name: 'sport' });
+  return (
+    <>
+      <View className="mt-2">
+        <Text variant="heading">Stats</Text>
+        <Text variant="help">Leave blank what you did not count.</Text>
+      </View>
+      <View className="-m-1.5 flex-row flex-wrap">
+        {GAME_STATS[sport].map((stat) => (
+          <View key={stat} className="w-1/2 p-1.5">
+            <NumberField name={`stats.${stat}`} label={stat[0].toUpperCase() + stat.slice(1)} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function GameFormScreen({ route }: ScreenProps<'GameForm'>): ReactElement {
+  return (
+    <EntryForm kind={GAMES} id={route.params.id} toValues={gameValues} toEntry={readGame} rule={gameRule}>
+      <MomentField name="date" label="Date" mode="date" />
+      <ChoiceField name="sport" label="Sport" options={SPORTS} />
+      <TextField name="opponent" label="Opponent (optional)" autoCapitalize="words" />
+      <NumberField name="minutes" label="Minutes played" />
+      <StatFields />
+    </EntryForm>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { MomentField } from '@/components/form/MomentField';
+import { NumberField, TextField } from '@/components/form/TextField';
+import { EntryForm } from '@/components/log/EntryForm';
+import { PAIN_HELP } from '@/constants/logs';
+import { readRehab, rehabRule, rehabValues } from '@/utils/logs/rehab';
+import type { ScreenProps } from '../navigation/routes';
+import { rehabOf } from './kinds';
+
+export function RehabFormScreen({ route }: ScreenProps<'RehabForm'>): ReactElement {
+  const { injuryId, onsetDate, id } = route.params;
+  return (
+    <EntryForm
+      kind={rehabOf(injuryId)}
+      id={id}
+      toValues={rehabValues}
+      toEntry={readRehab}
+      rule={rehabRule(onsetDate)}
+    >
+      <MomentField name="date" label="Date" mode="date" />
+      <NumberField name="durationMin" label="Minutes" />
+      <NumberField name="painAfter" label="Pain after" help={PAIN_HELP} />
+      <TextField name="notes" label="Notes (optional)" multiline />
+    </EntryForm>
+  );
+}

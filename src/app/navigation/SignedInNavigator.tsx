@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { DRILLS } from '@/constants/drills';
+import { useUser } from '@/context/AccountContext';
+import { UnitsProvider } from '@/context/UnitsContext';
+import { AttemptScreen } from '../home/AttemptScreen';
+import { DrillHistoryScreen } from '../home/DrillHistoryScreen';
+import { logScreens } from '../log/logScreens';
+import { ParentInfoScreen } from '../onboarding/ParentInfoScreen';
+import { Stack } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactElement {
+  return (
+    <UnitsProvider user={useUser()}>
+      <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="DrillHistory"
+          component={DrillHistoryScreen}
+          options={({ route }) => ({ title: DRILLS[route.params.drill].name })}
+        />
+        <Stack.Screen name="Attempt" component={AttemptScreen} />
+        <Stack.Screen name="ParentInfo" component={ParentInfoScreen} options={{ title: 'Parent Info' }} />
+        {logScreens}
+      </Stack.Navigator>
+    </UnitsProvider>
+  );
+}

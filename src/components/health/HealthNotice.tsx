@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { showToast } from '@/lib/toast';
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { Text } from '../ui/text';
+
+interface Notice {
+  title: string;
+  help: string;
+  connectLabel?: string;
+  linksToSettings?: boolean;
+}
+
+const NOTICES = {
+  notConnected: {
+    title: 'See your watch data here',
+    help: 'Connect this phone’s health store to see sleep, steps and active energy beside your own log. They are only read, and never stored or sent.',
+    connectLabel: 'Connect',
+  },
+  denied: {
+    title: 'Health access is off',
+    help: 'Allow sleep, steps and active energy to see them here.',
+    connectLabel: 'Ask again',
+    linksToSettings: true,
+  },
+  emptyOrDenied: {
+    title: 'No data, or access is off',
+    help: 'The health store returned nothing for these days.',
+    linksToSettings: true,
+  },
+  unavailable: {
+    title: 'Health data is not available',
+    help: 'This device has no health store that the app can read.',
+    linksToSettings: true,
+  },
+  failed: {
+    title: 'Health data could not be read',
+    help: 'The health store did not answer.',
+    connectLabel: 'Try again',
+    linksToSettings: true,
+  },
+} satisfies Record<string, Notice>;
+
+interface HealthNoticeProps {
+  status: keyof typeof NOTICES;
+  settings?: { open: () => Promise<void>; directions: string };
+  connecting: boolean;
+  onConnect: () => void;
+}
+
+/** Says why there are no health columns, and what would bring them. */
+export function HealthNotice({ status, settings, connecting, onConnect }: HealthNoticeProps): ReactElement {
+  const { title, help, connectLabel, linksToSettings }: Notice = NOTICES[status];
+  const link = linksToSettings ? settings : undefined;
+  const openSettings = (): void =>
+    void link
+      ?.open()
+      .catch(() => showToast('Settings could not be opened. Open them from your home screen.', 'error'));
+  return (
+    <Card tinted className="gap-2 p-5">
+      <Text variant="heading">{title}</Text>
+      <Text className="mb-2 text-muted-foreground">{link ? `${help} ${link.directions}` : help}</Text>
+      {link && <Button role="link" label="Open settings" onPress={openSettings} />}
+      {connectLabel && (
+        <Button
+          label={connectLabel}
+          variant={link ? 'outline' : 'primary'}
+          busy={connecting}
+          onPress={onConnect}
+        />
+      )}
+    </Card>
+  );
+}
