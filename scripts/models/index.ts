@@ -1,5 +1,6 @@
 import type { AssetKey } from '@/analysis/models/runtime';
 import { packageFile } from '../packageFile';
+import { objectDetector } from './objectDetector';
 import { pruneOutputs } from './pruneOutputs';
 
 /** The build without relaxed SIMD runs on iOS too, and gives the same numbers on every processor. */
@@ -17,4 +18,5 @@ export const ASSET_MAKERS: Record<AssetKey, () => Uint8Array> = {
   personDetector: () => packageFile('@mediapipe/pose/pose_solution_packed_assets.data'),
   poseLite: () => pose('lite'),
   poseFull: () => pose('full'),
+  objectDetector,
 };

@@ -1,7 +1,7 @@
 import type { Point } from '../contract';
 import type { Picture, TurnedBox } from '../frames/types';
 
-export type ModelKey = 'personDetector' | 'poseLite' | 'poseFull';
+export type ModelKey = 'personDetector' | 'poseLite' | 'poseFull' | 'objectDetector';
 
 /** Runs a model on one input and returns its outputs in order. */
 export type Model = (input: Float32Array) => Promise<Float32Array[]>;

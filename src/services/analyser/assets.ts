@@ -1,5 +1,6 @@
 import type { AssetKey } from '@/analysis/models/runtime';
 import page from '@/assets/generated/analysis.html';
+import objectDetector from '@/assets/generated/objectDetector.tflite';
 import personDetector from '@/assets/generated/personDetector.tflite';
 import poseFull from '@/assets/generated/poseFull.tflite';
 import poseLite from '@/assets/generated/poseLite.tflite';
@@ -7,7 +8,13 @@ import runtime from '@/assets/generated/runtime.wasm';
 
 export const PAGE_ASSET: number = page;
 
-const MODEL_ASSETS: Record<AssetKey, number> = { runtime, personDetector, poseLite, poseFull };
+const MODEL_ASSETS: Record<AssetKey, number> = {
+  runtime,
+  personDetector,
+  poseLite,
+  poseFull,
+  objectDetector,
+};
 
 export async function mapModelAssets<Value>(
   load: (asset: number) => Promise<Value>,
