@@ -6,6 +6,7 @@ import { AttemptScreen } from '../home/AttemptScreen';
 import { DrillHistoryScreen } from '../home/DrillHistoryScreen';
 import { logScreens } from '../log/logScreens';
 import { ParentInfoScreen } from '../onboarding/ParentInfoScreen';
+import { RecordFlowScreen } from '../record/RecordFlowScreen';
 import { Stack } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -19,6 +20,7 @@ export function SignedInNavigator(): ReactElement {
           component={DrillHistoryScreen}
           options={({ route }) => ({ title: DRILLS[route.params.drill].name })}
         />
+        <Stack.Screen name="RecordFlow" component={RecordFlowScreen} options={{ headerShown: false }} />
         <Stack.Screen name="Attempt" component={AttemptScreen} />
         <Stack.Screen name="ParentInfo" component={ParentInfoScreen} options={{ title: 'Parent Info' }} />
         {logScreens}

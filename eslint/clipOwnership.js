@@ -1,0 +1,70 @@
+// One owner for every video and still: see docs/privacy.md.
+
+const FILE_LIBRARIES = ['expo-file-system', '@dr.pogodin/react-native-fs', 'expo-video-thumbnails'];
+const FILE_APIS = ['getDirectory', 'showSaveFilePicker'];
+const CAMERA_APIS = ['MediaRecorder', 'getUserMedia', 'recordAsync'];
+
+/** Each of these would get round the store, or make a second copy of a clip outside it. */
+const STORE_INSIDES = /(^|\/)clips\/(deviceFiles|sweepFolder|drawFrame)(\.web)?$/;
+const EXPORTING_LIBRARIES = ['expo-media-library', 'expo-sharing', 'expo-image'];
+
+/** The analyser reads clips in ranges, and can do nothing else to them. */
+const READ_ONLY = { '@dr.pogodin/react-native-fs': ['exists', 'read', 'readFile', 'stat'] };
+
+const isFrom = (source, libraries) =>
+  libraries.some((name) => source === name || source.startsWith(`${name}/`));
+
+const rule = {
+  meta: {
+    type: 'problem',
+    schema: [{ enum: ['store', 'camera', 'reader'] }],
+    messages: {
+      files: 'Only src/services/clips may touch video files. Use the clip store instead of {{name}}.',
+      camera: 'Only src/services/camera may use {{name}}, so that all footage reaches the clip store.',
+      copies: '{{name}} can copy a clip or a frame to where the clip store cannot delete it.',
+    },
+  },
+  create(context) {
+    const [role] = context.options;
+    const report = (node, messageId, name) => context.report({ node, messageId, data: { name } });
+
+    const onlyReads = (node, source) =>
+      role === 'reader' &&
+      node.type === 'ImportDeclaration' &&
+      node.specifiers.every(({ imported }) => READ_ONLY[source]?.includes(imported?.name));
+
+    const checkImport = (node, source) => {
+      if (typeof source !== 'string' || node.importKind === 'type') return;
+      const touchesFiles = isFrom(source, FILE_LIBRARIES) || STORE_INSIDES.test(source);
+      if (touchesFiles && role !== 'store' && !onlyReads(node, source)) report(node, 'files', source);
+      if (isFrom(source, ['expo-camera']) && role !== 'camera') report(node, 'camera', source);
+      if (isFrom(source, EXPORTING_LIBRARIES)) report(node, 'copies', source);
+    };
+
+    return {
+      'ImportDeclaration, ImportExpression, ExportAllDeclaration, ExportNamedDeclaration': (node) =>
+        checkImport(node, node.source?.value),
+      'CallExpression[callee.name="require"]': (node) => checkImport(node, node.arguments[0]?.value),
+      Identifier(node) {
+        if (FILE_APIS.includes(node.name) && role !== 'store') report(node, 'files', node.name);
+        if (CAMERA_APIS.includes(node.name) && role !== 'camera') report(node, 'camera', node.name);
+      },
+    };
+  },
+};
+
+const plugins = { clips: { rules: { 'one-owner': rule } } };
+
+const within = (folder, ...role) => ({
+  files: [`${folder}/**/*.{ts,tsx}`],
+  ignores: ['**/*.test.{ts,tsx}'],
+  plugins,
+  rules: { 'clips/one-owner': ['error', ...role] },
+});
+
+module.exports = [
+  within('src'),
+  within('src/services/clips', 'store'),
+  within('src/services/camera', 'camera'),
+  within('src/services/analyser', 'reader'),
+];

@@ -1,0 +1,73 @@
+import '@/global.css';
+import { PortalHost } from '@rn-primitives/portal';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { UndeletedClipBanner } from '@/components/clips/UndeletedClipBanner';
+import { ToastHost } from '@/components/ToastHost';
+import { AccountProvider } from '@/context/AccountContext';
+import { ClipsContext } from '@/context/ClipsContext';
+import { DatabaseContext } from '@/context/DatabaseContext';
+import { useThemeColors } from '@/lib/theme';
+import { AnalyserHost } from '@/services/analyser/AnalyserHost';
+import { launch, type Launch } from './launch';
+import { SignedInNavigator } from './navigation/SignedInNavigator';
+import { ThemedNavigation } from './navigation/ThemedNavigation';
+import { AccountGate } from './onboarding/AccountGate';
+import { ProblemScreen } from './ProblemScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+function LaunchedApp(): ReactElement | null {
+  const [launched, setLaunched] = useState<Launch>();
+
+  useEffect(() => {
+    if (launched) SplashScreen.hide();
+    else void launch().then(setLaunched);
+  }, [launched]);
+
+  if (!launched) return null;
+  if (launched.status !== 'ready') {
+    return <ProblemScreen problem={launched.status} onRetry={() => setLaunched(undefined)} />;
+  }
+  return (
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => (
+        <ProblemScreen problem="crashed" onRetry={resetErrorBoundary} />
+      )}
+    >
+      <DatabaseContext value={launched.db}>
+        <ClipsContext value={launched.clips}>
+          <UndeletedClipBanner />
+          <AccountProvider>
+            <ThemedNavigation>
+              <AccountGate>
+                <SignedInNavigator />
+              </AccountGate>
+            </ThemedNavigation>
+          </AccountProvider>
+        </ClipsContext>
+      </DatabaseContext>
+    </ErrorBoundary>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useThemeColors().background }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          <LaunchedApp />
+          <AnalyserHost />
+          <PortalHost />
+          <ToastHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'expo-crypto';
+import { createRef, useEffect, useState, type RefObject } from 'react';
+import { AppState } from 'react-native';
+import type { DrillCode } from '@/constants/drills';
+import { useUser } from '@/context/AccountContext';
+import { useClips } from '@/context/ClipsContext';
+import { showToast } from '@/lib/toast';
+import { analyse } from '@/services/analyser/analyse';
+import type { Camera } from '@/services/camera/camera';
+import { RecordFlow, type Ending } from '@/services/record/recordFlow';
+import type { RecordAction, RecordState } from '@/services/record/state';
+import { systemClock } from '@/services/record/systemClock';
+import { endingMessage } from './endingMessage';
+
+export interface LiveFlow extends RecordState {
+  send: (action: RecordAction) => void;
+  /** For the preview, which is mounted only while the camera is on screen. */
+  cameraRef: RefObject<Camera | null>;
+}
+
+function announce(ending: Ending): void {
+  const message = endingMessage(ending);
+  if (message) showToast(message, ending.saved === 'clipNotKept' ? 'error' : 'info');
+}
+
+function mountedCamera(ref: RefObject<Camera | null>): Camera {
+  return {
+    record: (limit) => ref.current?.record(limit) ?? Promise.reject(new Error('The camera is not open')),
+    stop: () => ref.current?.stop(),
+  };
+}
+
+/** Runs a flow for as long as the component is mounted. However it unmounts, the clip is let go. */
+export function useRecordFlow(drill: DrillCode): LiveFlow | undefined {
+  const clips = useClips();
+  const userId = useUser().id;
+  const [live, setLive] = useState<LiveFlow>();
+
+  useEffect(() => {
+    const cameraRef = createRef<Camera>();
+    const camera = mountedCamera(cameraRef);
+    const ports = {
+      userId,
+      clips,
+      camera,
+      analyse,
+      clock: systemClock,
+      newId: randomUUID,
+      onEnding: announce,
+    };
+    const flow = new RecordFlow(drill, ports);
+    const publish = (): void => setLive({ ...flow.state.get(), send: flow.send, cameraRef });
+    const unsubscribe = flow.state.subscribe(publish);
+    const appState = AppState.addEventListener('change', (status) => {
+      if (status === 'background') flow.send({ type: 'interrupted', by: 'backgrounded' });
+    });
+    publish();
+    return () => {
+      appState.remove();
+      unsubscribe();
+      flow.send({ type: 'leave' });
+    };
+  }, [clips, drill, userId]);
+
+  return live;
+}
