@@ -1,0 +1,3 @@
+export * from './athleteTables';
+export * from './authTables';
+export * from './oauthTables';

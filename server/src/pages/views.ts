@@ -1,0 +1,111 @@
+// `html` escapes every value that is put into it.
+import { html } from 'hono/html';
+import { PASSWORD_LENGTH } from '../auth';
+
+type Html = ReturnType<typeof html>;
+
+export type Purpose = 'sign-in' | 'sign-up';
+export type FormErrors = { email?: string[]; password?: string[] };
+
+interface CredentialsPage {
+  purpose: Purpose;
+  oauthQuery: string;
+  operatorContact?: string;
+  email?: string;
+  errors?: FormErrors;
+}
+
+interface Field {
+  name: 'email' | 'password';
+  label: string;
+  autocomplete: string;
+  value?: string;
+  help?: string;
+  error?: string;
+}
+
+const WORDING = {
+  'sign-in': {
+    title: 'Sign in',
+    other: 'sign-up',
+    otherLabel: 'Create an account',
+    autocomplete: 'current-password',
+    help: undefined,
+  },
+  'sign-up': {
+    title: 'Create account',
+    other: 'sign-in',
+    otherLabel: 'I already have an account',
+    autocomplete: 'new-password',
+    help: `At least ${PASSWORD_LENGTH.min} characters`,
+  },
+};
+
+function page(title: string, content: Html): Html {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title} · Athlete Drill Tracking</title>
+        <link rel="stylesheet" href="/style.css" />
+      </head>
+      <body>
+        <main>
+          <header>
+            <p class="help">Athlete Drill Tracking</p>
+            <h1>${title}</h1>
+          </header>
+          ${content}
+        </main>
+      </body>
+    </html>`;
+}
+
+function field({ name, label, autocomplete, value, help, error }: Field): Html {
+  return html`<div>
+    <label for="${name}">${label}</label>
+    <input
+      id="${name}"
+      name="${name}"
+      type="${name}"
+      value="${value}"
+      autocomplete="${autocomplete}"
+      aria-invalid="${String(Boolean(error))}"
+      aria-describedby="${name}-note"
+      required
+    />
+    ${error ? html`<p id="${name}-note" class="error" role="alert">${error}</p>` : html`<p id="${name}-note" class="help">${help}</p>`}
+  </div>`;
+}
+
+export function credentialsPage({
+  purpose,
+  oauthQuery,
+  operatorContact,
+  email,
+  errors,
+}: CredentialsPage): Html {
+  const { title, other, otherLabel, autocomplete, help } = WORDING[purpose];
+  const note =
+    purpose === 'sign-up'
+      ? 'For athletes aged 13 and up. Under 18, you will need a parent or guardian with you.'
+      : `Forgot your password? Contact ${operatorContact ?? 'the address in the app’s Parent Info'}.`;
+  return page(
+    title,
+    html`<form method="post">
+        ${field({ name: 'email', label: 'Email', autocomplete: 'username', value: email, error: errors?.email?.[0] })}
+        ${field({ name: 'password', label: 'Password', autocomplete, help, error: errors?.password?.[0] })}
+        <button>${title}</button>
+      </form>
+      <a href="/${other}?${oauthQuery}">${otherLabel}</a>
+      <p class="help">${note}</p>`,
+  );
+}
+
+export function problemPage(): Html {
+  return page(
+    'Start again from the app',
+    html`<p>This sign-in link is wrong or out of date. Close this page and choose Sign in.</p>`,
+  );
+}

@@ -1,0 +1,213 @@
+import fc from 'fast-check';
+import { DateTime } from 'luxon';
+import { describe, expect, it } from 'vitest';
+import { newPerson } from './client';
+import { born, consent, serverSuite } from './suite';
+
+const { client, athlete, rows } = await serverSuite();
+const adult = { birthDate: born(30), units: 'metric' };
+const together = <T>(work: () => Promise<T>) => Promise.all(Array.from({ length: 6 }, work));
+const countIn = async (table: string) => (await rows()).filter((row) => row.startsWith(`${table} `)).length;
+
+describe('POST /auth/session', () => {
+  it('says how far a sign-up got, at each later sign-in', async () => {
+    const account = await client.signUp();
+    expect(account).toMatchObject({ user: null, consent: null });
+
+    await client.call('POST', '/users', account.token, { birthDate: born(15), units: 'metric' });
+    const user = { birthDate: born(15), isMinor: true, units: 'metric' };
+    expect(await client.enter('sign-in', { email: account.email, password: account.password })).toMatchObject(
+      { authSubject: account.authSubject, user, consent: null },
+    );
+
+    const given = consent({ guardianName: '  Zoë O’Neil <b> ', contactEmail: ' Zoe@Example.com ' });
+    await client.call('POST', '/consents', account.token, given);
+    expect(
+      (await client.enter('sign-in', { email: account.email, password: account.password })).consent,
+    ).toEqual({
+      ...given,
+      id: expect.any(String),
+      guardianName: 'Zoë O’Neil <b>',
+      contactEmail: 'zoe@example.com',
+    });
+  });
+
+  it('gives one working token however often the same grant is sent', async () => {
+    const grant = await client.grant('sign-up', newPerson());
+    const tokensBefore = await countIn('oauth_access_token');
+    const exchange = async () =>
+      (await (await client.call('POST', '/auth/session', undefined, grant)).json()).token;
+    const tokens = [...(await together(exchange)), await exchange()];
+
+    expect(new Set(tokens).size).toBe(1);
+    expect(await countIn('oauth_access_token')).toBe(tokensBefore + 1);
+    expect((await client.call('POST', '/users', tokens[0], adult)).status).toBe(200);
+  });
+
+  it('refuses a code with the wrong verifier or return address', async () => {
+    const grant = await client.grant('sign-up', newPerson());
+    for (const change of [
+      { codeVerifier: 'x'.repeat(64) },
+      { redirectUri: 'http://localhost:8081/signed-in' },
+      { code: 'x' },
+    ]) {
+      const response = await client.call('POST', '/auth/session', undefined, { ...grant, ...change });
+      expect([response.status, (await response.json()).code]).toEqual([400, 'invalid_code']);
+    }
+  });
+});
+
+describe('POST /users', () => {
+  it.each(['UTC-12', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'])(
+    'turns 13 and 18 on the birthday in %s, whatever isMinor claims',
+    async (zone) => {
+      const now = DateTime.now().setZone(zone);
+      const send = async (token: string, years: number, daysShort: number, isMinor: boolean) => {
+        const birthDate = now.minus({ years }).plus({ days: daysShort }).toISODate();
+        const body = { birthDate, today: now.toISODate(), isMinor, units: 'imperial' };
+        return (await client.call('POST', '/users', token, body)).json();
+      };
+      const [first, second, third] = await Promise.all([client.signUp(), client.signUp(), client.signUp()]);
+      const before = await rows();
+      expect(await send(first.token, 13, 1, true)).toEqual({
+        code: 'too_young',
+        message: 'Not available under 13',
+      });
+      expect(await rows()).toEqual(before);
+      expect((await send(first.token, 13, 0, false)).user.isMinor).toBe(true);
+      expect((await send(second.token, 18, 1, false)).user.isMinor).toBe(true);
+      expect((await send(third.token, 18, 0, true)).user.isMinor).toBe(false);
+    },
+  );
+
+  it('keeps the first birthdate', async () => {
+    const { token } = await athlete(15);
+    const before = await rows();
+    expect((await client.call('POST', '/users', token, adult)).status).toBe(409);
+    expect(await rows()).toEqual(before);
+  });
+});
+
+describe('POST /consents', () => {
+  it('needs a minor on record', async () => {
+    for (const { token } of [await client.signUp(), await athlete(30)]) {
+      expect((await client.call('POST', '/consents', token, consent())).status).toBe(409);
+    }
+  });
+
+  it('takes a blank email as none', async () => {
+    const response = await client.call(
+      'POST',
+      '/consents',
+      (await athlete(15)).token,
+      consent({ contactEmail: ' ' }),
+    );
+    expect((await response.json()).consent.contactEmail).toBeNull();
+  });
+});
+
+it('stores one row and gives one answer for repeated and concurrent calls', async () => {
+  const { token } = await client.signUp();
+  for (const [path, table, body] of [
+    ['/users', 'athletes', { birthDate: born(15), units: 'imperial' }],
+    ['/consents', 'guardian_consents', consent()],
+  ] as const) {
+    const before = await countIn(table);
+    const send = async () => (await client.call('POST', path, token, body)).text();
+    expect(new Set([...(await together(send)), await send()]).size).toBe(1);
+    expect(await countIn(table)).toBe(before + 1);
+  }
+});
+
+describe('DELETE /me', () => {
+  it('leaves nothing of the person, spares everyone else, and can be repeated', async () => {
+    await athlete(16, { consented: true });
+    const before = await rows();
+    const { token, authSubject, email, password } = await athlete(15, { consented: true });
+    const unusedGrant = await client.grant('sign-in', { email, password });
+
+    const remove = async () => (await client.call('DELETE', `/me?subject=${authSubject}`, token)).status;
+    expect(new Set([...(await together(remove)), await remove()])).toEqual(new Set([204]));
+    expect(await rows()).toEqual(before);
+    expect((await client.call('POST', '/users', token, adult)).status).toBe(401);
+    expect((await client.call('POST', '/auth/session', undefined, unusedGrant)).status).toBe(400);
+    expect((await client.tryPassword({ email, password })).status).toBe(401);
+  });
+
+  it('leaves nothing when it races a write', async () => {
+    const before = await rows();
+    const { token } = await client.signUp();
+    const [removal, ...writes] = await Promise.all([
+      client.call('DELETE', '/me', token),
+      ...Array.from({ length: 6 }, () => client.call('POST', '/users', token, adult)),
+    ]);
+    expect(removal.status).toBe(204);
+    expect(writes.filter(({ status }) => status >= 500)).toEqual([]);
+    expect(await rows()).toEqual(before);
+  });
+
+  it('deletes nobody for another athlete’s token, or for none', async () => {
+    const [owner, other] = [await athlete(30), await athlete(30)];
+    const before = await rows();
+    const path = `/me?subject=${owner.authSubject}`;
+    expect((await client.call('DELETE', path, other.token)).status).toBe(403);
+    expect((await client.call('DELETE', path, 'unknown')).status).toBe(401);
+    expect((await client.call('DELETE', path)).status).toBe(401);
+    expect((await client.call('DELETE', '/me')).status).toBe(401);
+    expect(await rows()).toEqual(before);
+  });
+});
+
+describe('bad input', async () => {
+  const { token } = await athlete(15);
+
+  it.each([
+    ['/users', '{"birthDate":', 400, 'must be JSON'],
+    ['/users', [], 400, 'body'],
+    ['/users', { ...adult, birthDate: '2001-02-29' }, 400, 'birthDate'],
+    ['/users', { ...adult, birthDate: '2999-01-01' }, 400, 'in the past'],
+    ['/users', { ...adult, birthDate: '0201-01-01' }, 400, 'Check the year'],
+    ['/users', { ...adult, units: 'cubits' }, 400, 'units'],
+    ['/users', { ...adult, today: born(-3) }, 400, 'date on this phone'],
+    ['/users', { ...adult, authSubject: 'someone-else' }, 400, 'authSubject'],
+    ['/consents', consent({ guardianName: '  ' }), 400, 'guardianName'],
+    ['/consents', consent({ guardianName: 'a\0b' }), 400, 'guardianName'],
+    ['/consents', consent({ contactEmail: 'nobody' }), 400, 'contactEmail'],
+    ['/consents', consent({ consented: false }), 400, 'Consent is needed'],
+    ['/consents', consent({ consentedAt: '1970-01-01T00:00:00Z' }), 400, 'date on this phone'],
+    ['/consents', consent({ guardianName: 'a'.repeat(16 * 1024) }), 413, '16 KB'],
+    ['/auth/sign-up/email', newPerson(), 404, 'no such call'],
+  ])('%s refuses case %# and changes nothing', async (path, body, status, message) => {
+    const before = await rows();
+    const response = await client.call('POST', path, token, body);
+    expect([response.status, (await response.json()).message]).toEqual([
+      status,
+      expect.stringContaining(message),
+    ]);
+    expect(await rows()).toEqual(before);
+  });
+
+  it('refuses an oversized body that does not state its length', async () => {
+    const body = new Blob([JSON.stringify(consent({ guardianName: 'a'.repeat(20_000) }))]).stream();
+    const response = await fetch(`${client.url}/consents`, { method: 'POST', body, duplex: 'half' });
+    expect(response.status).toBe(413);
+  });
+
+  it('answers any value in any field with a 4xx', async () => {
+    const before = await rows();
+    const value = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' }), fc.constant('\0'));
+    const call = fc.oneof(
+      fc.tuple(fc.constant('/users'), fc.record({ birthDate: value, today: value, units: value })),
+      fc.tuple(fc.constant('/consents'), fc.record({ guardianName: value, consentedAt: value }).map(consent)),
+      fc.tuple(
+        fc.constant('/auth/session'),
+        fc.record({ code: value, codeVerifier: value, redirectUri: fc.constant('a://b') }),
+      ),
+    );
+    const refused = fc.asyncProperty(call, async ([path, body]) => {
+      expect((await client.call('POST', path, token, body)).status).toBe(400);
+    });
+    await fc.assert(refused, { seed: 7, numRuns: 150 });
+    expect(await rows()).toEqual(before);
+  });
+});
