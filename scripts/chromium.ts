@@ -1,6 +1,11 @@
-import which from 'which';
+import { programPath } from './programs';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+const NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
 
 /** Keeps Chromium from calling home. */
 export const QUIET_CHROMIUM_ARGS = [
@@ -11,9 +16,5 @@ export const QUIET_CHROMIUM_ARGS = [
   '--no-first-run',
 ];
 
-export function chromiumPath(): string {
-  const path =
-    process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!path) throw new Error('Chromium was not found. Install it or Chrome, or set CHROMIUM_PATH.');
-  return path;
-}
+export const chromiumPath = (): string =>
+  process.env.CHROMIUM_PATH ?? programPath(NAMES, 'Install Chromium or Chrome, or set CHROMIUM_PATH.');

@@ -11,3 +11,7 @@ declare module '*.wasm' {
   const asset: number;
   export default asset;
 }
+declare module '*.mp4' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DeleteAllRow } from '@/components/account/DeleteAllRow';
+import { SignOutRow } from '@/components/account/SignOutRow';
+import { KeptClipsRow } from '@/components/clips/KeptClipsRow';
+import { EstimateNotice } from '@/components/EstimateNotice';
+import { Screen } from '@/components/Screen';
+import { SettingsRow } from '@/components/SettingsRow';
+import { Segments } from '@/components/ui/segments';
+import { Text } from '@/components/ui/text';
+import { useUnits } from '@/context/UnitsContext';
+
+const UNIT_OPTIONS = [
+  { value: 'imperial', label: 'Imperial' },
+  { value: 'metric', label: 'Metric' },
+] as const;
+
+// Required behind __DEV__, so that Metro leaves it and its clip out of a release.
+const phoneCheck: typeof import('@/components/PhoneCheckRow') | undefined = __DEV__
+  ? require('@/components/PhoneCheckRow') // eslint-disable-line @typescript-eslint/no-require-imports
+  : undefined;
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { units, setUnits } = useUnits();
+  return (
+    <Screen frame="tab" title="Settings">
+      <View>
+        <SettingsRow label="Units">
+          <Segments label="Units" options={UNIT_OPTIONS} value={units} onChange={setUnits} />
+        </SettingsRow>
+        <KeptClipsRow />
+        <SettingsRow
+          label="Parent Info"
+          help="What is recorded, and how to delete it"
+          onPress={() => navigation.navigate('ParentInfo')}
+        />
+        {phoneCheck && <phoneCheck.PhoneCheckRow />}
+        <SignOutRow />
+        <DeleteAllRow />
+      </View>
+      <Text variant="help">
+        Your history lives on this phone only. It is not backed up, and is erased with the app.
+      </Text>
+      <EstimateNotice />
+    </Screen>
+  );
+}

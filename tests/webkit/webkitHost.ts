@@ -1,0 +1,69 @@
+// WebKitGTK under WebDriver, standing in for WKWebView: the same engine, with another video decoder.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { vi } from 'vitest';
+import type { PageHost } from '@/services/analyser/supervise';
+import { PAGE_PATH } from '../../scripts/analysis/assets';
+import { localFiles } from '../../scripts/analysis/chromiumHost';
+
+const DRIVER_PORT = 4445;
+const BRIDGE =
+  '<script>outbox = []; ReactNativeWebView = { postMessage: (text) => outbox.push(text) }</script>';
+const EXCHANGE = `const [inbox, done] = arguments;
+  for (const data of inbox) window.dispatchEvent(new MessageEvent('message', { data }));
+  setTimeout(() => done(outbox.splice(0)), 20);`;
+
+async function drive(method: string, path: string, body?: object) {
+  const response = await fetch(`http://127.0.0.1:${DRIVER_PORT}${path}`, {
+    method,
+    body: body && JSON.stringify(body),
+  });
+  const { value } = await response.json();
+  if (!response.ok) throw new Error(value.message);
+  return value;
+}
+
+export async function launchWebKit() {
+  const driver = spawn('xvfb-run', ['-a', 'WebKitWebDriver', `--port=${DRIVER_PORT}`], {
+    detached: true,
+    stdio: 'ignore',
+  });
+  const server = createServer((_, response) =>
+    response.writeHead(200, { 'content-type': 'text/html' }).end(readFileSync(PAGE_PATH, 'utf8') + BRIDGE),
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await vi.waitFor(() => drive('GET', '/status'), { timeout: 30_000 });
+  const { sessionId } = await drive('POST', '/session', { capabilities: {} });
+  const session = `/session/${sessionId}`;
+
+  const hostFor = (clipPath: string): PageHost => ({
+    ...localFiles(clipPath, 'messages'),
+    open(onMessage) {
+      const inbox: string[] = [];
+      let isOpen = true;
+      async function relay() {
+        await drive('POST', `${session}/url`, {
+          url: `http://localhost:${(server.address() as AddressInfo).port}/`,
+        });
+        while (isOpen) {
+          const said = await drive('POST', `${session}/execute/async`, {
+            script: EXCHANGE,
+            args: [inbox.splice(0)],
+          });
+          for (const text of said) onMessage(JSON.parse(text));
+        }
+      }
+      relay().catch((error) => onMessage({ type: 'crashed', detail: String(error) }));
+      return { send: (message) => inbox.push(JSON.stringify(message)), close: () => (isOpen = false) };
+    },
+  });
+
+  async function close() {
+    await drive('DELETE', session).finally(() => process.kill(-driver.pid));
+    server.close();
+  }
+  return { hostFor, close };
+}
