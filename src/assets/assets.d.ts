@@ -1,7 +1,2 @@
-// Metro turns each of these into a module number on phones and a URL on web.
-declare module '*.wasm' {
-  const asset: number | string;
-  export default asset;
-}
-
+// Metro compiles the style sheet; TypeScript only needs to know that it can be imported.
 declare module '*.css';

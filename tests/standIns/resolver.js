@@ -3,6 +3,7 @@ const path = require('node:path');
 /** What the test build swaps, from the project's root to this folder. */
 const STAND_INS = {
   'src/services/analyser/analyse.ts': 'analyse.ts',
+  'src/db/openDatabase.ts': 'openDatabase.ts',
   'src/services/account/index.ts': 'account.ts',
   'src/services/health/store.ts': 'healthStore.ts',
   'src/services/analyser/analyse.ts': 'analyse.ts',

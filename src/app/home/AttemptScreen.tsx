@@ -1,0 +1,64 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { KeptClipCard } from '@/components/clips/KeptClipCard';
+import { useDeleteAttempt } from '@/components/clips/useDeleteAttempt';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { EstimateNotice } from '@/components/EstimateNotice';
+import { DrillValue } from '@/components/findings/DrillValue';
+import { Findings } from '@/components/findings/Findings';
+import { Screen } from '@/components/Screen';
+import { SourceBadge } from '@/components/SourceBadge';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { DRILLS } from '@/constants/drills';
+import { useUser } from '@/context/AccountContext';
+import { useLiveQuery } from '@/context/DatabaseContext';
+import { findResult } from '@/db/queries/drillProgress';
+import { formatMoment } from '@/utils/formatMoment';
+import type { ScreenProps } from '../navigation/routes';
+
+export function AttemptScreen({ navigation, route }: ScreenProps<'Attempt'>): ReactElement | null {
+  const result = useLiveQuery(findResult, useUser().id, route.params.id);
+  const deleteAttempt = useDeleteAttempt();
+  const [deletion, setDeletion] = useState<'idle' | 'asking' | 'running'>('idle');
+  if (!result) return null;
+
+  const confirmDeletion = async (): Promise<void> => {
+    setDeletion('running');
+    if (await deleteAttempt(result)) navigation.goBack();
+    else setDeletion('idle');
+  };
+
+  const { drillCode: drill, value, confidence, details } = result;
+  return (
+    <Screen>
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="heading">{DRILLS[drill].name}</Text>
+          <SourceBadge source="verified" />
+        </View>
+        <Text variant="help">{formatMoment(result.recordedAt)}</Text>
+        <DrillValue drill={drill} value={value} details={details} />
+      </View>
+      <KeptClipCard result={result} />
+      <Findings drill={drill} confidence={confidence} details={details} />
+      <EstimateNotice />
+      <Button
+        label="Delete attempt"
+        variant="destructiveOutline"
+        icon={Trash}
+        onPress={() => setDeletion('asking')}
+      />
+      <ConfirmDialog
+        open={deletion !== 'idle'}
+        busy={deletion === 'running'}
+        title="Delete this attempt?"
+        message={`The result${result.clipName ? ' and its clip' : ''} will be removed from this phone. This cannot be undone.`}
+        confirmLabel="Delete"
+        onConfirm={confirmDeletion}
+        onCancel={() => setDeletion('idle')}
+      />
+    </Screen>
+  );
+}
