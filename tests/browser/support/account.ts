@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { DateTime } from 'luxon';
+import { openTab, setStandIn } from './app';
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const homeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
-const dialogButton = (page: Page, name: string) =>
+export const dialogButton = (page: Page, name: string) =>
   page.getByRole('alertdialog').getByRole('button', { name });
 
 export function bornYearsAgo(years: number): string {
@@ -23,7 +24,7 @@ export async function giveConsent(page: Page) {
 
 /** From Welcome to Home through the fixed-subject sign-in. Each subject is another athlete. */
 export async function signInAsAdult(page: Page, subject = 'athlete') {
-  await page.evaluate((name) => localStorage.setItem('standIn.subject', name), subject);
+  await setStandIn(page, 'subject', subject);
   await button(page, 'Sign in').click();
   const birthDate = page.getByLabel('Date of birth');
   await expect(birthDate.or(homeTab(page))).toBeVisible();
@@ -39,7 +40,7 @@ export async function openAsAdult(page: Page) {
 
 /** From any tab to Welcome. */
 export async function signOut(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await button(page, 'Sign out').click();
   await dialogButton(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
@@ -47,7 +48,7 @@ export async function signOut(page: Page) {
 
 /** From any tab, up to and including the confirmation. */
 export async function confirmDeleteAll(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await button(page, 'Delete all my data').click();
   await dialogButton(page, 'Delete everything').click();
 }

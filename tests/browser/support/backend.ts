@@ -1,0 +1,68 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import type { Page } from '@playwright/test';
+import { newPerson, type Person } from '../../../server/tests/client';
+import { bornYearsAgo, button, enterBirthDate, homeTab } from './account';
+import { APP_URL } from './addresses';
+import { expect, setStandIn, test as appTest } from './app';
+
+interface Backend {
+  url: string;
+  /** Every row that the server holds about anyone. */
+  rows(): Promise<string[]>;
+}
+
+/** A `test` whose app signs in to the real backend, which its tests share. */
+export const test = appTest.extend<object, { backend: Backend }>({
+  backend: [
+    async ({}, run) => {
+      const child = fork('server/tests/asChild.ts', [APP_URL], { execArgv: ['--import', 'tsx'] });
+      const exit = once(child, 'exit');
+      const reply = async () => {
+        const failed = exit.then(() => Promise.reject(new Error('The backend stopped')));
+        return (await Promise.race([once(child, 'message'), failed]))[0];
+      };
+      await run({ url: await reply(), rows: () => (child.send('rows'), reply()) });
+      child.disconnect();
+      await exit;
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+  page: async ({ page, backend }, run) => {
+    await setStandIn(page, 'backendUrl', backend.url);
+    await run(page);
+  },
+});
+
+export async function openSignInPage(page: Page, buttonName = 'Sign in'): Promise<Page> {
+  const opening = page.waitForEvent('popup');
+  await button(page, buttonName).click();
+  return opening;
+}
+
+export async function submitCredentials(popup: Page, action: string, { email, password }: Person) {
+  await popup.getByLabel('Email').fill(email);
+  await popup.getByLabel('Password').fill(password);
+  await button(popup, action).click({ noWaitAfter: true });
+}
+
+/** From Welcome to Birthdate. */
+export async function createAccount(page: Page, person = newPerson()): Promise<Person> {
+  const popup = await openSignInPage(page);
+  await popup.getByRole('link', { name: 'Create an account' }).click();
+  await submitCredentials(popup, 'Create account', person);
+  await expect(page.getByLabel('Date of birth')).toBeVisible();
+  return person;
+}
+
+export async function signIn(page: Page, person: Person, buttonName?: string) {
+  await submitCredentials(await openSignInPage(page, buttonName), 'Sign in', person);
+}
+
+/** From Welcome to Home. */
+export async function signUpAsAdult(page: Page, person?: Person): Promise<Person> {
+  const account = await createAccount(page, person);
+  await enterBirthDate(page, bornYearsAgo(25));
+  await expect(homeTab(page)).toBeVisible();
+  return account;
+}
