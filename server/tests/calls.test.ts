@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
-import { newPerson } from './client';
+import { newPerson } from '../../tests/support/backendClient';
 import { born, consent, serverSuite } from './suite';
 
 const { client, athlete, rows } = await serverSuite();

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { newPerson } from './client';
+import { newPerson } from '../../tests/support/backendClient';
 import { serverSuite } from './suite';
 
 const WEB_APP = 'http://localhost:8081';

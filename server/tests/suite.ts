@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { afterAll } from 'vitest';
-import { Client } from './client';
+import { Client } from '../../tests/support/backendClient';
 import { everyRow, throwAwayServer } from './throwAway';
 
 export const born = (years: number) => DateTime.utc().minus({ years, days: 7 }).toISODate();

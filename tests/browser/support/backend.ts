@@ -1,30 +1,17 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import type { Page } from '@playwright/test';
-import { newPerson, type Person } from '../../../server/tests/client';
+import { newPerson, type Person } from '../../support/backendClient';
+import { startBackend, type BackendProcess } from '../../support/backendProcess';
 import { bornYearsAgo, button, enterBirthDate, homeTab } from './account';
 import { APP_URL } from './addresses';
 import { expect, setStandIn, test as appTest } from './app';
 
-interface Backend {
-  url: string;
-  /** Every row that the server holds about anyone. */
-  rows(): Promise<string[]>;
-}
-
 /** A `test` whose app signs in to the real backend, which its tests share. */
-export const test = appTest.extend<object, { backend: Backend }>({
+export const test = appTest.extend<object, { backend: BackendProcess }>({
   backend: [
     async ({}, run) => {
-      const child = fork('server/tests/asChild.ts', [APP_URL], { execArgv: ['--import', 'tsx'] });
-      const exit = once(child, 'exit');
-      const reply = async () => {
-        const failed = exit.then(() => Promise.reject(new Error('The backend stopped')));
-        return (await Promise.race([once(child, 'message'), failed]))[0];
-      };
-      await run({ url: await reply(), rows: () => (child.send('rows'), reply()) });
-      child.disconnect();
-      await exit;
+      const backend = await startBackend(APP_URL);
+      await run(backend);
+      await backend.stop();
     },
     { scope: 'worker', timeout: 180_000 },
   ],
