@@ -12,6 +12,7 @@ import { createTimeLeft } from './timeLeft';
 
 /** How an attempt ended, reported once the disk has been checked. */
 export interface Ending {
+  id: string;
   saved: 'no' | 'withoutClip' | 'withClip' | 'clipNotKept';
   cleanup: Cleanup;
 }
@@ -172,7 +173,7 @@ export class RecordFlow {
     if (!attempt) return;
     this.attempt = undefined;
     const cleanup = await attempt.clip.release();
-    this.ports.onEnding({ saved: await attempt.saved, cleanup });
+    this.ports.onEnding({ id: attempt.id, saved: await attempt.saved, cleanup });
   }
 }
 
