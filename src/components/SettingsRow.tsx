@@ -16,7 +16,7 @@ interface SettingsRowProps {
   children?: ReactNode;
 }
 
-const ROW = 'min-h-16 flex-row flex-wrap items-center gap-x-3 gap-y-2 py-3';
+const ROW = 'min-h-16 flex-row flex-wrap content-center items-center gap-x-3 gap-y-2 py-3';
 
 export function SettingsRow({ label, help, destructive, onPress, children }: SettingsRowProps): ReactElement {
   const content = (

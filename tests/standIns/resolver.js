@@ -6,8 +6,6 @@ const STAND_INS = {
   'src/db/openDatabase.ts': 'openDatabase.ts',
   'src/services/account/index.ts': 'account.ts',
   'src/services/health/store.ts': 'healthStore.ts',
-  'src/services/analyser/analyse.ts': 'analyse.ts',
-  'src/services/health/store.web.ts': 'healthStore.ts',
 };
 
 const root = path.join(__dirname, '../..');

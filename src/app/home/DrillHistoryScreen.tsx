@@ -33,7 +33,7 @@ function Overview({ drill }: { drill: DrillCode }): ReactElement | null {
         </View>
         <HistoryChart drill={drill} points={points} />
         <Text variant="help">
-          Your best results over time. {DRILLS[drill].betterIs === 'lower' ? 'Lower' : 'Higher'} is better.
+          Best by date. {DRILLS[drill].betterIs === 'lower' ? 'Lower' : 'Higher'} is better.
         </Text>
       </Card>
       <Text variant="heading">Attempts</Text>

@@ -32,7 +32,6 @@ export const Stack = createNativeStackNavigator<StackRoutes>();
 
 declare global {
   // React Navigation types `useNavigation` from this interface.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackRoutes {}

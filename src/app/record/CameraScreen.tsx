@@ -80,7 +80,20 @@ export function CameraScreen({ flow, framing, onBack }: CameraScreenProps): Reac
         />
       </View>
       <View className="flex-1">
-        <Viewfinder aspect={aspect ?? (wide ? 16 / 9 : 9 / 16)}>
+        <Viewfinder
+          aspect={aspect ?? (wide ? 16 / 9 : 9 / 16)}
+          overlay={(size) =>
+            started &&
+            !mustTurn && (
+              <MarkPlacement
+                size={size}
+                drill={setup.drill}
+                draft={draft}
+                onChange={idle ? framing.setDraft : undefined}
+              />
+            )
+          }
+        >
           {locked && (
             <CameraPreview
               key={facing}
@@ -92,9 +105,6 @@ export function CameraScreen({ flow, framing, onBack }: CameraScreenProps): Reac
               }}
               onError={() => send({ type: 'interrupted', by: 'cameraError' })}
             />
-          )}
-          {started && !mustTurn && (
-            <MarkPlacement drill={setup.drill} draft={draft} onChange={idle ? framing.setDraft : undefined} />
           )}
         </Viewfinder>
         {stage.step === 'countdown' && <Countdown secondsLeft={stage.secondsLeft} />}

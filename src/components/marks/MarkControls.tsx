@@ -36,7 +36,7 @@ function Key({
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="h-11 min-w-11 items-center justify-center rounded-lg bg-black/70 px-3 active:bg-black"
+      className="h-11 min-w-11 items-center justify-center rounded-lg bg-zinc-800/90 px-3 active:bg-black"
     >
       {Glyph ? (
         <Glyph aria-hidden color="white" size={20} />
@@ -51,7 +51,7 @@ function Key({
 
 interface MarkControlsProps {
   review: MarkReview;
-  edge: 'top' | 'bottom';
+  place: { top: number } | { bottom: number };
   /** Absent until a mark is placed. */
   selectedName?: string;
   onNudge: (by: Point) => void;
@@ -62,7 +62,7 @@ interface MarkControlsProps {
 
 export function MarkControls({
   review,
-  edge,
+  place,
   selectedName,
   onNudge,
   onUndo,
@@ -71,16 +71,14 @@ export function MarkControls({
   return (
     <View
       pointerEvents="box-none"
-      className={cn(
-        'absolute inset-x-0 flex-row flex-wrap items-start gap-1 p-2',
-        edge === 'top' ? 'top-0' : 'bottom-0',
-      )}
+      className="absolute inset-x-0 flex-row flex-wrap items-start justify-center gap-1 p-2"
+      style={place}
     >
       <View pointerEvents="none" className="grow basis-48 items-start">
         <View
           className={cn(
             'min-h-11 justify-center rounded-lg px-3 py-0.5',
-            review.wrong ? 'bg-red-700' : 'bg-black/70',
+            review.wrong ? 'bg-red-700' : 'bg-zinc-800/90',
           )}
         >
           <Text variant="label" aria-live="polite" className="text-white" maxFontSizeMultiplier={TEXT_GROWTH}>
@@ -91,7 +89,7 @@ export function MarkControls({
       {selectedName && (
         <View
           pointerEvents="box-none"
-          className={cn('items-end gap-1', edge === 'bottom' && 'flex-col-reverse')}
+          className={cn('items-end gap-1', 'bottom' in place && 'flex-col-reverse')}
         >
           <View className="flex-row gap-1">
             {NUDGES.map(({ way, icon, by }) => (

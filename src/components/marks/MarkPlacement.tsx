@@ -16,19 +16,31 @@ import {
 } from './markDraft';
 import { MarkDrawing } from './MarkDrawing';
 
-/** How far down the controls reach, in screen points. A mark above this sends them to the bottom. */
-const CONTROLS_DEPTH = 64;
+/** In screen points: one row of controls, and all of them stacked on a narrow screen. */
+const CONTROLS_DEPTH = { row: 64, stacked: 160 };
+
+/** Under the picture when there is room. Otherwise over it, along an edge that has no mark. */
+function controlsPlace(
+  points: Point[],
+  size: PreviewSize,
+  margin: number,
+): { top: number } | { bottom: number } {
+  if (margin >= CONTROLS_DEPTH.stacked) return { top: margin + size.height };
+  return points.some(({ y }) => margin + y * size.height < CONTROLS_DEPTH.row) ? { bottom: 0 } : { top: 0 };
+}
 
 interface MarkPlacementProps {
   drill: DrillCode;
   draft: MarkDraft;
+  /** Of the picture, which is centred in the view that holds this one. */
+  size: PreviewSize;
   /** Leave it out to show the marks without letting them change. */
   onChange?: (draft: MarkDraft) => void;
 }
 
-/** Fills the camera preview that it is placed in. A mark follows the finger from wherever it was picked up. */
-export function MarkPlacement({ drill, draft, onChange }: MarkPlacementProps): ReactElement | null {
-  const [size, setSize] = useState<PreviewSize>();
+/** Lies over the camera preview. A mark follows the finger from wherever it was picked up. */
+export function MarkPlacement({ drill, draft, size, onChange }: MarkPlacementProps): ReactElement | null {
+  const [roomHeight, setRoomHeight] = useState(size.height);
   const [lastHeld, setLastHeld] = useState(Infinity);
   const [drag, setDrag] = useState<{ from: Point; draft: MarkDraft; index: number }>();
   if (DRILLS[drill].marks === 'none') return null;
@@ -39,26 +51,29 @@ export function MarkPlacement({ drill, draft, onChange }: MarkPlacementProps): R
     DRILLS[drill].marks === 'rimAndArc' && points.length === PAIR && !draft.noThreePointLine;
 
   const pickUp = ({ nativeEvent: touch }: GestureResponderEvent): void => {
-    if (!size) return;
     const held = touchPreview(drill, draft, { x: touch.locationX, y: touch.locationY }, size);
     setDrag({ ...held, from: { x: touch.pageX, y: touch.pageY } });
     setLastHeld(held.index);
     onChange?.(held.draft);
   };
   const follow = ({ nativeEvent: touch }: GestureResponderEvent): void => {
-    if (!size || !drag) return;
+    if (!drag) return;
     const by = { x: touch.pageX - drag.from.x, y: touch.pageY - drag.from.y };
     onChange?.(moveMark(drag.draft, drag.index, by, size));
   };
 
   return (
-    <View pointerEvents={onChange ? 'box-none' : 'none'} className="absolute inset-0 select-none">
+    <View
+      pointerEvents={onChange ? 'box-none' : 'none'}
+      className="absolute inset-0 select-none items-center justify-center"
+      onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height)}
+    >
       <View
         accessible
         role="img"
         aria-label="Marks on the camera picture"
-        className="flex-1 web:touch-none"
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        className="web:touch-none"
+        style={size}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={pickUp}
@@ -67,13 +82,13 @@ export function MarkPlacement({ drill, draft, onChange }: MarkPlacementProps): R
         onResponderTerminate={() => setDrag(undefined)}
       >
         <View pointerEvents="none" className="absolute inset-0">
-          {size && <MarkDrawing drill={drill} points={points} selected={onChange && selected} size={size} />}
+          <MarkDrawing drill={drill} points={points} selected={onChange && selected} size={size} />
         </View>
       </View>
-      {size && onChange && !drag && (
+      {onChange && !drag && (
         <MarkControls
           review={reviewMarks(drill, draft)}
-          edge={points.some(({ y }) => y * size.height < CONTROLS_DEPTH) ? 'bottom' : 'top'}
+          place={controlsPlace(points, size, (roomHeight - size.height) / 2)}
           selectedName={selected >= 0 ? markName(drill, selected) : undefined}
           onNudge={(by) => onChange(moveMark(draft, selected, by, size))}
           onUndo={() => onChange(undoMark(draft))}

@@ -7,13 +7,15 @@ import { paddedRange } from '@/utils/paddedRange';
 /** The shape of the last few results, oldest first, with a dot on the latest. */
 export function Sparkline({ values }: { values: number[] }): ReactElement {
   const color = useThemeColors().foreground;
+  // One result is a level line; alone, its dot would look like a speck.
+  const line = values.length > 1 ? values : [values[0], values[0]];
   return (
     <View aria-hidden className="pointer-events-none h-12 w-20">
       <CartesianChart
-        data={values.map((value, order) => ({ order, value }))}
+        data={line.map((value, order) => ({ order, value }))}
         xKey="order"
         yKeys={['value']}
-        domain={{ x: paddedRange([0, values.length - 1]), y: paddedRange(values) }}
+        domain={{ x: paddedRange([0, line.length - 1]), y: paddedRange(values) }}
         yAxis={[{ lineWidth: 0 }]}
         xAxis={{ lineWidth: 0 }}
       >

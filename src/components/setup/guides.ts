@@ -11,7 +11,7 @@ const FEET_PER_METRE = 3.28;
 
 /** A distance to pace out, not to measure. */
 export function roughDistance(metres: number, units: Units): string {
-  return units === 'metric' ? `${metres} m` : `${Math.round(metres * FEET_PER_METRE)} ft`;
+  return units === 'metric' ? `${metres}\u00a0m` : `${Math.round(metres * FEET_PER_METRE)}\u00a0ft`;
 }
 
 /** How far back the phone stands, in metres, so that the whole drill is in frame. */
@@ -33,7 +33,7 @@ export function guideFor(drill: DrillCode, units: Units): Guide {
     },
     dash_10m: {
       steps: [
-        'Put bright cones on the start and finish lines, 10 m (32 ft 10 in) apart.',
+        'Put bright cones on the start and finish lines, 10\u00a0m (32\u00a0ft 10\u00a0in) apart.',
         `Prop the phone on its side at waist height, level with the middle and about ${runBack} back, with both cones in frame.`,
         'On the camera picture, tap the foot of each cone.',
         'Hold still at the start for a second, then sprint close beside the cones and past the finish. Either direction works.',
@@ -43,7 +43,7 @@ export function guideFor(drill: DrillCode, units: Units): Guide {
     },
     shuttle_5105: {
       steps: [
-        'Put three bright cones in a row, 5 yd (4.57 m) apart.',
+        'Put three bright cones in a row, 5\u00a0yd (4.57\u00a0m) apart.',
         `Prop the phone on its side at waist height, on the middle line and about ${runBack} back, with all three in frame.`,
         'On the camera picture, tap the foot of each outer cone.',
         'Hold still on the middle line for a second. Run close beside the cones: to either side, across to the other, and back through the middle.',

@@ -46,7 +46,7 @@ export function ShuttleScene(): ReactElement {
       <Lane />
       <Faint d="M160 26v32" />
       <Cone x={160} y={74} />
-      <Label x={160} y={17}>
+      <Label x={160} y={16}>
         Start and finish
       </Label>
       <Label x={106} y={73}>
