@@ -1,0 +1,113 @@
+import { bisector, mean, quantile } from 'd3-array';
+import { clamp, distance } from '../../maths/geometry';
+import { lastOf, velocityAtEnd } from './arcs';
+import { arrivalOf, type Attempt, RIM_TOUCH_Y } from './attempts';
+import { RIM_CENTRE } from './hoop';
+import type { Glimpse } from './hoopWatcher';
+import { type Passage, passageOf, pathOf } from './passage';
+
+export interface Verdict {
+  atSec: number;
+  made: boolean;
+  /** The evidence pointed both ways, so `made` is a best guess. */
+  unclear: boolean;
+}
+
+export type NetSample = Pick<Glimpse, 'timeSec' | 'netStir'>;
+
+/** A cue's vote for a make: nothing at `even`, one more for each `step`, and within `limits`. */
+interface Cue {
+  even: number;
+  step: number;
+  limits: [against: number, inFavour: number];
+}
+
+const CUES = {
+  /** A ball fits through the ring within 0.24 rim widths of its centre; the rest allows for the athlete's taps. */
+  offRim: { even: 0.4, step: -0.08, limits: [-8, 0.5] },
+  /** A loose net lets the ball out well to one side. */
+  offNet: { even: 0.7, step: -0.1, limits: [-8, 0] },
+  /** Even a swish loses about a fifteenth of a second to the net. */
+  delaySec: { even: 0.035, step: 0.025, limits: [-1.5, 2] },
+  /** From underneath every fall looks slow, so only a ball that hangs in the net stands out. */
+  closeUpDelaySec: { even: 0.22, step: 0.04, limits: [-3, 3] },
+  /** A ball that only hits the rim shakes the net less than this. */
+  netStir: { even: 0.14, step: 0.06, limits: [-2, 2] },
+  clarity: { even: 0.88, step: -0.15, limits: [-0.7, 0.7] },
+} satisfies Record<string, Cue>;
+
+/** Fewer votes than this, either way, leave a shot unclear. */
+const CLEAR_VOTES = 1.2;
+/** The net is watched for this long after the ball has left it, and compared with this long on both sides. */
+const NET_WATCH_SEC = 0.35;
+const NET_REST_SEC = 2;
+/** A ball last seen within this many rim widths of the rim's centre may have gone in unseen. */
+const LOST_IN_HOOP = 0.75;
+/** So many balls straight through the ring without stirring anything are not all air balls: there is no net. */
+const NETLESS_SHOTS = 3;
+
+const vote = (value: number, { even, step, limits }: Cue): number => clamp((value - even) / step, ...limits);
+
+const byTime = bisector((sample: NetSample) => sample.timeSec);
+
+/** How much more the net moved just after this moment than it does at rest. */
+function stirAfter(net: readonly NetSample[], timeSec: number): number | undefined {
+  const between = (fromSec: number, toSec: number): number[] =>
+    net.slice(byTime.right(net, fromSec), byTime.right(net, toSec)).map(({ netStir }) => netStir);
+  const after = mean(between(timeSec, timeSec + NET_WATCH_SEC));
+  const atRest = quantile(between(timeSec - NET_REST_SEC, timeSec + NET_REST_SEC), 0.25);
+  return after === undefined || atRest === undefined ? undefined : after - atRest;
+}
+
+interface Votes {
+  /** From where the ball came down. */
+  place: number;
+  /** From what the net did to the ball, and the ball to the net. */
+  net: number;
+}
+
+function votesFor(passage: Passage, net: readonly NetSample[], closeUp: boolean): Votes {
+  const stir = stirAfter(net, passage.clearSec);
+  // Close up, a knock on the rim moves the cords as far as a make does.
+  const stirVote = stir === undefined ? 0 : vote(stir, CUES.netStir) * (closeUp ? 0.25 : 1);
+  return {
+    place: vote(passage.offRim, CUES.offRim) + vote(passage.offNet, CUES.offNet),
+    net:
+      vote(passage.delaySec, closeUp ? CUES.closeUpDelaySec : CUES.delaySec) +
+      stirVote +
+      vote(passage.clarity, CUES.clarity),
+  };
+}
+
+/** For a ball that was not seen coming down past the net: it bounced away, or was lost in the hoop. */
+function votesWithoutPassage(attempt: Attempt, net: readonly NetSample[]): Votes {
+  const path = pathOf(attempt);
+  const end = lastOf(path);
+  const velocity = velocityAtEnd(path);
+  const isOverRing = Math.abs(end.x) <= CUES.offRim.even && end.y < RIM_TOUCH_Y && velocity.y > 0;
+  const isLeaving = velocity.y < 0 || (Math.abs(end.x) > CUES.offRim.even && end.x * velocity.x > 0);
+  const isInHoop = distance(end, RIM_CENTRE) <= LOST_IN_HOOP && !isLeaving;
+  if (!isOverRing && !isInHoop) return { place: CUES.offRim.limits[0], net: 0 };
+  // The net alone is never enough to be sure.
+  return { place: 0, net: vote(stirAfter(net, end.timeSec + NET_WATCH_SEC / 2) ?? 0, CUES.netStir) / 2 };
+}
+
+/** Make or miss, for each attempt. One camera cannot see depth, so the net tells a make from a ball beside it. */
+export function judge(attempts: readonly Attempt[], net: readonly NetSample[], closeUp: boolean): Verdict[] {
+  const allVotes = attempts.map((attempt) => {
+    const passage = passageOf(attempt);
+    return passage ? votesFor(passage, net, closeUp) : votesWithoutPassage(attempt, net);
+  });
+  const overRing = allVotes.filter(({ place }) => place > 0);
+  const netWorks = closeUp || overRing.some((votes) => votes.net >= CLEAR_VOTES);
+  const isNetless = !netWorks && overRing.length >= NETLESS_SHOTS;
+  return allVotes.map((votes, i) => {
+    const total = votes.place + votes.net;
+    const needsNet = votes.place > 0 && !netWorks;
+    return {
+      atSec: arrivalOf(attempts[i]).timeSec,
+      made: total > 0 || (needsNet && isNetless),
+      unclear: Math.abs(total) < CLEAR_VOTES || needsNet,
+    };
+  });
+}

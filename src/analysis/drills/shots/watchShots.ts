@@ -1,0 +1,86 @@
+import type { Point } from '../../contract';
+import { frameIndices } from '../../frames/select';
+import { distance } from '../../maths/geometry';
+import type { DrillContext } from '../types';
+import { type Arc, ArcLinker } from './arcs';
+import { type Attempt, AttemptLog } from './attempts';
+import { traceRelease } from './flight';
+import type { Hoop } from './hoop';
+import { HoopLock } from './hoopLock';
+import { type Glimpse, HoopWatcher } from './hoopWatcher';
+import { RecentPictures } from './recentPictures';
+import { shooterFeet } from './shooter';
+import { judge, type NetSample, type Verdict } from './verdict';
+
+/** A falling ball moves about its own width between frames at this rate; more frames add nothing. */
+const WATCH_HZ = 30;
+/** A rim that spans this share of the frame's longer side is under 3.5 m from a phone, and so well above it. */
+const CLOSE_UP_SHARE = 0.18;
+
+export interface WatchedShot extends Verdict {
+  /** The shooter's toes in rim widths, when they were looked for and found. */
+  feet?: Point[];
+}
+
+/** How well the hoop could be watched. */
+export interface Filming {
+  closeUp: boolean;
+  rimPixels: number;
+  framesPerSec: number;
+  /** The furthest that the hoop was from its marks as a shot came in, in rim widths. */
+  drift: number;
+  /** How long the hoop was out of sight. */
+  blindSec: number;
+}
+
+/** One pass over the clip. It keeps a few seconds of pictures, and a few numbers for each frame. */
+export async function watchShots(
+  { clip, people, onProgress }: DrillContext,
+  marked: Hoop,
+  needsFeet: boolean,
+): Promise<{ shots: WatchedShot[]; filming: Filming }> {
+  const indices = frameIndices(clip, { maxHz: WATCH_HZ });
+  const durationSec = clip.times[clip.times.length - 1] - clip.times[0];
+  const closeUp = marked.width >= CLOSE_UP_SHARE * Math.max(clip.width, clip.height);
+  const lock = new HoopLock(marked);
+  const watcher = new HoopWatcher(durationSec);
+  const linker = new ArcLinker();
+  const log = new AttemptLog(closeUp);
+  const recent = new RecentPictures();
+  const net: NetSample[] = [];
+  const feet = new Map<Attempt, Point[] | undefined>();
+  let hoop = marked;
+  let drift = 0;
+
+  function link({ timeSec, sightings, netStir }: Glimpse): Arc[] {
+    net.push({ timeSec, netStir });
+    return linker.add(timeSec, sightings);
+  }
+
+  async function record(arcs: Arc[]): Promise<void> {
+    for (const attempt of arcs.flatMap((arc) => log.add(arc) ?? [])) {
+      drift = Math.max(drift, distance(hoop.centre, marked.centre) / marked.width);
+      const release = needsFeet ? traceRelease(attempt.approach, recent.snapshots) : undefined;
+      if (release) feet.set(attempt, await shooterFeet(people, release, recent.snapshots));
+    }
+  }
+
+  let done = 0;
+  for await (const { picture, timeSec } of clip.frames(indices)) {
+    hoop = lock.follow(picture, timeSec);
+    if (needsFeet) recent.add(picture, hoop, timeSec);
+    await record(watcher.add(picture, hoop, timeSec).flatMap(link));
+    onProgress(++done / indices.length);
+  }
+  await record([...watcher.finish().flatMap(link), ...linker.finish()]);
+
+  const shots = judge(log.attempts, net, closeUp).map((verdict, i) => ({
+    ...verdict,
+    feet: feet.get(log.attempts[i]),
+  }));
+  const framesPerSec = (indices.length - 1) / durationSec;
+  return {
+    shots: shots.sort((a, b) => a.atSec - b.atSec),
+    filming: { closeUp, rimPixels: marked.width, framesPerSec, drift, blindSec: durationSec - lock.heldSec },
+  };
+}
