@@ -19,13 +19,14 @@ const project = (platform) => ({
   testMatch: ['**/*.native.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
-  transform: { '\\.(wasm|tflite|html|wav)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transform: { '\\.wav$': 'jest-expo/src/preset/assetFileTransformer.js', '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
   ],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/tests/native/noStyles.js',
+    '\\.css$': '<rootDir>/tests/native/builtByMetro.js',
+    '^@/assets/generated/': '<rootDir>/tests/native/builtByMetro.js',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',

@@ -1,7 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type Path, type Resolver } from 'react-hook-form';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+} from 'react-hook-form';
 import { z } from 'zod';
 import { useUser } from '@/context/AccountContext';
 import { useDatabase, useLiveQuery } from '@/context/DatabaseContext';
@@ -43,11 +50,16 @@ function LoadedForm<Row extends StoredEntry, Entry, Values extends FieldValues>(
     defaultValues: toValues(before) as DefaultValues<Values>,
     resolver: zodResolver(schema) as Resolver<Values, unknown, Entry>,
   });
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, isSubmitted, isSubmitting, errors } = form.formState;
   const guard = useLeaveGuard(isDirty);
   const [deleting, setDeleting] = useState(false);
   // It stays set after a save, since a second tap can land while the screen slides away.
   const sent = useRef(false);
+
+  // A change to one field can settle another's error, as a later bedtime does the wake time's.
+  const typed = JSON.stringify(useWatch({ control: form.control }));
+  const recheck = useEffectEvent(() => isSubmitted && void form.trigger());
+  useEffect(() => void recheck(), [typed]);
 
   const save = async (entry: Entry): Promise<void> => {
     if (sent.current) return;

@@ -25,7 +25,7 @@ export function sleepIntervals({ bedtime, wakeTime, naps }: SleepEntry): Interva
     Interval.fromDateTimes(DateTime.fromISO(bedtime), DateTime.fromISO(wakeTime)),
     ...naps.map(({ start, durationMin }) => {
       const from = DateTime.fromISO(start);
-      return Interval.fromDateTimes(from, from.plus({ minutes: durationMin || 0 }));
+      return Interval.fromDateTimes(from, DateTime.fromMillis(from.toMillis() + durationMin * 60_000));
     }),
   ];
 }

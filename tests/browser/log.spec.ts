@@ -1,0 +1,153 @@
+import { gameLogs, injuries } from '@/db/schema/logs';
+import { game, injury } from '../support/logEntries';
+import { button, openAsAdult } from './support/account';
+import { expect, goBack, openTab, shown, test } from './support/app';
+import {
+  addEntry,
+  daysAgo,
+  entries,
+  errorAt,
+  field,
+  fillForm,
+  openSegment,
+  saveForm,
+  seedLog,
+  swipeLeft,
+} from './support/logs';
+import { runSql } from './support/results';
+
+const answer = (page, name) => page.getByRole('alertdialog').getByRole('button', { name }).click();
+
+test.beforeEach(({ page }) => openAsAdult(page));
+
+test('a swipe edits or deletes, a tap opens, and deleting asks first', async ({ page }) => {
+  await seedLog(page, gameLogs, [game()]);
+  await openSegment(page, 'Games');
+  await expect(entries(page)).toHaveCount(1);
+
+  await swipeLeft(entries(page));
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Points')).toHaveValue('14');
+  await saveForm(page, { 'Opponent (optional)': `<b>O'Neil</b>`, Points: '1' });
+  await expect(entries(page)).toHaveText([/vs <b>O'Neil<\/b>.*1 point · 6 rebounds/]);
+
+  await entries(page).click();
+  await button(page, 'Delete game').click();
+  await answer(page, 'Cancel');
+  await goBack(page);
+  await expect(entries(page)).toHaveCount(1);
+
+  await swipeLeft(entries(page));
+  await button(page, 'Delete').click();
+  await answer(page, 'Delete');
+  await expect(shown(page, 'No games yet')).toBeVisible();
+});
+
+test('what was typed survives going back and a failed save, and a double tap saves once', async ({
+  page,
+}) => {
+  await openSegment(page, 'Games');
+  await button(page, 'Add game').click();
+  await fillForm(page, { 'Minutes played': '31' });
+  await goBack(page);
+  await answer(page, 'Keep editing');
+
+  await runSql(
+    page,
+    "create trigger full before insert on game_logs begin select raise(fail, 'disk full'); end",
+  );
+  await saveForm(page);
+  await expect(shown(page, /could not be saved/)).toBeVisible();
+  await expect(field(page, 'Minutes played')).toHaveValue('31');
+
+  await runSql(page, 'drop trigger full');
+  await button(page, 'Save').dblclick();
+  await expect(entries(page)).toHaveText([/31 min/]);
+
+  await entries(page).click();
+  await fillForm(page, { 'Minutes played': '5' });
+  await goBack(page);
+  await answer(page, 'Discard');
+  await expect(entries(page)).toHaveText([/31 min/]);
+});
+
+test('a night across midnight is saved with its naps', async ({ page }) => {
+  await openSegment(page, 'Sleep');
+  await button(page, 'Add sleep').click();
+  await button(page, 'Add nap').click();
+  await button(page, 'Add nap').click();
+  await saveForm(page, {
+    Date: '2024-05-10',
+    Bedtime: '11:00',
+    'Wake time': '07:00',
+    'Nap 2 start': '14:00',
+    'Nap 2 minutes': '25',
+  });
+  await expect(errorAt(page, 'Wake time')).toContainText('at most 16 hours');
+  await expect(errorAt(page, 'Quality')).toHaveText('Rate your sleep from 1 to 5');
+  await expect(errorAt(page, 'Nap 1 start')).toHaveText('Choose a time');
+
+  await button(page, 'Remove nap 1').click();
+  await fillForm(page, { Bedtime: '23:00', Quality: '4' });
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await saveForm(page);
+  await expect(entries(page)).toHaveText([
+    /^8 h.*11:00\sPM to 7:00\sAM · Quality 4\/5 · 1 nap, 25 min.*May 10, 2024/,
+  ]);
+});
+
+test('metric entry works, and an edit in other units changes no value', async ({ page }) => {
+  const useUnits = async (name) => {
+    await openTab(page, 'Settings');
+    await page.getByRole('radio', { name }).click();
+    await openSegment(page, 'Body');
+  };
+  const stored = () => runSql(page, 'select height_in, weight_lb from body_measurements');
+  await useUnits('Metric');
+  await addEntry(page, 'measurement', { 'Height (cm)': '1,80', 'Weight (kg)': '72,5' });
+  await expect(errorAt(page, 'Height (cm)')).toHaveText('Height must be between 91.5 and 243.8 cm');
+  await saveForm(page, { 'Height (cm)': '180' });
+  await expect(entries(page)).toHaveText([/180\.0 cm · 72\.5 kg/]);
+  const before = await stored();
+
+  await useUnits('Imperial');
+  await entries(page).click();
+  await expect(field(page, 'Height (in)')).toHaveValue('70.87');
+  await saveForm(page, { Date: '2024-05-10' });
+  await expect(entries(page)).toHaveText([/70\.9 in · 159\.8 lb.*May 10, 2024/]);
+  expect(await stored()).toEqual(before);
+});
+
+test('onset and rehab dates stay in order, and deleting an injury returns to the list', async ({ page }) => {
+  await seedLog(page, injuries, [injury('2024-05-10')]);
+  await openSegment(page, 'Injuries');
+  await entries(page).click();
+  await addEntry(page, 'rehab session', { Date: '2024-05-09', Minutes: '20', 'Pain after': '2' });
+  await expect(errorAt(page, 'Date')).toContainText('cannot be before the onset');
+  await saveForm(page, { Date: '2024-05-11' });
+
+  await button(page, 'Edit or change status').click();
+  await saveForm(page, { 'Onset date': '2024-05-12' });
+  await expect(errorAt(page, 'Onset date')).toContainText('cannot be after the first rehab session');
+
+  await button(page, 'Delete injury').click();
+  await answer(page, 'Delete');
+  await expect(shown(page, 'No injuries')).toBeVisible();
+});
+
+test('a long list draws only the rows nearby, and scrolls to its oldest', async ({ page }) => {
+  const games = Array.from({ length: 130 }, (_, days) => ({
+    ...game(daysAgo(days)),
+    opponent: `Team ${days}`,
+  }));
+  await seedLog(page, gameLogs, games);
+  await openSegment(page, 'Games');
+  await expect(entries(page).first()).toContainText('Team 0');
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2500);
+    await expect(shown(page, 'Basketball vs Team 129')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 90_000 });
+  expect(await entries(page).count()).toBeLessThan(80);
+});
