@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { ServerRefusal } from '@/utils/accountSchemas';
+import { backendAt } from './backend';
+
+const grant = { code: 'code', codeVerifier: 'verifier', redirectUri: 'athletedrills://signed-in' };
+
+async function serve(answer: RequestListener) {
+  const server = createServer(answer).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close().closeAllConnections());
+  return `http://127.0.0.1:${server.address().port}`;
+}
+
+it('does not open the browser when the backend is down', async () => {
+  const authorize = vi.fn();
+  const url = await serve((_request, response) => response.writeHead(502).end());
+  await expect(backendAt(url, authorize).signIn()).rejects.toThrow('502');
+  expect(authorize).not.toHaveBeenCalled();
+});
+
+it('takes a Wi-Fi login page for neither a sign-in, a saved user nor a deletion', async () => {
+  const backend = backendAt(
+    await serve((_request, response) => response.end('<h1>Log in</h1>')),
+    async () => grant,
+  );
+  await expect(backend.signIn()).rejects.toThrow();
+  await expect(
+    backend.createUser('token', { birthDate: '2000-01-01', today: '2027-01-01', units: 'metric' }),
+  ).rejects.toThrow();
+  await expect(backend.deleteAccount('token', 'subject')).rejects.toThrow();
+});
+
+it('sends the token as a bearer header, and names a refusal', async () => {
+  const url = await serve((request, response) => {
+    const message = `${request.method} ${request.url} ${request.headers.authorization}`;
+    response.writeHead(401).end(JSON.stringify({ code: 'sign_in_required', message }));
+  });
+  await expect(backendAt(`${url}/`, async () => grant).deleteAccount('token', 'me')).rejects.toStrictEqual(
+    new ServerRefusal('sign_in_required', 'DELETE /me?subject=me Bearer token'),
+  );
+});
