@@ -1,6 +1,6 @@
 import type { Box, Picture, Size } from '../../frames/types';
 
-/** Part of a frame, with its colour at the same size as its brightness. */
+/** Part of a frame, with an even width and height. Its colour is half the size, as in the video. */
 export interface View extends Size {
   y: Uint8Array;
   u: Uint8Array;
@@ -8,7 +8,7 @@ export interface View extends Size {
 }
 
 export function viewOf(picture: Picture, box: Box, size: Size): View {
-  const { u, v } = picture.chroma(box, size);
+  const { u, v } = picture.chroma(box, { width: size.width / 2, height: size.height / 2 });
   return { ...size, y: picture.luma(box, size).data, u: u.data, v: v.data };
 }
 
@@ -39,23 +39,34 @@ const RESTLESS_MARGIN = 2.5;
 /** The share of a pixel by which an edge may slip in a steadied view. */
 const EDGE_SLIP = 0.2;
 
+/** Without branches, which noise would make unpredictable. */
+const lesser = (a: number, b: number): number => b + ((a - b) & ((a - b) >> 31));
+const greater = (a: number, b: number): number => a - ((a - b) & ((a - b) >> 31));
+const gap = (a: number, b: number): number => ((a - b) ^ ((a - b) >> 31)) - ((a - b) >> 31);
+
 function medianOfFive([a, b, c, d, e]: Uint8Array[]): Uint8Array {
   const middle = new Uint8Array(a.length);
   for (let i = 0; i < middle.length; i++) {
-    const low = Math.max(Math.min(a[i], b[i]), Math.min(c[i], d[i]));
-    const high = Math.min(Math.max(a[i], b[i]), Math.max(c[i], d[i]));
-    middle[i] = Math.max(Math.min(low, high), Math.min(Math.max(low, high), e[i]));
+    const low = greater(lesser(a[i], b[i]), lesser(c[i], d[i]));
+    const high = lesser(greater(a[i], b[i]), greater(c[i], d[i]));
+    middle[i] = greater(lesser(low, high), lesser(greater(low, high), e[i]));
   }
   return middle;
 }
 
 /** Each pixel's difference in brightness and colour, capped at 255. */
-export function changeFrom(still: View, { y, u, v }: View): Uint8ClampedArray {
+export function changeFrom(still: View, { width, height, y, u, v }: View): Uint8Array {
   const { y: stillY, u: stillU, v: stillV } = still;
-  const change = new Uint8ClampedArray(y.length);
-  for (let i = 0; i < y.length; i++) {
-    change[i] =
-      Math.abs(y[i] - stillY[i]) + COLOUR_WEIGHT * (Math.abs(u[i] - stillU[i]) + Math.abs(v[i] - stillV[i]));
+  const change = new Uint8Array(y.length);
+  for (let row = 0, cell = 0; row < height; row += 2) {
+    for (let i = row * width, end = i + width; i < end; i += 2, cell++) {
+      const colour = COLOUR_WEIGHT * (gap(u[cell], stillU[cell]) + gap(v[cell], stillV[cell]));
+      const below = i + width;
+      change[i] = lesser(255, colour + gap(y[i], stillY[i]));
+      change[i + 1] = lesser(255, colour + gap(y[i + 1], stillY[i + 1]));
+      change[below] = lesser(255, colour + gap(y[below], stillY[below]));
+      change[below + 1] = lesser(255, colour + gap(y[below + 1], stillY[below + 1]));
+    }
   }
   return change;
 }
@@ -65,7 +76,7 @@ export function backdropOf(samples: readonly View[]): Backdrop {
   const { width, height } = samples[0];
   const [y, u, v] = (['y', 'u', 'v'] as const).map((key) => medianOfFive(samples.map((view) => view[key])));
   const still = { width, height, y, u, v };
-  const usual = medianOfFive(samples.map((view) => new Uint8Array(changeFrom(still, view).buffer)));
+  const usual = medianOfFive(samples.map((view) => changeFrom(still, view)));
   let brightest = 0;
   for (let i = 0; i < y.length; i++) brightest = Math.max(brightest, y[i]);
   const noise = Math.max(NOISE.levels, NOISE.share * brightest);

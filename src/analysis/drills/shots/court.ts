@@ -20,49 +20,66 @@ interface Spot {
   radiusM: number;
 }
 
-/** From the picture to the floor, for a level camera at this height. */
-function floorMap(frame: Box, rimHeightM: number, cameraHeightM: number): (point: Point) => Spot {
+interface Heights {
+  rimM: number;
+  cameraM: number;
+}
+
+const horizonOf = ({ rimM, cameraM }: Heights): number => (rimM - cameraM) / RIM_WIDTH_M;
+
+/** From the picture to the floor, for a level camera. */
+function floorMap(frame: Box, heights: Heights): (point: Point) => Spot {
   const axisX = centreOf(frame).x;
   const hoopDistanceM = FOCAL_LENGTH * Math.max(frame.width, frame.height) * RIM_WIDTH_M;
-  const horizonY = (rimHeightM - cameraHeightM) / RIM_WIDTH_M;
   return ({ x, y }) => {
-    // Above the horizon there is no floor: such a point is taken as very far away.
-    const depth = cameraHeightM / Math.max(RIM_WIDTH_M * (y - horizonY), 0.1 * cameraHeightM);
+    const belowHorizonM = RIM_WIDTH_M * (y - horizonOf(heights));
+    // Above the horizon there is no floor: such a point is taken as ten times as far as the hoop.
+    const depth = 1 / Math.max(belowHorizonM / heights.cameraM, 0.1);
     const acrossM = ((x - axisX) * depth + axisX) * RIM_WIDTH_M;
     const nearerM = (1 - depth) * hoopDistanceM;
     return { bearing: Math.atan2(acrossM, nearerM), radiusM: Math.hypot(acrossM, nearerM) };
   };
 }
 
-function likeliestFloorMap(marks: readonly Point[], frame: Box): (point: Point) => Spot {
+/** The heights that best put the marks on a circle around the hoop, without being far from the usual ones. */
+function likeliestHeights(marks: readonly Point[], frame: Box): Heights {
   const oddness = (value: number, { usual, spread }: typeof RIM_HEIGHT_M): number =>
     ((value - usual) / spread) ** 2;
-  const misfit = ([rimM, cameraM]: [number, number]): number =>
-    oddness(rimM, RIM_HEIGHT_M) +
-    oddness(cameraM, CAMERA_HEIGHT_M) +
-    sum(
-      marks.map(floorMap(frame, rimM, cameraM)),
-      ({ radiusM }) => (Math.log(radiusM / LINE_RADIUS_M) / MARK_SPREAD) ** 2,
-    );
-  const heights = least(cross(range(1.5, 4.5, 0.04), range(0.1, 5, 0.05)), misfit);
-  return floorMap(frame, ...(heights ?? [RIM_HEIGHT_M.usual, CAMERA_HEIGHT_M.usual]));
+  const offCircle = ({ radiusM }: Spot): number => (Math.log(radiusM / LINE_RADIUS_M) / MARK_SPREAD) ** 2;
+  const misfit = (heights: Heights): number =>
+    oddness(heights.rimM, RIM_HEIGHT_M) +
+    oddness(heights.cameraM, CAMERA_HEIGHT_M) +
+    sum(marks.map(floorMap(frame, heights)), offCircle);
+  const candidates = cross(range(1.5, 4.5, 0.04), range(0.1, 5, 0.05), (rimM, cameraM) => ({
+    rimM,
+    cameraM,
+  }));
+  return least(candidates, misfit) ?? candidates[0];
 }
 
 const byBearing = bisector((spot: Spot) => spot.bearing);
 
-/**
- * Returns a function that says how many metres behind the three-point line a place on the floor is. On the
- * floor the line is nearly a circle, so it is joined up, and carried past its last marks, there and not in
- * the picture. All arguments are in rim widths.
- */
-export function threePointLine(marks: readonly Point[], frame: Box): (feet: Point) => number {
-  const toFloor = likeliestFloorMap(marks, frame);
+/** The floor as the athlete's marks show it. All points are in rim widths. */
+export interface Court {
+  /** How many metres behind the three-point line a place on the floor is: negative inside it. */
+  behindLineM(feet: Point): number;
+  /** How high above the floor a point is, given how much larger things look there than at the hoop. */
+  heightM(point: Point, scale: number): number;
+}
+
+/** On the floor the line is nearly a circle, so it is joined up, and carried past its last marks, there. */
+export function courtFrom(marks: readonly Point[], frame: Box): Court {
+  const heights = likeliestHeights(marks, frame);
+  const toFloor = floorMap(frame, heights);
   const line = marks.map(toFloor).sort((a, b) => a.bearing - b.bearing);
-  return (feet) => {
-    const { bearing, radiusM } = toFloor(feet);
-    const next = byBearing.left(line, bearing);
-    const [from, to] = [line[Math.max(0, next - 1)], line[Math.min(line.length - 1, next)]];
-    const share = from === to ? 0 : (bearing - from.bearing) / (to.bearing - from.bearing);
-    return radiusM - lerp(from.radiusM, to.radiusM, share);
+  return {
+    behindLineM(feet) {
+      const { bearing, radiusM } = toFloor(feet);
+      const next = byBearing.left(line, bearing);
+      const [from, to] = [line[Math.max(0, next - 1)], line[Math.min(line.length - 1, next)]];
+      const share = from === to ? 0 : (bearing - from.bearing) / (to.bearing - from.bearing);
+      return radiusM - lerp(from.radiusM, to.radiusM, share);
+    },
+    heightM: ({ y }, scale) => heights.cameraM + ((horizonOf(heights) - y) * RIM_WIDTH_M) / scale,
   };
 }

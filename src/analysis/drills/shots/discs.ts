@@ -27,7 +27,7 @@ const SURROUND = 0.85;
 interface Movement {
   width: number;
   height: number;
-  change: Uint8ClampedArray;
+  change: Uint8Array;
   weights: Uint8Array;
   /** Summed-area table of `weights`, with a leading row and column of zeros. */
   sums: Int32Array;

@@ -1,28 +1,32 @@
-import { least, median } from 'd3-array';
+import { least, median, range } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
 import type { Point } from '../../contract';
 import { clamp, distance, squareAround } from '../../maths/geometry';
 import { type Arc, firstOf, lastOf } from './arcs';
 import { backdropOf, type View, viewOf } from './backdrop';
+import type { Court } from './court';
 import { findDiscs } from './discs';
 import { BALL_WIDTH, boxInPixels, frameAround, GRAVITY, type Sighting } from './hoop';
 import { type Snapshot, snapshotNear } from './recentPictures';
 
-/** Where a shot left the hands, in rim widths. */
-export interface Release extends Point {
+/** The ball at one moment, in rim widths. */
+export interface FlightPoint extends Point {
   timeSec: number;
   /** How much larger things look there than at the hoop. */
   scale: number;
 }
 
+type Flight = (timeSec: number) => FlightPoint;
+
 /** The end of an approach is surely free flight; its start may still be in the hands. */
 const SURE_FLIGHT_SEC = 0.4;
-/** Longer than a high three-pointer stays in the air. */
+/** From a lay-up to longer than a high three-pointer stays in the air. */
+const MIN_FLIGHT_SEC = 0.2;
 const MAX_FLIGHT_SEC = 2;
-/** Unseen in the frame for this long, the ball is in the hands. */
-const LOST_SEC = 0.35;
+/** Lower than this, the ball is in the hands, and following it further picks up heads and elbows. */
+const RELEASE_HEIGHT_M = 2.2;
 /** How far from its predicted place to look, in rim widths, and how that grows each second unseen. */
-const SEARCH = { reach: 0.35, growth: 3.5 };
+const SEARCH = { reach: 0.6, growth: 3 };
 /** Samples to a ball's width. */
 const DETAIL = 7;
 /** The moments, before and after a snapshot, that make its backdrop. */
@@ -33,7 +37,7 @@ const SPREAD = { place: 0.06, gravity: 0.15 * GRAVITY, nearing: 0.4 };
 const SCALES = [0.6, 4] as const;
 
 /** Fits a thrown ball seen in perspective: a parabola, divided by a distance that changes steadily. */
-function fitFlight(sightings: Arc): (timeSec: number) => Release {
+function fitFlight(sightings: Arc): Flight {
   const { timeSec: endSec } = lastOf(sightings);
   const [nearingWeight, gravityWeight] = [SPREAD.place / SPREAD.nearing, SPREAD.place / SPREAD.gravity];
   const rows = sightings.flatMap(({ x, y, timeSec }) => {
@@ -57,13 +61,13 @@ function fitFlight(sightings: Arc): (timeSec: number) => Release {
 }
 
 function ballNear(
-  expected: Release,
+  expected: FlightPoint,
   reach: number,
   ballWidth: number,
   snapshots: readonly Snapshot[],
 ): Sighting | undefined {
   const area = squareAround(expected, 2 * (reach + ballWidth));
-  const side = Math.round((area.width / ballWidth) * DETAIL);
+  const side = 2 * Math.round(((area.width / ballWidth) * DETAIL) / 2);
   const viewAt = (sec: number): View => {
     const { picture, hoop } = snapshotNear(snapshots, expected.timeSec + sec);
     return viewOf(picture, boxInPixels(hoop, area), { width: side, height: side });
@@ -81,8 +85,12 @@ function ballNear(
     : undefined;
 }
 
-/** Follows a shot back from the hoop. Undefined when it came from outside the frame, or from before the clip. */
-export function traceRelease(approach: Arc, snapshots: readonly Snapshot[]): Release | undefined {
+/** Follows a shot back from the hoop, as far as it can be seen, and returns the flight that fits. */
+function traceFlight(
+  approach: Arc,
+  snapshots: readonly Snapshot[],
+  inHands: (ball: FlightPoint) => boolean,
+): Flight {
   const { timeSec: arrivedSec } = lastOf(approach);
   const known = approach.filter(
     ({ timeSec }, i) => timeSec >= arrivedSec - SURE_FLIGHT_SEC || i >= approach.length - 3,
@@ -92,20 +100,28 @@ export function traceRelease(approach: Arc, snapshots: readonly Snapshot[]): Rel
     ({ timeSec }) => timeSec < firstOf(known).timeSec && timeSec > arrivedSec - MAX_FLIGHT_SEC,
   );
   let flight = fitFlight(known);
-  let inFrameSec = firstOf(known).timeSec;
-  for (const { timeSec, hoop, picture } of earlier.reverse()) {
+  for (const { timeSec } of earlier.reverse()) {
     const expected = flight(timeSec);
-    if (expected.y < frameAround(hoop, picture).y) inFrameSec = timeSec;
-    if (inFrameSec - timeSec > LOST_SEC) break;
+    if (inHands(expected)) break;
     const reach =
       (SEARCH.reach + SEARCH.growth * (firstOf(known).timeSec - timeSec)) * Math.sqrt(expected.scale);
     const found = ballNear(expected, reach, widthAtHoop * expected.scale, snapshots);
     if (!found) continue;
     known.unshift(found);
     flight = fitFlight(known);
-    inFrameSec = timeSec;
   }
-  const [first, second] = known;
-  const wasRising = second.y < first.y;
-  return wasRising ? { ...flight(first.timeSec), x: first.x, y: first.y } : undefined;
+  return flight;
+}
+
+/** Where the shot left the hands. Undefined when its flight leads back to nobody's reach. */
+export function traceRelease(
+  approach: Arc,
+  snapshots: readonly Snapshot[],
+  court: Court,
+): FlightPoint | undefined {
+  const inHands = (ball: FlightPoint): boolean => court.heightM(ball, ball.scale) <= RELEASE_HEIGHT_M;
+  const flight = traceFlight(approach, snapshots, inHands);
+  return range(MIN_FLIGHT_SEC, MAX_FLIGHT_SEC, 0.02)
+    .map((sec) => flight(lastOf(approach).timeSec - sec))
+    .find(inHands);
 }

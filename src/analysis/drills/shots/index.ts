@@ -1,4 +1,3 @@
-import { min } from 'd3-array';
 import { shootingPercent } from '@/utils/shootingPercent';
 import type { Shot } from '../../contract';
 import { measured } from '../../evidence';
@@ -6,14 +5,12 @@ import { roundTo } from '../../maths/geometry';
 import { Refusal } from '../../refusal';
 import type { Drill, DrillContext } from '../types';
 import { feetEvidence, filmingEvidence, lineEvidence, verdictEvidence } from './confidence';
-import { threePointLine } from './court';
+import { courtFrom } from './court';
 import { frameAround, type Hoop, hoopBetween, toRimWidths } from './hoop';
 import { type WatchedShot, watchShots } from './watchShots';
 
 /** With fewer pixels than this to a rim, the ball is under four across. */
 const MIN_RIM_PIXELS = 8;
-/** Toes are placed to about this many metres, so a shot any nearer the line could be a two or a three. */
-const ON_LINE_M = 0.1;
 
 function markedHoop({ marks: { rim } }: DrillContext): Hoop {
   const hoop = rim && hoopBetween(rim);
@@ -34,7 +31,7 @@ function tally(shots: WatchedShot[]): { makes: number; unclear: number; highligh
 }
 
 export const freeThrows: Drill<'free_throws'> = async (context) => {
-  const { shots, filming } = await watchShots(context, markedHoop(context), false);
+  const { shots, filming } = await watchShots(context, markedHoop(context));
   const totals = tally(shots);
   const attempts = shots.length;
   return measured<'free_throws'>(
@@ -47,15 +44,13 @@ export const freeThrows: Drill<'free_throws'> = async (context) => {
 export const shootaround: Drill<'shootaround'> = async (context) => {
   const hoop = markedHoop(context);
   const arc = context.marks.arc?.map((mark) => toRimWidths(hoop, mark));
-  const { shots, filming } = await watchShots(context, hoop, arc !== undefined);
+  const court = arc && courtFrom(arc, frameAround(hoop, context.clip));
+  const { shots, filming } = await watchShots(context, hoop, court);
   const totals = tally(shots);
-  const behindLine = arc && threePointLine(arc, frameAround(hoop, context.clip));
-  // Both feet must be behind the line, so the one nearer the hoop decides.
-  const marginsM = shots.map(({ feet }) => behindLine && feet && min(feet, behindLine));
-  const split = shots.map((shot, i) => ({ ...plainShot(shot), three: (marginsM[i] ?? 0) > 0 }));
+  const split = shots.map((shot) => ({ ...plainShot(shot), three: shot.placing?.three ?? false }));
   const threes = split.filter((shot) => shot.three);
-  const unplaced = arc ? marginsM.filter((margin) => margin === undefined).length : 0;
-  const onLine = marginsM.filter((margin) => margin !== undefined && Math.abs(margin) < ON_LINE_M).length;
+  const unplaced = shots.filter(({ placing }) => court && !placing).length;
+  const onLine = shots.filter(({ placing }) => placing?.onLine).length;
   return measured<'shootaround'>(
     shootingPercent(totals.makes, shots.length),
     {

@@ -1,15 +1,14 @@
-import type { Point } from '../../contract';
 import { frameIndices } from '../../frames/select';
 import { distance } from '../../maths/geometry';
 import type { DrillContext } from '../types';
 import { type Arc, ArcLinker } from './arcs';
 import { type Attempt, AttemptLog } from './attempts';
-import { traceRelease } from './flight';
+import type { Court } from './court';
 import type { Hoop } from './hoop';
 import { HoopLock } from './hoopLock';
 import { type Glimpse, HoopWatcher } from './hoopWatcher';
 import { RecentPictures } from './recentPictures';
-import { shooterFeet } from './shooter';
+import { placeShooter, type Placing } from './shooter';
 import { judge, type NetSample, type Verdict } from './verdict';
 
 /** A falling ball moves about its own width between frames at this rate; more frames add nothing. */
@@ -18,8 +17,8 @@ const WATCH_HZ = 30;
 const CLOSE_UP_SHARE = 0.18;
 
 export interface WatchedShot extends Verdict {
-  /** The shooter's toes in rim widths, when they were looked for and found. */
-  feet?: Point[];
+  /** Absent when there is no line, or the shooter's feet could not be seen. */
+  placing?: Placing;
 }
 
 /** How well the hoop could be watched. */
@@ -35,10 +34,11 @@ export interface Filming {
 
 /** One pass over the clip. It keeps a few seconds of pictures, and a few numbers for each frame. */
 export async function watchShots(
-  { clip, people, onProgress }: DrillContext,
+  context: DrillContext,
   marked: Hoop,
-  needsFeet: boolean,
+  court?: Court,
 ): Promise<{ shots: WatchedShot[]; filming: Filming }> {
+  const { clip, onProgress } = context;
   const indices = frameIndices(clip, { maxHz: WATCH_HZ });
   const durationSec = clip.times[clip.times.length - 1] - clip.times[0];
   const closeUp = marked.width >= CLOSE_UP_SHARE * Math.max(clip.width, clip.height);
@@ -48,7 +48,7 @@ export async function watchShots(
   const log = new AttemptLog(closeUp);
   const recent = new RecentPictures();
   const net: NetSample[] = [];
-  const feet = new Map<Attempt, Point[] | undefined>();
+  const placings = new Map<Attempt, Placing | undefined>();
   let hoop = marked;
   let drift = 0;
 
@@ -60,15 +60,15 @@ export async function watchShots(
   async function record(arcs: Arc[]): Promise<void> {
     for (const attempt of arcs.flatMap((arc) => log.add(arc) ?? [])) {
       drift = Math.max(drift, distance(hoop.centre, marked.centre) / marked.width);
-      const release = needsFeet ? traceRelease(attempt.approach, recent.snapshots) : undefined;
-      if (release) feet.set(attempt, await shooterFeet(people, release, recent.snapshots));
+      if (court)
+        placings.set(attempt, await placeShooter(context, court, attempt.approach, recent.snapshots));
     }
   }
 
   let done = 0;
   for await (const { picture, timeSec } of clip.frames(indices)) {
     hoop = lock.follow(picture, timeSec);
-    if (needsFeet) recent.add(picture, hoop, timeSec);
+    if (court) recent.add(picture, hoop, timeSec);
     await record(watcher.add(picture, hoop, timeSec).flatMap(link));
     onProgress(++done / indices.length);
   }
@@ -76,7 +76,7 @@ export async function watchShots(
 
   const shots = judge(log.attempts, net, closeUp).map((verdict, i) => ({
     ...verdict,
-    feet: feet.get(log.attempts[i]),
+    placing: placings.get(log.attempts[i]),
   }));
   const framesPerSec = (indices.length - 1) / durationSec;
   return {
