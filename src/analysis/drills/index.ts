@@ -1,8 +1,12 @@
 import type { DrillCode } from '@/constants/drills';
 import { freeThrows, shootaround } from './shots';
+import { timeDash, timeShuttle } from './runs';
 import type { Drill } from './types';
 
 export const DRILL_ANALYSES: { [Code in DrillCode]?: Drill<Code> } = {
+  dash_10m: timeDash,
+  shuttle_5105: timeShuttle,
+
   free_throws: freeThrows,
   shootaround,
 };

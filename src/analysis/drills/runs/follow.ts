@@ -1,0 +1,67 @@
+import type { Point } from '../../contract';
+import type { Size } from '../../frames/types';
+import { peakOffset } from '../../tracking/match';
+import type { View } from './view';
+
+/** A cell this unlike its original has been covered or has changed shape, and counts no further. */
+const MAX_SQUARED_LEVELS = 60 ** 2;
+const MAX_CLIMB_STEPS = 12;
+
+/** Any set of cells in one view. Leaving the scenery out keeps it from holding a slow start back. */
+export interface Patch extends Size {
+  view: View;
+  cells: Point[];
+}
+
+function mismatch(
+  { view: [y0, u0, v0], cells, width, height }: Patch,
+  [y, u, v]: View,
+  shift: Point,
+): number {
+  let total = 0;
+  for (const cell of cells) {
+    const column = cell.x + shift.x;
+    const row = cell.y + shift.y;
+    const from = cell.y * width + cell.x;
+    const to = row * width + column;
+    const inside = column >= 0 && column < width && row >= 0 && row < height;
+    const squares = inside
+      ? (y[to] - y0[from]) ** 2 + (u[to] - u0[from]) ** 2 + (v[to] - v0[from]) ** 2
+      : Infinity;
+    total += Math.min(MAX_SQUARED_LEVELS, squares);
+  }
+  return total;
+}
+
+/** Walks downhill from a guess, looking two cells around so that stripes and noise do not trap it. */
+function findPatch(patch: Patch, view: View, guess: Point): Point {
+  const known = new Map<string, number>();
+  function fitAt(x: number, y: number): number {
+    const fit = known.get(`${x},${y}`) ?? -mismatch(patch, view, { x, y });
+    known.set(`${x},${y}`, fit);
+    return fit;
+  }
+  let best = { x: Math.round(guess.x), y: Math.round(guess.y) };
+  for (let step = 0, centre; step < MAX_CLIMB_STEPS && centre !== best; step++) {
+    centre = best;
+    for (let y = centre.y - 2; y <= centre.y + 2; y++) {
+      for (let x = centre.x - 2; x <= centre.x + 2; x++)
+        if (fitAt(x, y) > fitAt(best.x, best.y)) best = { x, y };
+    }
+  }
+  const { x, y } = best;
+  return {
+    x: x + peakOffset(fitAt(x - 1, y), fitAt(x, y), fitAt(x + 1, y)),
+    y: y + peakOffset(fitAt(x, y - 1), fitAt(x, y), fitAt(x, y + 1)),
+  };
+}
+
+/** How far a patch has moved in each view, in cells, working outwards from the view that it was cut from. */
+export function follow(patch: Patch, views: View[]): Point[] {
+  const origin = views.indexOf(patch.view);
+  const shifts = views.map(() => ({ x: 0, y: 0 }));
+  for (let i = origin; i < views.length; i++)
+    shifts[i] = findPatch(patch, views[i], shifts[Math.max(origin, i - 1)]);
+  for (let i = origin - 1; i >= 0; i--) shifts[i] = findPatch(patch, views[i], shifts[i + 1]);
+  return shifts;
+}

@@ -1,0 +1,98 @@
+import { extent, least, median, range } from 'd3-array';
+import { Matrix, solve } from 'ml-matrix';
+import { fitPolynomial } from '../../maths/fit';
+
+export interface Travel {
+  timeSec: number;
+  /** The trunk's place along the run's direction, in body heights. */
+  ahead: number;
+}
+
+export interface Onset {
+  startSec: number;
+  /** How far the first centimetres and the whole push disagree about the start: large after a slow lean. */
+  doubtSec: number;
+}
+
+/** Sway never covers this many body heights in this time, and the gentlest start soon does. */
+const LAUNCH = { heights: 0.1, withinSec: 0.2 };
+/** The start lies within this of that moment. */
+const MAX_PUSH_SEC = 0.6;
+/** Sway is near enough a straight line over this long. */
+const DRIFT_SEC = 0.25;
+/** A still start stays within this many body heights for this long, shortly before the push. */
+const HOLD = { heights: 0.035, forSec: 0.25, endsWithinSec: 0.3 };
+/** A sprinter's acceleration dies away with about this time constant. */
+const PUSH_FADE_SEC = 0.8;
+/** A body bends as it goes, so its travel is known only to this share, and never better than a millimetre or two. */
+const BENDING_SHARE = 0.15;
+const MIN_NOISE_HEIGHTS = 0.001;
+const SEARCH_STEP_SEC = 0.002;
+
+const during = (travel: Travel[], fromSec: number, toSec: number): Travel[] =>
+  travel.filter(({ timeSec }) => timeSec >= fromSec && timeSec <= toSec);
+
+/** Distance under a unit push that fades as speed builds. */
+function pushAfter(elapsedSec: number): number {
+  const fades = Math.max(0, elapsedSec) / PUSH_FADE_SEC;
+  return PUSH_FADE_SEC ** 2 * (fades - 1 + Math.exp(-fades));
+}
+
+/** The moment from which a push, on top of a steady drift, best explains the travel. */
+function fitPush(travel: Travel[], errorOf: (sample: Travel) => number): number {
+  const [firstSec, lastSec] = [travel[0].timeSec, travel[travel.length - 1].timeSec];
+  const targets = Matrix.columnVector(travel.map((sample) => sample.ahead / errorOf(sample)));
+  function misfitFrom(startSec: number): number {
+    const termsOf = (elapsedSec: number): number[] => [1, elapsedSec, pushAfter(elapsedSec)];
+    const design = new Matrix(
+      travel.map((s) => termsOf(s.timeSec - startSec).map((term) => term / errorOf(s))),
+    );
+    return design
+      .mmul(solve(design, targets, true))
+      .sub(targets)
+      .norm('frobenius');
+  }
+  return least(range(firstSec + SEARCH_STEP_SEC, lastSec, SEARCH_STEP_SEC), misfitFrom) ?? firstSec;
+}
+
+/** The first frame of the last stretch in which the trunk moves at a run's pace. */
+function launchOf(travel: Travel[]): Travel | undefined {
+  let launch: Travel | undefined;
+  for (const sample of travel) {
+    const [before] = during(travel, sample.timeSec - LAUNCH.withinSec, sample.timeSec);
+    if (sample.ahead - before.ahead >= LAUNCH.heights) launch ??= sample;
+    else if (launch && sample.ahead < launch.ahead - LAUNCH.heights) launch = undefined;
+  }
+  return launch;
+}
+
+function heldStill(travel: Travel[], startSec: number): boolean {
+  return during(travel, startSec - HOLD.endsWithinSec, startSec).some(({ timeSec }) => {
+    const [low = 0, high = 0] = extent(during(travel, timeSec - HOLD.forSec, timeSec), ({ ahead }) => ahead);
+    return timeSec - HOLD.forSec >= travel[0].timeSec && high - low <= HOLD.heights;
+  });
+}
+
+/**
+ * When the movement that becomes the run began, between frames. A threshold would fire a tenth of a second
+ * late, so the push is fitted and projected back. Undefined when the athlete was not still before it.
+ */
+export function onsetOf(travel: Travel[]): Onset | undefined {
+  const launch = launchOf(travel);
+  if (!launch) return undefined;
+  const leadUp = during(travel, launch.timeSec - MAX_PUSH_SEC, launch.timeSec);
+  const roughSec = fitPush(leadUp, () => 1);
+  if (!heldStill(travel, roughSec)) return undefined;
+
+  const before = during(travel, roughSec - DRIFT_SEC, roughSec);
+  const drift = fitPolynomial(
+    before.map(({ timeSec, ahead }) => ({ x: timeSec, y: ahead })),
+    1,
+  );
+  const noise = Math.max(MIN_NOISE_HEIGHTS, drift?.rms ?? 0);
+  const rest = median(before, ({ ahead }) => ahead) ?? 0;
+  const startSec = fitPush(during(travel, roughSec - DRIFT_SEC, launch.timeSec), ({ ahead }) =>
+    Math.hypot(noise, BENDING_SHARE * (ahead - rest)),
+  );
+  return { startSec, doubtSec: Math.abs(startSec - roughSec) };
+}

@@ -1,0 +1,90 @@
+import { max, sum } from 'd3-array';
+import { effortOf, type Leg, legsOf, passingSec, turnBetween } from './legs';
+import type { Mover } from './movers';
+import type { Path } from './paths';
+import type { RunRefusalCode } from './refusals';
+
+/** Places are metres from the first marker. */
+export interface RunRules {
+  lengthM: number;
+  startM: number;
+  finishM: number;
+  turns: number;
+  /** How far the trunk may be behind and ahead of the start line when set. */
+  setWithinM: { behind: number; ahead: number };
+  /** From a little under the best ever run, timed from first movement, to a walk. */
+  humanSec: { min: number; max: number };
+  /** Times under this are world class, so the cones are likelier to be misplaced. */
+  eliteSec: number;
+}
+
+const SHUTTLE_M = 9.144;
+
+export const DASH: RunRules = {
+  lengthM: 10,
+  startM: 0,
+  finishM: 10,
+  turns: 0,
+  setWithinM: { behind: 1.4, ahead: 0.7 },
+  humanSec: { min: 1.45, max: 5 },
+  eliteSec: 1.65,
+};
+
+export const SHUTTLE: RunRules = {
+  lengthM: SHUTTLE_M,
+  startM: SHUTTLE_M / 2,
+  finishM: SHUTTLE_M / 2,
+  turns: 2,
+  setWithinM: { behind: 1, ahead: 1 },
+  humanSec: { min: 3.6, max: 11 },
+  eliteSec: 4,
+};
+
+/** A stretched arm or leg touches a line from about a metre. A trunk that turns further off than this did not. */
+export const MAX_TURN_GAP_M = 1.4;
+/** A longer stop than this at a line ends the attempt. */
+const MAX_TURN_SEC = 1.5;
+
+/** Consecutive legs that might be the drill, as the survey saw them. */
+export interface Attempt {
+  legs: Leg[];
+  turns: Mover[];
+  /** How far from its line the trunk was at the shorter turn. */
+  turnGapM: number;
+  /** Either the rough moment of the finish, or why there is none to time. */
+  outcome: { finishSec: number } | { fault: RunRefusalCode };
+}
+
+/** In the order that a run meets them: an attempt that fails later got further. */
+const FAULTS: RunRefusalCode[] = ['not_at_start', 'no_still_start', 'short_turn', 'finish_not_reached'];
+
+function startFault(rules: RunRules, leg: Leg): RunRefusalCode | undefined {
+  if (rules.turns === 0 && leg.direction < 0) return 'not_at_start';
+  if (!leg.fromRest) return 'no_still_start';
+  const aheadM = leg.direction * (leg.from.alongM - rules.startM);
+  return aheadM > rules.setWithinM.ahead || -aheadM > rules.setWithinM.behind ? 'not_at_start' : undefined;
+}
+
+function attemptFrom(rules: RunRules, following: Leg[]): Attempt {
+  const legs = following.slice(0, 1);
+  for (const leg of following.slice(1, rules.turns + 1)) {
+    const last = legs[legs.length - 1];
+    if (leg.direction === last.direction || leg.from.timeSec - last.to.timeSec > MAX_TURN_SEC) break;
+    legs.push(leg);
+  }
+  const turns = legs.slice(1).map((leg, i) => turnBetween(legs[i], leg));
+  const turnGapM =
+    max(turns, ({ alongM }, i) => (legs[i].direction > 0 ? rules.lengthM - alongM : alongM)) ?? 0;
+  const finishSec = legs[rules.turns] && passingSec(legs[rules.turns], rules.finishM);
+  const fault = startFault(rules, legs[0]) ?? (turnGapM > MAX_TURN_GAP_M ? 'short_turn' : undefined);
+  const outcome = fault || finishSec === undefined ? { fault: fault ?? 'finish_not_reached' } : { finishSec };
+  return { legs, turns, turnGapM, outcome };
+}
+
+/** Every way of reading the paths as the drill, the likeliest first. */
+export function attemptsOn(rules: RunRules, paths: Path[]): Attempt[] {
+  const attempts = paths.map(legsOf).flatMap((legs) => legs.map((_, i) => attemptFrom(rules, legs.slice(i))));
+  const likelihoodOf = ({ legs, outcome }: Attempt): number =>
+    sum(legs, effortOf) * (1 + ('fault' in outcome ? FAULTS.indexOf(outcome.fault) : FAULTS.length) / 2);
+  return attempts.sort((a, b) => likelihoodOf(b) - likelihoodOf(a));
+}
