@@ -1,4 +1,5 @@
 import type { DrillCode } from '@/constants/drills';
+import { freestyleDribble, juggles } from './counts';
 import { freeThrows, shootaround } from './shots';
 import { timeDash, timeShuttle } from './runs';
 import type { Drill } from './types';
@@ -9,4 +10,6 @@ export const DRILL_ANALYSES: { [Code in DrillCode]?: Drill<Code> } = {
 
   free_throws: freeThrows,
   shootaround,
+  freestyle_dribble: freestyleDribble,
+  juggles,
 };
