@@ -52,8 +52,10 @@ export function sceneryPatches(plane: Plane): Box[] {
 }
 
 /** Prepares a reference picture, and returns a function that says how far the camera has moved since it. */
-export function cameraShiftFrom(reference: Plane): (plane: Plane, search: Search) => CameraShift {
-  const patches = sceneryPatches(reference);
+export function cameraShiftFrom(
+  reference: Plane,
+  patches: Box[] = sceneryPatches(reference),
+): (plane: Plane, search: Search) => CameraShift {
   return (plane, search) => {
     const matches = patches
       .map((patch) => matchPatch(reference, patch, plane, search))

@@ -1,0 +1,86 @@
+import { greatest, least, max } from 'd3-array';
+import type { Point } from '../../contract';
+import type { TurnedBox } from '../../frames/types';
+import { centreOf, distance, midpoint, squareAround } from '../../maths/geometry';
+import { JOINT } from '../../models/joints';
+import type { Landmark, People, Pose } from '../../models/types';
+import { type Excerpt, likelyHeight, type Still } from './excerpt';
+
+/** The trunk, thigh and shin make up this share of a person's height (Drillis and Contini). */
+const TRUNK_AND_LEG = 0.78;
+/** In body heights. */
+const CROP_SIDE = 1.4;
+const HEAD_TO_HIPS = 0.45;
+const MIN_PRESENCE = 0.5;
+/** As a share of its side: a crop this far off makes the landmarks worth finding again. */
+const MAX_CROP_ERROR = 0.2;
+
+export interface Leg {
+  hip: Landmark;
+  knee: Landmark;
+  ankle: Landmark;
+  heel: Landmark;
+  toe: Landmark;
+}
+
+/** The athlete in one still, in its pixels. */
+export interface Sighting {
+  timeSec: number;
+  legs: [Leg, Leg];
+  hips: Point;
+  shoulders: Point;
+  /** Standing height, from the lengths of the limbs. */
+  height: number;
+  crop: TurnedBox;
+}
+
+export const stillNear = (stills: Still[], atSec: number): Still =>
+  least(stills, ({ timeSec }) => Math.abs(timeSec - atSec)) ?? stills[0];
+
+export const lowestLeg = ({ legs }: Sighting): Leg => greatest(legs, ({ toe }) => toe.y) ?? legs[0];
+
+/** How far the lowest toe is above its level in another sighting, in pixels. */
+export const toeRise = (high: Sighting, low: Sighting): number =>
+  lowestLeg(low).toe.y - lowestLeg(high).toe.y;
+
+function sightingOf({ landmarks, nextCrop }: Pose, timeSec: number): Sighting {
+  const legOn = (side: 'left' | 'right'): Leg => ({
+    hip: landmarks[JOINT[`${side}Hip`]],
+    knee: landmarks[JOINT[`${side}Knee`]],
+    ankle: landmarks[JOINT[`${side}Ankle`]],
+    heel: landmarks[JOINT[`${side}Heel`]],
+    toe: landmarks[JOINT[`${side}Toe`]],
+  });
+  const legs: [Leg, Leg] = [legOn('left'), legOn('right')];
+  const hips = midpoint(legs[0].hip, legs[1].hip);
+  const shoulders = midpoint(landmarks[JOINT.leftShoulder], landmarks[JOINT.rightShoulder]);
+  const leg = max(legs, ({ hip, knee, ankle }) => distance(hip, knee) + distance(knee, ankle)) ?? 0;
+  const height = (distance(shoulders, hips) + leg) / TRUNK_AND_LEG;
+  return { timeSec, legs, hips, shoulders, height, crop: nextCrop };
+}
+
+/** Finds the pose in a guessed crop, and once more if that shows the guess to be poor. */
+export async function sight(people: People, still: Still, guess: TurnedBox): Promise<Sighting | undefined> {
+  let pose = await people.pose(still.picture, guess, 'full');
+  const { nextCrop } = pose;
+  const error = distance(centreOf(guess), centreOf(nextCrop)) + Math.abs(guess.width - nextCrop.width) / 2;
+  if (pose.presence >= MIN_PRESENCE && error > MAX_CROP_ERROR * nextCrop.width) {
+    pose = await people.pose(still.picture, nextCrop, 'full');
+  }
+  const sighting = sightingOf(pose, still.timeSec);
+  // The model can turn a body upside down, and be sure of it, when the head leaves the frame.
+  const upright = lowestLeg(sighting).toe.y > Math.max(sighting.hips.y, sighting.shoulders.y);
+  return pose.presence >= MIN_PRESENCE && upright ? sighting : undefined;
+}
+
+/** The athlete at the top of the arc: looked for where it moved, and failing that by their face. */
+export async function sightAtApex(people: People, excerpt: Excerpt): Promise<Sighting | undefined> {
+  const { arc, box, scale, stills } = excerpt;
+  const still = stillNear(stills, arc.apexSec);
+  const height = likelyHeight(arc) * scale;
+  const hips = { x: (arc.x - box.x) * scale, y: (arc.top - box.y) * scale + HEAD_TO_HIPS * height };
+  const sighting = await sight(people, still, squareAround(hips, CROP_SIDE * height));
+  if (sighting) return sighting;
+  const [person] = await people.find(still.picture);
+  return person && sight(people, still, person.crop);
+}

@@ -1,0 +1,144 @@
+import { max, mean } from 'd3-array';
+import type { People } from '../../models/types';
+import { lowestLeg, type Sighting, sightAtApex, toeRise } from './body';
+import type { JumpQuality } from './confidence';
+import type { Excerpt } from './excerpt';
+import type { Miss } from './refusals';
+import { dropIn } from './scale';
+import {
+  findStance,
+  type Flight,
+  fromApex,
+  LANDING,
+  leftTheFloor,
+  type Side,
+  sightBelow,
+  stillAt,
+  TAKEOFF,
+} from './stance';
+import { checkByToes, type CheckedEnd, type End, gapAt, timeBySole } from './timing';
+
+export interface Jump {
+  takeoffSec: number;
+  landingSec: number;
+  /** The jumper's standing height and the place of their hips at the apex, in upright pixels. */
+  height: number;
+  hips: { x: number; y: number };
+  /** Only a jump that could be the best one is looked at closely. */
+  quality?: JumpQuality;
+}
+
+/** Under 4 in, a hop is within a frame or two of a heel raise. */
+const MIN_FLIGHT_SEC = 0.28;
+/** 53 in: beyond any standing jump on record. */
+const MAX_FLIGHT_SEC = 1.05;
+/** Falling at under half of gravity's rate is no athlete's build: it is slow motion, or a hold on something. */
+const MIN_GRAVITY_SHARE = 0.5;
+/** In body heights: drifting toward the camera moves the floor by less, so this is a box or a step. */
+const MAX_FLOOR_CHANGE = 0.2;
+const MIN_VISIBILITY = 0.5;
+/** In body heights: the sole lies this far below the model's toe. */
+const SOLE_ROOM = 0.02;
+/** In body heights: a jump's hips drop by more than this on both sides of the apex, and a walk's by less. */
+const MIN_HIP_DROP = 0.08;
+
+export const flightSecOf = ({ takeoffSec, landingSec }: Jump): number => landingSec - takeoffSec;
+
+function feetInView({ stills, apex }: Flight, stance: Sighting): boolean {
+  const { width, height } = stills[0].picture;
+  const { toe } = lowestLeg(stance);
+  const visibility = max(stance.legs, (leg) => leg.toe.visibility) ?? 0;
+  return (
+    visibility >= MIN_VISIBILITY && toe.x > 0 && toe.x < width && toe.y + SOLE_ROOM * apex.height < height
+  );
+}
+
+/** A slow arc is nearly always a walk or a squat. It is slow motion when the feet are down at both ends. */
+async function explainSlowArc(flight: Flight): Promise<Miss | undefined> {
+  for (const side of [TAKEOFF, LANDING] as const) {
+    const end = await sightBelow(
+      flight,
+      stillAt(flight, side, flight.arc.riseSec * 2),
+      flight.arc.riseSec / 2,
+    );
+    if (!end || !feetInView(flight, end) || !leftTheFloor(flight, end)) return undefined;
+  }
+  return 'not_free_flight';
+}
+
+async function findStances(flight: Flight): Promise<[Sighting, Sighting] | Miss | undefined> {
+  const { apex } = flight;
+  const stances: Sighting[] = [];
+  for (const side of [TAKEOFF, LANDING] as const) {
+    const stance = await findStance(flight, side);
+    if (!stance) return undefined;
+    const dropped = stance.hips.y - apex.hips.y >= MIN_HIP_DROP * apex.height;
+    if (!(feetInView(flight, stance) ? leftTheFloor(flight, stance) : dropped)) return undefined;
+    stances.push(stance);
+  }
+  return stances.every((stance) => feetInView(flight, stance)) ? [stances[0], stances[1]] : 'feet_hidden';
+}
+
+function qualityOf(flight: Flight, takeoff: CheckedEnd, landing: CheckedEnd): JumpQuality {
+  const { apex, scale, shake } = flight;
+  const ends = [takeoff, landing];
+  const reachOf = ({ airborne }: CheckedEnd): number => lowestLeg(airborne).toe.y - airborne.hips.y;
+  const hipDrop = mean(ends, ({ airborne }) => airborne.hips.y - apex.hips.y) ?? 0;
+  const freeFall = mean(ends, ({ airborne }) => dropIn(fromApex(flight, airborne))) ?? 0;
+  return {
+    flightSec: takeoff.fromApexSec + landing.fromApexSec,
+    soleEnds: ends.filter(({ source }) => source === 'sole').length,
+    disagreementSec: max(ends, (end) => end.disagreementSec) ?? 0,
+    frameGapSec: max(ends, (end) => gapAt(flight, end)) ?? 0,
+    tuck: (reachOf(takeoff) - reachOf(landing)) / apex.height,
+    floorChange: Math.abs(toeRise(takeoff.stance, landing.stance)) / apex.height,
+    gravityShare: hipDrop / apex.height / freeFall,
+    shake: (shake * scale) / apex.height,
+    heightPixels: apex.height / scale,
+  };
+}
+
+function judged(flight: Flight, takeoff: End, landing: End, quality?: JumpQuality): Jump | Miss {
+  const { arc, apex, box, scale } = flight;
+  const flightSec = takeoff.fromApexSec + landing.fromApexSec;
+  if (flightSec < MIN_FLIGHT_SEC) return 'too_small';
+  if (Math.abs(toeRise(takeoff.stance, landing.stance)) > MAX_FLOOR_CHANGE * apex.height)
+    return 'uneven_landing';
+  if (flightSec > MAX_FLIGHT_SEC || (quality && quality.gravityShare < MIN_GRAVITY_SHARE))
+    return 'not_free_flight';
+  return {
+    takeoffSec: arc.apexSec - takeoff.fromApexSec,
+    landingSec: arc.apexSec + landing.fromApexSec,
+    height: apex.height / scale,
+    hips: { x: box.x + apex.hips.x / scale, y: box.y + apex.hips.y / scale },
+    quality,
+  };
+}
+
+/**
+ * Says what an arc was: a jump, a jump that cannot be measured, or nothing. The pose model checks the
+ * timing only when the flight reaches `contenderSec`, which keeps a clip of many jumps quick.
+ */
+export async function examine(
+  people: People,
+  excerpt: Excerpt,
+  contenderSec: number,
+): Promise<Jump | Miss | undefined> {
+  const apex = await sightAtApex(people, excerpt);
+  if (!apex) return undefined;
+  const flight = { ...excerpt, people, apex };
+  if (excerpt.arc.bodyHeight * excerpt.scale < MIN_GRAVITY_SHARE * apex.height) return explainSlowArc(flight);
+  const stances = await findStances(flight);
+  if (!Array.isArray(stances)) return stances;
+
+  const [before, after] = stances;
+  const [rise, fall] = [timeBySole(flight, TAKEOFF, before), timeBySole(flight, LANDING, after)];
+  if (rise && fall && rise.fromApexSec + fall.fromApexSec < contenderSec) return judged(flight, rise, fall);
+
+  const takeoff = await checkByToes(flight, TAKEOFF, before, rise);
+  const landing = takeoff && (await checkByToes(flight, LANDING, after, fall));
+  if (!takeoff || !landing) return 'unclear_feet';
+  const planted = ({ stance, fromApexSec }: End): boolean => fromApexSec < fromApex(flight, stance);
+  if (!planted(takeoff) || !planted(landing)) return 'cut_off';
+  return judged(flight, takeoff, landing, qualityOf(flight, takeoff, landing));
+}

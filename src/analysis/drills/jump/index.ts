@@ -1,0 +1,61 @@
+import { greatest, max } from 'd3-array';
+import { jumpHeightIn } from '@/utils/jumpHeight';
+import { type Evidence, measured } from '../../evidence';
+import { lerp, roundTo } from '../../maths/geometry';
+import type { Drill, DrillContext } from '../types';
+import { findArcs } from './arcs';
+import { anyoneInView, rivalryOf } from './company';
+import { CLEAR_JUMP, doubtsAbout } from './confidence';
+import { examine, flightSecOf, type Jump } from './examine';
+import { excerptsOf } from './excerpt';
+import { scanMotion } from './motion';
+import { type Miss, refusalFor } from './refusals';
+
+/** The scan's share of the time, for the progress bar. */
+const SCAN_SHARE = 0.5;
+/** Someone who stands out this much more than the jumper is the athlete, and the jumper a bystander. */
+const BYSTANDER_RIVALRY = 1.3;
+
+const UNSURE_WHO: Evidence = {
+  confidence: 'low',
+  finding: 'Someone else stood out more than the person who jumped.',
+  advice: 'Stand in the middle of the picture, with other people out of view.',
+};
+
+type SeenJump = Jump & { rivalry: number };
+
+const isOwn = ({ rivalry }: SeenJump): boolean => rivalry <= 1;
+
+async function findJumps(context: DrillContext): Promise<{ jumps: SeenJump[]; misses: Miss[] }> {
+  const { clip, people, onProgress } = context;
+  const arcs = findArcs(await scanMotion(clip, (done) => onProgress(done * SCAN_SHARE)), clip);
+  const jumps: SeenJump[] = [];
+  const misses: Miss[] = [];
+  for await (const excerpt of excerptsOf(clip, arcs, (done) => onProgress(lerp(SCAN_SHARE, 1, done)))) {
+    const found = await examine(people, excerpt, max(jumps.filter(isOwn), flightSecOf) ?? 0);
+    if (typeof found === 'string') misses.push(found);
+    else if (found) {
+      const rivalry = await rivalryOf(context, excerpt.scene, found);
+      if (rivalry > BYSTANDER_RIVALRY) misses.push('bystander');
+      else jumps.push({ ...found, rivalry });
+    }
+  }
+  return { jumps: jumps.some(isOwn) ? jumps.filter(isOwn) : jumps, misses };
+}
+
+export const measureJump: Drill<'vertical_jump'> = async (context) => {
+  const { jumps, misses } = await findJumps(context);
+  const best = greatest(jumps, flightSecOf);
+  if (!best?.quality) {
+    throw refusalFor(misses.length > 0 || (await anyoneInView(context)) ? misses : ['no_athlete']);
+  }
+  const findings = {
+    jumps: jumps.map(({ takeoffSec, landingSec }) => ({
+      takeoffSec: roundTo(takeoffSec, 3),
+      landingSec: roundTo(landingSec, 3),
+    })),
+    highlightSec: roundTo((best.takeoffSec + best.landingSec) / 2, 3),
+  };
+  const doubts = [...(isOwn(best) ? [] : [UNSURE_WHO]), ...doubtsAbout(best.quality)];
+  return measured<'vertical_jump'>(jumpHeightIn(flightSecOf(best)), findings, [CLEAR_JUMP, ...doubts]);
+};

@@ -1,0 +1,136 @@
+import { cross, range } from 'd3-array';
+import type { Point } from '../../contract';
+import { frameIndices, sizeWithin, wholeFrame } from '../../frames/select';
+import type { Clip, Plane } from '../../frames/types';
+import { cameraShiftFrom } from '../../tracking/cameraShift';
+
+/** Puts four steps inside the shortest flight that is measured. */
+const SCAN_HZ = 15;
+/** An athlete a third as tall as a landscape frame still covers several blocks. */
+const THUMBNAIL_SIDE = 192;
+const BLOCK_SIDE = 8;
+const BLOCK_AREA = BLOCK_SIDE ** 2;
+/** In frame heights a second: an elite take-off by someone who fills the frame. */
+const MAX_RISE_SPEED = 2;
+/** Enough for a jump that drifts, in frame heights a second. Walking past finds no match, which suits. */
+const MAX_DRIFT_SPEED = 0.3;
+/** The mean change that noise can make in a block, as a share of the picture's mean brightness. */
+const NOISE_SHARE = 0.03;
+/** A shift must explain at least half of a block's change. */
+const MAX_UNEXPLAINED = 0.5;
+/** With more of the picture changing than one athlete covers, the camera may have moved. */
+const CAMERA_MOVED_SHARE = 0.25;
+const CAMERA_REACH = { x: 4, y: 4 };
+
+/** A block that moved up or down. Its centre is in upright pixels, and its speed in upright pixels a second. */
+export interface Mover extends Point {
+  upSpeed: number;
+}
+
+export interface MotionStep {
+  /** Midway between the two frames compared. */
+  timeSec: number;
+  durationSec: number;
+  movers: Mover[];
+}
+
+export interface Motion {
+  /** In upright pixels. */
+  blockSide: number;
+  steps: MotionStep[];
+}
+
+/** Summed differences between a block and the earlier picture, given up once they pass `limit`. */
+function mismatch(now: Plane, before: Plane, block: Point, shift: Point, limit = Infinity): number {
+  const { width, height, data } = now;
+  const left = block.x - shift.x;
+  const top = block.y - shift.y;
+  if (left < 0 || top < 0 || left + BLOCK_SIDE > width || top + BLOCK_SIDE > height) return Infinity;
+  const earlier = before.data;
+  const back = shift.y * width + shift.x;
+  let total = 0;
+  for (let row = 0; row < BLOCK_SIDE && total < limit; row++) {
+    for (let at = (block.y + row) * width + block.x, end = at + BLOCK_SIDE; at < end; at++) {
+      total += Math.abs(data[at] - earlier[at - back]);
+    }
+  }
+  return total;
+}
+
+function bestShift(
+  now: Plane,
+  before: Plane,
+  block: Point,
+  shifts: Point[],
+  limit: number,
+): Point | undefined {
+  let best: Point | undefined;
+  let least = limit;
+  for (const shift of shifts) {
+    const total = mismatch(now, before, block, shift, least);
+    // A longer shift has to be clearly better, or plain cloth and floor would match anywhere.
+    if (total < least) [best, least] = [shift, 0.9 * total];
+  }
+  return best;
+}
+
+/** Shortest first. */
+function shiftsWithin({ height }: Plane, durationSec: number): Point[] {
+  const span = (speed: number): number[] => {
+    const reach = Math.ceil(speed * height * Math.min(durationSec, 2 / SCAN_HZ));
+    return range(-reach, reach + 1);
+  };
+  const shifts = cross(span(MAX_DRIFT_SPEED), span(MAX_RISE_SPEED), (x, y) => ({ x, y }));
+  return shifts.sort((a, b) => a.x ** 2 + a.y ** 2 - b.x ** 2 - b.y ** 2);
+}
+
+function blocksOf({ width, height }: Plane): Point[] {
+  const starts = (length: number): number[] => range(0, length - BLOCK_SIDE + 1, BLOCK_SIDE);
+  return cross(starts(width), starts(height), (x, y) => ({ x, y }));
+}
+
+/** In the thumbnails' own pixels. */
+function moversBetween(before: Plane, now: Plane, durationSec: number): Mover[] {
+  let brightness = 0;
+  for (let i = 0; i < now.data.length; i++) brightness += now.data[i];
+  const noise = (BLOCK_AREA * NOISE_SHARE * brightness) / now.data.length;
+  const blocks = blocksOf(now);
+  const changed = blocks.filter((block) => mismatch(now, before, block, { x: 0, y: 0 }) > noise);
+  if (changed.length === 0) return [];
+
+  const cameraMoved = changed.length > CAMERA_MOVED_SHARE * blocks.length;
+  const camera = cameraMoved ? cameraShiftFrom(before)(now, { reach: CAMERA_REACH }).shift : { x: 0, y: 0 };
+  const scenery = { x: Math.round(camera.x), y: Math.round(camera.y) };
+  const shifts = shiftsWithin(now, durationSec);
+  return changed.flatMap((block) => {
+    const change = mismatch(now, before, block, scenery);
+    if (change <= noise || change === Infinity) return [];
+    const shift = bestShift(now, before, block, shifts, MAX_UNEXPLAINED * change);
+    if (!shift || shift.y === scenery.y) return [];
+    const upSpeed = (scenery.y - shift.y) / durationSec;
+    return { x: block.x + BLOCK_SIDE / 2, y: block.y + BLOCK_SIDE / 2, upSpeed };
+  });
+}
+
+/** What moves up or down, and how fast, all through the clip. It runs no model. */
+export async function scanMotion(clip: Clip, onProgress: (fraction: number) => void): Promise<Motion> {
+  const size = sizeWithin(clip, THUMBNAIL_SIDE);
+  const scale = clip.height / size.height;
+  const steps: MotionStep[] = [];
+  let last: { plane: Plane; timeSec: number } | undefined;
+  for await (const { index, timeSec, picture } of clip.frames(frameIndices(clip, { maxHz: SCAN_HZ }))) {
+    const plane = picture.luma(wholeFrame(clip), size);
+    if (last) {
+      const durationSec = timeSec - last.timeSec;
+      const movers = moversBetween(last.plane, plane, durationSec).map(({ x, y, upSpeed }) => ({
+        x: x * scale,
+        y: y * scale,
+        upSpeed: upSpeed * scale,
+      }));
+      steps.push({ timeSec: timeSec - durationSec / 2, durationSec, movers });
+    }
+    last = { plane, timeSec };
+    onProgress(index / clip.times.length);
+  }
+  return { blockSide: BLOCK_SIDE * scale, steps };
+}
