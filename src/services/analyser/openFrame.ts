@@ -1,14 +1,13 @@
 import type { PageMessage } from '@/analysis/protocol';
 import type { OpenPage } from './supervise';
 
-/** Runs the page in a browser. The sandbox gives it an origin of its own, away from the app's storage. */
+/** Runs the page in a browser. The frame is not sandboxed: a worker of an opaque origin has no WebCodecs. */
 export function openFrame(html: string, onMessage: (message: PageMessage) => void): OpenPage {
   const frame = Object.assign(document.createElement('iframe'), {
     hidden: true,
     title: 'Analysis',
     srcdoc: html,
   });
-  frame.sandbox.add('allow-scripts');
 
   function listener({ source, data }: MessageEvent<PageMessage>): void {
     if (source === frame.contentWindow) onMessage(data);
