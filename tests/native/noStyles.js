@@ -1,1 +1,0 @@
-// Stands in for the style sheet, which only Metro can compile.
