@@ -144,6 +144,14 @@ describe('a returning athlete', () => {
     expect((await phone.launch()).state).toMatchObject({ step: 'ready', deletionFailed: false });
   });
 
+  it('opens the app on a phone too full to write a setting', async () => {
+    const { phone } = await sharedPhone();
+    vi.spyOn(phone.settings, 'set').mockImplementation(() => {
+      throw new Error('No space left');
+    });
+    expect((await phone.launch()).state.step).toBe('ready');
+  });
+
   it('does not inherit the token that a keychain kept through a reinstall', async () => {
     const phone = new AccountPhone();
     phone.token = 'left over';

@@ -135,13 +135,13 @@ export class AccountFlow {
       { ...user, authSubject, createdAt: new Date(user.createdAt) },
       consent && { ...consent, userId: user.id, consented: true, consentedAt: new Date(consent.consentedAt) },
     );
+    await writeSession({ authSubject, step: 'ready' });
     await this.open(authSubject);
   }
 
   private async open(authSubject: string, deletionFailed = false): Promise<void> {
     const user = await findUser(this.parts.db, authSubject);
     if (!user) return this.endSession();
-    await writeSession({ authSubject, step: 'ready' });
     this.parts.onChange({ step: 'ready', user, deletionFailed });
   }
 

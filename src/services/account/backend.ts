@@ -14,7 +14,7 @@ const TIMEOUT_MS = 15_000;
 /** Shows the sign-in page, and resolves with what it granted, or with null on cancel. */
 export type Authorize = (authorizationEndpoint: string) => Promise<SessionRequest | null>;
 
-function bearer(token: string): AxiosRequestConfig {
+function bearer(token: string): Pick<AxiosRequestConfig, 'headers'> {
   return { headers: { Authorization: `Bearer ${token}` } };
 }
 
