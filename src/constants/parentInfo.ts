@@ -20,16 +20,17 @@ export function parentInfo(operatorContact: string | undefined): InfoSection[] {
         'Drill results with their dates, and the games, sleep, injuries, rehab sessions, height and weight that the athlete logs. These are on this phone only. They are left out of its backups, so they do not move to a new phone.',
         'Silent video of a drill, which is measured on the phone. It is deleted when the result is saved or discarded, unless the athlete turns on Keep clip. Anything left by a crash or a failed delete is removed the next time the app starts.',
         'Kept clips, in the app’s private storage and never in the photo library.',
-        'If the athlete connects the phone’s health store, sleep, steps and active energy are read to be shown. They are never stored or sent.',
+        'If the athlete connects the phone’s health store, sleep, steps and active energy are read to be shown. They are never stored or sent. The app notes only that it is connected, and when it last read.',
+        'The date of birth and the guardian’s consent, on this phone and on our server.',
       ],
     },
     {
       heading: 'What leaves the phone',
       points: [
         'The account’s email address and password. Our server stores the password only as a one-way hash, and notes when the account signed in.',
-        'The athlete’s date of birth, whether they are under 18, and the units at sign-up. Under 13, the date is never sent and the account is deleted.',
+        'The athlete’s date of birth, whether they are under 18, and the day and units of sign-up. Under 13, the date of birth is never sent and the account is deleted.',
         'For ages 13 to 17, the guardian’s name, relationship, email address if given, and the time of consent.',
-        'Nothing else: no video, results, logs or health data. There are no ads or analytics. Our server sees the phone’s internet address when it is called, and does not store it.',
+        'Nothing else: no video, results, logs or health data. There are no ads or analytics. Our server sees the phone’s internet address and browser type when it is called, and stores neither.',
       ],
     },
     {
@@ -37,7 +38,7 @@ export function parentInfo(operatorContact: string | undefined): InfoSection[] {
       points: [
         'Open Settings, choose “Delete all my data” and confirm. This needs a connection. It deletes the account from our server, then this athlete’s results, logs, clips and settings from this phone. It is also how you withdraw consent.',
         'Uninstalling the app removes all the records and clips on the phone, but not the account. An iPhone also holds on to the sign-in token, which stops working within 30 days.',
-        'Signing out deletes nothing. Another athlete who signs in on this phone sees none of these records.',
+        'Signing out deletes nothing that was saved. Another athlete who signs in on this phone sees none of these records.',
         'A sign-up that is left unfinished for 24 hours is deleted from our server.',
       ],
     },

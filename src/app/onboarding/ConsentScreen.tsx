@@ -37,7 +37,7 @@ export function ConsentScreen(): ReactElement {
       onContinue={(guardian) => flow.submitConsent(guardian)}
     >
       <Text className="text-muted-foreground">
-        Athletes under 18 need consent. Hand them the phone to read this and fill in the form below.
+        Under 18, one of them must read this and fill in the form below it.
       </Text>
       <Card tinted>
         <Bullets points={CONSENT_SUMMARY} />

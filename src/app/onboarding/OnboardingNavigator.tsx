@@ -27,7 +27,12 @@ export function OnboardingNavigator(): ReactElement {
         name="ParentInfo"
         navigationKey={state.step}
         component={ParentInfoScreen}
-        options={{ headerShown: true, title: 'Parent Info' }}
+        options={{
+          headerShown: true,
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: 'minimal',
+          title: 'Parent Info',
+        }}
       />
     </Stack.Navigator>
   );
