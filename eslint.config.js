@@ -3,7 +3,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const clipOwnership = require('./eslint/clipOwnership');
 const layers = require('./eslint/layers');
 
-const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/tests/**'];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '.cache', '.expo', 'android', 'ios', 'public', 'test-results', '**/drizzle']),

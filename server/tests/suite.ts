@@ -3,6 +3,13 @@ import { afterAll } from 'vitest';
 import { Client } from '../../tests/support/backendClient';
 import { everyRow, throwAwayServer } from './throwAway';
 
+const server = await throwAwayServer({ OPERATOR_CONTACT: 'help@example.com' });
+afterAll(server.stop);
+
+export const { db } = server;
+export const client = new Client(server.url);
+export const rows = () => everyRow(db);
+
 export const born = (years: number) => DateTime.utc().minus({ years, days: 7 }).toISODate();
 export const consent = (change = {}) => ({
   guardianName: 'Test Guardian',
@@ -12,17 +19,9 @@ export const consent = (change = {}) => ({
   ...change,
 });
 
-/** A server for one test file. */
-export async function serverSuite(settings?: Record<string, string>) {
-  const server = await throwAwayServer(settings);
-  afterAll(server.stop);
-  const client = new Client(server.url);
-
-  const athlete = async (age: number, { consented = false } = {}) => {
-    const account = await client.signUp();
-    await client.call('POST', '/users', account.token, { birthDate: born(age), units: 'imperial' });
-    if (consented) await client.call('POST', '/consents', account.token, consent());
-    return account;
-  };
-  return { db: server.db, client, athlete, rows: () => everyRow(server.db) };
+export async function athlete(age: number, { consented = false } = {}) {
+  const account = await client.signUp();
+  await client.call('POST', '/users', account.token, { birthDate: born(age), units: 'imperial' });
+  if (consented) await client.call('POST', '/consents', account.token, consent());
+  return account;
 }

@@ -10,7 +10,8 @@ import { styleRoutes } from './style';
 import { credentialsPage, problemPage, type FormErrors, type Purpose } from './views';
 
 const GUESS_LIMIT = { guesses: 5, minutes: 15 };
-const WRONG_CREDENTIALS = 'That email address or password is wrong.';
+const WRONG_CREDENTIALS =
+  'Wrong email address or password. If you are new, or deleted your account, create one below.';
 
 const FORM_SCHEMAS = {
   'sign-in': z.object({

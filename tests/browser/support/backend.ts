@@ -8,6 +8,7 @@ import { expect, setStandIn, test as appTest } from './app';
 /** A `test` whose app signs in to the real backend, which its tests share. */
 export const test = appTest.extend<object, { backend: BackendProcess }>({
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, run) => {
       const backend = await startBackend(APP_URL);
       await run(backend);

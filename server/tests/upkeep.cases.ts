@@ -3,9 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { accountExists, dropExpired } from '../src/accounts';
 import { readConfig } from '../src/config';
 import { runOperatorCommand } from '../src/operator';
-import { serverSuite } from './suite';
-
-const { db, client, athlete, rows } = await serverSuite();
+import { athlete, client, db, rows } from './suite';
 
 it('drops a sign-up after 24 unfinished hours, and no other', async () => {
   const accounts = [

@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { newPerson } from '../../tests/support/backendClient';
-import { serverSuite } from './suite';
+import { client, rows } from './suite';
 
 const WEB_APP = 'http://localhost:8081';
-const { client, rows } = await serverSuite({ OPERATOR_CONTACT: 'help@example.com' });
 const signedQuery = async () => (await client.authorize()).page.search;
 
 describe('redirects', () => {

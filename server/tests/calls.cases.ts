@@ -2,9 +2,8 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
 import { newPerson } from '../../tests/support/backendClient';
-import { born, consent, serverSuite } from './suite';
+import { athlete, born, client, consent, rows } from './suite';
 
-const { client, athlete, rows } = await serverSuite();
 const adult = { birthDate: born(30), units: 'metric' };
 const together = <T>(work: () => Promise<T>) => Promise.all(Array.from({ length: 6 }, work));
 const countIn = async (table: string) => (await rows()).filter((row) => row.startsWith(`${table} `)).length;
