@@ -10,8 +10,14 @@ const LONGEST_BREAK_MIN = 90;
 /** By YYYY-MM-DD. A day with no data is absent, never 0. */
 export type DailyTotals = Partial<Record<string, number>>;
 
-export type HealthMeasure = 'sleepMin' | 'steps' | 'energyKcal';
+const HEALTH_MEASURES = ['sleepMin', 'steps', 'energyKcal'] as const;
+export type HealthMeasure = (typeof HEALTH_MEASURES)[number];
 export type HealthDays = Partial<Record<HealthMeasure, DailyTotals>>;
+
+/** For each measure, whether any day has data. */
+export function measuresWithData(days: HealthDays): boolean[] {
+  return HEALTH_MEASURES.map((measure) => Object.keys(days[measure] ?? {}).length > 0);
+}
 
 /** The days that the Health tab shows, newest first. */
 export function shownDays(): string[] {

@@ -88,6 +88,7 @@ test('each visit reads again, so the tab follows what the health store allows', 
 
   await revisit({ status: 'read', days: { steps: READING.days.steps } });
   await expect(page.getByRole('columnheader')).toHaveText(['Day', 'Logged sleep', 'Steps']);
+  await expect(page.getByRole('link', { name: 'Open settings' })).toBeVisible();
 
   await revisit('error');
   await expect(shown(page, 'Health data could not be read')).toBeVisible();

@@ -31,6 +31,9 @@ test('a swipe edits or deletes, a tap opens, and deleting asks first', async ({ 
   await saveForm(page, { 'Opponent (optional)': `<b>O'Neil</b>`, Points: '1' });
   await expect(entries(page)).toHaveText([/vs <b>O'Neil<\/b>.*1 point · 6 rebounds/]);
 
+  // A swipe too short to open springs back, and the row takes taps again.
+  await swipeLeft(entries(page), 20);
+  await expect(button(page, 'Edit')).toHaveCount(0);
   await entries(page).click();
   await button(page, 'Delete game').click();
   await answer(page, 'Cancel');

@@ -9,26 +9,26 @@ import { useLiveQuery } from '@/context/DatabaseContext';
 import { listSleepSince } from '@/db/queries/sleepLogs';
 import { useThemeColors } from '@/lib/theme';
 import { healthStore } from '@/services/health/store';
-import { firstShownDay, HEALTH_DAYS_SHOWN, loggedSleepByDay, shownDays } from '@/utils/healthDays';
+import {
+  firstShownDay,
+  HEALTH_DAYS_SHOWN,
+  loggedSleepByDay,
+  measuresWithData,
+  shownDays,
+} from '@/utils/healthDays';
 import { useHealth } from './useHealth';
 
 export function HealthScreen(): ReactElement {
   const { view, connecting, connect } = useHealth();
   const logged = useLiveQuery(listSleepSince, useUser().id, firstShownDay());
   const { foreground } = useThemeColors();
+  const remedies = { settings: healthStore.settings, connecting, onConnect: connect };
 
   return (
     <Screen frame="tab" title="Health">
       {view && logged ? (
         <>
-          {view.status !== 'read' && (
-            <HealthNotice
-              status={view.status}
-              settings={healthStore.settings}
-              connecting={connecting}
-              onConnect={connect}
-            />
-          )}
+          {view.status !== 'read' && <HealthNotice status={view.status} {...remedies} />}
           <Text variant="heading">Last {HEALTH_DAYS_SHOWN} days</Text>
           <HealthTable
             days={shownDays()}
@@ -42,6 +42,9 @@ export function HealthScreen(): ReactElement {
             <Text variant="help">
               Watch data is read from this phone’s health store each time. It is never stored or sent.
             </Text>
+          )}
+          {view.status === 'read' && measuresWithData(view.days).includes(false) && (
+            <HealthNotice status="incomplete" {...remedies} />
           )}
         </>
       ) : (

@@ -21,7 +21,6 @@ export function InjuryScreen({ navigation, route }: ScreenProps<'Injury'>): Reac
     <View className="gap-6">
       <Card className="gap-1">
         <InjurySummary entry={injury} whole />
-        {injury.description ? <Text className="mt-2">{injury.description}</Text> : null}
         <Button
           label="Edit or change status"
           variant="outline"

@@ -28,6 +28,11 @@ const NOTICES = {
     help: 'The health store returned nothing for these days.',
     linksToSettings: true,
   },
+  incomplete: {
+    title: 'Something missing?',
+    help: 'For at least one of sleep, steps and active energy there is no data, or access is off.',
+    linksToSettings: true,
+  },
   unavailable: {
     title: 'Health data is not available',
     help: 'This device has no health store that the app can read.',
@@ -48,7 +53,7 @@ interface HealthNoticeProps {
   onConnect: () => void;
 }
 
-/** Says why there are no health columns, and what would bring them. */
+/** Says why health columns are missing, and what would bring them. */
 export function HealthNotice({ status, settings, connecting, onConnect }: HealthNoticeProps): ReactElement {
   const { title, help, connectLabel, linksToSettings }: Notice = NOTICES[status];
   const link = linksToSettings ? settings : undefined;

@@ -11,6 +11,8 @@ type Measure = HealthMeasure | 'loggedMin';
 interface Column {
   measure: Measure;
   title: string;
+  /** Against the day's column. */
+  width: number;
   shown: (total: number) => string;
   spoken: (total: number) => string;
 }
@@ -19,16 +21,23 @@ const count = (total: number): string => Math.round(total).toLocaleString();
 const hours = (minutes: number): string => Duration.fromObject({ minutes }).toFormat("h'h 'mm'm'");
 
 const COLUMNS: Column[] = [
-  { measure: 'loggedMin', title: 'Logged sleep', shown: hours, spoken: formatMinutes },
-  { measure: 'sleepMin', title: 'Watch sleep', shown: hours, spoken: formatMinutes },
-  { measure: 'steps', title: 'Steps', shown: count, spoken: count },
-  { measure: 'energyKcal', title: 'Active kcal', shown: count, spoken: count },
+  { measure: 'loggedMin', title: 'Logged sleep', width: 1.3, shown: hours, spoken: formatMinutes },
+  { measure: 'sleepMin', title: 'Watch sleep', width: 1.3, shown: hours, spoken: formatMinutes },
+  { measure: 'steps', title: 'Steps', width: 1.05, shown: count, spoken: count },
+  { measure: 'energyKcal', title: 'Active kcal', width: 0.95, shown: count, spoken: count },
 ];
 
 /** Five columns fit a small phone only up to this much growth. */
 const TYPE_GROWTH = 1.15;
 
-function Row({ cells, head, label }: { cells: string[]; head?: boolean; label?: string }): ReactElement {
+interface RowProps {
+  cells: string[];
+  widths: number[];
+  head?: boolean;
+  label?: string;
+}
+
+function Row({ cells, widths, head, label }: RowProps): ReactElement {
   return (
     <View
       role="row"
@@ -45,8 +54,8 @@ function Row({ cells, head, label }: { cells: string[]; head?: boolean; label?: 
           role={head ? 'columnheader' : 'cell'}
           variant={head || index === 0 ? 'help' : 'label'}
           maxFontSizeMultiplier={TYPE_GROWTH}
-          className={cn('flex-1', index > 0 && 'text-right')}
-          style={{ fontVariant: ['tabular-nums'] }}
+          className={cn(index > 0 && 'text-right')}
+          style={{ flex: widths[index], fontVariant: ['tabular-nums'] }}
         >
           {cell}
         </Text>
@@ -63,9 +72,11 @@ interface HealthTableProps {
 
 export function HealthTable({ days, totals }: HealthTableProps): ReactElement {
   const columns = COLUMNS.filter(({ measure }) => totals[measure]);
+  const widths = [1, ...columns.map(({ width }) => width)];
   return (
-    <View role="table" aria-label="Sleep and activity by day">
-      <Row head cells={['Day', ...columns.map(({ title }) => title)]} />
+    // Focusable, so that a keyboard can scroll a page that has no button.
+    <View role="table" tabIndex={0} aria-label="Sleep and activity by day">
+      <Row head widths={widths} cells={['Day', ...columns.map(({ title }) => title)]} />
       {days.map((day) => {
         const cells = columns.map(({ measure, title, shown, spoken }) => {
           const total = totals[measure]?.[day];
@@ -76,6 +87,7 @@ export function HealthTable({ days, totals }: HealthTableProps): ReactElement {
         return (
           <Row
             key={day}
+            widths={widths}
             label={[formatDay(day), ...cells.map(({ label }) => label)].join('. ')}
             cells={[DateTime.fromISO(day).toFormat('ccc d'), ...cells.map(({ text }) => text)]}
           />

@@ -10,33 +10,41 @@ import { formatQuantity } from '@/utils/units';
 import { SourceBadge } from '../SourceBadge';
 import { Text } from '../ui/text';
 
-type Fact = string | false | null;
-
-const joinFacts = (...facts: Fact[]): string => facts.filter(Boolean).join(' · ');
-
 interface SummaryProps {
   title: string;
   when: string;
-  facts?: string;
+  /** Each wraps as a whole, so that a number stays beside its name. Those that are false are left out. */
+  facts?: (string | false)[];
+  note?: string;
   /** A row cuts long text short. A screen of its own does not. */
   whole?: boolean;
 }
 
-function Summary({ title, when, facts, whole }: SummaryProps): ReactElement {
+function Summary({ title, when, facts = [], note, whole }: SummaryProps): ReactElement {
+  const lines = whole ? undefined : 2;
   return (
     <>
-      <View className="flex-row items-start justify-between gap-2">
-        <Text variant="strong" className="flex-1" numberOfLines={whole ? undefined : 2}>
-          {title}
+      <Text variant="strong" numberOfLines={lines}>
+        {title}
+      </Text>
+      <View className="flex-row flex-wrap">
+        {facts.filter(Boolean).map((fact, index, shown) => (
+          <Text key={index} className="text-sm">
+            {index < shown.length - 1 ? `${fact} · ` : fact}
+          </Text>
+        ))}
+      </View>
+      {note ? (
+        <Text variant="help" numberOfLines={lines}>
+          {note}
+        </Text>
+      ) : null}
+      <View className="mt-1 flex-row items-center justify-between gap-2">
+        <Text variant="help" className="flex-1">
+          {when}
         </Text>
         <SourceBadge source="manual" />
       </View>
-      {facts ? (
-        <Text className="text-sm" numberOfLines={whole ? undefined : 3}>
-          {facts}
-        </Text>
-      ) : null}
-      <Text variant="help">{when}</Text>
     </>
   );
 }
@@ -50,7 +58,7 @@ export function GameSummary({ entry }: { entry: GameLog }): ReactElement {
   return (
     <Summary
       title={entry.opponent ? `${sport} vs ${entry.opponent}` : sport}
-      facts={joinFacts(`${entry.minutes} min`, ...stats)}
+      facts={[`${entry.minutes} min`, ...stats]}
       when={formatDay(entry.date)}
     />
   );
@@ -65,7 +73,7 @@ export function SleepSummary({ entry }: { entry: SleepLog }): ReactElement {
   return (
     <Summary
       title={formatMinutes(entry.durationMin)}
-      facts={joinFacts(`${bedtime} to ${wakeTime}`, `Quality ${entry.quality}/5`, naps)}
+      facts={[`${bedtime} to ${wakeTime}`, `Quality ${entry.quality}/5`, naps]}
       when={formatDay(entry.date)}
     />
   );
@@ -76,12 +84,13 @@ export function InjurySummary({ entry, whole }: { entry: Injury; whole?: boolean
   return (
     <Summary
       title={side === 'na' ? bodyArea : `${bodyArea}, ${SIDE_LABELS[side].toLowerCase()}`}
-      facts={joinFacts(STATUS_LABELS[entry.status], `Pain ${entry.painLevel}/10`)}
+      facts={[STATUS_LABELS[entry.status], `Pain ${entry.painLevel}/10`]}
       when={
         returnedDate
           ? `${formatDay(onsetDate)} to ${formatDay(returnedDate)}`
           : `Since ${formatDay(onsetDate)}`
       }
+      note={whole ? entry.description : undefined}
       whole={whole}
     />
   );
@@ -91,7 +100,8 @@ export function RehabSummary({ entry }: { entry: RehabSession }): ReactElement {
   return (
     <Summary
       title={formatMinutes(entry.durationMin)}
-      facts={joinFacts(`Pain after ${entry.painAfter}/10`, entry.notes)}
+      facts={[`Pain after ${entry.painAfter}/10`]}
+      note={entry.notes}
       when={formatDay(entry.date)}
     />
   );
@@ -101,10 +111,7 @@ export function BodySummary({ entry }: { entry: BodyMeasurement }): ReactElement
   const { units } = useUnits();
   return (
     <Summary
-      title={joinFacts(
-        formatQuantity(entry.heightIn, 'length', units),
-        formatQuantity(entry.weightLb, 'weight', units),
-      )}
+      title={`${formatQuantity(entry.heightIn, 'length', units)} · ${formatQuantity(entry.weightLb, 'weight', units)}`}
       when={formatDay(entry.date)}
     />
   );

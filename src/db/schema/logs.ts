@@ -5,17 +5,16 @@ import { users } from './users';
 
 // Dates are YYYY-MM-DD. Each list reads its first page straight from its (user, date) index.
 
-const id = () => integer('id').primaryKey({ autoIncrement: true });
-const owner = () =>
-  text('user_id')
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
+const id = integer('id').primaryKey({ autoIncrement: true });
+const userId = text('user_id')
+  .notNull()
+  .references(() => users.id, { onDelete: 'cascade' });
 
 export const gameLogs = sqliteTable(
   'game_logs',
   {
-    id: id(),
-    userId: owner(),
+    id,
+    userId,
     date: text('date').notNull(),
     sport: text('sport', { enum: GAME_SPORTS }).notNull(),
     opponent: text('opponent').notNull(),
@@ -31,8 +30,8 @@ export const gameLogs = sqliteTable(
 export const sleepLogs = sqliteTable(
   'sleep_logs',
   {
-    id: id(),
-    userId: owner(),
+    id,
+    userId,
     /** The day of waking. */
     date: text('date').notNull(),
     /** ISO 8601 with its UTC offset, so that a night still reads the same in another time zone. */
@@ -48,8 +47,8 @@ export const sleepLogs = sqliteTable(
 export const injuries = sqliteTable(
   'injuries',
   {
-    id: id(),
-    userId: owner(),
+    id,
+    userId,
     bodyArea: text('body_area').notNull(),
     side: text('side', { enum: INJURY_SIDES }).notNull(),
     description: text('description').notNull(),
@@ -64,7 +63,7 @@ export const injuries = sqliteTable(
 export const rehabSessions = sqliteTable(
   'rehab_sessions',
   {
-    id: id(),
+    id,
     injuryId: integer('injury_id')
       .notNull()
       .references(() => injuries.id, { onDelete: 'cascade' }),
@@ -79,8 +78,8 @@ export const rehabSessions = sqliteTable(
 export const bodyMeasurements = sqliteTable(
   'body_measurements',
   {
-    id: id(),
-    userId: owner(),
+    id,
+    userId,
     date: text('date').notNull(),
     heightIn: real('height_in').notNull(),
     weightLb: real('weight_lb').notNull(),
@@ -90,7 +89,9 @@ export const bodyMeasurements = sqliteTable(
 
 /** All that is kept about the health store. A row means that the athlete has pressed Connect. */
 export const healthLinks = sqliteTable('health_links', {
-  userId: owner().primaryKey(),
+  userId: text('user_id')
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
   /** Whether the last attempt to read had access. */
   connected: integer('connected', { mode: 'boolean' }).notNull(),
   lastReadAt: integer('last_read_at', { mode: 'timestamp_ms' }),

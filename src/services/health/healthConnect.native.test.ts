@@ -11,7 +11,7 @@ const mockNative = {
   aggregateGroupByPeriod: jest.fn(),
 };
 jest.mock('react-native-health-connect', () => {
-  const { NativeModules, Platform } = require('react-native');
+  const { NativeModules, Platform } = jest.requireActual('react-native');
   NativeModules.HealthConnect = new Proxy({}, { get: (_target, name) => mockNative[name] });
   const select = jest.spyOn(Platform, 'select').mockImplementation((options) => options.android);
   const library = jest.requireActual('react-native-health-connect');
@@ -151,7 +151,7 @@ test('a day with no origin has no total, a recorded zero stays, and energy is in
 });
 
 test('the settings link falls back to the app’s page where Health Connect is missing', async () => {
-  const linking = require('expo-linking');
+  const linking = jest.requireMock('expo-linking');
   linking.sendIntent
     .mockResolvedValueOnce(undefined)
     .mockRejectedValueOnce(new Error('Could not launch Intent'));

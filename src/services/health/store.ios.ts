@@ -9,7 +9,7 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { openSettings } from 'expo-linking';
 import { DateTime, Interval } from 'luxon';
-import { readingSpan, sleepByWakingDay, type DailyTotals } from '@/utils/healthDays';
+import { measuresWithData, readingSpan, sleepByWakingDay, type DailyTotals } from '@/utils/healthDays';
 import type { HealthReading, HealthStore } from './types';
 
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
@@ -66,8 +66,7 @@ async function read(firstDay: string): Promise<HealthReading> {
     readTotals(ENERGY, 'kcal', firstDay),
   ]);
   const days = { sleepMin, steps, energyKcal };
-  const empty = Object.values(days).every((totals) => Object.keys(totals).length === 0);
-  return empty ? { status: 'emptyOrDenied' } : { status: 'read', days };
+  return measuresWithData(days).includes(true) ? { status: 'read', days } : { status: 'emptyOrDenied' };
 }
 
 export const healthStore: HealthStore = {

@@ -3,7 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 /** Tells a stand-in what to do, from now on and after reloads. It reads the value with `standInSetting`. */
 export async function setStandIn(page: Page, name: string, value: unknown): Promise<void> {
   // Start-up scripts run in no set order, so each carries the time at which it was given.
-  const apply = (setting) => {
+  const apply = (setting: { name: string; value: unknown; at: number }) => {
     const scope = globalThis as any;
     scope.standInTimes ??= {};
     if (scope.standInTimes[setting.name] > setting.at) return;

@@ -9,7 +9,8 @@ import { runSql } from './results';
 
 export const daysAgo = (days: number) => DateTime.now().minus({ days }).toISODate();
 
-export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).and(page.locator('input, textarea, select'));
 
 /** The rows of the list on screen. */
 export const entries = (page: Page) => page.getByRole('button').filter({ hasText: 'Logged' });
@@ -49,12 +50,12 @@ export async function logLastNight(page: Page) {
 export const errorAt = (page: Page, label: string) =>
   page.getByText(label, { exact: true }).filter({ visible: true }).locator('..').getByRole('alert');
 
-export async function swipeLeft(row: Locator) {
-  const { x, y, width, height } = await row.boundingBox();
+export async function swipeLeft(row: Locator, distance = 170) {
+  const { x, y, width, height } = (await row.boundingBox())!;
   const { mouse } = row.page();
   await mouse.move(x + width - 30, y + height / 2);
   await mouse.down();
-  await mouse.move(x + width - 200, y + height / 2, { steps: 10 });
+  await mouse.move(x + width - 30 - distance, y + height / 2, { steps: 10 });
   await mouse.up();
 }
 
