@@ -16,8 +16,10 @@ export interface Body {
   sole: Point;
   /** Standing height, from the lengths of the limbs, so that a crouch does not change it. */
   height: number;
-  nextCrop: TurnedBox;
 }
+
+/** Athletes of 13 and over, with the pose model's error. */
+export const HUMAN_HEIGHT_M = { min: 1.2, typical: 1.7, max: 2.2 };
 
 const MIN_PRESENCE = 0.5;
 /** The chest's centre, as a share of the way from the shoulders to the hips. */
@@ -36,7 +38,7 @@ const SIDES = [
   [JOINT.rightHip, JOINT.rightKnee, JOINT.rightAnkle, JOINT.rightHeel, JOINT.rightToe],
 ];
 
-function bodyOf({ landmarks, nextCrop }: Pose): Body {
+function bodyOf({ landmarks }: Pose): Body {
   const shoulders = midpoint(landmarks[JOINT.leftShoulder], landmarks[JOINT.rightShoulder]);
   const hips = midpoint(landmarks[JOINT.leftHip], landmarks[JOINT.rightHip]);
   const legs = SIDES.map((joints) => joints.map((joint) => landmarks[joint]));
@@ -49,7 +51,6 @@ function bodyOf({ landmarks, nextCrop }: Pose): Body {
     hips,
     sole: { x: lowest.x, y: lowest.y + SHOE_DEPTH * height },
     height,
-    nextCrop,
   };
 }
 

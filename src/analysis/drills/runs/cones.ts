@@ -12,6 +12,8 @@ const CONE_HEIGHT_M = { min: 0.05, max: 0.55 };
 const CONE_WIDTH_M = { min: 0.08, max: 0.45 };
 /** Cones are made to stand out: their colour is this many levels from the ground's, where paint and turf are not. */
 const MIN_VIVIDNESS = 30;
+/** Seen from the phone, the base's front edge lies below its centre by this share of its width. */
+const BASE_DEPTH = 0.06;
 /** How far above or below the ground a thumb lands on a cone. */
 const TAP_SLACK_M = 0.15;
 
@@ -58,6 +60,6 @@ export function findCone(
     Math.abs(box.x + box.width / 2 - tap.x) < reachM * CELLS_PER_M;
   const bases = blobs
     .filter(isCone)
-    .map(({ box, centre }) => grid.toPixel({ x: centre.x, y: box.y + box.height }));
+    .map(({ box, centre }) => grid.toPixel({ x: centre.x, y: box.y + box.height - BASE_DEPTH * box.width }));
   return least(bases, (base) => distance(base, near));
 }

@@ -7,7 +7,7 @@ export interface Doubts {
   scale: number;
   eliteBySec: number;
   cameraShiftM: number;
-  headStartM: number;
+  offMarkM: number;
   turnGapM: number;
   startSec: number;
   finishSec: number;
@@ -42,15 +42,15 @@ const CHECKS: Record<keyof Doubts, Check> = {
     finding: 'The phone moved a little.',
     advice: 'Prop it on something solid. Do not hold it.',
   },
-  headStartM: {
+  offMarkM: {
     medium: 0.3,
     low: 0.5,
     finding: 'You seemed to start away from the line.',
     advice: 'Set up right at the line.',
   },
   turnGapM: {
-    medium: 1,
-    low: 1.2,
+    medium: 0.9,
+    low: 1.1,
     finding: 'One turn may have been short of its line.',
     advice: 'Touch each line before you turn.',
   },

@@ -19,6 +19,7 @@ export interface Place {
 
 /** A pinhole camera that faces the course squarely, with its roll, tilt and distance taken from the markers. */
 export interface Course {
+  markers: [Point, Point];
   lengthM: number;
   /** On the cones' line. */
   pixelsPerM: number;
@@ -68,6 +69,7 @@ export function courseBetween([first, second]: [Point, Point], lengthM: number, 
   }
 
   return {
+    markers: [first, second],
     lengthM,
     pixelsPerM,
     direction,

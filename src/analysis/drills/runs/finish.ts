@@ -8,10 +8,14 @@ import type { DrillContext } from '../types';
 import { type Body, bodyIn, cropAround } from './body';
 import type { Course } from './course';
 import { alongAt, between, type Leg } from './legs';
+import type { Lines } from './lines';
 import { gridOver } from './view';
 
-/** Frames are read this long to each side of the survey's crossing: over a step, so that a foot touches down. */
-const WATCH_SEC = 0.13;
+/** The runner is watched for over a step, so that a foot touches down, and until this long after the line. */
+const WATCH_SEC = 0.26;
+const PAST_LINE_SEC = 0.11;
+/** The pose is unreliable with the trunk nearer the frame's edge than this. */
+const EDGE_M = 0.4;
 const READ_HZ = 60;
 const MIN_POSE_GAP_SEC = 0.025;
 const MIN_POSES = 3;
@@ -20,50 +24,62 @@ const REPEAT_CHANGE = 0.03;
 const CHANGE_CELLS_PER_M = 16;
 /** The pose model's scatter on a far runner's chest. */
 const CHEST_NOISE_M = 0.03;
-/** The two lowest feet in the picture are on the ground. */
-const FOOTFALLS = 2;
-/** The correction rests on the phone's height, which is assumed, so it is not carried further than this. */
-const MAX_BEHIND_M = 1;
 /** A chest further than this from the outline that was followed belongs to someone else. */
 const SAME_PERSON_M = 0.5;
+/** The two lowest feet in the picture are on the ground. */
+const FOOTFALLS = 2;
+/**
+ * Runners pass about this far to either side of the cones. Their feet show how far to within the second
+ * figure when the cones were found, and to within the third from a bare tap.
+ */
+const LANE_SPREAD_M = 0.5;
+const DEPTH_ERROR_M = { onCones: 0.2, tapped: 0.4 };
+/** The correction rests on the phone's height, which is assumed, so it is not carried further than this. */
+const MAX_BEHIND_M = 1.2;
 
 export interface Sighting {
   timeSec: number;
   body: Body;
 }
 
+/** What the poses at the finish say about the runner. */
+export interface Runner {
+  heightM: number;
+  /** How far behind the cones the feet seemed to land, and how much of that to believe. */
+  seemsBehindM: number;
+  behindM: number;
+}
+
 export interface Crossing {
   atSec: number;
   /** How far the chest's fitted line could be off, in time. */
   doubtSec: number;
-  /** How far behind the cones the feet landed, and the time that allowing for it added. */
-  behindM: number;
-  parallaxSec: number;
-  heightM: number;
 }
 
-/** Poses of the runner in the frames around a moment. */
+/** Poses of the runner in the frames around a moment. Empty when too few are clear to fit a line to. */
 export async function watchFinish(
   { clip, people, onProgress }: DrillContext,
   course: Course,
   { path }: Leg,
   roughSec: number,
 ): Promise<Sighting[]> {
-  const [fromSec, toSec] = [roughSec - WATCH_SEC, roughSec + WATCH_SEC];
-  const indices = frameIndices(clip, { fromSec: fromSec - 1 / READ_HZ, toSec, maxHz: READ_HZ });
-  const outlines = between(path, fromSec - WATCH_SEC, toSec);
-  const grid = gridOver(
-    cropAround(course, alongAt(path, roughSec), outlines),
-    course.pixelsPerM,
-    CHANGE_CELLS_PER_M,
-  );
+  const inFrame = (alongM: number): boolean => {
+    const { x } = course.pixelOf({ alongM, upM: 1 });
+    return Math.min(x, clip.width - x) > EDGE_M * course.pixelsPerM;
+  };
+  const lastClear = path.findLast(({ timeSec, alongM }) => timeSec < roughSec + WATCH_SEC && inFrame(alongM));
+  const toSec = Math.min(roughSec + PAST_LINE_SEC, lastClear?.timeSec ?? roughSec);
+  const watched = frameIndices(clip, { fromSec: toSec - WATCH_SEC, toSec, maxHz: READ_HZ });
+  // The frame before shows whether the first one is a repeat.
+  const indices = watched[0] > 0 ? [watched[0] - 1, ...watched] : watched;
+  const outlines = between(path, toSec - 2 * WATCH_SEC, toSec);
+  const finishArea = cropAround(course, alongAt(path, toSec - WATCH_SEC / 2), outlines);
+  const grid = gridOver(finishArea, course.pixelsPerM, CHANGE_CELLS_PER_M);
+
   const sightings: Sighting[] = [];
   let before: Plane | undefined;
   let posedSec = -Infinity;
-  for await (const { index, timeSec, picture } of clip.frames([
-    ...(indices[0] > 0 ? [indices[0] - 1] : []),
-    ...indices,
-  ])) {
+  for await (const { index, timeSec, picture } of clip.frames(indices)) {
     const plane = picture.luma(grid.box, grid);
     const fresh = before !== undefined && changeBetween(before, plane) > REPEAT_CHANGE;
     before = plane;
@@ -75,39 +91,35 @@ export async function watchFinish(
     if (body && Math.abs(course.placeOf(body.chest).alongM - alongM) < SAME_PERSON_M)
       sightings.push({ timeSec, body });
   }
-  return sightings;
+  return sightings.length >= MIN_POSES ? sightings : [];
 }
 
-/** When the chest crossed a line that runs square to the course. Undefined when too little was seen. */
-export function crossingOf(course: Course, sightings: Sighting[], lineM: number): Crossing | undefined {
-  if (sightings.length < MIN_POSES) return undefined;
-  const behindM =
-    mean(sort(sightings.map(({ body }) => course.behindOf(body.sole))).slice(0, FOOTFALLS)) ?? 0;
-  const allowedM = clamp(behindM, -MAX_BEHIND_M, MAX_BEHIND_M);
-  const [allowed, flat] = [allowedM, 0].map((depthM) => {
-    const chests = sightings.map(({ timeSec, body }) => ({
-      x: timeSec,
-      y: course.placeOf(body.chest, depthM).alongM,
-    }));
-    const line = fitRobustly(chests, 1, CHEST_NOISE_M);
-    if (!line) return undefined;
-    const speedMps = line.slopeAt(line.origin);
-    return {
-      atSec: line.origin + (lineM - line.at(line.origin)) / speedMps,
-      scatterSec: line.rms / Math.abs(speedMps),
-    };
-  });
-  if (!allowed || !flat || !Number.isFinite(allowed.atSec)) return undefined;
-  const unseenSec = Math.max(
-    0,
-    sightings[0].timeSec - allowed.atSec,
-    allowed.atSec - sightings[sightings.length - 1].timeSec,
+export function runnerOf({ course, onCones }: Lines, sightings: Sighting[]): Runner | undefined {
+  const seemsBehindM = mean(
+    sort(sightings.map(({ body }) => course.behindOf(body.sole))).slice(0, FOOTFALLS),
   );
-  return {
-    atSec: allowed.atSec,
-    doubtSec: allowed.scatterSec + unseenSec / 2,
-    behindM,
-    parallaxSec: allowed.atSec - flat.atSec,
-    heightM: (median(sightings, ({ body }) => body.height) ?? 0) / course.pixelsPerM,
-  };
+  const height = median(sightings, ({ body }) => body.height);
+  if (seemsBehindM === undefined || height === undefined) return undefined;
+  const trust = 1 / (1 + (DEPTH_ERROR_M[onCones ? 'onCones' : 'tapped'] / LANE_SPREAD_M) ** 2);
+  const behindM = trust * clamp(seemsBehindM, -MAX_BEHIND_M, MAX_BEHIND_M);
+  return { heightM: height / course.pixelsPerM, seemsBehindM, behindM };
+}
+
+/** When the chest crossed a line that runs square to the course, between frames. */
+export function crossingOf(
+  course: Course,
+  sightings: Sighting[],
+  { lineM, behindM }: { lineM: number; behindM: number },
+): Crossing | undefined {
+  const chests = sightings.map(({ timeSec, body }) => ({
+    x: timeSec,
+    y: course.placeOf(body.chest, behindM).alongM,
+  }));
+  const line = fitRobustly(chests, 1, CHEST_NOISE_M);
+  const speedMps = line?.slopeAt(line.origin);
+  if (!line || !speedMps) return undefined;
+  const atSec = line.origin + (lineM - line.at(line.origin)) / speedMps;
+  const unseenSec = Math.max(0, chests[0].x - atSec, atSec - chests[chests.length - 1].x);
+  // Carrying the line past the frames that were seen is good to about a quarter of the time carried.
+  return { atSec, doubtSec: line.rms / Math.abs(speedMps) + unseenSec / 4 };
 }

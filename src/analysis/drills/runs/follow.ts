@@ -5,6 +5,8 @@ import type { View } from './view';
 
 /** A cell this unlike its original has been covered or has changed shape, and counts no further. */
 const MAX_SQUARED_LEVELS = 60 ** 2;
+/** The patch is lost when this share of its cells is that unlike. */
+const LOST_SHARE = 0.5;
 const MAX_CLIMB_STEPS = 12;
 
 /** Any set of cells in one view. Leaving the scenery out keeps it from holding a slow start back. */
@@ -33,8 +35,14 @@ function mismatch(
   return total;
 }
 
+export interface Place {
+  shift: Point;
+  /** False when the best place looks little like the patch. */
+  found: boolean;
+}
+
 /** Walks downhill from a guess, looking two cells around so that stripes and noise do not trap it. */
-function findPatch(patch: Patch, view: View, guess: Point): Point {
+function findPatch(patch: Patch, view: View, guess: Point): Place {
   const known = new Map<string, number>();
   function fitAt(x: number, y: number): number {
     const fit = known.get(`${x},${y}`) ?? -mismatch(patch, view, { x, y });
@@ -50,18 +58,23 @@ function findPatch(patch: Patch, view: View, guess: Point): Point {
     }
   }
   const { x, y } = best;
-  return {
+  const shift = {
     x: x + peakOffset(fitAt(x - 1, y), fitAt(x, y), fitAt(x + 1, y)),
     y: y + peakOffset(fitAt(x, y - 1), fitAt(x, y), fitAt(x, y + 1)),
   };
+  return { shift, found: -fitAt(x, y) < LOST_SHARE * MAX_SQUARED_LEVELS * patch.cells.length };
 }
 
-/** How far a patch has moved in each view, in cells, working outwards from the view that it was cut from. */
-export function follow(patch: Patch, views: View[]): Point[] {
+/** Where a patch is in each view, in cells from where it was cut, working outwards from its own view. */
+export function follow(patch: Patch, views: View[]): Place[] {
   const origin = views.indexOf(patch.view);
-  const shifts = views.map(() => ({ x: 0, y: 0 }));
-  for (let i = origin; i < views.length; i++)
-    shifts[i] = findPatch(patch, views[i], shifts[Math.max(origin, i - 1)]);
-  for (let i = origin - 1; i >= 0; i--) shifts[i] = findPatch(patch, views[i], shifts[i + 1]);
-  return shifts;
+  function through(some: View[]): Place[] {
+    let guess = { x: 0, y: 0 };
+    return some.map((view) => {
+      const place = findPatch(patch, view, guess);
+      guess = place.shift;
+      return place;
+    });
+  }
+  return [...through(views.slice(0, origin).reverse()).reverse(), ...through(views.slice(origin))];
 }

@@ -1,6 +1,6 @@
-import { bisector, greatest, mean } from 'd3-array';
+import { bisector, greatest, sum } from 'd3-array';
 import { clamp, lerp } from '../../maths/geometry';
-import type { Mover } from './movers';
+import { type Mover, solidityOf } from './movers';
 import type { Path } from './paths';
 
 /** A stretch of one person's path in one direction. */
@@ -38,13 +38,14 @@ export const speedAt = (path: Path, timeSec: number): number =>
 export const between = (path: Path, fromSec: number, toSec: number): Mover[] =>
   path.filter(({ timeSec }) => timeSec >= fromSec && timeSec <= toSec);
 
-export const lengthOf = ({ from, to }: Leg): number => Math.abs(to.alongM - from.alongM);
+const lengthOf = ({ from, to }: Leg): number => Math.abs(to.alongM - from.alongM);
 
-/** Distance weighted by speed: large for a sprint, small for a walk or a false start. */
-export const effortOf = (leg: Leg): number =>
-  lengthOf(leg) *
-  (mean(between(leg.path, leg.from.timeSec, leg.to.timeSec), (m) => Math.abs(speedAt(leg.path, m.timeSec))) ??
-    0);
+/** Large for a sprint that was seen all the way; small for a walk, a false start or a chain of specks. */
+export const effortOf = ({ path, from, to }: Leg): number =>
+  sum(
+    between(path, from.timeSec, to.timeSec),
+    (mover) => solidityOf(mover) * speedAt(path, mover.timeSec) ** 2,
+  );
 
 export function legsOf(path: Path): Leg[] {
   const legs: Leg[] = [];

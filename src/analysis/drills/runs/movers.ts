@@ -25,6 +25,12 @@ const MAX_AREA_M2 = 2.8;
 const TOP_SHARE = 0.03;
 const CENTRING_ROUNDS = 4;
 
+/** A small athlete's outline. */
+const BODY_M2 = 0.25;
+
+/** 1 for a mover as large as a body, and less for a speck. */
+export const solidityOf = ({ areaM2 }: Mover): number => Math.min(1, areaM2 / BODY_M2);
+
 /** Returns a function that finds the movers in a strip of the course, from its foreground's column totals. */
 export function moverFinder(
   course: Course,

@@ -55,15 +55,12 @@ function fitPush(travel: Travel[], errorOf: (sample: Travel) => number): number 
   return least(range(firstSec + SEARCH_STEP_SEC, lastSec, SEARCH_STEP_SEC), misfitFrom) ?? firstSec;
 }
 
-/** The first frame of the last stretch in which the trunk moves at a run's pace. */
-function launchOf(travel: Travel[]): Travel | undefined {
-  let launch: Travel | undefined;
-  for (const sample of travel) {
-    const [before] = during(travel, sample.timeSec - LAUNCH.withinSec, sample.timeSec);
-    if (sample.ahead - before.ahead >= LAUNCH.heights) launch ??= sample;
-    else if (launch && sample.ahead < launch.ahead - LAUNCH.heights) launch = undefined;
-  }
-  return launch;
+/** The first frame after a moment by which the trunk is moving at a run's pace. */
+function launchAfter(travel: Travel[], setSec: number): Travel | undefined {
+  return during(travel, setSec, Infinity).find(({ timeSec, ahead }) => {
+    const [before] = during(travel, timeSec - LAUNCH.withinSec, timeSec);
+    return ahead - before.ahead >= LAUNCH.heights;
+  });
 }
 
 function heldStill(travel: Travel[], startSec: number): boolean {
@@ -77,8 +74,8 @@ function heldStill(travel: Travel[], startSec: number): boolean {
  * When the movement that becomes the run began, between frames. A threshold would fire a tenth of a second
  * late, so the push is fitted and projected back. Undefined when the athlete was not still before it.
  */
-export function onsetOf(travel: Travel[]): Onset | undefined {
-  const launch = launchOf(travel);
+export function onsetOf(travel: Travel[], setSec: number): Onset | undefined {
+  const launch = launchAfter(travel, setSec);
   if (!launch) return undefined;
   const leadUp = during(travel, launch.timeSec - MAX_PUSH_SEC, launch.timeSec);
   const roughSec = fitPush(leadUp, () => 1);

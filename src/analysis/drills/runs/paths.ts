@@ -1,5 +1,5 @@
 import { greatest, median } from 'd3-array';
-import type { Mover } from './movers';
+import { type Mover, solidityOf } from './movers';
 
 /** One person's sightings, in order. */
 export type Path = Mover[];
@@ -15,8 +15,6 @@ const SPEED_WAVER_MPS = 2;
 const HARD_ACCELERATION_MPS2 = 8;
 /** Mean colours further apart than this many levels are likelier two people than one. */
 const SAME_LOOK = 25;
-/** A small athlete's outline. Smaller movers count for less. */
-const BODY_M2 = 0.25;
 /** A perfect likeness earns 1. The sprint must be kept, and a moment merged with a stranger is worth crossing. */
 const SPRINT_REWARD = 5;
 const STRANGER_REWARD = -0.1;
@@ -71,7 +69,7 @@ function bestPath(frames: Mover[][], reward: (mover: Mover, speedMps: number) =>
 /** Finds the fastest stretch of movement, then follows whoever looks like that before and after it. */
 function fastestPerson(frames: Mover[][]): Path {
   const sprint = new Set(
-    bestPath(frames, ({ areaM2 }, speedMps) => Math.min(1, areaM2 / BODY_M2) * (speedMps / RUNNING_MPS) - 1),
+    bestPath(frames, (mover, speedMps) => solidityOf(mover) * (speedMps / RUNNING_MPS) - 1),
   );
   const look = [0, 1, 2].map((channel) => median(sprint, (mover) => mover.look[channel]) ?? 0);
   const areaM2 = median(sprint, (mover) => mover.areaM2) ?? 0;

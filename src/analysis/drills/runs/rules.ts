@@ -1,5 +1,5 @@
 import { max, sum } from 'd3-array';
-import { effortOf, type Leg, legsOf, passingSec, turnBetween } from './legs';
+import { effortOf, type Leg, legsOf, passingSec, speedAt, turnBetween } from './legs';
 import type { Mover } from './movers';
 import type { Path } from './paths';
 import type { RunRefusalCode } from './refusals';
@@ -41,7 +41,11 @@ export const SHUTTLE: RunRules = {
 };
 
 /** A stretched arm or leg touches a line from about a metre. A trunk that turns further off than this did not. */
-export const MAX_TURN_GAP_M = 1.4;
+export const MAX_TURN_GAP_M = 1.3;
+/** The survey cannot see depth, and a run well behind the cones looks this much shorter at each end. */
+const PERSPECTIVE_SLACK_M = 0.6;
+/** A runner who leaves the picture at speed is carried on for this long, so a cone at its edge is reached. */
+const CARRY_SEC = 0.15;
 /** A longer stop than this at a line ends the attempt. */
 const MAX_TURN_SEC = 1.5;
 
@@ -49,8 +53,6 @@ const MAX_TURN_SEC = 1.5;
 export interface Attempt {
   legs: Leg[];
   turns: Mover[];
-  /** How far from its line the trunk was at the shorter turn. */
-  turnGapM: number;
   /** Either the rough moment of the finish, or why there is none to time. */
   outcome: { finishSec: number } | { fault: RunRefusalCode };
 }
@@ -60,9 +62,16 @@ const FAULTS: RunRefusalCode[] = ['not_at_start', 'no_still_start', 'short_turn'
 
 function startFault(rules: RunRules, leg: Leg): RunRefusalCode | undefined {
   if (rules.turns === 0 && leg.direction < 0) return 'not_at_start';
-  if (!leg.fromRest) return 'no_still_start';
   const aheadM = leg.direction * (leg.from.alongM - rules.startM);
-  return aheadM > rules.setWithinM.ahead || -aheadM > rules.setWithinM.behind ? 'not_at_start' : undefined;
+  if (aheadM <= rules.setWithinM.ahead && -aheadM <= rules.setWithinM.behind) return undefined;
+  return leg.fromRest ? 'not_at_start' : 'no_still_start';
+}
+
+function roughFinishSec(leg: Leg, lineM: number): number | undefined {
+  const { path, to } = leg;
+  const toGoSec = (lineM - to.alongM) / speedAt(path, to.timeSec - CARRY_SEC);
+  const carried = to === path.at(-1) && toGoSec > 0 && toGoSec < CARRY_SEC;
+  return passingSec(leg, lineM) ?? (carried ? to.timeSec + toGoSec : undefined);
 }
 
 function attemptFrom(rules: RunRules, following: Leg[]): Attempt {
@@ -75,10 +84,12 @@ function attemptFrom(rules: RunRules, following: Leg[]): Attempt {
   const turns = legs.slice(1).map((leg, i) => turnBetween(legs[i], leg));
   const turnGapM =
     max(turns, ({ alongM }, i) => (legs[i].direction > 0 ? rules.lengthM - alongM : alongM)) ?? 0;
-  const finishSec = legs[rules.turns] && passingSec(legs[rules.turns], rules.finishM);
-  const fault = startFault(rules, legs[0]) ?? (turnGapM > MAX_TURN_GAP_M ? 'short_turn' : undefined);
+  const finishSec = legs[rules.turns] && roughFinishSec(legs[rules.turns], rules.finishM);
+  const fault =
+    startFault(rules, legs[0]) ??
+    (turnGapM > MAX_TURN_GAP_M + PERSPECTIVE_SLACK_M ? 'short_turn' : undefined);
   const outcome = fault || finishSec === undefined ? { fault: fault ?? 'finish_not_reached' } : { finishSec };
-  return { legs, turns, turnGapM, outcome };
+  return { legs, turns, outcome };
 }
 
 /** Every way of reading the paths as the drill, the likeliest first. */

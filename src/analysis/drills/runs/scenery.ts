@@ -43,7 +43,7 @@ export function sceneryOf(views: View[]): Scenery {
 export function foregroundOf(view: View, { view: empty, threshold }: Scenery): Float32Array {
   const shares = new Float32Array(threshold.length);
   for (let cell = 0; cell < shares.length; cell++) {
-    shares[cell] = shareOver(unlikeness(view, cell, empty, cell), threshold[cell]);
+    shares[cell] = shareOver(unlikeness(view, empty, cell), threshold[cell]);
   }
   return shares;
 }

@@ -16,8 +16,9 @@ import { type Grid, gridOver, readView, unlikeness, type View } from './view';
 const START_HZ = 60;
 /** Fine enough to see a few millimetres of travel, once a whole trunk is averaged. */
 const CELLS_PER_M = 56;
-/** The view reaches this far behind and ahead of the set position. */
+/** The view reaches this far behind and ahead of the set position, and at least this high. */
 const VIEW_M = 1.1;
+const VIEW_TOP_M = 2;
 /** The survey's start is rough, so frames are read from this long before it, and the pose a little before it. */
 const LEAD_IN_SEC = 1;
 const SET_BEFORE_SEC = 0.15;
@@ -28,31 +29,40 @@ const CLEAR_M = 1.15;
 const TRUNK_RADIUS = 0.13;
 /** Levels by which a cell differs from the empty scene when the athlete is in it. */
 const ATHLETE_DIFFERENCE = 24;
-/** The scenery is looked for this far from where it was, and a shift under the second figure is only noise. */
+/** The scenery is looked for this far from where it was, and a shake under the second figure is only noise. */
 const TREMOR_REACH_M = 0.06;
-const MIN_TREMOR_M = 0.008;
+const MIN_TREMOR_M = 0.004;
 
 export interface StartWatch {
-  /** The athlete in the set position. */
-  body: Body;
+  /** A moment just before the start, and where the hips were then. */
+  setSec: number;
+  hips: Point;
+  /** Whether the pose model saw a person there. If not, the outline stood in. */
+  posed: boolean;
   travel: Travel[];
 }
 
-function distanceToSegment(point: Point, from: Point, to: Point): number {
-  const along =
-    ((point.x - from.x) * (to.x - from.x) + (point.y - from.y) * (to.y - from.y)) / distance(from, to) ** 2;
-  const share = clamp(along, 0, 1);
-  return distance(point, { x: lerp(from.x, to.x, share), y: lerp(from.y, to.y, share) });
+type Spine = Pick<Body, 'head' | 'hips'>;
+
+interface Look {
+  timeSec: number;
+  view: View;
 }
 
-const brightnessOf = (grid: Grid, [data]: View): Plane => ({ width: grid.width, height: grid.height, data });
+const brightnessOf = ({ width, height }: Grid, [data]: View): Plane => ({ width, height, data });
 
-/** The cells of the head and trunk: near the pose's spine, and unlike the empty scene. */
-function trunkCells(grid: Grid, set: View, empty: View, { head, hips, height }: Body): Point[] {
+function distanceToSpine(point: Point, { head, hips }: Spine): number {
+  const along = (point.x - head.x) * (hips.x - head.x) + (point.y - head.y) * (hips.y - head.y);
+  const share = clamp(along / distance(head, hips) ** 2, 0, 1);
+  return distance(point, { x: lerp(head.x, hips.x, share), y: lerp(head.y, hips.y, share) });
+}
+
+/** The cells of the head and trunk: near the spine, and unlike the empty scene. */
+function trunkCells(grid: Grid, set: View, empty: View, spine: Spine, radius: number): Point[] {
   return cross(range(grid.height), range(grid.width), (y, x) => ({ x, y })).filter(({ x, y }) => {
     const cell = y * grid.width + x;
-    if (unlikeness(set, cell, empty, cell) < ATHLETE_DIFFERENCE) return false;
-    return distanceToSegment(grid.toPixel({ x: x + 0.5, y: y + 0.5 }), head, hips) < TRUNK_RADIUS * height;
+    if (unlikeness(set, empty, cell) < ATHLETE_DIFFERENCE) return false;
+    return distanceToSpine(grid.toPixel({ x: x + 0.5, y: y + 0.5 }), spine) < radius;
   });
 }
 
@@ -60,61 +70,74 @@ function trunkCells(grid: Grid, set: View, empty: View, { head, hips, height }: 
 function tremorIn(grid: Grid, views: View[], empty: View): number[] {
   const shiftIn = cameraShiftFrom(brightnessOf(grid, empty));
   const reach = Math.round(TREMOR_REACH_M * CELLS_PER_M);
-  let around = { x: 0, y: 0 };
-  const shifts = views.reduceRight<number[]>((later, view) => {
-    around = shiftIn(brightnessOf(grid, view), { reach: { x: reach, y: reach }, around }).shift;
-    return [around.x, ...later];
-  }, []);
-  return (deviation(shifts) ?? 0) < (MIN_TREMOR_M * CELLS_PER_M) / 2 ? shifts.fill(0) : shifts;
+  const shifts: number[] = [];
+  for (let i = views.length - 1, around = { x: 0, y: 0 }; i >= 0; i--) {
+    around = shiftIn(brightnessOf(grid, views[i]), { reach: { x: reach, y: reach }, around }).shift;
+    shifts.unshift(around.x);
+  }
+  return (deviation(shifts) ?? 0) < MIN_TREMOR_M * CELLS_PER_M ? shifts.fill(0) : shifts;
 }
 
-/** Looks closely at the start of a leg. Undefined when the pose model sees nobody there. */
+/** The trunk's travel to the right, in metres, from the first look in which it is seen in its set shape. */
+function travelOf(grid: Grid, looks: Look[], set: View, empty: View, cells: Point[]): Travel[] {
+  const views = looks.map(({ view }) => view);
+  const tremor = tremorIn(grid, views, empty);
+  const places = follow({ ...grid, view: set, cells }, views);
+  const travel = places.map(({ shift }, i) => ({
+    timeSec: looks[i].timeSec,
+    ahead: (shift.x - tremor[i]) / CELLS_PER_M,
+    change: changeBetween(brightnessOf(grid, views[Math.max(0, i - 1)]), brightnessOf(grid, views[i])),
+  }));
+  const lastLost = places.slice(0, views.indexOf(set)).findLastIndex(({ found }) => !found);
+  return withoutRepeats(travel.slice(lastLost + 1));
+}
+
+/** Every frame around a leg's start, and one more in which the athlete has left. */
+function framesAround(times: readonly number[], leg: Leg): { watched: number[]; emptyIndex: number } {
+  const [followedSec, clearSec] = [FOLLOW_M, CLEAR_M].map(
+    (aheadM) => passingSec(leg, leg.from.alongM + leg.direction * aheadM) ?? leg.to.timeSec,
+  );
+  const fromSec = leg.from.timeSec - LEAD_IN_SEC;
+  const emptyIndex = times.findIndex((timeSec) => timeSec >= clearSec);
+  const watched = frameIndices({ times }, { fromSec, toSec: followedSec, maxHz: START_HZ });
+  return { watched: watched.filter((index) => index < emptyIndex), emptyIndex };
+}
+
+/** Looks closely at the start of a leg, by a runner of a given height. */
 export async function watchStart(
   { clip, people, onProgress }: DrillContext,
   course: Course,
   leg: Leg,
   heightM: number,
-): Promise<StartWatch | undefined> {
-  const { from, to, direction, path } = leg;
-  const [followedSec, clearSec] = [FOLLOW_M, CLEAR_M].map(
-    (aheadM) => passingSec(leg, from.alongM + direction * aheadM) ?? to.timeSec,
-  );
-  const watched = frameIndices(clip, {
-    fromSec: from.timeSec - LEAD_IN_SEC,
-    toSec: followedSec,
-    maxHz: START_HZ,
-  });
-  const [emptyIndex] = frameIndices(clip, { fromSec: clearSec }).filter((index) => !watched.includes(index));
-  const setIndex = least(watched, (index) => Math.abs(clip.times[index] - from.timeSec + SET_BEFORE_SEC));
-  const outlines = between(path, from.timeSec - SET_BEFORE_SEC, from.timeSec);
+): Promise<StartWatch> {
+  const { alongM, topM, timeSec: roughSec } = leg.from;
+  const { watched, emptyIndex } = framesAround(clip.times, leg);
+  const setIndex = least(watched, (index) => Math.abs(clip.times[index] - roughSec + SET_BEFORE_SEC)) ?? 0;
+  const crop = cropAround(course, alongM, between(leg.path, roughSec - SET_BEFORE_SEC, roughSec));
   const box = course.boxOf(
-    { alongM: from.alongM - VIEW_M, upM: 0 },
-    { alongM: from.alongM + VIEW_M, upM: Math.max(2, from.topM + 0.3) },
+    { alongM: alongM - VIEW_M, upM: 0 },
+    { alongM: alongM + VIEW_M, upM: Math.max(VIEW_TOP_M, topM + TRUNK_RADIUS * heightM) },
   );
   const grid = gridOver(box, course.pixelsPerM, CELLS_PER_M);
 
-  const seen: { timeSec: number; view: View; change: number }[] = [];
-  let set: { view: View; body: Body } | undefined;
+  const looks: Look[] = [];
+  let body: Body | undefined;
   for await (const { index, timeSec, picture } of clip.frames([...watched, emptyIndex])) {
-    const view = readView(picture, grid);
-    const before = seen.at(-1)?.view ?? view;
-    seen.push({ timeSec, view, change: changeBetween(brightnessOf(grid, before), brightnessOf(grid, view)) });
-    onProgress(seen.length / (watched.length + 1));
-    if (index !== setIndex) continue;
-    const rough = await bodyIn(people, picture, cropAround(course, from.alongM, outlines));
-    if (!rough) return undefined;
-    set = { view, body: (await bodyIn(people, picture, rough.nextCrop)) ?? rough };
+    looks.push({ timeSec, view: readView(picture, grid) });
+    onProgress(looks.length / (watched.length + 1));
+    if (index === setIndex) body = await bodyIn(people, picture, crop);
   }
-  if (!set) return undefined;
 
-  const views = seen.map(({ view }) => view);
-  const [empty] = views.splice(-1);
-  const cells = trunkCells(grid, set.view, empty, set.body);
-  const tremor = tremorIn(grid, views, empty);
-  const travel = follow({ ...grid, view: set.view, cells }, views).map(({ x }, i) => ({
-    timeSec: seen[i].timeSec,
-    change: seen[i].change,
-    ahead: (direction * course.direction * (x - tremor[i])) / CELLS_PER_M / heightM,
+  const spine = body ?? {
+    head: course.pixelOf({ alongM, upM: topM }),
+    hips: course.pixelOf({ alongM, upM: topM / 2 }),
+  };
+  const [{ view: empty }] = looks.splice(-1);
+  const set = looks[watched.indexOf(setIndex)];
+  const cells = trunkCells(grid, set.view, empty, spine, TRUNK_RADIUS * heightM * course.pixelsPerM);
+  const travel = travelOf(grid, looks, set.view, empty, cells).map(({ timeSec, ahead }) => ({
+    timeSec,
+    ahead: (leg.direction * course.direction * ahead) / heightM,
   }));
-  return { body: set.body, travel: withoutRepeats(travel) };
+  return { setSec: set.timeSec, hips: spine.hips, posed: body !== undefined, travel };
 }

@@ -1,5 +1,6 @@
 import { frameIndices, sizeWithin, wholeFrame } from '../../frames/select';
-import type { Clip, Plane } from '../../frames/types';
+import type { Plane } from '../../frames/types';
+import type { DrillContext } from '../types';
 import type { Course } from './course';
 import { type Mover, moverFinder } from './movers';
 import { foregroundOf, sceneryOf } from './scenery';
@@ -35,11 +36,7 @@ export interface Survey {
 }
 
 /** One cheap pass over the whole clip, to see who moves along the course and when. */
-export async function surveyCourse(
-  clip: Clip,
-  course: Course,
-  onProgress: (fraction: number) => void,
-): Promise<Survey> {
+export async function surveyCourse({ clip, onProgress }: DrillContext, course: Course): Promise<Survey> {
   const strip = course.boxOf(
     { alongM: -RUN_OFF_M, upM: 0.3 },
     { alongM: course.lengthM + RUN_OFF_M, upM: STRIP_TOP_M },

@@ -50,10 +50,10 @@ export function readView(picture: Picture, grid: Grid): View {
   return [stretch(data, gain, 0), stretch(u.data, gain, 128), stretch(v.data, gain, 128)];
 }
 
-/** How unlike one view's cell is to another's, in levels. */
-export function unlikeness(a: View, aCell: number, b: View, bCell: number): number {
-  const colour = Math.abs(a[1][aCell] - b[1][bCell]) + Math.abs(a[2][aCell] - b[2][bCell]);
-  return Math.abs(a[0][aCell] - b[0][bCell]) + COLOUR_WEIGHT * colour;
+/** How much two views differ at a cell, in levels. */
+export function unlikeness(a: View, b: View, cell: number): number {
+  const colour = Math.abs(a[1][cell] - b[1][cell]) + Math.abs(a[2][cell] - b[2][cell]);
+  return Math.abs(a[0][cell] - b[0][cell]) + COLOUR_WEIGHT * colour;
 }
 
 /** From 0 at a threshold to 1 at twice it. */
