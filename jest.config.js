@@ -30,6 +30,8 @@ const project = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',
+    '^react-native-gesture-handler/(Reanimated.*)$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/$1',
   },
 });
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { Text } from './ui/text';
@@ -37,6 +37,8 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={48}
+          // Lets a keyboard scroll a page that has no control to focus.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
         >

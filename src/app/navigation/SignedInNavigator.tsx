@@ -8,12 +8,13 @@ import { logScreens } from '../log/logScreens';
 import { ParentInfoScreen } from '../onboarding/ParentInfoScreen';
 import { RecordFlowScreen } from '../record/RecordFlowScreen';
 import { Stack } from './routes';
+import { stackOptions } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
   return (
     <UnitsProvider user={useUser()}>
-      <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
         <Stack.Screen
           name="DrillHistory"

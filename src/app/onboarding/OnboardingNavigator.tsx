@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAccount } from '@/context/AccountContext';
+import { stackOptions } from '../navigation/stackOptions';
 import { BirthdateScreen } from './BirthdateScreen';
 import { ConsentScreen } from './ConsentScreen';
 import { ParentInfoScreen } from './ParentInfoScreen';
@@ -27,12 +28,7 @@ export function OnboardingNavigator(): ReactElement {
         name="ParentInfo"
         navigationKey={state.step}
         component={ParentInfoScreen}
-        options={{
-          headerShown: true,
-          headerShadowVisible: false,
-          headerBackButtonDisplayMode: 'minimal',
-          title: 'Parent Info',
-        }}
+        options={(screen) => ({ ...stackOptions(screen), headerShown: true, title: 'Parent Info' })}
       />
     </Stack.Navigator>
   );

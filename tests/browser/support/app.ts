@@ -20,11 +20,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 }
 
 export async function goBack(page: Page): Promise<void> {
-  await page
-    .getByLabel('Go back')
-    .or(page.getByLabel(/, back$/))
-    .filter({ visible: true })
-    .click();
+  await page.getByRole('button', { name: 'Go back' }).click();
 }
 
 /** Screens below the top one stay in the page, so a plain text search also finds what is hidden. */

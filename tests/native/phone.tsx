@@ -1,0 +1,91 @@
+// What a phone would supply, for tests that render the whole app. Import this before the app.
+import { execFileSync } from 'node:child_process';
+import { Platform } from 'react-native';
+import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
+import 'react-native-css-interop/dist/runtime/components';
+import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
+
+/** Compiles the real style sheet as Metro does, so that class names become the styles that a phone gets. */
+export function loadStyles(): void {
+  const css = execFileSync(
+    process.execPath,
+    [require.resolve('tailwindcss/lib/cli'), '-i', 'src/global.css'],
+    {
+      env: { ...process.env, NATIVEWIND_OS: Platform.OS },
+      stdio: ['ignore', 'pipe', 'ignore'],
+    },
+  );
+  injectData(cssToReactNativeRuntime(css, { inlineRem: 16, ignorePropertyWarningRegex: ['^--tw-'] }));
+}
+
+jest.mock('expo-sqlite', () => {
+  const { connectTo } = jest.requireActual('../support/testDatabase');
+  const Sqlite = jest.requireActual('better-sqlite3');
+  return {
+    openDatabaseAsync: async () => {
+      const run = connectTo(new Sqlite(':memory:'));
+      return {
+        prepareAsync: async (source) => ({
+          executeForRawResultAsync: async (params) => ({ getAllAsync: () => run(source, params) }),
+          finalizeAsync: async () => {},
+        }),
+      };
+    },
+  };
+});
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: async () => {} }));
+
+jest.mock('@/services/clips/deviceFiles', () => ({
+  deviceFiles: new (jest.requireActual('../support/memoryFiles').MemoryFiles)(),
+}));
+
+jest.mock('@/services/account', () => {
+  const profiles = new Map();
+  const storage = {
+    getItem: (key) => profiles.get(key),
+    setItem: (key, value) => profiles.set(key, value),
+    removeItem: (key) => profiles.delete(key),
+  };
+  const { fixedSubjectServer } = jest.requireActual('../standIns/fixedSubject');
+  return { accountServer: fixedSubjectServer(() => expect.getState().currentTestName, storage) };
+});
+
+jest.mock('@/services/analyser/analyse', () => ({ analyse: jest.fn() }));
+jest.mock('@/services/analyser/AnalyserHost', () => ({ AnalyserHost: () => null }));
+jest.mock('@/services/camera/beep', () => ({ beep: async () => {} }));
+
+jest.mock('@/services/health/store', () => ({
+  healthStore: {
+    isAvailable: async () => true,
+    requestAccess: async () => {},
+    read: async () => ({ status: 'read', days: { steps: {} } }),
+  },
+}));
+
+jest.mock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = jest.requireActual('react');
+  let finish;
+  const recorder = {
+    recordAsync: () => new Promise((resolve) => (finish = resolve)),
+    stopRecording: () => {
+      jest.requireMock('@/services/clips/deviceFiles').deviceFiles.sizes.set('camera/clip.mp4', 2e6);
+      finish?.({ uri: 'file:///camera/clip.mp4' });
+    },
+  };
+  return {
+    Camera: { getCameraPermissionsAsync: async () => ({ granted: true }) },
+    CameraView: function CameraView({ ref, onCameraReady }) {
+      useImperativeHandle(ref, () => recorder);
+      useEffect(onCameraReady, [onCameraReady]);
+      return null;
+    },
+  };
+});
+
+jest.mock('expo-video', () => ({ useVideoPlayer: () => ({ play() {} }), VideoView: 'VideoView' }));
+
+// Skia needs a graphics surface. The browser tests draw the charts.
+jest.mock('@shopify/react-native-skia', () => ({ useFont: () => null }));
+jest.mock('victory-native', () => ({ CartesianChart: () => null }));

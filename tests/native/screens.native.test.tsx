@@ -1,0 +1,169 @@
+import { loadStyles } from './phone';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DateTime } from 'luxon';
+import { colorScheme } from 'nativewind';
+import { Dimensions, Platform } from 'react-native';
+import { App } from '@/app/App';
+import { ProblemScreen } from '@/app/ProblemScreen';
+import { DRILL_CODES, DRILLS, type DrillCode } from '@/constants/drills';
+import { analyse } from '@/services/analyser/analyse';
+import { fixedOutcome } from '../standIns/analyse';
+
+const WAIT = { timeout: 15_000 };
+const see = (text: string | RegExp) => screen.findByText(text, {}, WAIT);
+const labelled = (label: string | RegExp) => screen.findByLabelText(label, {}, WAIT);
+const press = async (element) => {
+  const target = await element;
+  await act(async () => fireEvent.press(target));
+};
+const tap = (label: string | RegExp) => press(labelled(label));
+const tapText = (text: string | RegExp) => press(see(text));
+
+function turnPhone(width: number, height: number) {
+  act(() => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));
+}
+
+/** The native header's back button is not drawn here, so this sends the event that it would. */
+async function goBack() {
+  const top = screen.UNSAFE_root.findAll((node) => node.type === 'RNSScreen' && node.props.onDismissed).at(
+    -1,
+  );
+  await act(async () => top.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+}
+
+async function signUp(age: number) {
+  render(<App />);
+  await tap('Sign in');
+  const born = DateTime.now().minus({ years: age, days: 7 }).toJSDate();
+  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation((picker) => picker.onValueChange(null, born));
+  await tap(/^Date of birth:/);
+  if (Platform.OS === 'ios')
+    fireEvent(screen.UNSAFE_getByProps({ display: 'spinner' }), 'valueChange', null, born);
+  await tap('Continue');
+}
+
+async function chooseDrill(drill: DrillCode) {
+  await tapText(new RegExp(`^${DRILLS[drill].sport}$`, 'i'));
+  fireEvent(await labelled('Drill'), 'valueChange', drill);
+}
+
+async function film() {
+  await tap('Record');
+  await tap('Skip countdown');
+  await tap('Stop');
+}
+
+let complaints: jest.SpyInstance[];
+beforeAll(loadStyles);
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  turnPhone(390, 844);
+  complaints = (['error', 'warn', 'log'] as const).map((level) => jest.spyOn(console, level).mockClear());
+});
+afterEach(() => expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]));
+
+test('text takes the theme’s font, and its colours in light and dark', () => {
+  render(<ProblemScreen problem="crashed" onRetry={() => {}} />);
+  const title = () => screen.getByText('Something went wrong');
+  expect(title()).toHaveStyle({
+    fontFamily: 'Inter_600SemiBold',
+    fontSize: 30,
+    color: 'hsla(240, 10%, 3.9%, 1)',
+  });
+  act(() => colorScheme.set('dark'));
+  expect(title()).toHaveStyle({ color: 'hsla(0, 0%, 98%, 1)' });
+});
+
+test('an under-13 is refused, and a parent can read Parent Info', async () => {
+  await signUp(12);
+  await tap('Close');
+  await tap('Parent Info');
+  expect(await see(/^What leaves the phone/)).toBeOnTheScreen();
+});
+
+test('a minor goes through consent to every tab and log form', async () => {
+  await signUp(15);
+  fireEvent.changeText(await labelled('Parent or guardian’s name'), 'Test Guardian');
+  await tap(/^I consent/);
+  await tap('Continue');
+  await see('No drills yet — record your first');
+
+  await tap('Log');
+  for (const [segment, noun, field] of [
+    ['Games', 'game', /^Opponent/],
+    ['Sleep', 'sleep', 'Bedtime'],
+    ['Body', 'measurement', /^Height/],
+  ] as const) {
+    await tapText(segment);
+    await tap(`Add ${noun}`);
+    await see(field);
+    await goBack();
+  }
+  await tapText('Injuries');
+  await tap('Add injury');
+  fireEvent.changeText(await labelled('Body area'), 'Ankle');
+  fireEvent.changeText(await labelled('Pain'), '4');
+  await tap('Save');
+  await tapText(/^Ankle/);
+  await tap('Add rehab session');
+  await see('Pain after');
+  await goBack();
+  await goBack();
+
+  await tap('Health');
+  await tap('Connect');
+  await screen.findAllByText(/steps/i, {}, WAIT);
+
+  await tap('Settings');
+  await tapText('Delete all my data');
+  await tap('Delete everything');
+  expect(await labelled('Sign in')).toBeOnTheScreen();
+});
+
+test('a dash is marked, filmed, retaken, saved with its clip, and found in History', async () => {
+  await signUp(20);
+  await tap('Record a drill');
+  for (const drill of DRILL_CODES) {
+    await chooseDrill(drill);
+    await see('Set up');
+  }
+  await chooseDrill('dash_10m');
+  turnPhone(844, 390);
+  await tap('Open camera');
+  const picture = await labelled('Marks on the camera picture');
+  const viewfinder = screen.UNSAFE_getByProps({ aspect: 16 / 9 }).findAll((node) => node.props.onLayout)[0];
+  fireEvent(viewfinder, 'layout', { nativeEvent: { layout: { width: 640, height: 390 } } });
+  for (const locationX of [80, 560]) {
+    fireEvent(picture, 'responderGrant', { nativeEvent: { locationX, locationY: 270 } });
+    fireEvent(picture, 'responderRelease');
+  }
+
+  let settle;
+  jest.mocked(analyse).mockImplementation(() => new Promise((resolve) => (settle = resolve)));
+  await film();
+  await see('Analyzing');
+  await act(async () => settle({ status: 'failed', code: 'no_athlete', reason: 'No athlete found' }));
+  await tap('Retake');
+  await film();
+  await see('Analyzing');
+  expect(jest.mocked(analyse).mock.lastCall[0].marks).toEqual({
+    markers: [
+      { x: 0.125, y: 0.75 },
+      { x: 0.875, y: 0.75 },
+    ],
+  });
+  await act(async () => settle(fixedOutcome('dash_10m')));
+  await tap('Keep clip');
+  await tap('Save');
+
+  await see('Verified');
+  await tapText('10 m dash');
+  await see('Personal best');
+  await tapText(/\d{4}, /);
+  await tap('Play clip');
+  await tap('Delete attempt');
+  await tap('Delete');
+  expect(await see('No attempts')).toBeOnTheScreen();
+});
