@@ -11,10 +11,13 @@ export const hasFootage: boolean = existsSync(FOLDER);
 export function footage(file: string): {
   path: string;
   request: AnalysisRequest;
+  durationSec: number;
   expect: Record<string, any>;
 } {
   const labels = JSON.parse(readFileSync(join(FOLDER, 'labels.json'), 'utf8'));
-  const { drill, markers, rim, arc, expect } = labels.find((label: { file: string }) => label.file === file);
+  const { drill, markers, rim, arc, durationSec, expect } = labels.find(
+    (label: { file: string }) => label.file === file,
+  );
   const marks = { markers, rim, arc: (drill === 'shootaround' && arc) || undefined };
-  return { path: join(FOLDER, 'clips', file), request: { drill, marks }, expect };
+  return { path: join(FOLDER, 'clips', file), request: { drill, marks }, durationSec, expect };
 }

@@ -82,6 +82,7 @@ export function CameraScreen({ flow, framing, onBack }: CameraScreenProps): Reac
       <View className="flex-1">
         <Viewfinder
           aspect={aspect ?? (wide ? 16 / 9 : 9 / 16)}
+          recording={rolling}
           overlay={(size) =>
             started &&
             !mustTurn && (

@@ -5,13 +5,15 @@ import type { PreviewSize } from '../marks/markDraft';
 
 interface ViewfinderProps {
   aspect: number;
+  /** Draws a red frame, which can be seen from the far end of a court. */
+  recording: boolean;
   /** Drawn over the picture and the room around it. */
   overlay: (picture: PreviewSize) => ReactNode;
   children: ReactNode;
 }
 
 /** The largest box of the camera's shape that fits. It never crops, so a mark's place is its place in the clip. */
-export function Viewfinder({ aspect, overlay, children }: ViewfinderProps): ReactElement {
+export function Viewfinder({ aspect, recording, overlay, children }: ViewfinderProps): ReactElement {
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const width = Math.min(room.width, room.height * aspect);
   const picture = { width, height: width / aspect };
@@ -22,6 +24,7 @@ export function Viewfinder({ aspect, overlay, children }: ViewfinderProps): Reac
     >
       <PrivatePicture className="absolute" style={picture}>
         {children}
+        {recording && <View className="absolute inset-0 border-8 border-red-600" />}
       </PrivatePicture>
       {overlay(picture)}
     </View>

@@ -1,9 +1,14 @@
 import { VIDEO_BITS_PER_SEC } from '@/utils/recordingAllowance';
 import type { Camera } from './camera';
 
-/** VP8 encodes fastest, so it drops the fewest frames. Safari records only MP4. */
-const WEBM = 'video/webm;codecs=vp8';
+/** H.264 keeps its frames on a busy processor, where VP8 loses most of them. Firefox records only WebM. */
+const MP4 = 'video/mp4;codecs=avc1';
 const CHUNK_MS = 1000;
+const ENCODING = {
+  videoBitsPerSecond: VIDEO_BITS_PER_SEC,
+  // An MP4 is handed over only at key frames.
+  videoKeyFrameIntervalDuration: CHUNK_MS,
+};
 
 function chunksOf(recorder: MediaRecorder): ReadableStream<Uint8Array> {
   const blobs = new ReadableStream<Blob>({
@@ -33,12 +38,9 @@ export function streamCamera(stream: MediaStream): Camera {
   let recorder: MediaRecorder | undefined;
   return {
     async record() {
-      const webm = MediaRecorder.isTypeSupported(WEBM);
-      recorder = new MediaRecorder(stream, {
-        mimeType: webm ? WEBM : 'video/mp4',
-        videoBitsPerSecond: VIDEO_BITS_PER_SEC,
-      });
-      return { extension: webm ? 'webm' : 'mp4', bytes: chunksOf(recorder) };
+      const mp4 = MediaRecorder.isTypeSupported(MP4);
+      recorder = new MediaRecorder(stream, { ...ENCODING, mimeType: mp4 ? MP4 : 'video/webm' });
+      return { extension: mp4 ? 'mp4' : 'webm', bytes: chunksOf(recorder) };
     },
     stop: () => recorder?.stop(),
   };

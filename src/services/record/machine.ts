@@ -47,7 +47,7 @@ function duringCountdown(stage: Stage, { allowance }: Setup, event: RecordEvent)
 }
 
 function stopped(stage: Recording, forSpace = false): Recording {
-  return stage.stop ? stage : { ...stage, stop: { atSec: stage.elapsedSec, forSpace } };
+  return stage.stop ? stage : { ...stage, stop: { waitedSec: 0, forSpace } };
 }
 
 function duringRecording(stage: Recording, event: RecordEvent): Stage {
@@ -57,8 +57,9 @@ function duringRecording(stage: Recording, event: RecordEvent): Stage {
     case 'spaceRead':
       return isDiskNearlyFull(event.freeBytes) ? stopped(stage, true) : stage;
     case 'ticked': {
-      if (stage.stop && event.elapsedSec - stage.stop.atSec > STOP_TIMEOUT_SEC) {
-        return CAMERA_FAILED;
+      if (stage.stop) {
+        const stop = { ...stage.stop, waitedSec: stage.stop.waitedSec + 1 };
+        return stop.waitedSec > STOP_TIMEOUT_SEC ? CAMERA_FAILED : { ...stage, stop };
       }
       const later = { ...stage, elapsedSec: event.elapsedSec };
       return event.elapsedSec >= stage.limit.maxSec ? stopped(later) : later;

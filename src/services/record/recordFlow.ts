@@ -78,7 +78,8 @@ export class RecordFlow {
       this.step = new AbortController();
       if (!holdsClip(stage)) void this.endAttempt();
       this.enter(state);
-    } else if (isStopping(stage) && !isStopping(before)) {
+    } else if (isStopping(stage) && stage !== before) {
+      // Repeated each second, because a camera that is still starting ignores it.
       this.ports.camera.stop();
     } else if (isSaving(stage) && !isSaving(before) && this.attempt) {
       this.attempt.saved = this.save(this.attempt, state.setup.drill, stage);

@@ -14,7 +14,8 @@ export interface Recording {
   step: 'recording';
   limit: Allowance;
   elapsedSec: number;
-  stop?: { atSec: number; forSpace: boolean };
+  /** Present once the camera has been told to stop. The wait leaves out time for which the app was suspended. */
+  stop?: { waitedSec: number; forSpace: boolean };
 }
 
 export interface Analysing {

@@ -64,6 +64,32 @@ export async function storedFolders(page: Page): Promise<string[]> {
     .sort();
 }
 
+export const expectNothingStored = (page: Page) => expect.poll(() => storedFiles(page)).toEqual({});
+
+/** From Home to the newest attempt at a drill. */
+export async function openLatestAttempt(page: Page, drill: DrillCode) {
+  await page.getByRole('button', { name: new RegExp(DRILLS[drill].name) }).click();
+  await page
+    .getByRole('button', { name: /Verified/ })
+    .first()
+    .click();
+  await expect(button(page, 'Delete attempt')).toBeVisible();
+}
+
+/** The Settings row, with its count and total. */
+export async function keptClipsRow(page: Page) {
+  await openTab(page, 'Settings');
+  return shown(page, 'Kept clips').locator('../..');
+}
+
+/** What a browser does when its tab is hidden or shown. */
+export function setVisibility(page: Page, state: 'hidden' | 'visible') {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
 export async function placeMarks(page: Page, { markers, rim, arc }: Marks) {
   const picture = page.getByRole('img', { name: 'Marks on the camera picture' });
   for (const { x, y } of [markers, rim, arc].flatMap((points): Point[] => points ?? [])) {

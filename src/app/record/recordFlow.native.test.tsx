@@ -1,0 +1,224 @@
+import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
+import { PortalHost } from '@rn-primitives/portal';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Camera } from 'expo-camera';
+import { openSettings } from 'expo-linking';
+import * as ScreenCapture from 'expo-screen-capture';
+import { lockAsync } from 'expo-screen-orientation';
+import { AppState, Dimensions, Platform } from 'react-native';
+import { ClipPlayer } from '@/components/clips/ClipPlayer';
+import type { DrillCode } from '@/constants/drills';
+import { UserContext } from '@/context/AccountContext';
+import { ClipsContext } from '@/context/ClipsContext';
+import { ClipStore } from '@/services/clips/clipStore';
+import { MemoryFiles } from '../../../tests/support/memoryFiles';
+import { openTestDatabase } from '../../../tests/support/testDatabase';
+import { seedAdult } from '../../../tests/support/users';
+import { Stack } from '../navigation/routes';
+import { RecordFlowScreen } from './RecordFlowScreen';
+
+const mockRecorder = { recordAsync: jest.fn(), stopRecording: jest.fn() };
+const mockSound = { seekTo: jest.fn(), play: jest.fn() };
+
+jest.mock('expo-camera', () => {
+  const { createElement, useEffect, useEffectEvent, useImperativeHandle } = jest.requireActual('react');
+  return {
+    Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+    CameraView: function CameraView({ ref, ...props }) {
+      const ready = useEffectEvent(props.onCameraReady);
+      useImperativeHandle(ref, () => mockRecorder);
+      useEffect(() => ready(), []);
+      return createElement('CameraView', { ...props, testID: 'camera' });
+    },
+  };
+});
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(() => mockSound),
+  setAudioModeAsync: jest.fn(),
+}));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  disableAppSwitcherProtectionAsync: jest.fn(),
+}));
+jest.mock('expo-screen-orientation', () => ({
+  lockAsync: jest.fn(async () => {}),
+  OrientationLock: { LANDSCAPE: 'landscape', PORTRAIT_UP: 'portrait' },
+}));
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: (source, setUp) => {
+    const player = { source, allowsExternalPlayback: true, play() {} };
+    setUp(player);
+    return player;
+  },
+}));
+jest.mock('@/services/analyser/analyse', () => ({ analyse: () => new Promise(() => {}) }));
+jest.mock('@/context/AccountContext', () => {
+  const { createContext, use } = jest.requireActual('react');
+  const context = createContext(null);
+  return { UserContext: context, useUser: () => use(context) };
+});
+
+const WAIT = { timeout: 30_000 };
+const navigation = createNavigationContainerRef();
+const NoTabs = () => null;
+let files: MemoryFiles;
+
+async function tap(label: string) {
+  const target = await screen.findByLabelText(label, {}, WAIT);
+  await waitFor(() => expect(target).toBeEnabled(), WAIT);
+  await act(async () => fireEvent.press(target));
+}
+
+function setAppState(status: string) {
+  AppState.currentState = status as never;
+  act(() =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(status as never)),
+  );
+}
+
+async function open(drill: DrillCode) {
+  const db = await openTestDatabase();
+  const routes = [{ name: 'Tabs' }, { name: 'RecordFlow', params: { drill } }];
+  render(
+    <UserContext value={await seedAdult(db)}>
+      <ClipsContext value={new ClipStore(db, files)}>
+        <NavigationContainer ref={navigation} initialState={{ routes }}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={NoTabs} />
+            <Stack.Screen name="RecordFlow" component={RecordFlowScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+        <PortalHost />
+      </ClipsContext>
+    </UserContext>,
+  );
+}
+
+/** Resolves with a function that makes the camera hand over its file. */
+async function startRecording() {
+  let finish: (video: { uri: string }) => void;
+  mockRecorder.recordAsync.mockImplementation(() => new Promise((resolve) => (finish = resolve)));
+  await tap('Record');
+  await tap('Skip countdown');
+  files.sizes.set('camera/a.mp4', 1);
+  return () =>
+    act(async () => {
+      files.sizes.set('camera/a.mp4', 500);
+      finish({ uri: 'file:///camera/a.mp4' });
+    });
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  files = new MemoryFiles();
+  AppState.currentState = 'active';
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue({ granted: true } as never);
+});
+
+test('films silent, unstabilised 16:9 within the limit, mirrored only for the front camera', async () => {
+  await open('vertical_jump');
+  expect((await screen.findByTestId('camera', {}, WAIT)).props).toMatchObject({
+    mode: 'video',
+    mute: true,
+    mirror: false,
+    ratio: '16:9',
+    videoQuality: '720p',
+    videoStabilizationMode: 'off',
+  });
+  await tap('Switch camera');
+  expect(screen.getByTestId('camera').props).toMatchObject({ facing: 'front', mirror: true });
+
+  await startRecording();
+  expect(mockRecorder.recordAsync).toHaveBeenCalledWith({ maxDuration: 15, maxFileSize: 2e9, codec: 'avc1' });
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
+  expect(createAudioPlayer).toHaveBeenCalledTimes(2);
+  expect(mockSound.play).toHaveBeenCalled();
+});
+
+test('a run starts the camera only after the screen is locked sideways, and restores it', async () => {
+  let locked = () => {};
+  jest.mocked(lockAsync).mockReturnValueOnce(new Promise((resolve) => (locked = resolve)));
+  await open('dash_10m');
+  await waitFor(() => expect(lockAsync).toHaveBeenCalledWith('landscape'), WAIT);
+  expect(screen.queryByTestId('camera')).toBeNull();
+  await act(async () => locked());
+  expect(screen.getByText('Turn the phone sideways for this drill.')).toBeTruthy();
+  act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
+  expect(screen.queryByText('Turn the phone sideways for this drill.')).toBeNull();
+  await tap('Close camera');
+  expect(lockAsync).toHaveBeenLastCalledWith('portrait');
+});
+
+test('the app switcher sees no picture, and the background ends a recording', async () => {
+  const ios = Platform.OS === 'ios';
+  await open('juggles');
+  const deliver = await startRecording();
+  expect(
+    ios ? ScreenCapture.enableAppSwitcherProtectionAsync : ScreenCapture.preventScreenCaptureAsync,
+  ).toHaveBeenCalled();
+
+  setAppState('inactive');
+  expect(screen.getByTestId('picture-cover')).toBeTruthy();
+  expect(mockRecorder.stopRecording).not.toHaveBeenCalled();
+  setAppState('background');
+  expect(mockRecorder.stopRecording).toHaveBeenCalled();
+  await deliver();
+  await waitFor(() => expect(files.paths()).toEqual([]), WAIT);
+  expect(screen.getByText('That attempt ended because the app left the screen.')).toBeTruthy();
+
+  await tap('Close camera');
+  expect(
+    ios ? ScreenCapture.disableAppSwitcherProtectionAsync : ScreenCapture.allowScreenCaptureAsync,
+  ).toHaveBeenCalled();
+});
+
+test('the back button or gesture asks before it deletes an unsaved attempt', async () => {
+  await open('juggles');
+  const deliver = await startRecording();
+  await tap('Stop');
+  await deliver();
+  act(() => navigation.goBack());
+  expect(files.paths()).toEqual(['camera/a.mp4']);
+  await tap('Discard and leave');
+  await waitFor(() => expect(files.paths()).toEqual([]), WAIT);
+  expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+});
+
+test('unmounting, as sign-out does, deletes a recording that arrives afterwards', async () => {
+  await open('juggles');
+  const deliver = await startRecording();
+  screen.unmount();
+  await waitFor(() => expect(files.paths()).toEqual([]), WAIT);
+  await deliver();
+  await waitFor(() => expect(files.paths()).toEqual([]), WAIT);
+});
+
+test('a refused camera links to Settings, and opens on return once it is allowed', async () => {
+  const refused = { granted: false, status: 'denied' } as never;
+  jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(refused);
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(refused);
+  await open('juggles');
+  await tap('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  setAppState('background');
+  jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue({ granted: true } as never);
+  setAppState('active');
+  expect(await screen.findByTestId('camera', {}, WAIT)).toBeTruthy();
+});
+
+test('the player has no AirPlay, Live Text, pop-out, full screen or cache', () => {
+  render(<ClipPlayer uri="file:///kept/a.mp4" />);
+  expect(screen.root.props).toMatchObject({
+    player: { source: { useCaching: false }, allowsExternalPlayback: false },
+    allowsVideoFrameAnalysis: false,
+    allowsPictureInPicture: false,
+    fullscreenOptions: { enable: false },
+  });
+});

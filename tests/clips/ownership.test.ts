@@ -1,0 +1,34 @@
+import { Linter } from 'eslint';
+import tseslint from 'typescript-eslint';
+import { expect, test } from 'vitest';
+import ownership from '../../eslint/clipOwnership';
+
+const config = [{ files: ['**/*.ts'], languageOptions: { parser: tseslint.parser } }, ...ownership];
+const complaints = (folder: string, code: string) =>
+  new Linter().verify(code, config, `src/${folder}/a.ts`).map(({ ruleId }) => ruleId);
+
+test.each([
+  ['app', "import { File } from 'expo-file-system'"],
+  ['app', "export * from 'expo-file-system/legacy'"],
+  ['app', "await import('expo-video-thumbnails')"],
+  ['app', "require('@dr.pogodin/react-native-fs')"],
+  ['app', "import { deviceFiles } from '@/services/clips/deviceFiles'"],
+  ['app', "import { CameraView } from 'expo-camera'"],
+  ['app', 'navigator.storage.getDirectory()'],
+  ['app', 'new MediaRecorder(stream)'],
+  ['services/camera', "import { File } from 'expo-file-system'"],
+  ['services/clips', "import { shareAsync } from 'expo-sharing'"],
+  ['services/analyser', "import { read, unlink } from '@dr.pogodin/react-native-fs'"],
+  ['services/analyser', "import * as fs from '@dr.pogodin/react-native-fs'"],
+  ['services/analyser', "import { File } from 'expo-file-system'"],
+])('%s may not: %s', (folder, code) => {
+  expect(complaints(folder, code)).toEqual(['clips/one-owner']);
+});
+
+test.each([
+  ['services/clips', "import { File } from 'expo-file-system'; navigator.storage.getDirectory()"],
+  ['services/camera', "import { CameraView } from 'expo-camera'; new MediaRecorder(stream)"],
+  ['services/analyser', "import { read, stat } from '@dr.pogodin/react-native-fs'"],
+])('%s may: %s', (folder, code) => {
+  expect(complaints(folder, code)).toEqual([]);
+});
