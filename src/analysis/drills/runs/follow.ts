@@ -10,9 +10,22 @@ const LOST_SHARE = 0.5;
 const MAX_CLIMB_STEPS = 12;
 
 /** Any set of cells in one view. Leaving the scenery out keeps it from holding a slow start back. */
-export interface Patch extends Size {
+interface Patch extends Size {
   view: View;
   cells: Point[];
+}
+
+export interface Subject extends Size {
+  /** The subject's cells in a view, given how far it has moved. */
+  cellsIn(view: View, shift: Point): Point[];
+  /** After this many cells of travel its shape has changed, and it is cut out afresh. */
+  recutAfter: number;
+}
+
+export interface Followed {
+  shift: Point;
+  /** False when the best place looks little like the subject. */
+  found: boolean;
 }
 
 function mismatch(
@@ -35,14 +48,8 @@ function mismatch(
   return total;
 }
 
-export interface Place {
-  shift: Point;
-  /** False when the best place looks little like the patch. */
-  found: boolean;
-}
-
 /** Walks downhill from a guess, looking two cells around so that stripes and noise do not trap it. */
-function findPatch(patch: Patch, view: View, guess: Point): Place {
+function findPatch(patch: Patch, view: View, guess: Point): Followed {
   const known = new Map<string, number>();
   function fitAt(x: number, y: number): number {
     const fit = known.get(`${x},${y}`) ?? -mismatch(patch, view, { x, y });
@@ -65,16 +72,17 @@ function findPatch(patch: Patch, view: View, guess: Point): Place {
   return { shift, found: -fitAt(x, y) < LOST_SHARE * MAX_SQUARED_LEVELS * patch.cells.length };
 }
 
-/** Where a patch is in each view, in cells from where it was cut, working outwards from its own view. */
-export function follow(patch: Patch, views: View[]): Place[] {
-  const origin = views.indexOf(patch.view);
-  function through(some: View[]): Place[] {
-    let guess = { x: 0, y: 0 };
-    return some.map((view) => {
-      const place = findPatch(patch, view, guess);
-      guess = place.shift;
-      return place;
-    });
-  }
-  return [...through(views.slice(0, origin).reverse()).reverse(), ...through(views.slice(origin))];
+/** Where a subject is in each of a sequence of views, in cells from where it is in the first. */
+export function follow({ width, height, cellsIn, recutAfter }: Subject, views: View[]): Followed[] {
+  const cutFrom = (view: View, shift: Point): Patch => ({ width, height, view, cells: cellsIn(view, shift) });
+  const none = { x: 0, y: 0 };
+  let [patch, cutAt, guess] = [cutFrom(views[0], none), none, none];
+  return views.map((view) => {
+    const { shift: sinceCut, found } = findPatch(patch, view, guess);
+    const shift = { x: cutAt.x + sinceCut.x, y: cutAt.y + sinceCut.y };
+    guess = sinceCut;
+    if (Math.hypot(sinceCut.x, sinceCut.y) > recutAfter)
+      [patch, cutAt, guess] = [cutFrom(view, shift), shift, none];
+    return { shift, found };
+  });
 }

@@ -1,4 +1,4 @@
-import { bisector, greatest, sum } from 'd3-array';
+import { bisector, greatest, pairs, sum } from 'd3-array';
 import { clamp, lerp } from '../../maths/geometry';
 import { type Mover, solidityOf } from './movers';
 import type { Path } from './paths';
@@ -20,6 +20,9 @@ const MOVING_MPS = 0.5;
 const SPEED_SPAN_SEC = 0.15;
 /** Shorter than this is a step or a shuffle. */
 const MIN_LEG_M = 1.2;
+/** Leaves and flicker can be chained into a path too, but not one of solid sightings that follow closely. */
+const MIN_SEEN_SHARE = 0.4;
+const UNBROKEN_SEC = 0.15;
 /** An outline that is leaving the frame's edge, or fading in, seems still for less time than this. */
 const MIN_REST_SEC = 0.1;
 
@@ -47,6 +50,14 @@ export const effortOf = ({ path, from, to }: Leg): number =>
     (mover) => solidityOf(mover) * speedAt(path, mover.timeSec) ** 2,
   );
 
+/** The share of a leg's time in which something of a body's size was in view. */
+function seenShareOf({ path, from, to }: Leg): number {
+  const seen = pairs(between(path, from.timeSec, to.timeSec), (before, mover) =>
+    mover.timeSec - before.timeSec < UNBROKEN_SEC ? solidityOf(mover) * (mover.timeSec - before.timeSec) : 0,
+  );
+  return sum(seen) / (to.timeSec - from.timeSec);
+}
+
 export function legsOf(path: Path): Leg[] {
   const legs: Leg[] = [];
   let heading = 0;
@@ -67,7 +78,7 @@ export function legsOf(path: Path): Leg[] {
     }
     heading = direction;
   });
-  return legs.filter((leg) => lengthOf(leg) >= MIN_LEG_M);
+  return legs.filter((leg) => lengthOf(leg) >= MIN_LEG_M && seenShareOf(leg) >= MIN_SEEN_SHARE);
 }
 
 /** When a leg first passes a place, between sightings. Undefined if it stops short. */

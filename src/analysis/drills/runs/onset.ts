@@ -14,10 +14,10 @@ export interface Onset {
   doubtSec: number;
 }
 
-/** Sway never covers this many body heights in this time, and the gentlest start soon does. */
-const LAUNCH = { heights: 0.1, withinSec: 0.2 };
-/** The start lies within this of that moment. */
-const MAX_PUSH_SEC = 0.6;
+/** Paces are in body heights a second, over this long. Sway never reaches a run's, and a push soon leaves rest. */
+const PACE_OVER_SEC = 0.2;
+const RUN_PACE = 0.45;
+const REST_PACE = 0.08;
 /** Sway is near enough a straight line over this long. */
 const DRIFT_SEC = 0.25;
 /** A still start stays within this many body heights for this long, shortly before the push. */
@@ -55,12 +55,9 @@ function fitPush(travel: Travel[], errorOf: (sample: Travel) => number): number 
   return least(range(firstSec + SEARCH_STEP_SEC, lastSec, SEARCH_STEP_SEC), misfitFrom) ?? firstSec;
 }
 
-/** The first frame after a moment by which the trunk is moving at a run's pace. */
-function launchAfter(travel: Travel[], setSec: number): Travel | undefined {
-  return during(travel, setSec, Infinity).find(({ timeSec, ahead }) => {
-    const [before] = during(travel, timeSec - LAUNCH.withinSec, timeSec);
-    return ahead - before.ahead >= LAUNCH.heights;
-  });
+function paceAt(travel: Travel[], { timeSec, ahead }: Travel): number {
+  const [before] = during(travel, timeSec - PACE_OVER_SEC, timeSec);
+  return (ahead - before.ahead) / PACE_OVER_SEC;
 }
 
 function heldStill(travel: Travel[], startSec: number): boolean {
@@ -75,9 +72,12 @@ function heldStill(travel: Travel[], startSec: number): boolean {
  * late, so the push is fitted and projected back. Undefined when the athlete was not still before it.
  */
 export function onsetOf(travel: Travel[], setSec: number): Onset | undefined {
-  const launch = launchAfter(travel, setSec);
+  const launch = during(travel, setSec, Infinity).find((sample) => paceAt(travel, sample) >= RUN_PACE);
   if (!launch) return undefined;
-  const leadUp = during(travel, launch.timeSec - MAX_PUSH_SEC, launch.timeSec);
+  const atRest = during(travel, -Infinity, launch.timeSec).findLast(
+    (sample) => paceAt(travel, sample) < REST_PACE,
+  );
+  const leadUp = during(travel, (atRest ?? launch).timeSec - PACE_OVER_SEC - DRIFT_SEC / 2, launch.timeSec);
   const roughSec = fitPush(leadUp, () => 1);
   if (!heldStill(travel, roughSec)) return undefined;
 

@@ -46,6 +46,8 @@ export const MAX_TURN_GAP_M = 1.3;
 const PERSPECTIVE_SLACK_M = 0.6;
 /** A runner who leaves the picture at speed is carried on for this long, so a cone at its edge is reached. */
 const CARRY_SEC = 0.15;
+/** Anyone on their way this soon after the clip opens was not seen to be still. */
+const MIN_WAIT_SEC = 0.15;
 /** A longer stop than this at a line ends the attempt. */
 const MAX_TURN_SEC = 1.5;
 
@@ -60,8 +62,9 @@ export interface Attempt {
 /** In the order that a run meets them: an attempt that fails later got further. */
 const FAULTS: RunRefusalCode[] = ['not_at_start', 'no_still_start', 'short_turn', 'finish_not_reached'];
 
-function startFault(rules: RunRules, leg: Leg): RunRefusalCode | undefined {
+function startFault(rules: RunRules, leg: Leg, openingSec: number): RunRefusalCode | undefined {
   if (rules.turns === 0 && leg.direction < 0) return 'not_at_start';
+  if (leg.from.timeSec - openingSec < MIN_WAIT_SEC) return 'no_still_start';
   const aheadM = leg.direction * (leg.from.alongM - rules.startM);
   if (aheadM <= rules.setWithinM.ahead && -aheadM <= rules.setWithinM.behind) return undefined;
   return leg.fromRest ? 'not_at_start' : 'no_still_start';
@@ -74,7 +77,7 @@ function roughFinishSec(leg: Leg, lineM: number): number | undefined {
   return passingSec(leg, lineM) ?? (carried ? to.timeSec + toGoSec : undefined);
 }
 
-function attemptFrom(rules: RunRules, following: Leg[]): Attempt {
+function attemptFrom(rules: RunRules, following: Leg[], openingSec: number): Attempt {
   const legs = following.slice(0, 1);
   for (const leg of following.slice(1, rules.turns + 1)) {
     const last = legs[legs.length - 1];
@@ -86,15 +89,17 @@ function attemptFrom(rules: RunRules, following: Leg[]): Attempt {
     max(turns, ({ alongM }, i) => (legs[i].direction > 0 ? rules.lengthM - alongM : alongM)) ?? 0;
   const finishSec = legs[rules.turns] && roughFinishSec(legs[rules.turns], rules.finishM);
   const fault =
-    startFault(rules, legs[0]) ??
+    startFault(rules, legs[0], openingSec) ??
     (turnGapM > MAX_TURN_GAP_M + PERSPECTIVE_SLACK_M ? 'short_turn' : undefined);
   const outcome = fault || finishSec === undefined ? { fault: fault ?? 'finish_not_reached' } : { finishSec };
   return { legs, turns, outcome };
 }
 
-/** Every way of reading the paths as the drill, the likeliest first. */
-export function attemptsOn(rules: RunRules, paths: Path[]): Attempt[] {
-  const attempts = paths.map(legsOf).flatMap((legs) => legs.map((_, i) => attemptFrom(rules, legs.slice(i))));
+/** Every way of reading the paths as the drill, the likeliest first, in a clip that opens at `openingSec`. */
+export function attemptsOn(rules: RunRules, paths: Path[], openingSec: number): Attempt[] {
+  const attempts = paths
+    .map(legsOf)
+    .flatMap((legs) => legs.map((_, i) => attemptFrom(rules, legs.slice(i), openingSec)));
   const likelihoodOf = ({ legs, outcome }: Attempt): number =>
     sum(legs, effortOf) * (1 + ('fault' in outcome ? FAULTS.indexOf(outcome.fault) : FAULTS.length) / 2);
   return attempts.sort((a, b) => likelihoodOf(b) - likelihoodOf(a));

@@ -1,13 +1,13 @@
 import { max } from 'd3-array';
 import type { Evidence } from '../../evidence';
-import { frameIndices } from '../../frames/select';
+
 import { clamp, roundTo } from '../../maths/geometry';
 import type { DrillContext } from '../types';
-import { bodyIn, cropAround, HUMAN_HEIGHT_M } from './body';
+import { HUMAN_HEIGHT_M } from './body';
 import { evidenceFrom } from './confidence';
 import type { Course } from './course';
 import { type Crossing, crossingOf, runnerOf, watchFinish } from './finish';
-import { alongAt, between, type Leg, passingSec } from './legs';
+import { type Leg, passingSec } from './legs';
 import { type Lines, linesIn } from './lines';
 import { onsetOf } from './onset';
 import { stageOf } from './progress';
@@ -48,18 +48,11 @@ export function checkedShiftM({ context, course }: Scene, driftShare: number): n
 }
 
 /** One frame from halfway down the first leg, where the runner is clear of every cone. */
-async function lookMidLeg(
-  { context: { clip, people }, rules, course }: Scene,
-  leg: Leg,
-  checkPerson: boolean,
-): Promise<Lines> {
+async function linesMidLeg({ context: { clip }, rules, course }: Scene, leg: Leg): Promise<Lines> {
   const midSec = passingSec(leg, (leg.from.alongM + leg.to.alongM) / 2) ?? leg.to.timeSec;
-  for await (const { timeSec, picture } of clip.frames(frameIndices(clip, { fromSec: midSec }).slice(0, 1))) {
-    const outlines = between(leg.path, leg.from.timeSec, leg.to.timeSec);
-    const crop = cropAround(course, alongAt(leg.path, timeSec), outlines);
-    if (!checkPerson || (await bodyIn(people, picture, crop))) return linesIn(picture, course, rules);
-  }
-  throw refusal('no_athlete');
+  const index = clip.times.findIndex((timeSec) => timeSec >= midSec);
+  for await (const { picture } of clip.frames([index])) return linesIn(picture, course, rules);
+  return { course, onCones: false };
 }
 
 /** With no pose at the finish, the outline's crossing stands in, at low confidence. */
@@ -96,7 +89,7 @@ export async function timeAttempt(scene: Scene, attempt: Attempt): Promise<Timed
   const [first, last] = [legs[0], legs[legs.length - 1]];
   const endSec = 'fault' in outcome ? last.to.timeSec : outcome.finishSec;
   const runShiftM = checkedShiftM(scene, driftDuring(survey.thumbnails, first.from.timeSec, endSec));
-  const lines = await lookMidLeg(scene, first, 'fault' in outcome);
+  const lines = await linesMidLeg(scene, first);
   const markShiftM = lines.onCones
     ? 0
     : checkedShiftM(scene, driftSinceMarking(survey.thumbnails, first.from.timeSec));

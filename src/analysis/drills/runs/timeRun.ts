@@ -15,7 +15,7 @@ const SURVEY_SHARE = 0.6;
 /** A close look costs about ten poses, so only the likeliest few attempts get one. */
 const MAX_CLOSE_LOOKS = 3;
 
-/** Nobody was seen to travel along the course. Perhaps they never left the line, or the phone was not still. */
+/** Nobody was seen to travel along the course. Perhaps the phone was not still, or they stayed put. */
 async function whyNoRun(scene: Scene): Promise<Refusal> {
   const { clip, people } = scene.context;
   const middle = clip.times.length >> 1;
@@ -23,6 +23,7 @@ async function whyNoRun(scene: Scene): Promise<Refusal> {
   const crop = cropAround(scene.course, scene.rules.startM, [{ topM: HUMAN_HEIGHT_M.typical }]);
   for await (const { picture } of clip.frames([middle])) {
     if (await bodyIn(people, picture, crop)) return refusal('finish_not_reached');
+    if ((await people.find(picture)).length > 0) return refusal('not_at_start');
   }
   return refusal('no_athlete');
 }
@@ -33,7 +34,7 @@ export async function timeRun(context: DrillContext, rules: RunRules): Promise<T
   if (!marks.markers) throw new Error('A run needs two markers');
   const course = courseBetween(marks.markers, rules.lengthM, clip);
   const survey = await surveyCourse(stageOf(context, 0, SURVEY_SHARE), course);
-  const attempts = attemptsOn(rules, pathsOf(survey.movers))
+  const attempts = attemptsOn(rules, pathsOf(survey.movers), clip.times[0])
     .filter(({ outcome }, rank) => rank === 0 || !('fault' in outcome))
     .slice(0, MAX_CLOSE_LOOKS);
 
