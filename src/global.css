@@ -1,3 +1,9 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+/* Web only: the page behind the app, and the browser's own menus and scroll bars. */
+body {
+  background-color: hsl(var(--background));
+  color-scheme: light dark;
+}

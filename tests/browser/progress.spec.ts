@@ -50,6 +50,9 @@ test('an attempt is deleted only after a confirmation, and the best follows', as
   await deleteAttempt(/^9 touches/, 'Delete');
   await button(page, 'Record this drill').click();
   await expect(page.getByLabel('Drill', { exact: true })).toHaveValue('juggles');
+  await openTab(page, 'Home');
+  await openTab(page, 'Record');
+  await expect(page.getByLabel('Drill', { exact: true })).toHaveValue('juggles');
 });
 
 test('a long history is drawn a few rows at a time, and scrolls to its oldest attempt', async ({ page }) => {

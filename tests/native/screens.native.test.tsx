@@ -164,6 +164,9 @@ test('a dash is marked, filmed, retaken, saved with its clip, and found in Histo
   await tapText(/\d{4}, /);
   await tap('Play clip');
   await tap('Delete attempt');
+  await tap('Cancel');
+  expect(screen.queryByText('Delete this attempt?')).toBeNull();
+  await tap('Delete attempt');
   await tap('Delete');
   expect(await see('No attempts')).toBeOnTheScreen();
 });

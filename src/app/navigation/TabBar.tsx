@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" aria-label="Sections" className="w-full max-w-xl flex-row self-center px-3 py-1.5">
-        {state.routes.map(({ key, name }, index) => {
+        {state.routes.map(({ key, name, params }, index) => {
           const focused = index === state.index;
           return (
             <Pressable
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-label={name}
               aria-selected={focused}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, params)}
               className={cn(
                 'h-11 min-w-11 grow flex-row items-center justify-center gap-2 rounded-full active:opacity-60',
                 focused && 'bg-muted',

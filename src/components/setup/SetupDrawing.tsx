@@ -21,7 +21,7 @@ export function SetupDrawing({ drill }: { drill: DrillCode }): ReactElement {
   const Scene = SCENES[drill];
   const ink = useThemeColors().foreground;
   return (
-    <View aria-hidden className="aspect-video overflow-hidden rounded-lg border border-border bg-muted">
+    <View aria-hidden className="aspect-video overflow-hidden rounded-lg">
       <Svg width="100%" height="100%" viewBox="0 0 320 180" preserveAspectRatio="xMidYMid slice">
         <G fill="none" stroke={ink} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
           <Scene />

@@ -35,9 +35,9 @@ export function Label({ x, y, children }: Place & { children: string }): ReactEl
   );
 }
 
-/** What the camera sees, as a lit wedge. */
+/** What the camera sees, as a tinted wedge. */
 export function FieldOfView({ d }: { d: string }): ReactElement {
-  return <Path d={d} stroke="none" fill={useThemeColors().background} />;
+  return <Path d={d} stroke="none" fill={useThemeColors().muted} />;
 }
 
 /** Centred on the place, and upright unless it is turned. */
@@ -46,7 +46,7 @@ export function Phone({ x, y, turn = 0 }: Place & { turn?: number }): ReactEleme
   return (
     <G transform={`translate(${x} ${y}) rotate(${turn})`} stroke="none">
       <Rect x={-8} y={-15} width={16} height={30} rx={4} fill={colors.foreground} />
-      <Circle cx={-2.5} cy={-9.5} r={2.25} fill={colors.muted} />
+      <Circle cx={-2.5} cy={-9.5} r={2.25} fill={colors.background} />
     </G>
   );
 }

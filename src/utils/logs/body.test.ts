@@ -23,7 +23,7 @@ test('metric entry is stored in inches and pounds, unrounded', () => {
 test('messages are in the user’s units, and one bad field does not hide another', () => {
   expect(problems(typed('20', '', 'imperial'))).toEqual({
     heightIn: 'Height must be between 36 and 96 in',
-    weightLb: 'Enter your weight in lb, as a number',
+    weightLb: 'Enter your weight as a number',
   });
   expect(problems(typed('1.8', '200', 'metric'))).toEqual({
     heightIn: 'Height must be between 91.5 and 243.8 cm',

@@ -20,7 +20,7 @@ function measureRule(quantity: Quantity, units: Units): z.ZodType<number, number
   const symbol = unitSymbol(quantity, units);
   const outOfRange = `${name} must be between ${lowest} and ${highest} ${symbol}`;
   return z
-    .number(`Enter your ${name.toLowerCase()} in ${symbol}, as a number`)
+    .number(`Enter your ${name.toLowerCase()} as a number`)
     .min(min - CONVERSION_ERROR, outOfRange)
     .max(max + CONVERSION_ERROR, outOfRange);
 }
