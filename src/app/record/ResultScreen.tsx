@@ -70,9 +70,9 @@ export function ResultScreen({ drill, stage, send, onBack, onRetake }: ResultScr
   const saving = stage.save === 'saving';
   return (
     <Screen frame="bare" footer={<Decision stage={stage} send={send} />}>
-      <View className="-mx-3 -mb-3 -mt-2 flex-row items-center">
+      <View className="-mx-3 -mb-3 -mt-2 flex-row flex-wrap items-center">
         <Button label="Back" icon={ChevronLeft} iconOnly variant="ghost" disabled={saving} onPress={onBack} />
-        <Text variant="heading" className="flex-1">
+        <Text variant="heading" className="grow">
           {DRILLS[drill].name}
         </Text>
         <Button label="Retake" icon={RotateCcw} variant="ghost" disabled={saving} onPress={onRetake} />

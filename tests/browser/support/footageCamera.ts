@@ -11,14 +11,17 @@ import { openCamera } from './record';
 const LEAD_IN_SEC = 5;
 /** And the last frame this long, so that the camera does not loop before Stop is pressed. */
 const LEAD_OUT_SEC = 4;
+/** The rate at which Chromium plays an MJPEG file. */
+const FPS = 30;
 const ANALYSIS_TIMEOUT_MS = 600_000;
 
-/** Waits until the camera has been running for this long. */
+/** Counts frames, because on a busy machine the camera plays its file more slowly than the clock. */
 async function untilCameraReaches(page: Page, seconds: number) {
-  await page.waitForFunction((at) => document.querySelector('video')!.currentTime >= at, seconds, {
-    polling: 100,
-    timeout: 240_000,
-  });
+  await page.waitForFunction(
+    (frames) => (document.querySelector('video') as any).srcObject.getTracks()[0].stats.totalFrames >= frames,
+    seconds * FPS,
+    { polling: 100, timeout: 240_000 },
+  );
 }
 
 interface FootageRun {
@@ -36,9 +39,8 @@ export function footageTest(title: string, file: string, body: (run: FootageRun)
     test.setTimeout(900_000);
     const { path, request, durationSec, expect: truth } = footage(file);
     const fixtures = videoFixtures();
-    // Chromium plays an MJPEG file at 30 frames a second.
     const filters = [
-      'fps=30',
+      `fps=${FPS}`,
       'scale=1280:1280:force_original_aspect_ratio=decrease',
       `tpad=start_mode=clone:start_duration=${LEAD_IN_SEC}:stop_mode=clone:stop_duration=${LEAD_OUT_SEC}`,
     ];
