@@ -23,7 +23,7 @@ const MAX_WIDTH_RATIO = 1.8;
 /** Fewer sightings, or less travel in rim widths, can line up by chance. */
 const MIN_ARC = { sightings: 4, travel: 0.6 };
 /** A slow camera may catch a shot only three times, which is enough when each is this plainly round. */
-export const PLAINLY_ROUND = 0.65;
+const PLAINLY_ROUND = 0.65;
 /** A ball crosses the watched area in less than this. */
 const LONGEST_ARC_SEC = 2;
 const SEARCH_EVERY_SEC = 0.4;

@@ -7,8 +7,8 @@ import type { Filming } from './watchShots';
 const TOLERABLE_SHARE = 0.1;
 /** Under this many pixels to a rim, the ball is under 10 across and the net is a smudge. */
 const SMALL_RIM_PIXELS = 18;
-/** Under this rate, a swish can pass the whole net between two frames. */
-const SLOW_FPS = 20;
+/** Seconds between sightings of the ball. Past the first, a swish can pass the net unseen; past the second, a shot. */
+const UNSEEN_SEC = { noticeable: 1 / 19, large: 1 / 14 };
 /** In rim widths. A propped phone creeps by less than the first; past the second it was held or knocked. */
 const DRIFT = { noticeable: 0.75, large: 2 };
 /** Walking to and from the phone hides the hoop for less than the first; the second can hide several shots. */
@@ -42,13 +42,7 @@ export const lineEvidence = (onLine: number): Evidence => ({
   advice: 'Stand a small step behind the line, or raise the phone.',
 });
 
-export const filmingEvidence = ({
-  closeUp,
-  rimPixels,
-  framesPerSec,
-  drift,
-  blindSec,
-}: Filming): Evidence[] => [
+export const filmingEvidence = ({ closeUp, rimPixels, sightingHz, drift, blindSec }: Filming): Evidence[] => [
   {
     confidence: bySize(blindSec, BLIND_SEC),
     finding: `The hoop was out of sight for ${Math.round(blindSec)} seconds, so shots may be missing.`,
@@ -70,8 +64,8 @@ export const filmingEvidence = ({
     advice: 'Move the phone closer to the hoop.',
   },
   {
-    confidence: framesPerSec < SLOW_FPS ? 'medium' : 'high',
-    finding: 'The video was too choppy to follow the ball closely.',
+    confidence: bySize(1 / sightingHz, UNSEEN_SEC),
+    finding: 'The video was too dim or choppy to follow the ball closely.',
     advice: 'Film in brighter light.',
   },
 ];

@@ -9,6 +9,11 @@ export const RIM_WIDTH_M = 0.457;
 export const GRAVITY = 9.81 / RIM_WIDTH_M;
 export const BALL_WIDTH = 0.24 / RIM_WIDTH_M;
 export const RIM_CENTRE: Point = { x: 0, y: 0 };
+/** A ball's centre is this high when it touches the rim, and this low when it is clear of the net. */
+export const RIM_TOUCH_Y = -0.3;
+export const BELOW_NET_Y = 1.2;
+/** Within this of the rim's centre, the rim, the board or the net can stop or hide a ball. */
+export const HOOP_REACH = 1.3;
 
 /** The marked rim, in upright pixels. */
 export interface Hoop {

@@ -1,8 +1,8 @@
 import { least, median, pairs } from 'd3-array';
 import { lerp } from '../../maths/geometry';
 import { type Arc, firstOf, lastOf, strengthOf } from './arcs';
-import { arrivalOf, type Attempt, BELOW_NET_Y, RIM_TOUCH_Y } from './attempts';
-import { GRAVITY, type Sighting } from './hoop';
+import type { Attempt } from './attempts';
+import { BELOW_NET_Y, GRAVITY, RIM_TOUCH_Y, type Sighting } from './hoop';
 
 /** How the ball came down past the rim and the net. Places are in rim widths. */
 export interface Passage {
@@ -30,7 +30,7 @@ export function pathOf({ arcs }: Attempt): Sighting[] {
     const isFree = ({ timeSec }: Sighting): boolean =>
       kept.every((other) => timeSec < firstOf(other).timeSec || timeSec > lastOf(other).timeSec);
     const free = arc.filter(isFree);
-    if (free.length > arc.length / 2) kept.push(free);
+    if (free.length > Math.min(arc.length / 2, 3)) kept.push(free);
   }
   return kept.flat().sort((a, b) => a.timeSec - b.timeSec);
 }
@@ -47,7 +47,7 @@ function crossing(path: Arc, y: number): { x: number; timeSec: number } {
 /** The path from its last high point over the rim until it is well clear of the net. */
 function lastDescent(path: Arc, arrivedSec: number): Arc | undefined {
   const out = path.findIndex(
-    (now, i) => now.timeSec >= arrivedSec && now.y >= NET_MOUTH_Y && now.y > path[i - 1].y,
+    (now, i) => i > 0 && now.timeSec >= arrivedSec && now.y >= NET_MOUTH_Y && now.y > path[i - 1].y,
   );
   if (out < 0) return undefined;
   let top = path.findLastIndex(({ y }, i) => i < out && y <= RIM_TOUCH_Y);
@@ -76,8 +76,8 @@ function delayOf(descent: Arc): number {
 }
 
 /** Undefined when the ball was not seen to come down as far as the net's mouth. */
-export function passageOf(attempt: Attempt): Passage | undefined {
-  const descent = lastDescent(pathOf(attempt), arrivalOf(attempt).timeSec);
+export function passageOf(path: Arc, approach: Arc): Passage | undefined {
+  const descent = lastDescent(path, lastOf(approach).timeSec);
   if (!descent) return undefined;
   const roundnessOf = (some: Arc): number => median(some, ({ roundness }) => roundness) ?? 0;
   const beside = descent.filter(({ y }) => y > NET_TOP_Y && y < NET_MOUTH_Y);
@@ -86,6 +86,6 @@ export function passageOf(attempt: Attempt): Passage | undefined {
     offNet: Math.abs(crossing(descent, NET_MOUTH_Y).x),
     delaySec: delayOf(descent),
     clearSec: crossing(descent, BELOW_NET_Y).timeSec,
-    clarity: roundnessOf(beside) / roundnessOf(attempt.approach.slice(-4)),
+    clarity: roundnessOf(beside) / roundnessOf(approach.slice(-4)),
   };
 }

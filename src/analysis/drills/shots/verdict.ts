@@ -1,8 +1,8 @@
 import { bisector, mean, quantile } from 'd3-array';
 import { clamp, distance } from '../../maths/geometry';
-import { lastOf, velocityAtEnd } from './arcs';
-import { arrivalOf, type Attempt, RIM_TOUCH_Y } from './attempts';
-import { RIM_CENTRE } from './hoop';
+import { type Arc, lastOf, velocityAtEnd } from './arcs';
+import type { Attempt } from './attempts';
+import { RIM_CENTRE, RIM_TOUCH_Y } from './hoop';
 import type { Glimpse } from './hoopWatcher';
 import { type Passage, passageOf, pathOf } from './passage';
 
@@ -50,13 +50,15 @@ const vote = (value: number, { even, step, limits }: Cue): number => clamp((valu
 
 const byTime = bisector((sample: NetSample) => sample.timeSec);
 
-/** How much more the net moved just after this moment than it does at rest. */
-function stirAfter(net: readonly NetSample[], timeSec: number): number | undefined {
+/** From how much more the net moved just after this moment than it does at rest. */
+function stirVote(net: readonly NetSample[], timeSec: number, closeUp: boolean): number {
   const between = (fromSec: number, toSec: number): number[] =>
     net.slice(byTime.right(net, fromSec), byTime.right(net, toSec)).map(({ netStir }) => netStir);
   const after = mean(between(timeSec, timeSec + NET_WATCH_SEC));
   const atRest = quantile(between(timeSec - NET_REST_SEC, timeSec + NET_REST_SEC), 0.25);
-  return after === undefined || atRest === undefined ? undefined : after - atRest;
+  if (after === undefined || atRest === undefined) return 0;
+  // Close up, a knock on the rim moves the cords as far as a make does.
+  return vote(after - atRest, CUES.netStir) * (closeUp ? 0.25 : 1);
 }
 
 interface Votes {
@@ -67,47 +69,66 @@ interface Votes {
 }
 
 function votesFor(passage: Passage, net: readonly NetSample[], closeUp: boolean): Votes {
-  const stir = stirAfter(net, passage.clearSec);
-  // Close up, a knock on the rim moves the cords as far as a make does.
-  const stirVote = stir === undefined ? 0 : vote(stir, CUES.netStir) * (closeUp ? 0.25 : 1);
   return {
     place: vote(passage.offRim, CUES.offRim) + vote(passage.offNet, CUES.offNet),
     net:
       vote(passage.delaySec, closeUp ? CUES.closeUpDelaySec : CUES.delaySec) +
-      stirVote +
+      stirVote(net, passage.clearSec, closeUp) +
       vote(passage.clarity, CUES.clarity),
   };
 }
 
 /** For a ball that was not seen coming down past the net: it bounced away, or was lost in the hoop. */
-function votesWithoutPassage(attempt: Attempt, net: readonly NetSample[]): Votes {
-  const path = pathOf(attempt);
+function votesWithoutPassage(path: Arc, net: readonly NetSample[], closeUp: boolean): Votes {
   const end = lastOf(path);
   const velocity = velocityAtEnd(path);
   const isOverRing = Math.abs(end.x) <= CUES.offRim.even && end.y < RIM_TOUCH_Y && velocity.y > 0;
   const isLeaving = velocity.y < 0 || (Math.abs(end.x) > CUES.offRim.even && end.x * velocity.x > 0);
   const isInHoop = distance(end, RIM_CENTRE) <= LOST_IN_HOOP && !isLeaving;
   if (!isOverRing && !isInHoop) return { place: CUES.offRim.limits[0], net: 0 };
-  // The net alone is never enough to be sure.
-  return { place: 0, net: vote(stirAfter(net, end.timeSec + NET_WATCH_SEC / 2) ?? 0, CUES.netStir) / 2 };
+  return votesOfNetAlone(net, end.timeSec + NET_WATCH_SEC / 2, closeUp);
 }
 
-/** Make or miss, for each attempt. One camera cannot see depth, so the net tells a make from a ball beside it. */
+/** The net alone is never enough to be sure. */
+function votesOfNetAlone(net: readonly NetSample[], timeSec: number, closeUp: boolean): Votes {
+  return { place: 0, net: clamp(stirVote(net, timeSec, closeUp) - 1, -1, 1) };
+}
+
+function votesOn(attempt: Attempt, net: readonly NetSample[], closeUp: boolean): Votes | undefined {
+  const { approach, atSec } = attempt;
+  if (!approach) {
+    // A ball seen only under a still net just happened to be in line with it.
+    const votes = votesOfNetAlone(net, atSec + NET_WATCH_SEC / 2, closeUp);
+    return votes.net > 0 ? votes : undefined;
+  }
+  const path = pathOf(attempt);
+  const passage = passageOf(path, approach);
+  if (passage) return votesFor(passage, net, closeUp);
+  const votes = votesWithoutPassage(path, net, closeUp);
+  const isCutOff = votes.place === 0 && (net.at(-1)?.timeSec ?? 0) - atSec < NET_WATCH_SEC;
+  return isCutOff ? undefined : votes;
+}
+
+/**
+ * Make or miss, for each attempt that was a shot and ended within the clip. One camera cannot see depth, so
+ * the net tells a make from a ball that falls in front of it or behind it.
+ */
 export function judge(attempts: readonly Attempt[], net: readonly NetSample[], closeUp: boolean): Verdict[] {
-  const allVotes = attempts.map((attempt) => {
-    const passage = passageOf(attempt);
-    return passage ? votesFor(passage, net, closeUp) : votesWithoutPassage(attempt, net);
+  const voted = attempts.flatMap((attempt) => {
+    const votes = votesOn(attempt, net, closeUp);
+    return votes ? [{ ...votes, atSec: attempt.atSec }] : [];
   });
-  const overRing = allVotes.filter(({ place }) => place > 0);
+  const overRing = voted.filter(({ place }) => place > 0);
   const netWorks = closeUp || overRing.some((votes) => votes.net >= CLEAR_VOTES);
   const isNetless = !netWorks && overRing.length >= NETLESS_SHOTS;
-  return allVotes.map((votes, i) => {
+  const verdicts = voted.map((votes) => {
     const total = votes.place + votes.net;
     const needsNet = votes.place > 0 && !netWorks;
     return {
-      atSec: arrivalOf(attempts[i]).timeSec,
+      atSec: votes.atSec,
       made: total > 0 || (needsNet && isNetless),
       unclear: Math.abs(total) < CLEAR_VOTES || needsNet,
     };
   });
+  return verdicts.sort((a, b) => a.atSec - b.atSec);
 }

@@ -1,8 +1,9 @@
+import { median } from 'd3-array';
 import { frameIndices } from '../../frames/select';
 import { distance } from '../../maths/geometry';
 import type { DrillContext } from '../types';
-import { type Arc, ArcLinker } from './arcs';
-import { type Attempt, AttemptLog } from './attempts';
+import { type Arc, ArcLinker, firstOf, lastOf } from './arcs';
+import { AttemptLog } from './attempts';
 import type { Court } from './court';
 import type { Hoop } from './hoop';
 import { HoopLock } from './hoopLock';
@@ -25,12 +26,15 @@ export interface WatchedShot extends Verdict {
 export interface Filming {
   closeUp: boolean;
   rimPixels: number;
-  framesPerSec: number;
+  /** How many times a second the ball was seen, in a typical shot. */
+  sightingHz: number;
   /** The furthest that the hoop was from its marks as a shot came in, in rim widths. */
   drift: number;
   /** How long the hoop was out of sight. */
   blindSec: number;
 }
+
+const rateOf = (arc: Arc): number => (arc.length - 1) / (lastOf(arc).timeSec - firstOf(arc).timeSec);
 
 /** One pass over the clip. It keeps a few seconds of pictures, and a few numbers for each frame. */
 export async function watchShots(
@@ -48,7 +52,7 @@ export async function watchShots(
   const log = new AttemptLog(closeUp);
   const recent = new RecentPictures();
   const net: NetSample[] = [];
-  const placings = new Map<Attempt, Placing | undefined>();
+  const placings = new Map<number, Placing | undefined>();
   let hoop = marked;
   let drift = 0;
 
@@ -58,10 +62,10 @@ export async function watchShots(
   }
 
   async function record(arcs: Arc[]): Promise<void> {
-    for (const attempt of arcs.flatMap((arc) => log.add(arc) ?? [])) {
+    for (const { atSec, approach } of arcs.flatMap((arc) => log.add(arc) ?? [])) {
       drift = Math.max(drift, distance(hoop.centre, marked.centre) / marked.width);
-      if (court)
-        placings.set(attempt, await placeShooter(context, court, attempt.approach, recent.snapshots));
+      if (court && approach)
+        placings.set(atSec, await placeShooter(context, court, approach, recent.snapshots));
     }
   }
 
@@ -74,13 +78,11 @@ export async function watchShots(
   }
   await record([...watcher.finish().flatMap(link), ...linker.finish()]);
 
-  const shots = judge(log.attempts, net, closeUp).map((verdict, i) => ({
-    ...verdict,
-    placing: placings.get(log.attempts[i]),
+  const shots = judge(log.attempts, net, closeUp).map((shot) => ({
+    ...shot,
+    placing: placings.get(shot.atSec),
   }));
-  const framesPerSec = (indices.length - 1) / durationSec;
-  return {
-    shots: shots.sort((a, b) => a.atSec - b.atSec),
-    filming: { closeUp, rimPixels: marked.width, framesPerSec, drift, blindSec: durationSec - lock.heldSec },
-  };
+  const sightingHz = median(log.attempts, ({ approach }) => approach && rateOf(approach)) ?? 0;
+  const blindSec = durationSec - lock.heldSec;
+  return { shots, filming: { closeUp, rimPixels: marked.width, sightingHz, drift, blindSec } };
 }

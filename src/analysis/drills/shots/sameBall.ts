@@ -1,0 +1,42 @@
+import type { Point } from '../../contract';
+import { distance } from '../../maths/geometry';
+import { type Arc, firstOf, flown, lastOf, velocityAtEnd, velocityAtStart } from './arcs';
+import { GRAVITY, HOOP_REACH, RIM_CENTRE } from './hoop';
+
+/** Two arcs of one ball may share this long around a bounce, or leave twice as long between them. */
+const BOUNCE_SEC = 0.15;
+/** The longest that a ball rolls on the rim or hangs in the net unseen, and that a rebound stays in the air. */
+const MAX_HIDDEN_SEC = 1.2;
+const MAX_REBOUND_SEC = 2.2;
+
+const atHoop = (place: Point): boolean => distance(place, RIM_CENTRE) <= HOOP_REACH;
+
+/** Whether a ball flying for this long gets from one place to the other. Errors grow with the time unseen. */
+function fliesTo(from: Point, velocity: Point, sec: number, to: Point): boolean {
+  const expected = flown(from, velocity, sec);
+  const slack = 1 + 2 * Math.abs(sec);
+  return (
+    Math.abs(expected.x - to.x) <= slack && Math.abs(expected.y - to.y) <= slack + 0.2 * GRAVITY * sec ** 2
+  );
+}
+
+/** Whether `next` can be the same ball as `arc`: after a bounce, a spell in the hoop, or a flight out of sight. */
+export function follows(arc: Arc, next: Arc): boolean {
+  const end = lastOf(arc);
+  const start = next.find(({ timeSec }) => timeSec > end.timeSec);
+  if (!start || firstOf(next).timeSec < end.timeSec - BOUNCE_SEC) return false;
+  const gapSec = start.timeSec - end.timeSec;
+  if (gapSec > MAX_REBOUND_SEC) return false;
+
+  const velocity = velocityAtEnd(arc);
+  const reach = end.width + Math.hypot(velocity.x, velocity.y) * gapSec;
+  if (gapSec <= 2 * BOUNCE_SEC && distance(end, start) <= reach) return true;
+  if (end.y < 0 && fliesTo(end, velocity, gapSec, start)) return true;
+
+  const reachedHoop = [0, 1, 2].some((step) =>
+    atHoop(flown(end, velocity, Math.min(gapSec, step * BOUNCE_SEC))),
+  );
+  if (!reachedHoop) return false;
+  const wasHidden = gapSec <= MAX_HIDDEN_SEC && distance(start, RIM_CENTRE) <= 1.5 * HOOP_REACH;
+  return wasHidden || fliesTo(start, velocityAtStart(next), -gapSec, RIM_CENTRE);
+}
