@@ -1,6 +1,7 @@
-import { extent, least, median, range } from 'd3-array';
+import { extent, least, mean, range } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
-import { fitPolynomial } from '../../maths/fit';
+
+import { clamp, lerp } from '../../maths/geometry';
 
 export interface Travel {
   timeSec: number;
@@ -10,7 +11,7 @@ export interface Travel {
 
 export interface Onset {
   startSec: number;
-  /** How far the first centimetres and the whole push disagree about the start: large after a slow lean. */
+  /** From the hold's noise, and from the first centimetres and the whole push disagreeing, as after a slow lean. */
   doubtSec: number;
 }
 
@@ -27,6 +28,12 @@ const PUSH_FADE_SEC = 0.8;
 /** A body bends as it goes, so its travel is known only to this share, and never better than a millimetre or two. */
 const BENDING_SHARE = 0.15;
 const MIN_NOISE_HEIGHTS = 0.001;
+/** The pace at which a push first shows above the noise, which turns noise into time. */
+const EARLY_PACE = 0.15;
+/** The first centimetres sharpen the whole push's start, but a lean in them must not move it far. */
+const MAX_REFINEMENT_SEC = 0.025;
+/** The push is fitted until it stands this many times above the noise. */
+const CLEAR_NOISES = 30;
 const SEARCH_STEP_SEC = 0.002;
 
 const during = (travel: Travel[], fromSec: number, toSec: number): Travel[] =>
@@ -67,6 +74,19 @@ function heldStill(travel: Travel[], startSec: number): boolean {
   });
 }
 
+/** The scatter of single samples about the line between their neighbours, which sway and drift do not add to. */
+function noiseOf(travel: Travel[]): number {
+  const squares = travel.slice(2).map((after, i) => {
+    const [before, { timeSec, ahead }] = [travel[i], travel[i + 1]];
+    return (
+      (ahead -
+        lerp(before.ahead, after.ahead, (timeSec - before.timeSec) / (after.timeSec - before.timeSec))) **
+      2
+    );
+  });
+  return Math.max(MIN_NOISE_HEIGHTS, Math.sqrt((mean(squares) ?? 0) / 1.5));
+}
+
 /**
  * When the movement that becomes the run began, between frames. A threshold would fire a tenth of a second
  * late, so the push is fitted and projected back. Undefined when the athlete was not still before it.
@@ -74,22 +94,22 @@ function heldStill(travel: Travel[], startSec: number): boolean {
 export function onsetOf(travel: Travel[], setSec: number): Onset | undefined {
   const launch = during(travel, setSec, Infinity).find((sample) => paceAt(travel, sample) >= RUN_PACE);
   if (!launch) return undefined;
-  const atRest = during(travel, -Infinity, launch.timeSec).findLast(
-    (sample) => paceAt(travel, sample) < REST_PACE,
+  const rest =
+    during(travel, -Infinity, launch.timeSec).findLast((sample) => paceAt(travel, sample) < REST_PACE) ??
+    launch;
+  const noise = noiseOf(during(travel, -Infinity, rest.timeSec));
+  const clear = during(travel, launch.timeSec, Infinity).find(
+    ({ ahead }) => ahead - rest.ahead > CLEAR_NOISES * noise,
   );
-  const leadUp = during(travel, (atRest ?? launch).timeSec - PACE_OVER_SEC - DRIFT_SEC / 2, launch.timeSec);
-  const roughSec = fitPush(leadUp, () => 1);
+  const endSec = clear?.timeSec ?? Infinity;
+  const roughSec = fitPush(during(travel, rest.timeSec - PACE_OVER_SEC - DRIFT_SEC / 2, endSec), () => 1);
   if (!heldStill(travel, roughSec)) return undefined;
 
-  const before = during(travel, roughSec - DRIFT_SEC, roughSec);
-  const drift = fitPolynomial(
-    before.map(({ timeSec, ahead }) => ({ x: timeSec, y: ahead })),
-    1,
+  const earlySec = fitPush(during(travel, roughSec - DRIFT_SEC, endSec), ({ ahead }) =>
+    Math.hypot(noise, BENDING_SHARE * (ahead - rest.ahead)),
   );
-  const noise = Math.max(MIN_NOISE_HEIGHTS, drift?.rms ?? 0);
-  const rest = median(before, ({ ahead }) => ahead) ?? 0;
-  const startSec = fitPush(during(travel, roughSec - DRIFT_SEC, launch.timeSec), ({ ahead }) =>
-    Math.hypot(noise, BENDING_SHARE * (ahead - rest)),
-  );
-  return { startSec, doubtSec: Math.abs(startSec - roughSec) };
+  return {
+    startSec: clamp(earlySec, roughSec - MAX_REFINEMENT_SEC, roughSec + MAX_REFINEMENT_SEC),
+    doubtSec: Math.hypot(earlySec - roughSec, noise / EARLY_PACE),
+  };
 }

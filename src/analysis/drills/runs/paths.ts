@@ -15,9 +15,9 @@ const SPEED_WAVER_MPS = 2;
 const HARD_ACCELERATION_MPS2 = 8;
 /** Mean colours further apart than this many levels are likelier two people than one. */
 const SAME_LOOK = 25;
-/** A perfect likeness earns 1. The sprint must be kept, and a moment merged with a stranger is worth crossing. */
-const SPRINT_REWARD = 5;
-const STRANGER_REWARD = -0.1;
+/** A perfect likeness earns 1. The sprint must be kept, and a moment merged with a stranger costs little. */
+const CORE_REWARD = 10;
+const STRANGER_COST = 0.2;
 /** The fastest few people are enough: the athlete is among them. */
 const MAX_PATHS = 5;
 
@@ -68,15 +68,16 @@ function bestPath(frames: Mover[][], reward: (mover: Mover, speedMps: number) =>
 
 /** Finds the fastest stretch of movement, then follows whoever looks like that before and after it. */
 function fastestPerson(frames: Mover[][]): Path {
-  const sprint = new Set(
-    bestPath(frames, (mover, speedMps) => solidityOf(mover) * (speedMps / RUNNING_MPS) - 1),
-  );
-  const look = [0, 1, 2].map((channel) => median(sprint, (mover) => mover.look[channel]) ?? 0);
-  const areaM2 = median(sprint, (mover) => mover.areaM2) ?? 0;
+  const sprint = bestPath(frames, (mover, speedMps) => solidityOf(mover) * (speedMps / RUNNING_MPS) - 1);
+  // A chain that is paid for speed runs on into clutter at both ends, so only its middle is trusted.
+  const third = Math.floor(sprint.length / 3);
+  const core = new Set(sprint.slice(third, sprint.length - third));
+  const look = [0, 1, 2].map((channel) => median(core, (mover) => mover.look[channel]) ?? 0);
+  const areaM2 = median(core, (mover) => mover.areaM2) ?? 0;
   return bestPath(frames, (mover) => {
-    if (sprint.has(mover)) return SPRINT_REWARD;
+    if (core.has(mover)) return CORE_REWARD;
     const unlike = Math.hypot(...look.map((level, channel) => level - mover.look[channel])) / SAME_LOOK;
-    return Math.max(STRANGER_REWARD, Math.min(1, mover.areaM2 / areaM2) - unlike);
+    return Math.min(1, mover.areaM2 / areaM2) / (1 + unlike ** 2) - STRANGER_COST;
   });
 }
 

@@ -51,7 +51,8 @@ export async function watchStart(
 ): Promise<StartWatch> {
   const { alongM, topM, timeSec: roughSec } = leg.from;
   const indices = framesAround(clip.times, leg, heightM);
-  const setAt = leastIndex(indices, (index) => Math.abs(clip.times[index] - roughSec + SET_BEFORE_SEC)) ?? 0;
+  const setAt =
+    leastIndex(indices.slice(0, -1), (index) => Math.abs(clip.times[index] - roughSec + SET_BEFORE_SEC)) ?? 0;
   const crop = cropAround(course, alongM, between(leg.path, roughSec - SET_BEFORE_SEC, roughSec));
   const box = course.boxOf(
     { alongM: alongM - VIEW_REACH * heightM, upM: 0 },

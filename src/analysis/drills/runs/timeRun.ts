@@ -23,7 +23,8 @@ async function whyNoRun(scene: Scene): Promise<Refusal> {
   const crop = cropAround(scene.course, scene.rules.startM, [{ topM: HUMAN_HEIGHT_M.typical }]);
   for await (const { picture } of clip.frames([middle])) {
     if (await bodyIn(people, picture, crop)) return refusal('finish_not_reached');
-    if ((await people.find(picture)).length > 0) return refusal('not_at_start');
+    const [someone] = await people.find(picture);
+    if (someone && (await bodyIn(people, picture, someone.crop))) return refusal('not_at_start');
   }
   return refusal('no_athlete');
 }

@@ -1,4 +1,4 @@
-import { deviation } from 'd3-array';
+import { deviation, median, pairs, range } from 'd3-array';
 import type { Point } from '../../contract';
 import type { Plane } from '../../frames/types';
 import { clamp, distance, lerp } from '../../maths/geometry';
@@ -11,11 +11,13 @@ import { type Grid, unlikeness, type View } from './view';
 /** In body heights: half the width of the head and trunk with some margin, and the travel that bends them. */
 const TRUNK_RADIUS = 0.13;
 const RECUT_AFTER = 0.025;
-/** Levels by which a cell differs from the empty scene when the athlete is in it. */
-const ATHLETE_DIFFERENCE = 24;
-/** In body heights: how far the scenery is looked for from frame to frame, and the shake that is only noise. */
+/** A cell holds the athlete when it differs from the empty scene by these levels, and these times the usual noise. */
+const ATHLETE_DIFFERENCE = { levels: 24, noises: 2.5 };
+/** With less than this share of its cells in view, the trunk is out of frame or hidden. */
+const MIN_SEEN_SHARE = 0.4;
+/** How far the scenery is looked for from frame to frame, in body heights, and the share of it that must agree. */
 const TREMOR_REACH = 0.03;
-const MIN_TREMOR = 0.0025;
+const MIN_AGREEMENT = 0.2;
 
 export interface Look {
   timeSec: number;
@@ -43,11 +45,21 @@ function distanceToSegment(point: Point, [from, to]: [Point, Point]): number {
 }
 
 /** The head and trunk: cells near the spine that are unlike the empty scene. */
-function trunkIn({ grid: { width, height }, cellsPerHeight, spine, empty }: StartFrames): Subject {
+function trunkIn({
+  grid: { width, height },
+  cellsPerHeight,
+  looks,
+  setAt,
+  spine,
+  empty,
+}: StartFrames): Subject {
+  const noise =
+    median(range(0, width * height, 5), (cell) => unlikeness(looks[setAt].view, empty, cell)) ?? 0;
+  const threshold = Math.max(ATHLETE_DIFFERENCE.levels, ATHLETE_DIFFERENCE.noises * noise);
   function cellsIn(view: View, shift: Point): Point[] {
     const cells: Point[] = [];
     for (let cell = 0; cell < width * height; cell++) {
-      if (unlikeness(view, empty, cell) < ATHLETE_DIFFERENCE) continue;
+      if (unlikeness(view, empty, cell) < threshold) continue;
       const [x, y] = [cell % width, Math.floor(cell / width)];
       const whenSet = { x: x + 0.5 - shift.x, y: y + 0.5 - shift.y };
       if (distanceToSegment(whenSet, spine) < TRUNK_RADIUS * cellsPerHeight) cells.push({ x, y });
@@ -57,16 +69,28 @@ function trunkIn({ grid: { width, height }, cellsPerHeight, spine, empty }: Star
   return { width, height, cellsIn, recutAfter: RECUT_AFTER * cellsPerHeight };
 }
 
-/** How far the scenery slid sideways in each look, in cells, so that a trembling phone does not start the clock. */
+/** How far the scenery slid sideways in each look, in cells. */
 function tremorIn({ grid, cellsPerHeight, looks, empty }: StartFrames): number[] {
   const shiftIn = cameraShiftFrom(brightnessOf(grid, empty));
   const reach = Math.round(TREMOR_REACH * cellsPerHeight);
   const shifts: number[] = [];
   for (let i = looks.length - 1, around = { x: 0, y: 0 }; i >= 0; i--) {
-    around = shiftIn(brightnessOf(grid, looks[i].view), { reach: { x: reach, y: reach }, around }).shift;
+    const { shift, agreement } = shiftIn(brightnessOf(grid, looks[i].view), {
+      reach: { x: reach, y: reach },
+      around,
+    });
+    if (agreement >= MIN_AGREEMENT) around = shift;
     shifts.unshift(around.x);
   }
-  return (deviation(shifts) ?? 0) < MIN_TREMOR * cellsPerHeight ? shifts.fill(0) : shifts;
+  return shifts;
+}
+
+/** Takes out a trembling phone's share of the shifts, unless that adds more noise to the hold than it removes. */
+function steadied(shifts: number[], frames: StartFrames): number[] {
+  const jitterOf = (some: number[]): number =>
+    deviation(pairs(some.slice(0, frames.setAt), (before, after) => after - before)) ?? 0;
+  const corrected = tremorIn(frames).map((tremor, i) => shifts[i] - tremor);
+  return jitterOf(corrected) < jitterOf(shifts) ? corrected : shifts;
 }
 
 /** The trunk's travel to the right, in body heights, from as far back as it can be followed. */
@@ -77,11 +101,19 @@ export function trunkTravel(frames: StartFrames): Travel[] {
   const before = follow(trunk, views.slice(0, setAt + 1).reverse())
     .reverse()
     .slice(0, -1);
-  const tremor = tremorIn(frames);
-  const travel = [...before, ...follow(trunk, views.slice(setAt))].map(({ shift }, i) => ({
+  const places = [...before, ...follow(trunk, views.slice(setAt))];
+  const sizes = places.map(({ shift }, i) => trunk.cellsIn(views[i], shift).length);
+  const minSize = MIN_SEEN_SHARE * Math.max(...sizes.slice(setAt));
+  const lastLost = places.findLastIndex(({ found }, i) => i <= setAt && !(found && sizes[i] > minSize));
+
+  const shifts = steadied(
+    places.map(({ shift }) => shift.x),
+    frames,
+  );
+  const travel = shifts.map((shift, i) => ({
     timeSec: looks[i].timeSec,
-    ahead: (shift.x - tremor[i]) / cellsPerHeight,
+    ahead: shift / cellsPerHeight,
     change: changeBetween(brightnessOf(grid, views[Math.max(0, i - 1)]), brightnessOf(grid, views[i])),
   }));
-  return withoutRepeats(travel.slice(before.findLastIndex(({ found }) => !found) + 1));
+  return withoutRepeats(travel.slice(lastLost + 1));
 }
