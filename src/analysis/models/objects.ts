@@ -14,6 +14,9 @@ const ROW_LENGTH = CLASSES.length + 4 * EDGE_BINS;
 const MIN_SCORE = 0.15;
 /** Boxes that share more of their area than this are one object. */
 const SAME_OBJECT_OVERLAP = 0.45;
+/** From 0 to 1: a little under an ordinary photograph's mean. More gain than this only adds noise. */
+const MIN_BRIGHTNESS = 0.35;
+const MAX_GAIN = 3;
 
 export interface Detection extends Box {
   /** From 0 to 1. Above about 0.4 it is rarely wrong. */
@@ -57,6 +60,17 @@ function detectionsOf(output: Float32Array, classIndex: number, crop: Box): Dete
   return found;
 }
 
+/** The detector finds far fewer balls in a dim picture. Black is left out, being the crop's part outside the frame. */
+function brightened(rgb: Float32Array): Float32Array {
+  let [total, lit] = [0, 0];
+  for (let at = 0; at < rgb.length; at++) {
+    total += rgb[at];
+    if (rgb[at] > 0) lit++;
+  }
+  const gain = Math.min(MAX_GAIN, (MIN_BRIGHTNESS * lit) / total);
+  return gain > 1 ? rgb.map((level) => Math.min(1, gain * level)) : rgb;
+}
+
 function distinct(detections: Detection[]): Detection[] {
   const kept: Detection[] = [];
   for (const detection of detections.sort((a, b) => b.score - a.score)) {
@@ -70,7 +84,9 @@ function distinct(detections: Detection[]): Detection[] {
  * A ball needs to be about a twentieth of the crop wide, and a person an eighth of it tall.
  */
 export async function findObjects(model: Model, picture: Picture, crop: Box): Promise<Objects> {
-  const [output] = await model(picture.rgb(crop, { width: DETECTOR_SIDE, height: DETECTOR_SIDE }));
+  const [output] = await model(
+    brightened(picture.rgb(crop, { width: DETECTOR_SIDE, height: DETECTOR_SIDE })),
+  );
   const [people, balls] = CLASSES.map((_, classIndex) => distinct(detectionsOf(output, classIndex, crop)));
   return { people, balls };
 }

@@ -1,5 +1,5 @@
 import { clamp } from '../../maths/geometry';
-import { type Moment, unbrokenRuns } from './trace';
+import { GRAVITY, type Moment, unbrokenRuns } from './trace';
 
 export interface Bounce {
   timeSec: number;
@@ -15,7 +15,9 @@ export interface Bounce {
 /** In ball widths. The lowest finger dribble rises about twice this; tracking jitter is a third of it. */
 const MIN_SWING = 0.3;
 /** In ball widths. A bounce behind the feet looks this far off the floor to a raised camera. */
-const FLOOR_BAND = 1.1;
+const FLOOR_BAND = 1;
+/** Only the floor turns a ball this sharply (ball widths a second), so such a turn may look up to twice as high. */
+const SHARP_TURN_SPEED = 20;
 /** In ball widths a second, down plus up. Hands that lower a ball and lift it turn it more gently. */
 const MIN_TURN_SPEED = 7;
 /** Speeds are read over this long: half of the quickest bounce. */
@@ -28,6 +30,8 @@ const MAX_GAP_SEC = 0.15;
 const MAX_UNSEEN_FALL_SEC = 0.15;
 /** No one dribbles 7 times a second. */
 const MIN_SPACING_SEC = 0.14;
+/** A hand turns the ball back with up to three times gravity, so a faster ball takes longer to return. */
+const HOP_SEC_PER_SPEED = 2 / (3 * GRAVITY);
 
 const speedBetween = (from: Moment, to: Moment): number =>
   (to.rise - from.rise) / (to.timeSec - from.timeSec);
@@ -68,7 +72,8 @@ function seenBounce(run: Moment[], index: number): Bounce | undefined {
   const frameSec = (run[index + 1].timeSec - run[index - 1].timeSec) / 2;
   const offSec = (frameSec * (fall - lift)) / (fall + lift) / 2;
   const lower = Math.abs(offSec) * Math.max(fall, lift);
-  if (fall + lift < MIN_TURN_SPEED || height - lower > FLOOR_BAND) return undefined;
+  const band = FLOOR_BAND * clamp((2 * (fall + lift)) / SHARP_TURN_SPEED, 1, 2);
+  if (fall + lift < MIN_TURN_SPEED || height - lower > band) return undefined;
   return { timeSec: timeSec + offSec, rise: rise - lower, fall, lift, seen: true };
 }
 
@@ -83,6 +88,16 @@ function hiddenBounce(run: Moment[], index: number, way: 1 | -1, hiddenSec: numb
   const offSec = clamp(height / speed, 0, hiddenSec);
   const [fall, lift] = way === 1 ? [speed, 0] : [0, speed];
   return { timeSec: timeSec + way * offSec, rise: rise - speed * offSec, fall, lift, seen: false };
+}
+
+/** Seen going down before a gap and coming up after it, too soon for a hop at that speed between. */
+function areHalvesOfOne(down: Bounce, up: Bounce): boolean {
+  const quickestHopSec = clamp(
+    Math.min(down.fall, up.lift) * HOP_SEC_PER_SPEED,
+    MIN_SPACING_SEC,
+    2 * MIN_SPACING_SEC,
+  );
+  return down.lift === 0 && up.fall === 0 && up.timeSec - down.timeSec < quickestHopSec;
 }
 
 /** Every time that the ball meets the floor. */
@@ -100,10 +115,9 @@ export function floorBounces(trace: Moment[]): Bounce[] {
   const bounces: Bounce[] = [];
   for (const bounce of found) {
     const last = bounces.at(-1);
-    if (!last || bounce.timeSec - last.timeSec >= MIN_SPACING_SEC) bounces.push(bounce);
-    // Seen going down before a gap and coming up after it.
-    else if (!last.seen)
+    if (last && areHalvesOfOne(last, bounce)) {
       Object.assign(last, { timeSec: (last.timeSec + bounce.timeSec) / 2, lift: bounce.lift, seen: true });
+    } else if (!last || bounce.timeSec - last.timeSec >= MIN_SPACING_SEC) bounces.push(bounce);
   }
   return bounces;
 }

@@ -14,12 +14,12 @@ export interface Contact {
   /** In ball widths a second: down before it, and up after it. */
   fall: number;
   lift: number;
-  /** How long the ball was out of sight. */
-  hiddenSec: number;
 }
 
 /** Anything briefer is the contact itself, or a glitch. */
 const MIN_FLIGHT_SEC = 0.09;
+/** Hands that dip to toss the ball can pass for a flight this brief and this slow (ball widths a second). */
+const TOSS_DIP = { maxSec: 0.15, maxSpeed: 6 };
 /** A foot or thigh carries the ball for less than this; longer is a catch or a stall. */
 const MAX_CARRY_SEC = 0.25;
 /** Only one contact fits in a gap this short. */
@@ -37,10 +37,10 @@ const startOf = ({ moments }: Arc): Moment => moments[0];
 const endOf = ({ moments }: Arc): Moment => moments[moments.length - 1];
 const lengthSec = (arc: Arc): number => endOf(arc).timeSec - startOf(arc).timeSec;
 
-function ending(kind: Contact['kind'], flight: Arc): Contact {
-  const end = endOf(flight);
-  return { ...end, kind, fall: -flight.speedAt(end.timeSec), lift: 0, hiddenSec: 0 };
-}
+const ending = (kind: Contact['kind'], last: Moment): Contact => ({ ...last, kind, fall: 0, lift: 0 });
+
+const isTossDip = (arc: Arc): boolean =>
+  lengthSec(arc) < TOSS_DIP.maxSec && -arc.speedAt(endOf(arc).timeSec) < TOSS_DIP.maxSpeed;
 
 /** Undefined when the two arcs are one flight. */
 function contactBetween(before: Arc, after: Arc): Contact | undefined {
@@ -51,7 +51,7 @@ function contactBetween(before: Arc, after: Arc): Contact | undefined {
   const isOneFlight = kick < MIN_KICK + GRAVITY_ERROR * GRAVITY * gapSec;
   if (gapSec > MAX_HIDDEN_SEC) {
     const wentOverhead = isOneFlight && down < 0 && up < 0 && gapSec <= MAX_OVERHEAD_SEC;
-    return wentOverhead ? undefined : ending('lost', before);
+    return wentOverhead ? undefined : ending('lost', from);
   }
   if (isOneFlight) return undefined;
   // The frame nearest the contact may have been given to either arc.
@@ -62,17 +62,21 @@ function contactBetween(before: Arc, after: Arc): Contact | undefined {
   if (lift < MIN_LIFT) return undefined;
   const rise = before.riseAt(timeSec);
   const height = from.height + rise - from.rise;
-  return { kind: 'rebound', timeSec, height, rise, aside: from.aside, fall, lift, hiddenSec: gapSec };
+  return { kind: 'rebound', timeSec, height, rise, aside: from.aside, fall, lift };
 }
 
 /** How each flight of the ball ends. A flight's start from a hand or the ground, such as a flick-up, is no contact. */
-export function contactsOf(trace: Moment[]): Contact[] {
+export function contactsOf(trace: Moment[], endSec: number): Contact[] {
   const arcs = arcsOf(trace).filter(
     (arc) => lengthSec(arc) >= (arc.isFlight ? MIN_FLIGHT_SEC : MAX_CARRY_SEC),
   );
-  return pairs(arcs).flatMap(([before, after]) => {
-    if (!before.isFlight) return [];
+  const contacts = pairs(arcs).flatMap(([before, after], index) => {
+    if (!before.isFlight || (!arcs[index - 1]?.isFlight && isTossDip(before))) return [];
     if (after.isFlight) return contactBetween(before, after) ?? [];
-    return ending(startOf(after).timeSec - endOf(before).timeSec > MAX_HIDDEN_SEC ? 'lost' : 'stop', before);
+    const [last, next] = [endOf(before), startOf(after)];
+    return next.timeSec - last.timeSec > MAX_HIDDEN_SEC ? ending('lost', last) : ending('stop', next);
   });
+  const final = arcs.at(-1);
+  const vanishes = final?.isFlight && endSec - endOf(final).timeSec > MAX_OVERHEAD_SEC;
+  return vanishes ? [...contacts, ending('lost', endOf(final))] : contacts;
 }

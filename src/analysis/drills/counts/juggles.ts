@@ -1,5 +1,5 @@
 import { greatest } from 'd3-array';
-import type { Confidence, Measurement } from '../../contract';
+import type { Measurement } from '../../contract';
 import { type Evidence, measured } from '../../evidence';
 import { roundTo } from '../../maths/geometry';
 import { Refusal } from '../../refusal';
@@ -9,7 +9,9 @@ import { evidenceOf, filmingEvidence, gradeOf } from './quality';
 import { type JudgedContact, judgeSurfaces } from './surfaces';
 
 /** How far the count would move if every close call went the other way, as a share of the count. */
-const DOUBT = { high: 0.03, medium: 0.2 };
+const SWING = { high: 0.03, medium: 0.2 };
+/** In log odds: 3 to 2, and about 3 to 1. */
+const MARGIN = { tossUp: 0.4, clear: 1 };
 
 const secondsOf = ({ timeSec }: JudgedContact): number => roundTo(timeSec, 3);
 const isTouch = ({ surface }: JudgedContact): boolean => surface === 'body';
@@ -30,34 +32,46 @@ function streaksOf(
 const longest = (streaks: JudgedContact[][]): JudgedContact[] =>
   greatest(streaks, ({ length }) => length) ?? [];
 
-function doubtEvidence(contacts: JudgedContact[], count: number): [Evidence, Evidence] {
-  const gradeIf = (keepsGoing: (contact: JudgedContact) => boolean): Confidence =>
-    gradeOf(Math.abs(longest(streaksOf(contacts, keepsGoing)).length - count) / count, DOUBT);
-  const loss = gradeIf((contact) => isTouch(contact) || contact.kind === 'lost');
-  const calls = [
-    gradeIf((contact) => isTouch(contact) && contact.isClear),
-    gradeIf((contact) => isTouch(contact) || (contact.surface === 'ground' && !contact.isClear)),
-  ];
-  return [
-    evidenceOf(
-      loss,
-      loss === 'high'
-        ? 'The ball was followed from touch to touch.'
-        : 'The ball went out of sight, which ended a streak.',
-      'Face the camera, and leave room above your head.',
-    ),
-    evidenceOf(
-      calls.includes('low') ? 'low' : calls.includes('medium') ? 'medium' : 'high',
-      'A very low touch was hard to tell from a bounce.',
-      'Put the phone lower, about knee high.',
-    ),
-  ];
+/** How far the longest streak would move if the contacts that pass a test had gone the other way. */
+function swingOf(
+  contacts: JudgedContact[],
+  count: number,
+  isInDoubt: (contact: JudgedContact) => boolean,
+): number {
+  const most = longest(streaksOf(contacts, (contact) => isTouch(contact) || isInDoubt(contact))).length;
+  const fewest = longest(streaksOf(contacts, (contact) => isTouch(contact) && !isInDoubt(contact))).length;
+  return Math.max(most - count, count - fewest) / count;
+}
+
+function lossEvidence(contacts: JudgedContact[], best: JudgedContact[]): Evidence {
+  const count = best.length;
+  const swing = swingOf(contacts, count, ({ kind }) => kind === 'lost');
+  // Unseen touches may have followed, though a ball that is kicked away usually just falls.
+  const isCutShort = contacts[contacts.indexOf(best[count - 1]) + 1]?.kind === 'lost';
+  const confidence = gradeOf(Math.max(swing, isCutShort ? SWING.medium : 0), SWING);
+  return evidenceOf(
+    confidence,
+    confidence === 'high'
+      ? 'The ball was followed from touch to touch.'
+      : 'The ball went out of sight, which ended a streak.',
+    'Face the camera, and leave room above your head.',
+  );
+}
+
+function closeCallEvidence(contacts: JudgedContact[], count: number): Evidence {
+  const swingWithin = (odds: number): number => swingOf(contacts, count, ({ margin }) => margin < odds);
+  const isTossUp = swingWithin(MARGIN.tossUp) > SWING.medium;
+  return evidenceOf(
+    isTossUp ? 'low' : swingWithin(MARGIN.clear) > SWING.high ? 'medium' : 'high',
+    'A very low touch was hard to tell from a bounce.',
+    'Put the phone lower, about knee high.',
+  );
 }
 
 export function countJuggles(play: Play): Measurement<'juggles'> {
-  const contacts = judgeSurfaces(contactsOf(play.trace));
+  const contacts = judgeSurfaces(contactsOf(play.trace, play.endSec));
   const streaks = streaksOf(contacts, isTouch);
-  const best = longest(streaks).map(secondsOf);
+  const best = longest(streaks);
   if (best.length === 0) {
     throw new Refusal('no_juggles', 'No keep-ups were found. Keep the ball and your feet in the picture.');
   }
@@ -69,10 +83,11 @@ export function countJuggles(play: Play): Measurement<'juggles'> {
       startSec: secondsOf(streak[0]),
       endSec: secondsOf(streak[streak.length - 1]),
     })),
-    highlightSec: best[best.length >> 1],
+    highlightSec: secondsOf(best[best.length >> 1]),
   };
   return measured<'juggles'>(best.length, findings, [
-    ...doubtEvidence(contacts, best.length),
-    ...filmingEvidence(play, best),
+    lossEvidence(contacts, best),
+    closeCallEvidence(contacts, best.length),
+    ...filmingEvidence(play, best.map(secondsOf)),
   ]);
 }

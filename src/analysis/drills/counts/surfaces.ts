@@ -4,8 +4,8 @@ import type { Contact } from './contacts';
 
 export interface JudgedContact extends Contact {
   surface: 'body' | 'ground' | 'none';
-  /** False when the signs of ground and of a low touch nearly balance. */
-  isClear: boolean;
+  /** The log odds in favour of that surface: near zero when the signs of ground and of a low touch balance. */
+  margin: number;
 }
 
 /** The ground returns at most about 0.8 of a ball's speed, so a rebound livelier than this was kicked. */
@@ -13,7 +13,7 @@ const KICKED = 0.92;
 /** As many touches as ground bounces are this lively. */
 const EVEN_LIVELINESS = 0.8;
 /** In ball widths above the soles: as many touches as bounces look this high. The ball is often nearer the lens than the feet. */
-const EVEN_HEIGHT = 0.15;
+const EVEN_HEIGHT = 0.1;
 /** In ball widths: above the knee, nothing is the ground. */
 const MAX_GROUND_HEIGHT = 1.5;
 /** In ball widths: a little more than a leg's length. */
@@ -30,7 +30,6 @@ const ODDS = {
   maxDeadness: 0.7,
   level: 2,
   fading: 5,
-  clear: 1,
 };
 
 const livelinessOf = ({ fall, lift }: Contact): number => (fall > 0 ? lift / fall : Infinity);
@@ -85,11 +84,11 @@ export function judgeSurfaces(contacts: Contact[]): JudgedContact[] {
       judged.push({
         ...contact,
         surface: odds > 0 ? 'ground' : 'body',
-        isClear: Math.abs(odds) >= ODDS.clear,
+        margin: Math.abs(odds),
       });
     } else {
-      const landed = contact.kind === 'stop' && contact.height < EVEN_HEIGHT + SAME_LEVEL;
-      judged.push({ ...contact, surface: landed ? 'ground' : 'none', isClear: contact.kind === 'stop' });
+      const landed = contact.kind === 'stop' && contact.height < MAX_GROUND_HEIGHT / 2;
+      judged.push({ ...contact, surface: landed ? 'ground' : 'none', margin: Infinity });
     }
   });
   return judged;

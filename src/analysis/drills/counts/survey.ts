@@ -25,7 +25,7 @@ export interface Survey {
 const SURVEY_HZ = 5;
 /** The pose model finds its person again after a move of this many body heights. */
 const STEP_BETWEEN_POSES = 0.12;
-const MAX_POSE_GAP_SEC = 0.8;
+const MAX_POSE_GAP_SEC = 1.2;
 /** A search for a lost athlete is repeated at once, then less often, down to this. */
 const MAX_SEARCH_GAP_SEC = 0.8;
 const MIN_PRESENCE = 0.5;
@@ -41,8 +41,8 @@ const BALL_SIZE = { min: 0.085, max: 0.26 };
 /** In body heights. A box on a foot that is any larger is a ball in front of it. */
 const MAX_SHOE_SIZE = 0.115;
 /** Looks come thick and fast until this many have seen a ball in play, or this many more have not. */
-const ENOUGH = { sightings: 10, looks: 30 };
-const LOOK_GAP_SEC = { hunting: 1, settled: 4 };
+const ENOUGH = { sightings: 10, looks: 45 };
+const LOOK_GAP_SEC = { hunting: 1, settled: 5 };
 /** After this many looks without a ball in play, the athlete may be someone else. */
 const LOOKS_PER_PERSON = 6;
 

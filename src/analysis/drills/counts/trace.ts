@@ -1,8 +1,14 @@
+import type { Point } from '../../contract';
 import { type Stance, stanceAt } from './athlete';
-import type { BallFix } from './ball/trackBall';
 
 /** In ball widths a second squared, for a ball 23 cm wide: between a football and a basketball. */
 export const GRAVITY = 9.81 / 0.23;
+
+/** The ball in one frame, in upright pixels. */
+export interface BallFix extends Point {
+  timeSec: number;
+  width: number;
+}
 
 /** The ball at one moment. Lengths are in ball widths, and up is positive. */
 export interface Moment {
@@ -31,8 +37,8 @@ export function traceOf(fixes: BallFix[], stances: Stance[]): Moment[] {
 }
 
 /** Splits a trace wherever the ball goes unseen for longer than this. */
-export function unbrokenRuns(trace: Moment[], maxGapSec: number): Moment[][] {
-  const runs: Moment[][] = [];
+export function unbrokenRuns<One extends { timeSec: number }>(trace: One[], maxGapSec: number): One[][] {
+  const runs: One[][] = [];
   trace.forEach((moment, index) => {
     if (index === 0 || moment.timeSec - trace[index - 1].timeSec > maxGapSec) runs.push([]);
     runs[runs.length - 1].push(moment);

@@ -1,7 +1,7 @@
 import { median, range, sum, transpose } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
 import { distance, sigmoid } from '../../../maths/geometry';
-import { ballColours, ballness, type DiscInView, type Palette } from './colours';
+import { ballColours, type DiscInView, type Palette } from './colours';
 import { discsIn, type Scene } from './discs';
 import { shapeOf, toneOf } from './traits';
 import type { Disc, View } from './view';
@@ -63,8 +63,8 @@ function strangenessAmong(tones: number[][]): (tone: number[]) => number {
 export function learnAppearance(palette: Palette, groups: DiscInView[][], radius: number): Appearance {
   const balls = groups.flat();
   const scenesBy =
-    (table: Uint8Array) =>
-    (view: View): Scene => ({ view, gain: palette.gain, map: ballness(palette, table, view) });
+    (colours: Uint8Array) =>
+    (view: View): Scene => ({ view, palette, colours });
   const othersIn = (scene: Scene, ball: Disc): Disc[] =>
     discsIn(scene, radius).filter((disc) => distance(disc, ball) > 1.2 * radius);
 

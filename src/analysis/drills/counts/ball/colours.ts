@@ -45,7 +45,7 @@ export function paletteFor(views: View[]): Palette {
   };
 }
 
-const cellOf = (palette: Palette, { y, u, v }: View, pixel: number): number =>
+export const cellOf = (palette: Palette, { y, u, v }: View, pixel: number): number =>
   palette.y[y[pixel]] + palette.u[u[pixel]] + palette.v[v[pixel]];
 
 /** Spreads each cell to its neighbours, since light and blur shift a colour a little. */
@@ -103,11 +103,4 @@ export function ballColours(palette: Palette, balls: DiscInView[][], lookAlikes:
     table[cell] = (255 * onBall[cell]) / (onBall[cell] + EVEN_ODDS * (around[cell] + UNSEEN_SHARE));
   }
   return table;
-}
-
-/** The table's verdict on every pixel of a view. */
-export function ballness(palette: Palette, table: Uint8Array, view: View): Uint8Array {
-  const map = new Uint8Array(view.y.length);
-  for (let pixel = 0; pixel < map.length; pixel++) map[pixel] = table[cellOf(palette, view, pixel)];
-  return map;
 }

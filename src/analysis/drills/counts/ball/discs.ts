@@ -1,8 +1,17 @@
 import { range } from 'd3-array';
+import type { Size } from '../../../frames/types';
+import { distance } from '../../../maths/geometry';
+import { cellOf, type Palette } from './colours';
 import { type Disc, pixelAt, type View } from './view';
 
 /** Enough for the ball, both shoes, both hands, a head and some scenery. */
 const MAX_DISCS = 8;
+/** The first search reads every second pixel, which is about thirty on the ball. */
+const GRID = 2;
+/** Out of 255. A patch with less has next to none of the ball's colours. */
+const MIN_BALLNESS = 8;
+/** Even a half-hidden ball stands out more than this share of the strongest patch. */
+const MIN_CONTRAST_SHARE = 0.15;
 const DIRECTIONS = 16;
 export const COS = Float32Array.from(range(DIRECTIONS), (k) => Math.cos((2 * Math.PI * k) / DIRECTIONS));
 export const SIN = Float32Array.from(range(DIRECTIONS), (k) => Math.sin((2 * Math.PI * k) / DIRECTIONS));
@@ -13,68 +22,84 @@ const CHROMA_WEIGHT = 4;
 /** The ball's size in the picture strays this far from the athlete's scale as it comes nearer or goes away. */
 const SIZE_STRAY = 1.25;
 
-/** A view, with how much each pixel's colour says ball (0 to 255). */
+/** A view, with what is known of the ball's colours. */
 export interface Scene {
   view: View;
-  map: Uint8Array;
-  /** What brightens the clip to a usual level. */
-  gain: number;
+  palette: Palette;
+  /** From `ballColours`. */
+  colours: Uint8Array;
 }
 
-let sums = new Int32Array(0);
+/** From 0 to 255: how much a pixel's colour says ball. */
+export const ballnessAt = ({ view, palette, colours }: Scene, pixel: number): number =>
+  colours[cellOf(palette, view, pixel)];
 
-/** Squares of ball colour that stand out from what is around them, on a two-pixel grid, strongest first. */
-function patchesOfColour({ view: { width, height }, map }: Scene, radius: number): Disc[] {
-  const stride = width + 1;
-  if (sums.length < stride * (height + 1)) sums = new Int32Array(stride * (height + 1));
-  const table = sums.fill(0, 0, stride);
-  for (let y = 0; y < height; y++) {
-    table[(y + 1) * stride] = 0;
-    for (let x = 0, run = 0; x < width; x++) {
-      run += map[y * width + x];
-      table[(y + 1) * stride + x + 1] = table[y * stride + x + 1] + run;
+/** Sums of ball colour above and left of each point of the grid, with a margin of empty cells all round. */
+function summedColour(scene: Scene, { width, height }: Size, margin: number): Int32Array {
+  const stride = width + 2 * margin;
+  const sums = new Int32Array(stride * (height + 2 * margin));
+  for (let row = 0; row < height + margin; row++) {
+    const start = (row + margin) * stride + margin;
+    for (let column = 0, run = 0; column < width + margin; column++) {
+      if (row < height && column < width) run += ballnessAt(scene, GRID * (row * scene.view.width + column));
+      sums[start + column] = sums[start + column - stride] + run;
     }
   }
-  const meanAround = (x: number, y: number, reach: number): number => {
-    const [left, right] = [Math.max(0, x - reach), Math.min(width, x + reach + 1)];
-    const [top, bottom] = [Math.max(0, y - reach) * stride, Math.min(height, y + reach + 1) * stride];
-    return (
-      (table[bottom + right] - table[bottom + left] - table[top + right] + table[top + left]) /
-      (2 * reach + 1) ** 2
-    );
+  return sums;
+}
+
+/** For each point of the grid: how much a ball-sized square of ball colour stands out from what is around it. */
+function contrasts(scene: Scene, grid: Size, radius: number): Float32Array {
+  const inner = Math.max(1, Math.round((0.7 * radius) / GRID));
+  const outer = 2 * inner;
+  const stride = grid.width + 2 * (outer + 1);
+  const sums = summedColour(scene, grid, outer + 1);
+  const meanAround = (at: number, reach: number): number => {
+    const across = 2 * reach + 1;
+    const last = at + reach * (stride + 1);
+    const above = last - across * stride;
+    return (sums[last] - sums[last - across] - sums[above] + sums[above - across]) / (across * across);
   };
-  const [inner, outer] = [Math.round(0.75 * radius), Math.round(1.6 * radius)];
-  const [columns, rows] = [width >> 1, height >> 1];
-  const strengths = new Float32Array(columns * rows);
-  for (let row = 0; row < rows; row++) {
-    for (let column = 0; column < columns; column++) {
-      const core = meanAround(2 * column, 2 * row, inner);
-      if (core > 8) strengths[row * columns + column] = core - 0.7 * meanAround(2 * column, 2 * row, outer);
+  const found = new Float32Array(grid.width * grid.height);
+  for (let row = 0; row < grid.height; row++) {
+    for (let column = 0; column < grid.width; column++) {
+      const at = (row + outer + 1) * stride + column + outer + 1;
+      const core = meanAround(at, inner);
+      if (core > MIN_BALLNESS) found[row * grid.width + column] = core - 0.7 * meanAround(at, outer);
     }
   }
+  return found;
+}
+
+/** Where the contrast peaks, strongest first. */
+function patchesOfColour(scene: Scene, radius: number): Disc[] {
+  const [width, height] = [scene.view.width, scene.view.height].map((length) => Math.floor(length / GRID));
+  const contrast = contrasts(scene, { width, height }, radius);
   const peaks: number[] = [];
-  for (let at = columns + 1; at < strengths.length - columns - 1; at++) {
-    const here = strengths[at];
-    if (here <= strengths[at - 1] || here < strengths[at + 1]) continue;
-    if (here > strengths[at - columns] && here >= strengths[at + columns]) peaks.push(at);
+  for (let at = width + 1; at < contrast.length - width - 1; at++) {
+    const here = contrast[at];
+    if (here <= 0 || here <= contrast[at - 1] || here < contrast[at + 1]) continue;
+    if (here > contrast[at - width] && here >= contrast[at + width]) peaks.push(at);
   }
   const discs: Disc[] = [];
-  for (const at of peaks.sort((a, b) => strengths[b] - strengths[a])) {
-    const [x, y] = [2 * (at % columns), 2 * Math.floor(at / columns)];
-    if (discs.every((disc) => (disc.x - x) ** 2 + (disc.y - y) ** 2 > radius ** 2))
-      discs.push({ x, y, radius });
-    if (discs.length === MAX_DISCS) break;
+  for (const at of peaks.sort((a, b) => contrast[b] - contrast[a])) {
+    const disc = { x: GRID * (at % width), y: GRID * Math.floor(at / width), radius };
+    if (discs.every((other) => distance(other, disc) > radius)) discs.push(disc);
+    if (discs.length === MAX_DISCS || contrast[at] < MIN_CONTRAST_SHARE * contrast[peaks[0]]) break;
   }
   return discs;
 }
 
-export function squaredStep({ y, u, v }: View, a: number, b: number): number {
-  return (y[a] - y[b]) ** 2 + CHROMA_WEIGHT * ((u[a] - u[b]) ** 2 + (v[a] - v[b]) ** 2);
+function squaredStep({ y, u, v }: View, a: number, b: number): number {
+  const light = y[a] - y[b];
+  const blue = u[a] - u[b];
+  const red = v[a] - v[b];
+  return light * light + CHROMA_WEIGHT * (blue * blue + red * red);
 }
 
 /** From 0 to 1: how much of a circle lies on an edge that runs along it. */
-export function roundness({ view, gain }: Omit<Scene, 'map'>, { x, y, radius }: Disc): number {
-  const faint = (FAINT_EDGE / gain) ** 2;
+export function roundness({ view, palette }: Omit<Scene, 'colours'>, { x, y, radius }: Disc): number {
+  const faint = (FAINT_EDGE / palette.gain) ** 2;
   let total = 0;
   for (let k = 0; k < DIRECTIONS; k++) {
     const dx = 1.2 * COS[k];
@@ -89,10 +114,11 @@ export function roundness({ view, gain }: Omit<Scene, 'map'>, { x, y, radius }: 
 }
 
 /** From 0 to 1: the mean ball colour on a circle of this many radii. */
-export function colourOnRing({ view, map }: Scene, { x, y, radius }: Disc, radii: number): number {
+export function colourOnRing(scene: Scene, { x, y, radius }: Disc, radii: number): number {
   const reach = radii * radius;
   let total = 0;
-  for (let k = 0; k < DIRECTIONS; k++) total += map[pixelAt(view, x + reach * COS[k], y + reach * SIN[k])];
+  for (let k = 0; k < DIRECTIONS; k++)
+    total += ballnessAt(scene, pixelAt(scene.view, x + reach * COS[k], y + reach * SIN[k]));
   return total / DIRECTIONS / 255;
 }
 
@@ -113,7 +139,7 @@ export function settled(start: Disc, fitOf: (disc: Disc) => number, steps = [1.5
   return best;
 }
 
-export function fitToBall(scene: Scene, disc: Disc): number {
+function fitToBall(scene: Scene, disc: Disc): number {
   return roundness(scene, disc) + colourOnRing(scene, disc, 0.75) - 0.7 * colourOnRing(scene, disc, 1.25);
 }
 

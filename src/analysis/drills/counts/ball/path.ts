@@ -1,10 +1,8 @@
 import type { Point } from '../../../contract';
+import type { BallFix } from '../trace';
 
 /** A place that might be the ball, in upright pixels. */
-export interface Candidate extends Point {
-  timeSec: number;
-  /** The ball's expected width there. */
-  width: number;
+export interface Candidate extends BallFix {
   /** What the path gains by passing through it; a frame left out gains nothing. */
   reward: number;
 }

@@ -1,5 +1,4 @@
-import { greatest, median, sort, sum } from 'd3-array';
-import type { Point } from '../../../contract';
+import { greatest, median, quantile, sort, sum } from 'd3-array';
 import { frameIndices, sizeWithin, wholeFrame } from '../../../frames/select';
 import type { Plane } from '../../../frames/types';
 import { distance } from '../../../maths/geometry';
@@ -7,6 +6,7 @@ import { changeBetween, withoutRepeats } from '../../../tracking/repeats';
 import type { DrillContext } from '../../types';
 import { type Stance, stanceAt } from '../athlete';
 import type { Sighting } from '../survey';
+import { type BallFix, unbrokenRuns } from '../trace';
 import { type Appearance, learnAppearance, type RatedDisc } from './appearance';
 import { coloursOf, type DiscInView, likeness, type Palette, paletteFor } from './colours';
 import { roundness, settled } from './discs';
@@ -14,18 +14,13 @@ import { bestPath, type Candidate } from './path';
 import { changeAt } from './traits';
 import { toFrame, type View, viewAround } from './view';
 
-/** The ball in one frame, in upright pixels. */
-export interface BallFix extends Point {
-  timeSec: number;
-  width: number;
-  /** Log odds that it is the ball, by its looks alone. */
-  odds: number;
-}
-
 /** Six frames a bounce at the fastest dribbling. */
 const TRACKING_HZ = 30;
 /** Views are held for this long, so that the ball's looks can be learned from its own path. */
 const STRETCH_SEC = 8;
+/** The ball's looks are learned again this often, and whenever it is found in less than this share of a stretch. */
+const RELEARN_SEC = 20;
+const MIN_FOUND_SHARE = 0.7;
 /** Per group of examples: enough to cover spin and blur. */
 const MAX_EXAMPLES = 20;
 /** Sightings less like the typical one than this are shoes, faces or another ball. */
@@ -46,7 +41,7 @@ function agreeing(sightings: Sighting[], palette: Palette): Sighting[] {
     const fit = {
       view,
       score,
-      disc: settled(disc, (one) => roundness({ view, gain: palette.gain }, one), [0.7]),
+      disc: settled(disc, (one) => roundness({ view, palette }, one), [0.7]),
     };
     return { ...fit, colours: coloursOf(palette, fit) };
   });
@@ -58,6 +53,16 @@ function agreeing(sightings: Sighting[], palette: Palette): Sighting[] {
     .filter(({ colours }) => typical && likeness(colours, typical.colours) >= MIN_LIKENESS)
     .map(({ view, disc, score }) => ({ view, disc, score }));
 }
+
+/** In the pixels of the second pass's views, which are scaled by a steadier height than the sightings'. */
+function radiusOf(sightings: Sighting[], stances: Stance[]): number {
+  const rescaled = ({ view: { stance }, disc }: Sighting): number =>
+    (disc.radius * stance.height) / (stanceAt(stances, stance.timeSec) ?? stance).height;
+  return median(sightings, rescaled) ?? 0;
+}
+
+/** While the ball is away the path settles for a shoe or a hand, which seldom looks right for long. */
+const looksLikeBall = (run: Spot[]): boolean => (quantile(run, 0.7, ({ disc }) => disc.odds) ?? 0) > 0;
 
 function pathThrough(views: View[], appearance: Appearance, radius: number): Spot[] {
   const frames = views.map((view, index) => {
@@ -76,7 +81,7 @@ function pathThrough(views: View[], appearance: Appearance, radius: number): Spo
         : [];
     });
   });
-  return bestPath(frames);
+  return unbrokenRuns(bestPath(frames), MOVE_SEC).filter(looksLikeBall).flat();
 }
 
 /** Evenly spaced spots where the ball was moving. */
@@ -120,28 +125,24 @@ export async function trackBall(
 ): Promise<BallFix[]> {
   const palette = paletteFor(sightings.map(({ view }) => view));
   const known = agreeing(sightings, palette);
-  const radius =
-    median(
-      known,
-      ({ view, disc }) =>
-        (disc.radius * view.stance.height) /
-        (stanceAt(stances, view.stance.timeSec)?.height ?? view.stance.height),
-    ) ?? 0;
+  const radius = radiusOf(known, stances);
   const fixes: BallFix[] = [];
   let followed: DiscInView[] = [];
+  let learned: { appearance: Appearance; atSec: number } | undefined;
   for await (const views of stretchesOf(context, stances)) {
-    const middleSec = views[views.length >> 1].stance.timeSec;
-    const nearby = sort(known, ({ view }) => Math.abs(view.stance.timeSec - middleSec)).slice(
-      0,
-      MAX_EXAMPLES,
-    );
-    let path: Spot[] = [];
-    // The detector sees mostly a slow, sharp ball. A first path adds the fast, blurred one.
-    for (let round = followed.length > 0 ? 1 : 0; round < 2; round++) {
-      path = pathThrough(views, learnAppearance(palette, [nearby, followed], radius), radius);
-      followed = examplesFrom(path);
-    }
-    fixes.push(...path.map(({ timeSec, x, y, width, disc }) => ({ timeSec, x, y, width, odds: disc.odds })));
+    const atSec = views[views.length >> 1].stance.timeSec;
+    const nearby = sort(known, ({ view }) => Math.abs(view.stance.timeSec - atSec)).slice(0, MAX_EXAMPLES);
+    const relearn = (): Appearance => {
+      learned = { appearance: learnAppearance(palette, [nearby, followed], radius), atSec };
+      return learned.appearance;
+    };
+    const current = learned && atSec - learned.atSec < RELEARN_SEC ? learned.appearance : undefined;
+    let path = pathThrough(views, current ?? relearn(), radius);
+    // The detector sees mostly a slow, sharp ball in one light. A first path adds the fast, blurred one.
+    const isRough = followed.length === 0 || path.length < MIN_FOUND_SHARE * views.length;
+    followed = examplesFrom(path);
+    if (isRough) path = pathThrough(views, relearn(), radius);
+    fixes.push(...path.map(({ timeSec, x, y, width }) => ({ timeSec, x, y, width })));
   }
   return fixes;
 }

@@ -1,11 +1,11 @@
-import { colourOnRing, COS, roundness, type Scene, SIN } from './discs';
+import { ballnessAt, colourOnRing, COS, roundness, type Scene, SIN } from './discs';
 import { type Disc, pixelAt, toFrame, toView, type View } from './view';
 
 /** A patch that changes by this many levels has half moved. */
 const FAINT_CHANGE = 12;
 
 /** A disc's mean brightness, blue and red difference, and spread of brightness, in levels. */
-export function toneOf({ view, gain }: Scene, { x, y, radius }: Disc): number[] {
+export function toneOf({ view, palette: { gain } }: Scene, { x, y, radius }: Disc): number[] {
   let [brightness, squares, blue, red] = [0, 0, 0, 0];
   const count = 2 * COS.length;
   for (let i = 0; i < count; i++) {
@@ -22,18 +22,18 @@ export function toneOf({ view, gain }: Scene, { x, y, radius }: Disc): number[] 
 }
 
 /** From 0 to 1: ball colour that carries on out of both sides of the disc, as a limb's does. */
-function runsThrough({ view, map }: Scene, { x, y, radius }: Disc): number {
+function runsThrough(scene: Scene, { x, y, radius }: Disc): number {
+  const at = (k: number, radii: number): number =>
+    ballnessAt(scene, pixelAt(scene.view, x + radii * radius * COS[k], y + radii * radius * SIN[k]));
   let most = 0;
   for (let k = 0; k < COS.length / 2; k++) {
-    const at = (radii: number): number =>
-      map[pixelAt(view, x + radii * radius * COS[k], y + radii * radius * SIN[k])];
-    most = Math.max(most, Math.min(at(1.4) + at(1.8), at(-1.4) + at(-1.8)));
+    most = Math.max(most, Math.min(at(k, 1.4) + at(k, 1.8), at(k, -1.4) + at(k, -1.8)));
   }
   return most / 510;
 }
 
 /** From 0 to 1: how unlike the disc the same spot looks in another view. */
-export function changeAt({ view, gain }: Scene, disc: Disc, other: View): number {
+export function changeAt({ view, palette: { gain } }: Scene, disc: Disc, other: View): number {
   const there = toView(other, toFrame(view, disc));
   const scale = view.step / other.step;
   let change = 0;
