@@ -37,13 +37,19 @@ const SPEED_TOLERANCE = 0.25;
 const SPEED_RESOLUTION = 1 / 8;
 /** In those smallest shifts: the bob of a walk, and any jitter, is slower. */
 const MIN_TELLING_SPEED = 1.6;
-const MIN_VOTES_EACH_WAY = 4;
+/** Each half of an arc needs this many blocks to follow it, and this many for each block of the body's height. */
+const MIN_VOTES_EACH_WAY = 3;
+const MIN_VOTES_PER_BLOCK = 0.7;
 /** Of all that moves near the arc, the share that has to follow it. */
 const MIN_FOLLOWING = 0.3;
 /** In body heights: how far to each side of its centre a jumping body reaches. */
 const HALF_WIDTH = 0.2;
 /** In body heights: a whole body in flight sweeps more than this, and a lone hand less. */
 const MIN_SWEEP = 0.4;
+/** Something that sweeps more than this falls too slowly for its size. */
+const MAX_SWEEP = 2;
+/** A slow arc that is over sooner is the bob of a walk. A longer one may be a jump in slow motion. */
+export const MIN_SLOW_RISE_SEC = 0.3;
 
 function followers(step: MotionStep, { apexSec, bodyHeight }: Guess, blockSide: number): Mover[] {
   const expected = GRAVITY * bodyHeight * (apexSec - step.timeSec);
@@ -96,9 +102,10 @@ function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
     ({ offsetSec }) => Math.abs(offsetSec) <= CORE_SEC && Math.abs(offsetSec) > HANG_SEC,
   );
   const halves = [-1, 1].map((side) => core.filter(({ offsetSec }) => side * offsetSec > 0));
+  const minVotes = Math.max(MIN_VOTES_EACH_WAY, (MIN_VOTES_PER_BLOCK * bodyHeight) / blockSide);
   const holds = halves.every((half) => {
     const votes = sum(half, ({ following }) => following.length);
-    return votes >= MIN_VOTES_EACH_WAY && votes >= MIN_FOLLOWING * sum(half, ({ movers }) => movers.length);
+    return votes >= minVotes && votes >= MIN_FOLLOWING * sum(half, ({ movers }) => movers.length);
   });
   const flight = column.filter(
     ({ following, movers }) => following.length > Math.max(1, MIN_FOLLOWING * movers.length),
@@ -106,6 +113,7 @@ function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
   const [top = 0, bottom = 0] = extent(flight.flatMap(({ following }) => following.map(({ y }) => y)));
   if (!holds || bottom - top < MIN_SWEEP * bodyHeight) return undefined;
   const riseSec = Math.max(...flight.map(({ offsetSec }) => Math.abs(offsetSec)));
+  if (bottom - top > MAX_SWEEP * bodyHeight && riseSec < MIN_SLOW_RISE_SEC) return undefined;
   return { apexSec, riseSec, bodyHeight, x, top, bottom };
 }
 

@@ -9,7 +9,7 @@ import { type Excerpt, likelyHeight, type Still } from './excerpt';
 /** The trunk, thigh and shin make up this share of a person's height (Drillis and Contini). */
 const TRUNK_AND_LEG = 0.78;
 /** In body heights. */
-const CROP_SIDE = 1.4;
+const CROP_SIDE = 1.5;
 const HEAD_TO_HIPS = 0.45;
 const MIN_PRESENCE = 0.5;
 /** As a share of its side: a crop this far off makes the landmarks worth finding again. */

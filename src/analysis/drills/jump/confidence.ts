@@ -1,22 +1,6 @@
 import type { Evidence } from '../../evidence';
+import type { JumpQuality } from './quality';
 import { AGREEMENT_SEC } from './timing';
-
-/** What bears on one jump's height. Lengths are in body heights. */
-export interface JumpQuality {
-  flightSec: number;
-  /** How many of the two ends were timed by the sole's edge. */
-  soleEnds: number;
-  disagreementSec: number;
-  /** The longer of the gaps between frames at take-off and at landing. */
-  frameGapSec: number;
-  /** How much shorter the legs are, from hip to toe, on landing than on take-off. */
-  tuck: number;
-  floorChange: number;
-  /** How far the hips fell, over how far gravity would take an athlete of typical height. */
-  gravityShare: number;
-  shake: number;
-  heightPixels: number;
-}
 
 interface Doubt {
   of: (quality: JumpQuality) => number;
@@ -29,10 +13,10 @@ interface Doubt {
 
 const DOUBTS: Doubt[] = [
   {
-    // Build and arm swing explain up to about a third either way.
-    of: ({ gravityShare }) => Math.abs(Math.log(gravityShare)),
-    medium: Math.log(1.5),
-    low: Math.log(1.7),
+    // A tall athlete falls a fifth slower for their size, and a short one up to half faster.
+    of: ({ gravityShare }) => Math.max(1 / gravityShare, gravityShare / 1.2),
+    medium: 1.3,
+    low: 1.5,
     finding: 'The time in the air doesn’t match how high your body rose.',
     advice: 'Film at normal speed, and jump straight up without touching anything.',
   },
@@ -62,23 +46,23 @@ const DOUBTS: Doubt[] = [
   },
   {
     of: ({ disagreementSec }) => disagreementSec,
-    medium: 0.8 * AGREEMENT_SEC,
-    low: AGREEMENT_SEC,
+    medium: AGREEMENT_SEC,
+    low: 1.5 * AGREEMENT_SEC,
     finding: 'The moment your feet left or met the floor was unclear.',
     advice: 'Film side-on in even light, away from hard shadows.',
   },
   {
-    of: ({ soleEnds }) => 2 - soleEnds,
+    of: ({ sureEnds }) => 2 - sureEnds,
     medium: 0,
     low: 1,
     finding: 'Your feet were hard to tell from the floor.',
     advice: 'Use brighter light, or shoes that stand out from the floor.',
   },
   {
-    // One dropped frame at 30 fps passes the first, and two pass the second.
+    // At 30 fps the path bridges one dropped frame; two pass the first limit, and three the second.
     of: ({ frameGapSec }) => frameGapSec,
-    medium: 0.055,
-    low: 0.09,
+    medium: 0.075,
+    low: 0.11,
     finding: 'The camera skipped frames as you took off or landed.',
     advice: 'Film in brighter light, and close other apps.',
   },
@@ -91,10 +75,10 @@ const DOUBTS: Doubt[] = [
     advice: 'Prop the phone against something solid.',
   },
   {
-    // At 180 pixels tall a pixel is a centimetre, or 4 ms of a foot's travel.
+    // At 140 pixels tall a pixel is half an inch, or 5 ms of a foot's travel.
     of: ({ heightPixels }) => -heightPixels,
-    medium: -180,
-    low: -100,
+    medium: -140,
+    low: -90,
     finding: 'You were small in the picture.',
     advice: 'Move the phone closer, so that you fill about half of the picture’s height.',
   },

@@ -1,22 +1,22 @@
-import { max, mean } from 'd3-array';
+import { max } from 'd3-array';
 import type { People } from '../../models/types';
-import { lowestLeg, type Sighting, sightAtApex, toeRise } from './body';
-import type { JumpQuality } from './confidence';
+import { MIN_SLOW_RISE_SEC } from './arcs';
+import { lowestLeg, type Sighting, sightAtApex } from './body';
 import type { Excerpt } from './excerpt';
+import { arcGravityShare, floorChangeOf, type JumpQuality, qualityOf } from './quality';
 import type { Miss } from './refusals';
-import { dropIn } from './scale';
 import {
   findStance,
   type Flight,
   fromApex,
   LANDING,
   leftTheFloor,
-  type Side,
   sightBelow,
   stillAt,
   TAKEOFF,
+  toeFallSec,
 } from './stance';
-import { checkByToes, type CheckedEnd, type End, gapAt, timeBySole } from './timing';
+import { checkByToes, type End, isSure, timeBySole } from './timing';
 
 export interface Jump {
   takeoffSec: number;
@@ -30,12 +30,16 @@ export interface Jump {
 
 /** Under 4 in, a hop is within a frame or two of a heel raise. */
 const MIN_FLIGHT_SEC = 0.28;
+/** The pose model alone errs by too much of a shorter flight, and can make one out of a stride. */
+const MIN_FLIGHT_BY_TOES_SEC = 0.38;
 /** 53 in: beyond any standing jump on record. */
 const MAX_FLIGHT_SEC = 1.05;
 /** Falling at under half of gravity's rate is no athlete's build: it is slow motion, or a hold on something. */
 const MIN_GRAVITY_SHARE = 0.5;
 /** In body heights: drifting toward the camera moves the floor by less, so this is a box or a step. */
 const MAX_FLOOR_CHANGE = 0.2;
+/** Feet that are seen down for less than a frame may have been falling still when the clip ended. */
+const MIN_PLANTED_SEC = 0.03;
 const MIN_VISIBILITY = 0.5;
 /** In body heights: the sole lies this far below the model's toe. */
 const SOLE_ROOM = 0.02;
@@ -55,6 +59,7 @@ function feetInView({ stills, apex }: Flight, stance: Sighting): boolean {
 
 /** A slow arc is nearly always a walk or a squat. It is slow motion when the feet are down at both ends. */
 async function explainSlowArc(flight: Flight): Promise<Miss | undefined> {
+  if (flight.arc.riseSec < MIN_SLOW_RISE_SEC) return undefined;
   for (const side of [TAKEOFF, LANDING] as const) {
     const end = await sightBelow(
       flight,
@@ -73,37 +78,19 @@ async function findStances(flight: Flight): Promise<[Sighting, Sighting] | Miss 
     const stance = await findStance(flight, side);
     if (!stance) return undefined;
     const dropped = stance.hips.y - apex.hips.y >= MIN_HIP_DROP * apex.height;
-    if (!(feetInView(flight, stance) ? leftTheFloor(flight, stance) : dropped)) return undefined;
+    if (!dropped || (feetInView(flight, stance) && !leftTheFloor(flight, stance))) return undefined;
     stances.push(stance);
   }
   return stances.every((stance) => feetInView(flight, stance)) ? [stances[0], stances[1]] : 'feet_hidden';
 }
 
-function qualityOf(flight: Flight, takeoff: CheckedEnd, landing: CheckedEnd): JumpQuality {
-  const { apex, scale, shake } = flight;
-  const ends = [takeoff, landing];
-  const reachOf = ({ airborne }: CheckedEnd): number => lowestLeg(airborne).toe.y - airborne.hips.y;
-  const hipDrop = mean(ends, ({ airborne }) => airborne.hips.y - apex.hips.y) ?? 0;
-  const freeFall = mean(ends, ({ airborne }) => dropIn(fromApex(flight, airborne))) ?? 0;
-  return {
-    flightSec: takeoff.fromApexSec + landing.fromApexSec,
-    soleEnds: ends.filter(({ source }) => source === 'sole').length,
-    disagreementSec: max(ends, (end) => end.disagreementSec) ?? 0,
-    frameGapSec: max(ends, (end) => gapAt(flight, end)) ?? 0,
-    tuck: (reachOf(takeoff) - reachOf(landing)) / apex.height,
-    floorChange: Math.abs(toeRise(takeoff.stance, landing.stance)) / apex.height,
-    gravityShare: hipDrop / apex.height / freeFall,
-    shake: (shake * scale) / apex.height,
-    heightPixels: apex.height / scale,
-  };
-}
-
-function judged(flight: Flight, takeoff: End, landing: End, quality?: JumpQuality): Jump | Miss {
+function judged(flight: Flight, takeoff: End, landing: End, quality?: JumpQuality): Jump | Miss | undefined {
   const { arc, apex, box, scale } = flight;
   const flightSec = takeoff.fromApexSec + landing.fromApexSec;
+  const bySoles = takeoff.source === 'sole' && landing.source === 'sole';
+  if (!bySoles && flightSec < MIN_FLIGHT_BY_TOES_SEC) return undefined;
   if (flightSec < MIN_FLIGHT_SEC) return 'too_small';
-  if (Math.abs(toeRise(takeoff.stance, landing.stance)) > MAX_FLOOR_CHANGE * apex.height)
-    return 'uneven_landing';
+  if (floorChangeOf(flight, takeoff, landing) > MAX_FLOOR_CHANGE) return 'uneven_landing';
   if (flightSec > MAX_FLIGHT_SEC || (quality && quality.gravityShare < MIN_GRAVITY_SHARE))
     return 'not_free_flight';
   return {
@@ -127,18 +114,21 @@ export async function examine(
   const apex = await sightAtApex(people, excerpt);
   if (!apex) return undefined;
   const flight = { ...excerpt, people, apex };
-  if (excerpt.arc.bodyHeight * excerpt.scale < MIN_GRAVITY_SHARE * apex.height) return explainSlowArc(flight);
+  if (arcGravityShare(flight) < MIN_GRAVITY_SHARE) return explainSlowArc(flight);
   const stances = await findStances(flight);
   if (!Array.isArray(stances)) return stances;
 
   const [before, after] = stances;
   const [rise, fall] = [timeBySole(flight, TAKEOFF, before), timeBySole(flight, LANDING, after)];
-  if (rise && fall && rise.fromApexSec + fall.fromApexSec < contenderSec) return judged(flight, rise, fall);
+  if (isSure(rise) && isSure(fall) && rise.fromApexSec + fall.fromApexSec < contenderSec)
+    return judged(flight, rise, fall);
 
   const takeoff = await checkByToes(flight, TAKEOFF, before, rise);
   const landing = takeoff && (await checkByToes(flight, LANDING, after, fall));
-  if (!takeoff || !landing) return 'unclear_feet';
-  const planted = ({ stance, fromApexSec }: End): boolean => fromApexSec < fromApex(flight, stance);
+  const roughSec = toeFallSec(flight, before) + toeFallSec(flight, after);
+  if (!takeoff || !landing) return roughSec < MIN_FLIGHT_BY_TOES_SEC ? undefined : 'unclear_feet';
+  const planted = ({ stance, fromApexSec }: End): boolean =>
+    fromApexSec + MIN_PLANTED_SEC <= fromApex(flight, stance);
   if (!planted(takeoff) || !planted(landing)) return 'cut_off';
   return judged(flight, takeoff, landing, qualityOf(flight, takeoff, landing));
 }

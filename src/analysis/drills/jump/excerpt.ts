@@ -18,7 +18,7 @@ const MARGIN_SEC = 0.3;
 /** In body heights: room for a crouch, swinging arms and a landing off the spot. */
 const WIDTH = 1.2;
 const MARGIN_ABOVE = 0.3;
-const MARGIN_BELOW = 0.5;
+const MARGIN_BELOW = 0.8;
 /** Fine enough to follow the camera to under a pixel of a still. */
 const SCENERY_SIDE = 256;
 const SHAKE_REACH = { x: 3, y: 4 };

@@ -4,7 +4,7 @@ import { type Evidence, measured } from '../../evidence';
 import { lerp, roundTo } from '../../maths/geometry';
 import type { Drill, DrillContext } from '../types';
 import { findArcs } from './arcs';
-import { anyoneInView, rivalryOf } from './company';
+import { explainNoJump, rivalryOf } from './company';
 import { CLEAR_JUMP, doubtsAbout } from './confidence';
 import { examine, flightSecOf, type Jump } from './examine';
 import { excerptsOf } from './excerpt';
@@ -22,6 +22,14 @@ const UNSURE_WHO: Evidence = {
   advice: 'Stand in the middle of the picture, with other people out of view.',
 };
 
+/** A jump that was missed for one of these reasons may have been the best. */
+const UNSEEN: Miss[] = ['feet_hidden', 'cut_off', 'unclear_feet'];
+const JUMP_MISSED: Evidence = {
+  confidence: 'medium',
+  finding: 'One of your jumps could not be measured, and may have been higher.',
+  advice: 'Keep your feet in view for every jump, and keep recording until you have landed.',
+};
+
 type SeenJump = Jump & { rivalry: number };
 
 const isOwn = ({ rivalry }: SeenJump): boolean => rivalry <= 1;
@@ -36,6 +44,7 @@ async function findJumps(context: DrillContext): Promise<{ jumps: SeenJump[]; mi
     if (typeof found === 'string') misses.push(found);
     else if (found) {
       const rivalry = await rivalryOf(context, excerpt.scene, found);
+      if (rivalry === undefined) continue;
       if (rivalry > BYSTANDER_RIVALRY) misses.push('bystander');
       else jumps.push({ ...found, rivalry });
     }
@@ -46,9 +55,7 @@ async function findJumps(context: DrillContext): Promise<{ jumps: SeenJump[]; mi
 export const measureJump: Drill<'vertical_jump'> = async (context) => {
   const { jumps, misses } = await findJumps(context);
   const best = greatest(jumps, flightSecOf);
-  if (!best?.quality) {
-    throw refusalFor(misses.length > 0 || (await anyoneInView(context)) ? misses : ['no_athlete']);
-  }
+  if (!best?.quality) throw refusalFor(misses.length > 0 ? misses : [await explainNoJump(context)]);
   const findings = {
     jumps: jumps.map(({ takeoffSec, landingSec }) => ({
       takeoffSec: roundTo(takeoffSec, 3),
@@ -56,6 +63,8 @@ export const measureJump: Drill<'vertical_jump'> = async (context) => {
     })),
     highlightSec: roundTo((best.takeoffSec + best.landingSec) / 2, 3),
   };
-  const doubts = [...(isOwn(best) ? [] : [UNSURE_WHO]), ...doubtsAbout(best.quality)];
+  const doubts = doubtsAbout(best.quality);
+  if (!isOwn(best)) doubts.push(UNSURE_WHO);
+  if (misses.some((miss) => UNSEEN.includes(miss))) doubts.push(JUMP_MISSED);
   return measured<'vertical_jump'>(jumpHeightIn(flightSecOf(best)), findings, [CLEAR_JUMP, ...doubts]);
 };

@@ -1,13 +1,13 @@
 import { cross, range } from 'd3-array';
 import type { Point } from '../../contract';
-import { frameIndices, sizeWithin, wholeFrame } from '../../frames/select';
+import { frameIndices, wholeFrame } from '../../frames/select';
 import type { Clip, Plane } from '../../frames/types';
 import { cameraShiftFrom } from '../../tracking/cameraShift';
 
 /** Puts four steps inside the shortest flight that is measured. */
 const SCAN_HZ = 15;
-/** An athlete a third as tall as a landscape frame still covers several blocks. */
-const THUMBNAIL_SIDE = 192;
+/** An athlete a quarter as tall as the frame still covers several blocks. */
+const THUMBNAIL_HEIGHT = 192;
 const BLOCK_SIDE = 8;
 const BLOCK_AREA = BLOCK_SIDE ** 2;
 /** In frame heights a second: an elite take-off by someone who fills the frame. */
@@ -18,8 +18,11 @@ const MAX_DRIFT_SPEED = 0.3;
 const NOISE_SHARE = 0.03;
 /** A shift must explain at least half of a block's change. */
 const MAX_UNEXPLAINED = 0.5;
-/** With more of the picture changing than one athlete covers, the camera may have moved. */
-const CAMERA_MOVED_SHARE = 0.25;
+/** With change across more of the picture's width than one athlete covers, the camera may have moved. */
+const CAMERA_MOVED_SHARE = 0.6;
+const MIN_AGREEMENT = 0.4;
+/** Scenery that moved by part of a pixel matches at either whole shift beside it. */
+const MIN_SHIFT = 0.9;
 const CAMERA_REACH = { x: 4, y: 4 };
 
 /** A block that moved up or down. Its centre is in upright pixels, and its speed in upright pixels a second. */
@@ -89,33 +92,38 @@ function blocksOf({ width, height }: Plane): Point[] {
   return cross(starts(width), starts(height), (x, y) => ({ x, y }));
 }
 
+function cameraShift(before: Plane, now: Plane, changed: Point[]): Point {
+  const still = { x: 0, y: 0 };
+  if (new Set(changed.map(({ x }) => x)).size * BLOCK_SIDE <= CAMERA_MOVED_SHARE * now.width) return still;
+  const { shift, agreement } = cameraShiftFrom(before)(now, { reach: CAMERA_REACH });
+  return agreement >= MIN_AGREEMENT ? shift : still;
+}
+
 /** In the thumbnails' own pixels. */
 function moversBetween(before: Plane, now: Plane, durationSec: number): Mover[] {
   let brightness = 0;
   for (let i = 0; i < now.data.length; i++) brightness += now.data[i];
   const noise = (BLOCK_AREA * NOISE_SHARE * brightness) / now.data.length;
-  const blocks = blocksOf(now);
-  const changed = blocks.filter((block) => mismatch(now, before, block, { x: 0, y: 0 }) > noise);
+  const changed = blocksOf(now).filter((block) => mismatch(now, before, block, { x: 0, y: 0 }) > noise);
   if (changed.length === 0) return [];
 
-  const cameraMoved = changed.length > CAMERA_MOVED_SHARE * blocks.length;
-  const camera = cameraMoved ? cameraShiftFrom(before)(now, { reach: CAMERA_REACH }).shift : { x: 0, y: 0 };
+  const camera = cameraShift(before, now, changed);
   const scenery = { x: Math.round(camera.x), y: Math.round(camera.y) };
   const shifts = shiftsWithin(now, durationSec);
   return changed.flatMap((block) => {
     const change = mismatch(now, before, block, scenery);
     if (change <= noise || change === Infinity) return [];
     const shift = bestShift(now, before, block, shifts, MAX_UNEXPLAINED * change);
-    if (!shift || shift.y === scenery.y) return [];
-    const upSpeed = (scenery.y - shift.y) / durationSec;
+    if (!shift || Math.abs(shift.y - camera.y) < MIN_SHIFT) return [];
+    const upSpeed = (camera.y - shift.y) / durationSec;
     return { x: block.x + BLOCK_SIDE / 2, y: block.y + BLOCK_SIDE / 2, upSpeed };
   });
 }
 
 /** What moves up or down, and how fast, all through the clip. It runs no model. */
 export async function scanMotion(clip: Clip, onProgress: (fraction: number) => void): Promise<Motion> {
-  const size = sizeWithin(clip, THUMBNAIL_SIDE);
-  const scale = clip.height / size.height;
+  const scale = clip.height / THUMBNAIL_HEIGHT;
+  const size = { width: Math.round(clip.width / scale), height: THUMBNAIL_HEIGHT };
   const steps: MotionStep[] = [];
   let last: { plane: Plane; timeSec: number } | undefined;
   for await (const { index, timeSec, picture } of clip.frames(frameIndices(clip, { maxHz: SCAN_HZ }))) {

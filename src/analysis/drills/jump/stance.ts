@@ -15,7 +15,7 @@ export interface Flight extends Excerpt {
 }
 
 /** In body heights: toes that rise less have not left the floor, as in a squat or a heel raise. */
-const MIN_TOE_RISE = 0.035;
+const MIN_TOE_RISE = 0.04;
 /** This far outside the flight the toes are surely down, and have had no time to step. */
 const PLANTED_SEC = { least: 0.08, aim: 0.14, most: 0.26 };
 const MAX_TRIES = 3;
