@@ -32,8 +32,18 @@ interface FootageRun {
   filmClip(): Promise<void>;
 }
 
+async function openWithRealAnalyser(page: Page) {
+  await setStandIn(page, 'analyser', 'real');
+  await openAsAdult(page);
+}
+
 /** A test with the real analyser and a labelled clip as the camera. It skips when the footage is absent. */
-export function footageTest(title: string, file: string, body: (run: FootageRun) => Promise<void>) {
+export function footageTest(
+  title: string,
+  file: string,
+  body: (run: FootageRun) => Promise<void>,
+  openApp = openWithRealAnalyser,
+) {
   test(`${title} (${file}, real analyser)`, async () => {
     test.skip(!hasFootage, 'The labelled footage is not beside this checkout');
     test.setTimeout(900_000);
@@ -48,8 +58,7 @@ export function footageTest(title: string, file: string, body: (run: FootageRun)
     const browser = await chromium.launch(chromiumOptions(camera));
     try {
       const page = await browser.newPage();
-      await setStandIn(page, 'analyser', 'real');
-      await openAsAdult(page);
+      await openApp(page);
       await page.waitForLoadState('networkidle');
       await body({ page, truth, filmClip: () => filmClip(page, request.drill, request.marks, durationSec) });
     } finally {
