@@ -46,7 +46,7 @@ jest.mock('expo-screen-capture', () => ({
 }));
 jest.mock('expo-screen-orientation', () => ({
   lockAsync: jest.fn(async () => {}),
-  OrientationLock: { LANDSCAPE: 'landscape', PORTRAIT_UP: 'portrait' },
+  OrientationLock: { LANDSCAPE: 'either side', LANDSCAPE_RIGHT: 'one side', PORTRAIT_UP: 'portrait' },
 }));
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
@@ -127,12 +127,16 @@ test('films silent, unstabilised 16:9 within the limit, mirrored only for the fr
     mode: 'video',
     mute: true,
     mirror: false,
+    responsiveOrientationWhenOrientationLocked: true,
     ratio: '16:9',
     videoQuality: '720p',
     videoStabilizationMode: 'off',
   });
   await tap('Switch camera');
-  expect(screen.getByTestId('camera').props).toMatchObject({ facing: 'front', mirror: true });
+  expect((await screen.findByTestId('camera', {}, WAIT)).props).toMatchObject({
+    facing: 'front',
+    mirror: true,
+  });
 
   await startRecording();
   expect(mockRecorder.recordAsync).toHaveBeenCalledWith({ maxDuration: 15, maxFileSize: 2e9, codec: 'avc1' });
@@ -145,11 +149,15 @@ test('a run starts the camera only after the screen is locked sideways, and rest
   let locked = () => {};
   jest.mocked(lockAsync).mockReturnValueOnce(new Promise((resolve) => (locked = resolve)));
   await open('dash_10m');
-  await waitFor(() => expect(lockAsync).toHaveBeenCalledWith('landscape'), WAIT);
+  const sideways = Platform.OS === 'ios' ? 'either side' : 'one side';
+  await waitFor(() => expect(lockAsync).toHaveBeenCalledWith(sideways), WAIT);
   expect(screen.queryByTestId('camera')).toBeNull();
   await act(async () => locked());
-  expect(screen.getByText('Turn the phone sideways for this drill.')).toBeTruthy();
+  expect(await screen.findByText('Turn the phone sideways for this drill.', {}, WAIT)).toBeTruthy();
   act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
+  // The old camera goes a frame before the new one comes.
+  expect(screen.queryByTestId('camera')).toBeNull();
+  await screen.findByTestId('camera', {}, WAIT);
   expect(screen.queryByText('Turn the phone sideways for this drill.')).toBeNull();
   await tap('Close camera');
   expect(lockAsync).toHaveBeenLastCalledWith('portrait');

@@ -1,13 +1,28 @@
 import { CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { VIDEO_BITS_PER_SEC } from '@/utils/recordingAllowance';
 import type { CameraPreviewProps } from './camera';
 
-export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps): ReactElement {
+/**
+ * False for one frame after mounting, and after each turn of the screen. The camera binds to the screen's
+ * orientation when it starts, so a turn needs a new one. Android may start that before it removes the old
+ * one, whose clean-up closes every camera.
+ */
+function useLastCameraGone(landscape: boolean): boolean {
+  const [clearFor, setClearFor] = useState<boolean>();
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setClearFor(landscape));
+    return () => cancelAnimationFrame(frame);
+  }, [landscape]);
+  return clearFor === landscape;
+}
+
+export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps): ReactElement | null {
   const view = useRef<CameraView>(null);
   const { width, height } = useWindowDimensions();
   const landscape = width > height;
+  const mayStart = useLastCameraGone(landscape);
 
   useImperativeHandle(
     ref,
@@ -27,10 +42,9 @@ export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewPr
     [],
   );
 
+  if (!mayStart) return null;
   return (
     <CameraView
-      // The camera binds to the screen's orientation when it starts.
-      key={String(landscape)}
       ref={view}
       style={StyleSheet.absoluteFill}
       mode="video"
@@ -38,6 +52,8 @@ export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewPr
       facing={facing}
       // The front preview is a mirror image, so the recording must be one too.
       mirror={facing === 'front'}
+      // Otherwise iOS asks the system which way is up, and Portrait Orientation Lock always says upright.
+      responsiveOrientationWhenOrientationLocked
       ratio="16:9"
       videoQuality="720p"
       videoBitrate={VIDEO_BITS_PER_SEC}
