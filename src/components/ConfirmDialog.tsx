@@ -1,6 +1,6 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { Fragment, type ReactElement } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Fragment, useEffect, type ReactElement } from 'react';
+import { Keyboard, Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Button } from './ui/button';
 import { Text } from './ui/text';
@@ -34,6 +34,11 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
+  useEffect(() => {
+    // The keyboard lies above everything, and would hide the buttons.
+    if (open) Keyboard.dismiss();
+  }, [open]);
+
   if (!open) return null;
   return (
     <AlertDialog.Root open onOpenChange={() => busy || onCancel()} className="absolute">

@@ -1,10 +1,10 @@
 import { loadStyles } from './phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { DateTime } from 'luxon';
 import { colorScheme } from 'nativewind';
-import { Dimensions, Platform } from 'react-native';
+import { Dimensions, Keyboard, Platform } from 'react-native';
 import { App } from '@/app/App';
 import { ProblemScreen } from '@/app/ProblemScreen';
 import { DRILL_CODES, DRILLS, type DrillCode } from '@/constants/drills';
@@ -14,8 +14,14 @@ import { fixedOutcome } from '../standIns/analyse';
 const WAIT = { timeout: 15_000 };
 const see = (text: string | RegExp) => screen.findByText(text, {}, WAIT);
 const labelled = (label: string | RegExp) => screen.findByLabelText(label, {}, WAIT);
+/** A browser shows text that lies straight in a View. A phone reports an error. */
+const looseText = () =>
+  screen.UNSAFE_root.findAll((node) => node.type === 'View').flatMap((view) =>
+    view.children.filter((child) => typeof child === 'string'),
+  );
 const press = async (element) => {
   const target = await element;
+  expect(looseText()).toEqual([]);
   await act(async () => fireEvent.press(target));
 };
 const tap = (label: string | RegExp) => press(labelled(label));
@@ -25,12 +31,12 @@ function turnPhone(width: number, height: number) {
   act(() => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));
 }
 
+const topScreen = () =>
+  screen.UNSAFE_root.findAll((node) => node.type === 'RNSScreen' && node.props.onDismissed).at(-1);
+
 /** The native header's back button is not drawn here, so this sends the event that it would. */
 async function goBack() {
-  const top = screen.UNSAFE_root.findAll((node) => node.type === 'RNSScreen' && node.props.onDismissed).at(
-    -1,
-  );
-  await act(async () => top.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+  await act(async () => topScreen().props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
 }
 
 async function signUp(age: number) {
@@ -50,6 +56,7 @@ async function chooseDrill(drill: DrillCode) {
 }
 
 async function film() {
+  await waitFor(() => expect(screen.getByLabelText('Record')).toBeEnabled(), WAIT);
   await tap('Record');
   await tap('Skip countdown');
   await tap('Stop');
@@ -117,7 +124,9 @@ test('a minor goes through consent to every tab and log form', async () => {
   await screen.findAllByText(/steps/i, {}, WAIT);
 
   await tap('Settings');
+  const closeKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
   await tapText('Delete all my data');
+  expect(closeKeyboard).toHaveBeenCalledTimes(1);
   await tap('Delete everything');
   expect(await labelled('Sign in')).toBeOnTheScreen();
 });
@@ -133,6 +142,7 @@ test('a dash is marked, filmed, retaken, saved with its clip, and found in Histo
   turnPhone(844, 390);
   await tap('Open camera');
   const picture = await labelled('Marks on the camera picture');
+  expect(topScreen().props.gestureEnabled).toBe(false);
   const viewfinder = screen.UNSAFE_getByProps({ aspect: 16 / 9 }).findAll((node) => node.props.onLayout)[0];
   fireEvent(viewfinder, 'layout', { nativeEvent: { layout: { width: 640, height: 390 } } });
   for (const locationX of [80, 560]) {

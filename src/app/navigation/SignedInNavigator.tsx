@@ -21,7 +21,12 @@ export function SignedInNavigator(): ReactElement {
           component={DrillHistoryScreen}
           options={({ route }) => ({ title: DRILLS[route.params.drill].name })}
         />
-        <Stack.Screen name="RecordFlow" component={RecordFlowScreen} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="RecordFlow"
+          component={RecordFlowScreen}
+          // From iOS 26 a drag to the right goes back from anywhere, so moving a mark would close the camera.
+          options={{ headerShown: false, gestureEnabled: false }}
+        />
         <Stack.Screen name="Attempt" component={AttemptScreen} />
         <Stack.Screen name="ParentInfo" component={ParentInfoScreen} options={{ title: 'Parent Info' }} />
         {logScreens}

@@ -22,7 +22,6 @@ export function Badge({ label, variant = 'tinted', icon }: BadgeProps): ReactEle
   // The outer row keeps the pill from stretching in a column.
   return (
     <View className="flex-row">
-      {' '}
       <View className={cn('flex-row items-center gap-1 rounded-full border px-2 py-0.5', SURFACES[variant])}>
         {icon && <Icon as={icon} size={12} tone={solid ? 'primary-foreground' : 'foreground'} />}
         <Text className={cn('font-medium text-xs', solid && 'text-primary-foreground')}>{label}</Text>
