@@ -23,6 +23,12 @@ export function formatDay(day: string): string {
   return DateTime.fromISO(day).toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
 }
 
+/** "Tue 5". On iOS, Hermes mislabels the parts of a date, so `toFormat('ccc')` reads "null" outside US English. */
+export function formatShortDay(day: string): string {
+  const date = DateTime.fromISO(day);
+  return `${date.toLocaleString({ weekday: 'short' })} ${date.day}`;
+}
+
 /** "7 h 30 min", "8 h", "45 min". */
 export function formatMinutes(total: number): string {
   const [hours, minutes] = [Math.floor(total / 60), total % 60];

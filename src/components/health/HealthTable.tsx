@@ -1,8 +1,8 @@
-import { DateTime, Duration } from 'luxon';
+import { Duration } from 'luxon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/lib/cn';
-import { formatDay, formatMinutes } from '@/utils/calendar';
+import { formatDay, formatMinutes, formatShortDay } from '@/utils/calendar';
 import type { DailyTotals, HealthMeasure } from '@/utils/healthDays';
 import { Text } from '../ui/text';
 
@@ -89,7 +89,7 @@ export function HealthTable({ days, totals }: HealthTableProps): ReactElement {
             key={day}
             widths={widths}
             label={[formatDay(day), ...cells.map(({ label }) => label)].join('. ')}
-            cells={[DateTime.fromISO(day).toFormat('ccc d'), ...cells.map(({ text }) => text)]}
+            cells={[formatShortDay(day), ...cells.map(({ text }) => text)]}
           />
         );
       })}

@@ -1,0 +1,18 @@
+import { render, screen } from '@testing-library/react-native';
+import { Settings } from 'luxon';
+import { HealthTable } from './HealthTable';
+
+test.each([
+  ['en-GB', 'Wed 6'],
+  ['de-DE', 'Mi 6'],
+])('days are named in %s, where Hermes on iOS calls a weekday a literal', (locale, day) => {
+  Settings.defaultLocale = locale;
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockImplementation(function (
+    this: Intl.DateTimeFormat,
+    date,
+  ) {
+    return [{ type: 'literal', value: this.format(date) }];
+  });
+  render(<HealthTable days={['2027-01-06']} totals={{}} />);
+  expect(screen.getByText(day)).toBeOnTheScreen();
+});
