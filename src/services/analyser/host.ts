@@ -1,4 +1,4 @@
-import { exists, read, readFile, stat } from '@dr.pogodin/react-native-fs';
+import { read, readFile, stat } from '@dr.pogodin/react-native-fs';
 import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 import type { PageFile } from '@/analysis/protocol';
@@ -11,10 +11,9 @@ const SECURE_ORIGIN = 'https://localhost/';
 
 const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:(\/\/)?/, ''));
 
+/** Android unpacks an asset into its cache, and checks the whole copy again at each call. */
 async function uriOfAsset(id: number): Promise<string> {
   const asset = Asset.fromModule(id);
-  // Android unpacks assets into the cache, which it empties when the disk runs low.
-  if (asset.localUri && !(await exists(pathOf(asset.localUri)))) asset.downloaded = false;
   const { localUri } = await asset.downloadAsync();
   if (!localUri) throw new Error(`${asset.name} is missing from the app.`);
   return localUri;
@@ -36,9 +35,9 @@ async function pageSource(): Promise<PageSource> {
 export async function hostFor(clipUri: string): Promise<PageHost> {
   const source = await pageSource();
   const uris = { ...(await mapModelAssets(uriOfAsset)), clip: clipUri };
-  const modelFiles = await mapModelAssets(async (id) => pageFileAt(await uriOfAsset(id)));
+  const files = Object.entries(uris).map(async ([key, uri]) => [key, await pageFileAt(uri)]);
   return {
-    files: { ...modelFiles, clip: await pageFileAt(clipUri) },
+    files: Object.fromEntries(await Promise.all(files)),
     open: (onMessage) => openWebView(source, onMessage),
     readBase64: ({ key, start, end }) => read(pathOf(uris[key]), end - start, start, 'base64'),
   };
