@@ -1,6 +1,6 @@
 import { greatest, least, max } from 'd3-array';
 import type { Point } from '../../contract';
-import type { TurnedBox } from '../../frames/types';
+import type { Box, TurnedBox } from '../../frames/types';
 import { centreOf, distance, midpoint, squareAround } from '../../maths/geometry';
 import { JOINT } from '../../models/joints';
 import type { Landmark, People, Pose } from '../../models/types';
@@ -8,9 +8,10 @@ import { type Excerpt, likelyHeight, type Still } from './excerpt';
 
 /** The trunk, thigh and shin make up this share of a person's height (Drillis and Contini). */
 const TRUNK_AND_LEG = 0.78;
-/** In body heights. */
-const CROP_SIDE = 1.5;
-const HEAD_TO_HIPS = 0.45;
+/** In heights of the body's box. */
+const CROP_SIDE = 1.35;
+/** In body heights: from pointed toes to raised fingertips, with room for the arc's error. */
+const MAX_REACH = 2;
 const MIN_PRESENCE = 0.5;
 /** As a share of its side: a crop this far off makes the landmarks worth finding again. */
 const MAX_CROP_ERROR = 0.2;
@@ -73,13 +74,23 @@ export async function sight(people: People, still: Still, guess: TurnedBox): Pro
   return pose.presence >= MIN_PRESENCE && upright ? sighting : undefined;
 }
 
-/** The athlete at the top of the arc: looked for where it moved, and failing that by their face. */
-export async function sightAtApex(people: People, excerpt: Excerpt): Promise<Sighting | undefined> {
+/**
+ * The athlete at the top of the arc: looked for in the detector's box, or else where the arc moved, and
+ * failing that by their face.
+ */
+export async function sightAtApex(
+  people: People,
+  excerpt: Excerpt,
+  mover?: Box,
+): Promise<Sighting | undefined> {
   const { arc, box, scale, stills } = excerpt;
+  // The pose model would see a whole body in the arm or the legs that made such an arc.
+  if (mover && mover.height > MAX_REACH * likelyHeight(arc)) return undefined;
   const still = stillNear(stills, arc.apexSec);
-  const height = likelyHeight(arc) * scale;
-  const hips = { x: (arc.x - box.x) * scale, y: (arc.top - box.y) * scale + HEAD_TO_HIPS * height };
-  const sighting = await sight(people, still, squareAround(hips, CROP_SIDE * height));
+  const body = mover ?? { x: arc.x, y: arc.top, width: 0, height: likelyHeight(arc) };
+  const { x, y } = centreOf(body);
+  const hips = { x: (x - box.x) * scale, y: (y - box.y) * scale };
+  const sighting = await sight(people, still, squareAround(hips, CROP_SIDE * body.height * scale));
   if (sighting) return sighting;
   const [person] = await people.find(still.picture);
   return person && sight(people, still, person.crop);

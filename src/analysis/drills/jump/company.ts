@@ -1,11 +1,12 @@
-import { max } from 'd3-array';
+import { greatest, max } from 'd3-array';
 import type { Box, Picture } from '../../frames/types';
 import { frameIndices } from '../../frames/select';
-import { centreOf } from '../../maths/geometry';
+import { centreOf, overlapOf } from '../../maths/geometry';
 import { squareAroundFrame } from '../../models/crop';
 import { findObjects } from '../../models/objects';
 import type { DrillContext } from '../types';
 import type { Jump } from './examine';
+import { type Excerpt, likelyHeight } from './excerpt';
 import type { Miss } from './refusals';
 
 const MIN_SCORE = 0.4;
@@ -13,10 +14,19 @@ const MIN_SCORE = 0.4;
 const LOOKS = 5;
 /** The scan can miss the jump of someone who is less than this share of the frame's height. */
 const MIN_HEIGHT_SHARE = 0.28;
-/** In body heights: from pointed toes to raised fingertips, with room for both models' errors. */
-const MAX_REACH = 1.7;
+/** In body heights. */
+const BODY_WIDTH = 0.3;
+/** Even a waving arm covers this much of its owner's box. */
+const MIN_OVERLAP = 0.05;
+const SAME_PERSON_OVERLAP = 0.3;
 /** Someone at the picture's edge counts for a quarter of their size: they may only be near the lens. */
 const EDGE_DISCOUNT = 1.5;
+
+export interface Company {
+  /** Absent when the detector missed them, as it can in blur and dim light. */
+  mover?: Box;
+  others: Box[];
+}
 
 async function peopleIn({ loadModel }: DrillContext, picture: Picture): Promise<Box[]> {
   const { people } = await findObjects(
@@ -31,23 +41,21 @@ async function peopleIn({ loadModel }: DrillContext, picture: Picture): Promise<
 const prominenceOf = (height: number, x: number, frameWidth: number): number =>
   height * (1 - EDGE_DISCOUNT * Math.abs(x / frameWidth - 0.5));
 
-/**
- * How prominent the most prominent other person is, over how prominent the jumper is. Undefined when the
- * "jumper" is only a part of someone, in which the pose model saw a whole body.
- */
-export async function rivalryOf(
-  context: DrillContext,
-  scene: Picture,
-  { height, hips }: Jump,
-): Promise<number | undefined> {
+/** Everyone in view at the top of an arc, and which of them made it. */
+export async function companyAt(context: DrillContext, { arc, scene }: Excerpt): Promise<Company> {
   const people = await peopleIn(context, scene);
-  const holding = people.filter(
-    (box) => hips.x > box.x && hips.x < box.x + box.width && hips.y > box.y && hips.y < box.y + box.height,
-  );
-  if (holding.length > 0 && holding.every((box) => box.height > MAX_REACH * height)) return undefined;
-  const others = people.filter((box) => !holding.includes(box));
-  const rival = max(others, (box) => prominenceOf(box.height, centreOf(box).x, scene.width)) ?? 0;
-  return rival / prominenceOf(height, hips.x, scene.width);
+  const width = BODY_WIDTH * likelyHeight(arc);
+  const moved = { x: arc.x - width / 2, y: arc.top, width, height: likelyHeight(arc) };
+  const inColumn = people.filter((box) => overlapOf(box, moved) > MIN_OVERLAP);
+  const mover = greatest(inColumn, (box) => overlapOf(box, moved));
+  // The detector can box one person twice, whole and in part.
+  return { mover, others: people.filter((box) => !mover || overlapOf(box, mover) < SAME_PERSON_OVERLAP) };
+}
+
+/** How prominent the most prominent other person is, over how prominent the jumper is. */
+export function rivalryOf({ others }: Company, { height, x }: Jump, frameWidth: number): number {
+  const rival = max(others, (box) => prominenceOf(box.height, centreOf(box).x, frameWidth)) ?? 0;
+  return rival / prominenceOf(height, x, frameWidth);
 }
 
 /** Says why nothing moved like a jump, from a few frames spread over the clip. */

@@ -1,4 +1,5 @@
 import { max } from 'd3-array';
+import type { Box } from '../../frames/types';
 import type { People } from '../../models/types';
 import { MIN_SLOW_RISE_SEC } from './arcs';
 import { lowestLeg, type Sighting, sightAtApex } from './body';
@@ -21,9 +22,9 @@ import { checkByToes, type End, isSure, timeBySole } from './timing';
 export interface Jump {
   takeoffSec: number;
   landingSec: number;
-  /** The jumper's standing height and the place of their hips at the apex, in upright pixels. */
+  /** The jumper's standing height and place across the frame, in upright pixels. */
   height: number;
-  hips: { x: number; y: number };
+  x: number;
   /** Only a jump that could be the best one is looked at closely. */
   quality?: JumpQuality;
 }
@@ -40,7 +41,8 @@ const MIN_GRAVITY_SHARE = 0.5;
 const MAX_FLOOR_CHANGE = 0.2;
 /** Feet that are seen down for less than a frame may have been falling still when the clip ended. */
 const MIN_PLANTED_SEC = 0.03;
-const MIN_VISIBILITY = 0.5;
+/** The model gives dark or blurred feet 0.4, and feet that are behind something far less. */
+const MIN_VISIBILITY = 0.2;
 /** In body heights: the sole lies this far below the model's toe. */
 const SOLE_ROOM = 0.02;
 /** In body heights: a jump's hips drop by more than this on both sides of the apex, and a walk's by less. */
@@ -97,7 +99,7 @@ function judged(flight: Flight, takeoff: End, landing: End, quality?: JumpQualit
     takeoffSec: arc.apexSec - takeoff.fromApexSec,
     landingSec: arc.apexSec + landing.fromApexSec,
     height: apex.height / scale,
-    hips: { x: box.x + apex.hips.x / scale, y: box.y + apex.hips.y / scale },
+    x: box.x + apex.hips.x / scale,
     quality,
   };
 }
@@ -109,9 +111,10 @@ function judged(flight: Flight, takeoff: End, landing: End, quality?: JumpQualit
 export async function examine(
   people: People,
   excerpt: Excerpt,
+  mover: Box | undefined,
   contenderSec: number,
 ): Promise<Jump | Miss | undefined> {
-  const apex = await sightAtApex(people, excerpt);
+  const apex = await sightAtApex(people, excerpt, mover);
   if (!apex) return undefined;
   const flight = { ...excerpt, people, apex };
   if (arcGravityShare(flight) < MIN_GRAVITY_SHARE) return explainSlowArc(flight);

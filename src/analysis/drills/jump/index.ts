@@ -4,7 +4,7 @@ import { type Evidence, measured } from '../../evidence';
 import { lerp, roundTo } from '../../maths/geometry';
 import type { Drill, DrillContext } from '../types';
 import { findArcs } from './arcs';
-import { explainNoJump, rivalryOf } from './company';
+import { companyAt, explainNoJump, rivalryOf } from './company';
 import { CLEAR_JUMP, doubtsAbout } from './confidence';
 import { examine, flightSecOf, type Jump } from './examine';
 import { excerptsOf } from './excerpt';
@@ -40,11 +40,11 @@ async function findJumps(context: DrillContext): Promise<{ jumps: SeenJump[]; mi
   const jumps: SeenJump[] = [];
   const misses: Miss[] = [];
   for await (const excerpt of excerptsOf(clip, arcs, (done) => onProgress(lerp(SCAN_SHARE, 1, done)))) {
-    const found = await examine(people, excerpt, max(jumps.filter(isOwn), flightSecOf) ?? 0);
+    const company = await companyAt(context, excerpt);
+    const found = await examine(people, excerpt, company.mover, max(jumps.filter(isOwn), flightSecOf) ?? 0);
     if (typeof found === 'string') misses.push(found);
     else if (found) {
-      const rivalry = await rivalryOf(context, excerpt.scene, found);
-      if (rivalry === undefined) continue;
+      const rivalry = rivalryOf(company, found, clip.width);
       if (rivalry > BYSTANDER_RIVALRY) misses.push('bystander');
       else jumps.push({ ...found, rivalry });
     }

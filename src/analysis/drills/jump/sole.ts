@@ -6,7 +6,7 @@ import { edgeRows, floorRows } from './edges';
 import type { Still } from './excerpt';
 
 /** In body heights: half the width of the strip that is watched, enough for a toe that swings back. */
-const STRIP_HALF_WIDTH = 0.07;
+const STRIP_HALF_WIDTH = 0.075;
 /** In body heights: how far above and below the model's toe the sole can be. */
 const SOLE_ABOVE = 0.02;
 const SOLE_BELOW = 0.11;

@@ -30,7 +30,7 @@ const SURE_MISFIT = 0.75;
 /** In body heights: the model's toe rides up the foot by this much when the foot points down. */
 const POINTED_TOE = 0.01;
 /** In body heights: feet this far apart in the picture have a strip of floor each. */
-const FEET_APART = 0.14;
+const FEET_APART = 0.15;
 /** Two feet of one jump leave and land closer together than this. */
 const FEET_TOGETHER_SEC = 0.06;
 /** Where the pose model looks, in seconds of flight from the floor: first briefly, then in full. */
