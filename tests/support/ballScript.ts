@@ -28,6 +28,8 @@ export class BallScript {
   readonly streaks: number[] = [];
   nowSec = 0;
   private place: BallPlace = { x: 0.2, y: HOLDING_HEIGHT };
+  /** How high the next flight goes, when the ball is already on its way. */
+  private nextPeak: number | undefined;
   private readonly draws: number[];
   private drawn = 0;
 
@@ -111,8 +113,10 @@ export class BallScript {
 
   /** Starts from the hands or with a flick off the ground, and leaves the ball on its last touch. */
   juggle(touches: number) {
-    let peak = this.place.y > 0 ? this.place.y : 0.45;
-    if (this.place.y === 0) this.go(0.6, 0.15, () => 0, 'feet');
+    const isResting = this.place.y === 0 && !this.nextPeak;
+    let peak = this.nextPeak ?? (isResting ? 0.45 : this.place.y);
+    this.nextPeak = undefined;
+    if (isResting) this.go(0.6, 0.15, () => 0, 'feet');
     for (let touch = 0; touch < touches; touch++) {
       const kind = touch === 0 ? 0 : this.between(0, 1);
       const y = kind > 0.98 ? 1.75 : kind > 0.85 ? this.between(0.65, 0.8) : this.between(0.09, 0.3);
@@ -122,6 +126,18 @@ export class BallScript {
     }
     this.streaks.push(touches);
     return this;
+  }
+
+  /** Sends the ball this high before the next `juggle`. */
+  kickTo(peak: number) {
+    this.nextPeak = peak;
+    return this;
+  }
+
+  /** Lets the ball hit the ground once before the next `juggle`. */
+  bounceOnce() {
+    const peak = this.place.y + 0.8;
+    return this.fly(peak, { x: 0.2, y: 0 }, 'nobody').kickTo(peak * this.between(0.65, 0.75) ** 2);
   }
 
   /** Ends a streak: the ball goes up from its last touch and is caught, or left to fall. */

@@ -139,7 +139,12 @@ function paintBall(pen: Pen, script: BallScript, sport: Sport, timeSec: number):
 }
 
 /** The athlete drifts from side to side and towards the lens, with a ball's shadow and someone watching. */
-export function ballDrillPainting(script: BallScript, sport: Sport, size: Size, fps = 30): Painting {
+export function ballDrillPainting(
+  script: BallScript,
+  sport: Sport,
+  size: Size,
+  { watcherShare = 0.4 } = {},
+): Painting {
   const look = LOOKS[sport];
   const horizonY = 0.55 * size.height;
   const penAt = (canvas: Canvas, across: number, bodyShare: number) => {
@@ -149,7 +154,7 @@ export function ballDrillPainting(script: BallScript, sport: Sport, size: Size, 
   };
   return {
     ...size,
-    times: steadyTimes(script.nowSec, fps),
+    times: steadyTimes(script.nowSec, 30),
     background(canvas) {
       canvas.fill((x, y) => {
         const grain =
@@ -158,7 +163,7 @@ export function ballDrillPainting(script: BallScript, sport: Sport, size: Size, 
       });
       const feet = [-0.13, 0.13].map((x) => ({ x, y: 0 }));
       const hands = [-0.26, 0.26].map((x) => ({ x, y: 0.82 }));
-      paintPerson(penAt(canvas, 0.86, 0.4), [225, 200, 70], { crouch: 0, hands, feet });
+      paintPerson(penAt(canvas, 0.86, watcherShare), [225, 200, 70], { crouch: 0, hands, feet });
     },
     paint(canvas, timeSec) {
       const pen = penAt(canvas, 0.45 + 0.12 * Math.sin(timeSec / 5), 0.52 + 0.06 * Math.sin(timeSec / 8));

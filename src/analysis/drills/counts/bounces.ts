@@ -20,6 +20,10 @@ const FLOOR_BAND = 1;
 const SHARP_TURN_SPEED = 20;
 /** In ball widths a second, down plus up. Hands that lower a ball and lift it turn it more gently. */
 const MIN_TURN_SPEED = 7;
+/** Of the turn of a ball that falls freely through the same height, allowing for frames that miss the floor. */
+const MIN_TURN_SHARE = 0.4;
+/** A dribble has reached the hand by then. */
+const SWING_SEC = 0.5;
 /** Speeds are read over this long: half of the quickest bounce. */
 const SPEED_SEC = 0.1;
 /** Two frames, with some to spare. */
@@ -38,12 +42,24 @@ const speedBetween = (from: Moment, to: Moment): number =>
 
 /** The steepest speed between a moment and its neighbours on one side, upwards going away from it. */
 function speedAway(run: Moment[], index: number, way: 1 | -1): number {
-  let speed = 0;
+  const [next, beyond] = [run[index + way], run[index + 2 * way]];
+  // When frames are missing, the bounce may lie between this one and the next, and hide the speed.
+  const straddles = beyond && Math.abs(next.timeSec - run[index].timeSec) > MOMENT_SEC;
+  let speed = straddles ? Math.max(0, way * speedBetween(next, beyond)) : 0;
   for (let at = index + way; run[at]; at += way) {
     speed = Math.max(speed, way * speedBetween(run[index], run[at]));
     if (Math.abs(run[at].timeSec - run[index].timeSec) >= SPEED_SEC) break;
   }
   return speed;
+}
+
+/** How much higher the ball gets on one side of a moment. */
+function swingAway(run: Moment[], index: number, way: 1 | -1): number {
+  let swing = 0;
+  for (let at = index; run[at] && Math.abs(run[at].timeSec - run[index].timeSec) <= SWING_SEC; at += way) {
+    swing = Math.max(swing, run[at].rise - run[index].rise);
+  }
+  return swing;
 }
 
 /** The lowest moment of each dip, the run's ends included, and whether the ball is seen to fall into it and rise out. */
@@ -73,7 +89,9 @@ function seenBounce(run: Moment[], index: number): Bounce | undefined {
   const offSec = (frameSec * (fall - lift)) / (fall + lift) / 2;
   const lower = Math.abs(offSec) * Math.max(fall, lift);
   const band = FLOOR_BAND * clamp((2 * (fall + lift)) / SHARP_TURN_SPEED, 1, 2);
-  if (fall + lift < MIN_TURN_SPEED || height - lower > band) return undefined;
+  const swing = Math.min(swingAway(run, index, -1), swingAway(run, index, 1));
+  const minTurnSpeed = Math.max(MIN_TURN_SPEED, MIN_TURN_SHARE * 2 * Math.sqrt(2 * GRAVITY * swing));
+  if (fall + lift < minTurnSpeed || height - lower > band) return undefined;
   return { timeSec: timeSec + offSec, rise: rise - lower, fall, lift, seen: true };
 }
 

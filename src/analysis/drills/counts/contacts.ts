@@ -1,11 +1,11 @@
 import { least, pairs, range } from 'd3-array';
 import { type Arc, arcsOf } from './flights';
-import { GRAVITY, type Moment } from './trace';
+import { GRAVITY, type Moment, momentsBetween } from './trace';
 
 /** What ends one flight of the ball. */
 export interface Contact {
-  /** It flew up again; it was caught or came to rest; or it was not seen again in time. */
-  kind: 'rebound' | 'stop' | 'lost';
+  /** It flew up again; a hand pushed it down; it was caught or came to rest; or it was not seen again in time. */
+  kind: 'rebound' | 'push' | 'stop' | 'lost';
   timeSec: number;
   /** As in `Moment`. */
   height: number;
@@ -30,6 +30,10 @@ const MAX_OVERHEAD_SEC = 2.5;
 const MIN_KICK = 5;
 /** In ball widths a second. A ball that leaves more slowly was brushed, not kept up. */
 const MIN_LIFT = 2;
+/** In ball widths a second. A dribbling hand adds more than this, and a shaking camera less. */
+const MIN_PUSH = 7;
+/** In ball widths. A ball seen to turn this far above where two flights would meet was in the hands. */
+const MAX_CUSHION = 0.5;
 /** The share of gravity by which a fit may be off, which adds up over a gap. */
 const GRAVITY_ERROR = 0.3;
 
@@ -43,7 +47,7 @@ const isTossDip = (arc: Arc): boolean =>
   lengthSec(arc) < TOSS_DIP.maxSec && -arc.speedAt(endOf(arc).timeSec) < TOSS_DIP.maxSpeed;
 
 /** Undefined when the two arcs are one flight. */
-function contactBetween(before: Arc, after: Arc): Contact | undefined {
+function contactBetween(before: Arc, after: Arc, between: Moment[]): Contact | undefined {
   const [from, to] = [endOf(before), startOf(after)];
   const gapSec = to.timeSec - from.timeSec;
   const [down, up] = [-before.speedAt(from.timeSec), after.speedAt(to.timeSec)];
@@ -53,6 +57,7 @@ function contactBetween(before: Arc, after: Arc): Contact | undefined {
     const wentOverhead = isOneFlight && down < 0 && up < 0 && gapSec <= MAX_OVERHEAD_SEC;
     return wentOverhead ? undefined : ending('lost', from);
   }
+  if (kick < -MIN_PUSH - GRAVITY_ERROR * GRAVITY * gapSec) return ending('push', from);
   if (isOneFlight) return undefined;
   // The frame nearest the contact may have been given to either arc.
   const timesSec = range(from.timeSec - 0.03, to.timeSec + 0.03, 0.005);
@@ -61,6 +66,8 @@ function contactBetween(before: Arc, after: Arc): Contact | undefined {
   const [fall, lift] = [-before.speedAt(timeSec), after.speedAt(timeSec)];
   if (lift < MIN_LIFT) return undefined;
   const rise = before.riseAt(timeSec);
+  const isCarried = between.length > 2 && between.every((moment) => moment.rise > rise + MAX_CUSHION);
+  if (isCarried) return ending('stop', from);
   const height = from.height + rise - from.rise;
   return { kind: 'rebound', timeSec, height, rise, aside: from.aside, fall, lift };
 }
@@ -72,8 +79,9 @@ export function contactsOf(trace: Moment[], endSec: number): Contact[] {
   );
   const contacts = pairs(arcs).flatMap(([before, after], index) => {
     if (!before.isFlight || (!arcs[index - 1]?.isFlight && isTossDip(before))) return [];
-    if (after.isFlight) return contactBetween(before, after) ?? [];
     const [last, next] = [endOf(before), startOf(after)];
+    const between = momentsBetween(trace, last.timeSec, next.timeSec).slice(1, -1);
+    if (after.isFlight) return contactBetween(before, after, between) ?? [];
     return next.timeSec - last.timeSec > MAX_HIDDEN_SEC ? ending('lost', last) : ending('stop', next);
   });
   const final = arcs.at(-1);

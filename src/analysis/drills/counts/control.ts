@@ -1,7 +1,7 @@
-import { bisector, max, mean, pairs } from 'd3-array';
+import { max, mean, pairs } from 'd3-array';
 import { lerp } from '../../maths/geometry';
 import type { Bounce } from './bounces';
-import { GRAVITY, type Moment } from './trace';
+import { GRAVITY, type Moment, momentsBetween } from './trace';
 
 /** From one bounce to the next. */
 interface Hop {
@@ -26,18 +26,21 @@ const MAX_STRAY = 0.06;
 /** A rebound has peaked by then. */
 const PEAK_WITHIN_SEC = 0.6;
 
-const byTime = bisector((moment: Moment) => moment.timeSec);
+/** How far the ball fell to a bounce. */
+const dropTo = (trace: Moment[], { timeSec, rise }: Bounce): number =>
+  max(momentsBetween(trace, timeSec - PEAK_WITHIN_SEC, timeSec), (moment) => moment.rise - rise) ?? 0;
 
 function hopBetween(trace: Moment[], from: Bounce, to: Bounce | undefined): Hop {
   const lengthSec = (to?.timeSec ?? Infinity) - from.timeSec;
   const lands = to && lengthSec < 3 * PEAK_WITHIN_SEC;
   const endSec = lands ? to.timeSec : from.timeSec + PEAK_WITHIN_SEC;
-  const moments = trace.slice(byTime.left(trace, from.timeSec), byTime.right(trace, endSec));
+  const moments = momentsBetween(trace, from.timeSec, endSec);
   const shareOf = ({ timeSec }: Moment): number => (timeSec - from.timeSec) / lengthSec;
   const above = (moment: Moment): number => moment.rise - lerp(from.rise, (to ?? from).rise, shareOf(moment));
   const seenPeak = max(moments, above) ?? 0;
   // The clip may end, or the ball leave it, while it is still rising.
-  const peak = lands ? seenPeak : Math.max(seenPeak, from.lift ** 2 / (2 * GRAVITY));
+  const isCutShort = !lands && (moments.at(-1)?.timeSec ?? 0) < from.timeSec + from.lift / GRAVITY;
+  const peak = isCutShort ? Math.max(seenPeak, from.lift ** 2 / (2 * GRAVITY)) : seenPeak;
   const stray =
     mean(moments, (one) => Math.abs(above(one) - 4 * peak * shareOf(one) * (1 - shareOf(one)))) ?? 0;
   const pace = lengthSec / (2 * Math.sqrt((2 * peak) / GRAVITY));
@@ -59,8 +62,7 @@ export function underControl(bounces: Bounce[], trace: Moment[]): Bounce[] {
     let last = first + 1;
     while (hops[last + 1] && keepsFading(hops[last], hops[last + 1])) last++;
     // One free hop before a lower one is also how a dribbler changes pace, unless it was itself lower.
-    const fallPeak = bounces[first].fall ** 2 / (2 * GRAVITY);
-    if (last === first + 1 && hop.peak > MAX_REBOUND * (hops[first - 1]?.peak ?? fallPeak)) return;
+    if (last === first + 1 && hop.peak > MAX_REBOUND * dropTo(trace, bounces[first])) return;
     for (let index = first; index <= last; index++) loose.add(index);
   });
   return bounces.filter((_, index) => !loose.has(index));

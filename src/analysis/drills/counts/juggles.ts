@@ -63,8 +63,8 @@ function closeCallEvidence(contacts: JudgedContact[], count: number): Evidence {
   const isTossUp = swingWithin(MARGIN.tossUp) > SWING.medium;
   return evidenceOf(
     isTossUp ? 'low' : swingWithin(MARGIN.clear) > SWING.high ? 'medium' : 'high',
-    'A very low touch was hard to tell from a bounce.',
-    'Put the phone lower, about knee high.',
+    'A touch was hard to tell from a bounce or a catch.',
+    'Keep the phone still and low, about knee high.',
   );
 }
 

@@ -1,3 +1,4 @@
+import { bisector } from 'd3-array';
 import type { Point } from '../../contract';
 import { type Stance, stanceAt } from './athlete';
 
@@ -35,6 +36,12 @@ export function traceOf(fixes: BallFix[], stances: Stance[]): Moment[] {
     };
   });
 }
+
+const byTime = bisector((moment: Moment) => moment.timeSec);
+
+/** Both ends included. */
+export const momentsBetween = (trace: Moment[], fromSec: number, toSec: number): Moment[] =>
+  trace.slice(byTime.left(trace, fromSec), byTime.right(trace, toSec));
 
 /** Splits a trace wherever the ball goes unseen for longer than this. */
 export function unbrokenRuns<One extends { timeSec: number }>(trace: One[], maxGapSec: number): One[][] {
