@@ -13,13 +13,19 @@ const FALL = { drop: 0.35, pace: 0.6 };
 const MAX_BALL_WIDTH = 1.05;
 /** Hands and heads have a body attached, so they match a disc less well than this. */
 const MIN_BALL_ROUNDNESS = 0.56;
+/** A flying ball has little moving near it, unlike part of a body. So many such sightings show a ball. */
+const ALONE = { crowding: 0.8, sightings: 3 };
+/** Among swaying leaves nothing is alone, but no body part stays this round through so many sightings of a fall. */
+const UNMISTAKABLE = { roundness: 0.62, sightings: 8 };
 /** A ball leaves a net within this many rim widths of its middle. */
 const NET_REACH = 0.8;
 
 function looksLikeBall(sightings: Arc): boolean {
   const width = median(sightings.slice(-4), (sighting) => sighting.width) ?? Infinity;
   const roundness = median(sightings, (sighting) => sighting.roundness) ?? 0;
-  return width <= MAX_BALL_WIDTH && roundness >= MIN_BALL_ROUNDNESS;
+  const isAlone = sightings.filter(({ crowding }) => crowding <= ALONE.crowding).length >= ALONE.sightings;
+  const isUnmistakable = sightings.length >= UNMISTAKABLE.sightings && roundness >= UNMISTAKABLE.roundness;
+  return width <= MAX_BALL_WIDTH && roundness >= MIN_BALL_ROUNDNESS && (isAlone || isUnmistakable);
 }
 
 /** Whether the path ends in a fall as quick as a ball's. Arms and heads come down more slowly. */
@@ -30,17 +36,23 @@ function endsFalling(path: Arc): boolean {
   return drop >= FALL.drop && fallSec * FALL.pace <= Math.sqrt((2 * drop) / GRAVITY) && looksLikeBall(fall);
 }
 
+/** Where, and how long after its last sighting, a ball would come down to the rim's level. */
+export function landingOf(path: Arc): { x: number; inSec: number } {
+  const end = lastOf(path);
+  const velocity = velocityAtEnd(path);
+  const drop = Math.max(0, RIM_TOUCH_Y - end.y);
+  const inSec = (Math.sqrt(velocity.y ** 2 + 2 * GRAVITY * drop) - velocity.y) / GRAVITY;
+  return { x: flown(end, velocity, inSec).x, inSec };
+}
+
 /** Whether the arc comes down to the rim's level at this sighting, or was about to when it turned or was lost. */
 function arrivesAt(arc: Arc, i: number): boolean {
   const [before, now, after] = [arc[i - 1], arc[i], arc.at(i + 1)];
   if (i === 0 || now.y <= before.y || before.y > 0) return false;
   if (now.y < RIM_TOUCH_Y && after && after.y > now.y) return false;
   const approach = arc.slice(0, i + 1);
-  const velocity = velocityAtEnd(approach);
-  const drop = Math.max(0, RIM_TOUCH_Y - now.y);
-  const toRimSec = (Math.sqrt(velocity.y ** 2 + 2 * GRAVITY * drop) - velocity.y) / GRAVITY;
-  const offset = Math.abs(flown(now, velocity, toRimSec).x);
-  return toRimSec <= UNSEEN_FALL_SEC && offset <= AIR_BALL_REACH && endsFalling(approach);
+  const { x, inSec } = landingOf(approach);
+  return inSec <= UNSEEN_FALL_SEC && Math.abs(x) <= AIR_BALL_REACH && endsFalling(approach);
 }
 
 /** From underneath, a ball over the hoop shows inside the ring, and its fall is mostly towards the camera. */

@@ -39,7 +39,7 @@ export const feetEvidence = (unplaced: number, attempts: number): Evidence => ({
 export const lineEvidence = (onLine: number): Evidence => ({
   confidence: onLine > 0 ? 'medium' : 'high',
   finding: `Your feet were very close to the three-point line for ${pluralise(onLine, 'shot')}.`,
-  advice: 'Stand a small step behind the line, or raise the phone.',
+  advice: 'Mark the line all the way to where you shoot, and stand a small step behind it.',
 });
 
 export const filmingEvidence = ({ closeUp, rimPixels, sightingHz, drift, blindSec }: Filming): Evidence[] => [

@@ -5,14 +5,16 @@ import { centreOf, lerp } from '../../maths/geometry';
 import { RIM_WIDTH_M } from './hoop';
 
 /** Between the school line (6.0 m) and the professional one (7.2 m). The marks, not this, place the line. */
-const LINE_RADIUS_M = 6.6;
+const LINE_RADIUS_M = { usual: 6.6, spread: 0.6 };
 /** What is usual, and by how much it varies: the rim's height as its taps scale it, and the phone's, in metres. */
 const RIM_HEIGHT_M = { usual: 3.05, spread: 0.45 };
 const CAMERA_HEIGHT_M = { usual: 1.3, spread: 1 };
 /** A phone's main lens, in lengths of the frame's longer side. */
 const FOCAL_LENGTH = 0.78;
 /** How far the marks may lie from a circle, as a share of its radius. */
-const MARK_SPREAD = 0.06;
+const MARK_SPREAD = 0.035;
+/** Past its last mark the line is a guess, which strays by up to this much for each radian around the hoop. */
+const STRAY_M = 1;
 
 /** A place on the floor, from under the rim. The bearing is 0 towards the camera. */
 interface Spot {
@@ -45,11 +47,17 @@ function floorMap(frame: Box, heights: Heights): (point: Point) => Spot {
 function likeliestHeights(marks: readonly Point[], frame: Box): Heights {
   const oddness = (value: number, { usual, spread }: typeof RIM_HEIGHT_M): number =>
     ((value - usual) / spread) ** 2;
-  const offCircle = ({ radiusM }: Spot): number => (Math.log(radiusM / LINE_RADIUS_M) / MARK_SPREAD) ** 2;
-  const misfit = (heights: Heights): number =>
-    oddness(heights.rimM, RIM_HEIGHT_M) +
-    oddness(heights.cameraM, CAMERA_HEIGHT_M) +
-    sum(marks.map(floorMap(frame, heights)), offCircle);
+  function misfit(heights: Heights): number {
+    const radiiM = marks.map(floorMap(frame, heights)).map(({ radiusM }) => radiusM);
+    const lineM = sum(radiiM) / radiiM.length;
+    const offCircle = sum(radiiM, (radiusM) => ((radiusM / lineM - 1) / MARK_SPREAD) ** 2);
+    return (
+      offCircle +
+      oddness(lineM, LINE_RADIUS_M) +
+      oddness(heights.rimM, RIM_HEIGHT_M) +
+      oddness(heights.cameraM, CAMERA_HEIGHT_M)
+    );
+  }
   const candidates = cross(range(1.5, 4.5, 0.04), range(0.1, 5, 0.05), (rimM, cameraM) => ({
     rimM,
     cameraM,
@@ -63,6 +71,8 @@ const byBearing = bisector((spot: Spot) => spot.bearing);
 export interface Court {
   /** How many metres behind the three-point line a place on the floor is: negative inside it. */
   behindLineM(feet: Point): number;
+  /** How far off that may be because the line was not marked this far round. */
+  unmarkedM(feet: Point): number;
   /** How high above the floor a point is, given how much larger things look there than at the hoop. */
   heightM(point: Point, scale: number): number;
 }
@@ -79,6 +89,10 @@ export function courtFrom(marks: readonly Point[], frame: Box): Court {
       const [from, to] = [line[Math.max(0, next - 1)], line[Math.min(line.length - 1, next)]];
       const share = from === to ? 0 : (bearing - from.bearing) / (to.bearing - from.bearing);
       return radiusM - lerp(from.radiusM, to.radiusM, share);
+    },
+    unmarkedM(feet) {
+      const { bearing } = toFloor(feet);
+      return STRAY_M * Math.max(0, line[0].bearing - bearing, bearing - line[line.length - 1].bearing);
     },
     heightM: ({ y }, scale) => heights.cameraM + ((horizonOf(heights) - y) * RIM_WIDTH_M) / scale,
   };

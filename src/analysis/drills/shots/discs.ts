@@ -5,6 +5,8 @@ import type { Sighting } from './hoop';
 
 export type Disc = Omit<Sighting, 'timeSec'>;
 
+type RoughDisc = Omit<Disc, 'contrast' | 'crowding'>;
+
 /** In rim widths. */
 export interface DiscSearch {
   widths: readonly number[];
@@ -23,6 +25,8 @@ const MAX_CHANGED_SHARE = 0.4;
 /** Half the side of a square that a disc just fills, and of the square around it that should be still. */
 const CORE = 0.42;
 const SURROUND = 0.85;
+/** Movement within this many rim widths crowds a disc: far enough to take in the body under a head. */
+const NEARBY = 2;
 
 interface Movement {
   width: number;
@@ -78,8 +82,8 @@ function weightAround({ width, height, sums: table }: Movement, x: number, y: nu
 }
 
 /** Every place and width where a moving core stands in still surroundings. */
-function roughDiscs(movement: Movement, widths: readonly number[]): Disc[] {
-  const found: Disc[] = [];
+function roughDiscs(movement: Movement, widths: readonly number[]): RoughDisc[] {
+  const found: RoughDisc[] = [];
   for (const width of widths) {
     const core = Math.max(1, Math.round(CORE * width - 0.5));
     const surround = Math.max(core + 2, Math.round(SURROUND * width - 0.5));
@@ -92,14 +96,15 @@ function roughDiscs(movement: Movement, widths: readonly number[]): Disc[] {
       if (inside < MIN_ROUNDNESS * coreWeight) continue;
       const ring = weightAround(movement, x, y, surround) - inside;
       const roundness = inside / coreWeight - (1.5 * ring) / ringWeight;
-      if (roundness >= MIN_ROUNDNESS) found.push({ x: x + 0.5, y: y + 0.5, width, roundness, contrast: 0 });
+      if (roundness >= MIN_ROUNDNESS) found.push({ x: x + 0.5, y: y + 0.5, width, roundness });
     }
   }
   return found;
 }
 
 /** Takes the centre and the width from the moving pixels themselves, to a fraction of a pixel. */
-function refined({ width, height, weights, change }: Movement, rough: Disc): Disc {
+function refined(movement: Movement, rough: RoughDisc, nearby: number): Disc {
+  const { width, height, weights, change } = movement;
   const reach = 0.7 * rough.width;
   const span = (centre: number, length: number): number[] =>
     [centre - reach, centre + reach].map((edge) => clamp(Math.floor(edge), 0, length - 1));
@@ -121,6 +126,7 @@ function refined({ width, height, weights, change }: Movement, rough: Disc): Dis
     width: 2 * Math.sqrt(total.weight / SOLID / Math.PI),
     roundness: rough.roundness,
     contrast: total.change / total.weight,
+    crowding: weightAround(movement, Math.floor(rough.x), Math.floor(rough.y), nearby) / total.weight - 1,
   };
 }
 
@@ -129,7 +135,7 @@ export function findDiscs(view: View, backdrop: Backdrop, { widths, area, frame,
   const movement = movementIn(view, backdrop, boxInView(frame, area, view));
   if (movement.moved.length > MAX_CHANGED_SHARE * view.width * view.height) return [];
   const detail = view.width / area.width;
-  const kept: Disc[] = [];
+  const kept: RoughDisc[] = [];
   for (const disc of roughDiscs(
     movement,
     widths.map((width) => width * detail),
@@ -138,7 +144,7 @@ export function findDiscs(view: View, backdrop: Backdrop, { widths, area, frame,
     if (kept.length === most) break;
   }
   return kept.map((rough) => {
-    const { x, y, width, ...looks } = refined(movement, rough);
+    const { x, y, width, ...looks } = refined(movement, rough, Math.round(NEARBY * detail));
     return { ...looks, x: area.x + x / detail, y: area.y + y / detail, width: width / detail };
   });
 }

@@ -57,4 +57,6 @@ export interface Sighting extends Point {
   roundness: number;
   /** How far it stands out from the backdrop, in grey levels. */
   contrast: number;
+  /** How much else moved near it, in areas of itself: nothing for a ball in the air, a body for a head. */
+  crowding: number;
 }

@@ -73,7 +73,9 @@ function placingOf(court: Court, feet: Point[], slack: Point): Placing {
   const isThree = (dx: number, dy: number): boolean =>
     feet.every(({ x, y }) => court.behindLineM({ x: x + dx, y: y + dy }) > 0);
   const three = isThree(0, 0);
-  return { three, onLine: cross([-slack.x, slack.x], [-slack.y, slack.y], isThree).includes(!three) };
+  const isPastMarks = feet.some((foot) => Math.abs(court.behindLineM(foot)) < court.unmarkedM(foot));
+  const wavers = cross([-slack.x, slack.x], [-slack.y, slack.y], isThree).includes(!three);
+  return { three, onLine: isPastMarks || wavers };
 }
 
 /** Two or three, from the shooter's feet before the release. Undefined when they cannot be seen. */

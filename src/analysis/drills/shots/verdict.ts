@@ -1,8 +1,9 @@
 import { bisector, mean, quantile } from 'd3-array';
-import { clamp, distance } from '../../maths/geometry';
+import { clamp } from '../../maths/geometry';
+import { landingOf } from './approach';
 import { type Arc, lastOf, velocityAtEnd } from './arcs';
 import type { Attempt } from './attempts';
-import { RIM_CENTRE, RIM_TOUCH_Y } from './hoop';
+
 import type { Glimpse } from './hoopWatcher';
 import { type Passage, passageOf, pathOf } from './passage';
 
@@ -41,7 +42,7 @@ const CLEAR_VOTES = 1.2;
 /** The net is watched for this long after the ball has left it, and compared with this long on both sides. */
 const NET_WATCH_SEC = 0.35;
 const NET_REST_SEC = 2;
-/** A ball last seen within this many rim widths of the rim's centre may have gone in unseen. */
+/** A ball last seen heading to within this many rim widths of the rim's centre may have gone in unseen. */
 const LOST_IN_HOOP = 0.75;
 /** So many balls straight through the ring without stirring anything are not all air balls: there is no net. */
 const NETLESS_SHOTS = 3;
@@ -82,11 +83,11 @@ function votesFor(passage: Passage, net: readonly NetSample[], closeUp: boolean)
 function votesWithoutPassage(path: Arc, net: readonly NetSample[], closeUp: boolean): Votes {
   const end = lastOf(path);
   const velocity = velocityAtEnd(path);
-  const isOverRing = Math.abs(end.x) <= CUES.offRim.even && end.y < RIM_TOUCH_Y && velocity.y > 0;
+  const landing = landingOf(path);
   const isLeaving = velocity.y < 0 || (Math.abs(end.x) > CUES.offRim.even && end.x * velocity.x > 0);
-  const isInHoop = distance(end, RIM_CENTRE) <= LOST_IN_HOOP && !isLeaving;
-  if (!isOverRing && !isInHoop) return { place: CUES.offRim.limits[0], net: 0 };
-  return votesOfNetAlone(net, end.timeSec + NET_WATCH_SEC / 2, closeUp);
+  const isBoundForHoop = end.y <= LOST_IN_HOOP && Math.abs(landing.x) <= LOST_IN_HOOP && !isLeaving;
+  if (!isBoundForHoop) return { place: CUES.offRim.limits[0], net: 0 };
+  return votesOfNetAlone(net, end.timeSec + landing.inSec + NET_WATCH_SEC / 2, closeUp);
 }
 
 /** The net alone is never enough to be sure. */
@@ -114,6 +115,8 @@ function votesOn(attempt: Attempt, net: readonly NetSample[], closeUp: boolean):
  * the net tells a make from a ball that falls in front of it or behind it.
  */
 export function judge(attempts: readonly Attempt[], net: readonly NetSample[], closeUp: boolean): Verdict[] {
+  // With no ball ever seen in the air, whatever fell past the net was more likely a hand.
+  if (!attempts.some(({ approach }) => approach)) return [];
   const voted = attempts.flatMap((attempt) => {
     const votes = votesOn(attempt, net, closeUp);
     return votes ? [{ ...votes, atSec: attempt.atSec }] : [];
