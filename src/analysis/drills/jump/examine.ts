@@ -77,7 +77,11 @@ async function findStances(flight: Flight): Promise<[Sighting, Sighting] | Miss 
   const { apex } = flight;
   const stances: Sighting[] = [];
   for (const side of [TAKEOFF, LANDING] as const) {
-    const stance = await findStance(flight, side);
+    const stance = await findStance(
+      flight,
+      side,
+      stances[0] ? toeFallSec(flight, stances[0]) : flight.arc.riseSec,
+    );
     if (!stance) return undefined;
     const dropped = stance.hips.y - apex.hips.y >= MIN_HIP_DROP * apex.height;
     if (!dropped || (feetInView(flight, stance) && !leftTheFloor(flight, stance))) return undefined;

@@ -1,13 +1,12 @@
 import { least, max } from 'd3-array';
 import type { Point } from '../../contract';
-import { YuvPicture } from '../../frames/picture';
 import { frameIndices, sizeWithin, wholeFrame } from '../../frames/select';
 import type { Box, Clip, Frame, Picture, Plane, Size } from '../../frames/types';
-import { packedI420 } from '../../frames/yuvLayout';
-import { centreOf } from '../../maths/geometry';
+import { centreOf, distance } from '../../maths/geometry';
 import { cameraShiftFrom, sceneryPatches } from '../../tracking/cameraShift';
 import { changeBetween, withoutRepeats } from '../../tracking/repeats';
 import type { Arc } from './arcs';
+import { keeperOf } from './keep';
 
 /** A pixel is then 6 mm, which a foot leaving the floor covers in about 2 ms. */
 const PIXELS_PER_BODY = 300;
@@ -59,16 +58,6 @@ function framing(arc: Arc, frame: Size): { box: Box; size: Size; scale: number }
   return { box: { x, y, width: width / scale, height: height / scale }, size: { width, height }, scale };
 }
 
-function cutOut(picture: Picture, box: Box, size: Size): Picture {
-  const { channels, byteLength } = packedI420(size);
-  const bytes = new Uint8Array(byteLength);
-  picture.luma(box, size, bytes);
-  const { u, v } = picture.chroma(box, channels.u);
-  bytes.set(u.data, channels.u.offset);
-  bytes.set(v.data, channels.v.offset);
-  return new YuvPicture({ ...size, ...channels, bytes, fullRange: true });
-}
-
 /** Follows the scenery beside the athlete from a first picture on. Shifts are in upright pixels. */
 function cameraFollower(first: Plane, arc: Arc, frame: Size): (scenery: Plane) => Point {
   const scale = frame.height / first.height;
@@ -76,33 +65,39 @@ function cameraFollower(first: Plane, arc: Arc, frame: Size): (scenery: Plane) =
   const shiftOf = cameraShiftFrom(first, sceneryPatches(first).filter(beside));
   let around = { x: 0, y: 0 };
   return (scenery) => {
-    const { shift, agreement } = shiftOf(scenery, { reach: SHAKE_REACH, around });
+    const near = shiftOf(scenery, { reach: { x: 1, y: 1 }, around });
+    const stayed = near.agreement >= MIN_AGREEMENT && distance(near.shift, around) < MIN_SHAKE;
+    const { shift, agreement } = stayed ? near : shiftOf(scenery, { reach: SHAKE_REACH, around });
     if (agreement >= MIN_AGREEMENT) around = shift;
     const moved = Math.hypot(around.x, around.y) >= MIN_SHAKE;
     return moved ? { x: around.x * scale, y: around.y * scale } : { x: 0, y: 0 };
   };
 }
 
+/** A frame, with the work that overlapping excerpts share. */
+interface SeenFrame extends Frame {
+  scenery: Plane;
+  change: number;
+  keep: (box: Box, size: Size) => Picture;
+}
+
 /** Takes an arc's frames one by one, and gives its excerpt with the last. */
-function gatherer(clip: Clip, arc: Arc, indices: number[]): (frame: Frame) => Excerpt | undefined {
+function gatherer(clip: Clip, arc: Arc, indices: number[]): (frame: SeenFrame) => Excerpt | undefined {
   const { box, size, scale } = framing(arc, clip);
   const apexIndex = least(indices, (index) => Math.abs(clip.times[index] - arc.apexSec));
   const gathered: (Still & { change: number; shake: number })[] = [];
   let follow: ((scenery: Plane) => Point) | undefined;
-  let previous: Plane | undefined;
   let scene: Picture | undefined;
-  return ({ index, timeSec, picture }) => {
+  return ({ index, timeSec, picture, scenery, change, keep }) => {
     if (!indices.includes(index)) return undefined;
-    const scenery = picture.luma(wholeFrame(clip), sizeWithin(clip, SCENERY_SIDE));
     follow ??= cameraFollower(scenery, arc, clip);
     const { x, y } = follow(scenery);
     gathered.push({
       timeSec,
-      picture: cutOut(picture, { ...box, x: box.x + x, y: box.y + y }, size),
-      change: previous ? changeBetween(previous, scenery) : Infinity,
+      picture: keep({ ...box, x: box.x + x, y: box.y + y }, size),
+      change,
       shake: Math.hypot(x, y),
     });
-    previous = scenery;
     if (index === apexIndex) scene = picture.copy();
     if (index !== indices.at(-1) || !scene) return undefined;
     const shake = max(gathered, (still) => still.shake) ?? 0;
@@ -122,11 +117,16 @@ export async function* excerptsOf(
   });
   const open = new Set(arcs.map((arc, i) => gatherer(clip, arc, spans[i])));
   const wanted = [...new Set(spans.flat())].sort((a, b) => a - b);
-  let seen = 0;
+  let done = 0;
+  let previous: Plane | undefined;
   for await (const frame of clip.frames(wanted)) {
-    onProgress(++seen / wanted.length);
+    onProgress(++done / wanted.length);
+    const scenery = frame.picture.luma(wholeFrame(clip), sizeWithin(clip, SCENERY_SIDE));
+    const change = previous ? changeBetween(previous, scenery) : Infinity;
+    const seen = { ...frame, scenery, change, keep: keeperOf(frame.picture) };
+    previous = scenery;
     for (const gather of open) {
-      const excerpt = gather(frame);
+      const excerpt = gather(seen);
       if (!excerpt) continue;
       open.delete(gather);
       yield excerpt;

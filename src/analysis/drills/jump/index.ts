@@ -35,8 +35,14 @@ type SeenJump = Jump & { rivalry: number };
 const isOwn = ({ rivalry }: SeenJump): boolean => rivalry <= 1;
 
 async function findJumps(context: DrillContext): Promise<{ jumps: SeenJump[]; misses: Miss[] }> {
-  const { clip, people, onProgress } = context;
-  const arcs = findArcs(await scanMotion(clip, (done) => onProgress(done * SCAN_SHARE)), clip);
+  const { clip, people, loadModel, onProgress } = context;
+  // The scan mostly waits for the decoder, so the models load meanwhile.
+  const [motion] = await Promise.all([
+    scanMotion(clip, (done) => onProgress(done * SCAN_SHARE)),
+    loadModel('objectDetector'),
+    loadModel('poseFull'),
+  ]);
+  const arcs = findArcs(motion, clip);
   const jumps: SeenJump[] = [];
   const misses: Miss[] = [];
   for await (const excerpt of excerptsOf(clip, arcs, (done) => onProgress(lerp(SCAN_SHARE, 1, done)))) {

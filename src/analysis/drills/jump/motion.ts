@@ -18,6 +18,11 @@ const MAX_DRIFT_SPEED = 0.3;
 const NOISE_SHARE = 0.03;
 /** A shift must explain at least half of a block's change. */
 const MAX_UNEXPLAINED = 0.5;
+/** A shift that is a pixel off explains less, so the rough search allows this much more. */
+const ROUGH_SLACK = 2.1;
+/** A longer shift has to be clearly better, or plain cloth and floor would match anywhere. */
+const LONGER_SHIFT_GAIN = 0.9;
+const NEIGHBOURS = cross([0, -1, 1], [0, -1, 1], (x, y) => ({ x, y }));
 /** With change across more of the picture's width than one athlete covers, the camera may have moved. */
 const CAMERA_MOVED_SHARE = 0.6;
 const MIN_AGREEMENT = 0.4;
@@ -60,6 +65,7 @@ function mismatch(now: Plane, before: Plane, block: Point, shift: Point, limit =
   return total;
 }
 
+/** Tries every other shift, then the ones around the best. Undefined when none gets under `limit`. */
 function bestShift(
   now: Plane,
   before: Plane,
@@ -67,21 +73,33 @@ function bestShift(
   shifts: Point[],
   limit: number,
 ): Point | undefined {
-  let best: Point | undefined;
-  let least = limit;
+  let rough: Point | undefined;
+  let least = limit * ROUGH_SLACK;
   for (const shift of shifts) {
     const total = mismatch(now, before, block, shift, least);
-    // A longer shift has to be clearly better, or plain cloth and floor would match anywhere.
-    if (total < least) [best, least] = [shift, 0.9 * total];
+    if (total >= least) continue;
+    rough = shift;
+    least = LONGER_SHIFT_GAIN * total;
+  }
+  if (!rough) return undefined;
+
+  let best: Point | undefined;
+  least = limit;
+  for (const step of NEIGHBOURS) {
+    const shift = { x: rough.x + step.x, y: rough.y + step.y };
+    const total = mismatch(now, before, block, shift, least);
+    if (total >= least) continue;
+    best = shift;
+    least = total;
   }
   return best;
 }
 
-/** Shortest first. */
+/** Every other shift that a jumping body could make, shortest first. */
 function shiftsWithin({ height }: Plane, durationSec: number): Point[] {
   const span = (speed: number): number[] => {
-    const reach = Math.ceil(speed * height * Math.min(durationSec, 2 / SCAN_HZ));
-    return range(-reach, reach + 1);
+    const reach = Math.floor((speed * height * Math.min(durationSec, 2 / SCAN_HZ)) / 2);
+    return range(-reach, reach + 1).map((step) => 2 * step);
   };
   const shifts = cross(span(MAX_DRIFT_SPEED), span(MAX_RISE_SPEED), (x, y) => ({ x, y }));
   return shifts.sort((a, b) => a.x ** 2 + a.y ** 2 - b.x ** 2 - b.y ** 2);

@@ -43,8 +43,12 @@ export const toeFallSec = ({ apex }: Flight, stance: Sighting): number =>
   fallSec(toeRise(apex, stance) / apex.height);
 
 /** The athlete with their feet planted, just before take-off or just after landing. */
-export async function findStance(flight: Flight, side: Side): Promise<Sighting | undefined> {
-  let { riseSec } = flight.arc;
+export async function findStance(
+  flight: Flight,
+  side: Side,
+  roughSec: number,
+): Promise<Sighting | undefined> {
+  let riseSec = roughSec;
   let stance: Sighting | undefined;
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     const still = stillAt(flight, side, riseSec + PLANTED_SEC.aim);

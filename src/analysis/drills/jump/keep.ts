@@ -1,0 +1,43 @@
+import { YuvPicture } from '../../frames/picture';
+import type { Box, Picture, Size, TurnedBox } from '../../frames/types';
+import { packedI420 } from '../../frames/yuvLayout';
+
+/** Up to 720p, which the app records, a jump's whole frames fit in memory, and copying beats resampling. */
+const MAX_COPIED_PIXELS = 1280 * 720;
+
+/** A box of a picture as a picture of its own. Only the parts that are asked for are ever resampled. */
+function viewOf(source: Picture, box: Box, size: Size): Picture {
+  const scale = box.width / size.width;
+  const inSource = (part: TurnedBox): TurnedBox => ({
+    x: box.x + part.x * scale,
+    y: box.y + part.y * scale,
+    width: part.width * scale,
+    height: part.height * scale,
+    angle: part.angle,
+  });
+  const view: Picture = {
+    ...size,
+    luma: (part, wanted, into) => source.luma(inSource(part), wanted, into),
+    chroma: (part, wanted) => source.chroma(inSource(part), wanted),
+    rgb: (part, wanted) => source.rgb(inSource(part), wanted),
+    copy: () => view,
+  };
+  return view;
+}
+
+function cutOut(picture: Picture, box: Box, size: Size): Picture {
+  const { channels, byteLength } = packedI420(size);
+  const bytes = new Uint8Array(byteLength);
+  picture.luma(box, size, bytes);
+  const { u, v } = picture.chroma(box, channels.u);
+  bytes.set(u.data, channels.u.offset);
+  bytes.set(v.data, channels.v.offset);
+  return new YuvPicture({ ...size, ...channels, bytes, fullRange: true });
+}
+
+/** Returns a function that keeps a box of this frame, at some size, after the next frame has replaced it. */
+export function keeperOf(picture: Picture): (box: Box, size: Size) => Picture {
+  if (picture.width * picture.height > MAX_COPIED_PIXELS) return (box, size) => cutOut(picture, box, size);
+  const kept = picture.copy();
+  return (box, size) => viewOf(kept, box, size);
+}
