@@ -36,7 +36,7 @@ export function AttemptScreen({ navigation, route }: ScreenProps<'Attempt'>): Re
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="heading">{DRILLS[drill].name}</Text>
-          <SourceBadge source="verified" />
+          <SourceBadge source={result.source} />
         </View>
         <Text variant="help">{formatMoment(result.recordedAt)}</Text>
         <DrillValue drill={drill} value={value} details={details} />

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../database';
-import { drillResults, type DrillResult } from '../schema/drillResults';
+import { drillResults, type NewDrillResult } from '../schema/drillResults';
 import { writeRecord } from '../writeRecord';
 
 /** One of a user's results, or all of them when there is no `id`. */
@@ -14,7 +14,7 @@ function within({ userId, id }: ResultScope): SQL | undefined {
 }
 
 /** Saving the same result again changes only its clip, so a save whose reply was lost can be retried. */
-export async function saveResult(db: Database, result: DrillResult): Promise<void> {
+export async function saveResult(db: Database, result: NewDrillResult): Promise<void> {
   await writeRecord(db, result.userId, (tx) =>
     tx
       .insert(drillResults)

@@ -20,6 +20,9 @@ export const drillResults = sqliteTable(
     details: text('details', { mode: 'json' }).$type<DrillDetails>().notNull(),
     /** The kept clip's file name. Not a URI, because iOS moves the app's folder on an update. */
     clipName: text('clip_name').unique(),
+    source: text('source', { enum: ['verified'] })
+      .notNull()
+      .default('verified'),
   },
   (table) => [
     index('drill_results_by_drill').on(table.userId, table.drillCode, table.recordedAt, table.value),
@@ -28,3 +31,4 @@ export const drillResults = sqliteTable(
 );
 
 export type DrillResult = typeof drillResults.$inferSelect;
+export type NewDrillResult = typeof drillResults.$inferInsert;

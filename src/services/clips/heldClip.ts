@@ -1,6 +1,6 @@
 import type { Database } from '@/db/database';
 import { saveResult } from '@/db/queries/drillResultWrites';
-import type { DrillResult } from '@/db/schema/drillResults';
+import type { NewDrillResult } from '@/db/schema/drillResults';
 import type { ClipFile, ClipFileSystem, Footage, ScratchFolder } from './fileSystem';
 import type { Lease, Ledger } from './ledger';
 import type { Cleanup, Sweeper } from './sweeper';
@@ -45,7 +45,7 @@ export class HeldClip {
    * The file moves first and the row names it second, so a crash between the two leaves only a stray for
    * the next launch. A clip that cannot be kept does not cost the result. Resolves with whether it was kept.
    */
-  save(result: Omit<DrillResult, 'clipName'>, keep: boolean): Promise<boolean> {
+  save(result: Omit<NewDrillResult, 'clipName'>, keep: boolean): Promise<boolean> {
     return this.parts.sweeper.betweenSweeps(async () => {
       const clipName = keep ? await this.moveToKept().catch(() => null) : null;
       await saveResult(this.parts.db, { ...result, clipName });

@@ -7,6 +7,7 @@ CREATE TABLE `drill_results` (
 	`confidence` text NOT NULL,
 	`details` text NOT NULL,
 	`clip_name` text,
+	`source` text DEFAULT 'verified' NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
