@@ -2,7 +2,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withPrivacy } from './config/privacy';
-import { APP_SCHEME } from './src/constants/signIn';
+import { APP_NAME, APP_SCHEME } from './src/constants/signIn';
 import {
   HEALTH_ANDROID_PERMISSIONS,
   HEALTH_MIN_ANDROID_SDK,
@@ -13,7 +13,7 @@ const APP_ID = process.env.APP_ID ?? 'com.example.athletedrills';
 const INK = '#09090b';
 
 const config: ExpoConfig = {
-  name: 'Athlete Drills',
+  name: APP_NAME,
   slug: 'athlete-drill-tracking',
   version: '0.1.0',
   scheme: APP_SCHEME,

@@ -1,4 +1,5 @@
 /** What the app and the backend must agree on to complete a sign-in. */
+export const APP_NAME = 'Athlete Drills';
 export const APP_SCHEME = 'athletedrills';
 export const OAUTH_CLIENT_ID = 'athlete-drills-app';
 export const OAUTH_SCOPE = 'account';

@@ -1,5 +1,6 @@
 // `html` escapes every value that is put into it.
 import { html } from 'hono/html';
+import { APP_NAME } from '@/constants/signIn';
 import { PASSWORD_LENGTH } from '../auth';
 
 type Html = ReturnType<typeof html>;
@@ -47,13 +48,13 @@ function page(title: string, content: Html): Html {
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · Athlete Drill Tracking</title>
+        <title>${title} · ${APP_NAME}</title>
         <link rel="stylesheet" href="/style.css" />
       </head>
       <body>
         <main>
           <header>
-            <p class="help">Athlete Drill Tracking</p>
+            <p class="help">${APP_NAME}</p>
             <h1>${title}</h1>
           </header>
           ${content}

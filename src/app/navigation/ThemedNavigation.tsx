@@ -21,5 +21,10 @@ export function ThemedNavigation({ children }: { children: ReactNode }): ReactEl
     }),
     [dark, primary, background, foreground, border, destructive],
   );
-  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+  // A browser's tab would otherwise be titled with the route's name in the code.
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      {children}
+    </NavigationContainer>
+  );
 }
