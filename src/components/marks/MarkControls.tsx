@@ -9,6 +9,7 @@ import { Pressable, View } from 'react-native';
 import type { Point } from '@/analysis/contract';
 import { cn } from '@/lib/cn';
 import { Text } from '../ui/text';
+import type { ControlsPlace } from './controlsPlace';
 import type { MarkReview } from './markDraft';
 
 /** One screen point a press. */
@@ -51,7 +52,7 @@ function Key({
 
 interface MarkControlsProps {
   review: MarkReview;
-  place: { top: number } | { bottom: number };
+  place: ControlsPlace;
   /** Absent until a mark is placed. */
   selectedName?: string;
   onNudge: (by: Point) => void;
@@ -71,7 +72,10 @@ export function MarkControls({
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 flex-row flex-wrap items-start justify-center gap-1 p-2"
+      className={cn(
+        'absolute inset-x-0 flex-row flex-wrap justify-center gap-1 p-2',
+        'bottom' in place ? 'items-end' : 'items-start',
+      )}
       style={place}
     >
       <View pointerEvents="none" className="grow basis-48 items-start">

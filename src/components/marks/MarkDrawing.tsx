@@ -4,6 +4,7 @@ import type { Point } from '@/analysis/contract';
 import { clamp } from '@/analysis/maths/geometry';
 import { DRILLS, type DrillCode } from '@/constants/drills';
 import { FONTS } from '@/lib/theme';
+import { CONTROLS_DEPTH } from './controlsPlace';
 import { markName, PAIR, toScreen, type PreviewSize } from './markDraft';
 
 const TAG = { width: 52, height: 22, lift: 42 };
@@ -30,7 +31,8 @@ interface PinProps {
 /** A ring on the spot, with its name on a stalk so that neither the tag nor a thumb hides the other. */
 function Pin({ at, name, selected, lean, size }: PinProps): ReactElement {
   const x = clamp(at.x + lean * (TAG.width / 2 + 1), TAG.width / 2, size.width - TAG.width / 2);
-  const way = at.y > TAG.lift + TAG.height ? -1 : 1;
+  // Near the top, the tag hangs below its mark, clear of the controls.
+  const way = at.y > CONTROLS_DEPTH.row + TAG.lift + TAG.height ? -1 : 1;
   const y = at.y + way * TAG.lift;
   const [paper, ink] = selected ? ['white', 'black'] : ['black', 'white'];
   return (

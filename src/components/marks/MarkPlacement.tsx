@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import type { Point } from '@/analysis/contract';
 import { DRILLS, type DrillCode } from '@/constants/drills';
+import { controlsPlace } from './controlsPlace';
 import { MarkControls } from './MarkControls';
 import {
   markName,
@@ -15,19 +16,6 @@ import {
   type PreviewSize,
 } from './markDraft';
 import { MarkDrawing } from './MarkDrawing';
-
-/** In screen points: one row of controls, and all of them stacked on a narrow screen. */
-const CONTROLS_DEPTH = { row: 64, stacked: 160 };
-
-/** Under the picture when there is room. Otherwise over it, along an edge that has no mark. */
-function controlsPlace(
-  points: Point[],
-  size: PreviewSize,
-  margin: number,
-): { top: number } | { bottom: number } {
-  if (margin >= CONTROLS_DEPTH.stacked) return { top: margin + size.height };
-  return points.some(({ y }) => margin + y * size.height < CONTROLS_DEPTH.row) ? { bottom: 0 } : { top: 0 };
-}
 
 interface MarkPlacementProps {
   drill: DrillCode;
@@ -88,7 +76,7 @@ export function MarkPlacement({ drill, draft, size, onChange }: MarkPlacementPro
       {onChange && !drag && (
         <MarkControls
           review={reviewMarks(drill, draft)}
-          place={controlsPlace(points, size, (roomHeight - size.height) / 2)}
+          place={controlsPlace(points, size, (roomHeight - size.height) / 2, asksForLine ? 2 : 1)}
           selectedName={selected >= 0 ? markName(drill, selected) : undefined}
           onNudge={(by) => onChange(moveMark(draft, selected, by, size))}
           onUndo={() => onChange(undoMark(draft))}
