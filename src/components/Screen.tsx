@@ -14,6 +14,9 @@ const OPEN_EDGES = {
 /** The page margins, for a list that scrolls by itself: pass it as `contentContainerClassName`. */
 export const PAGE_CLASSES = 'w-full max-w-xl grow gap-4 self-center p-5';
 
+/** The margins of the buttons that stay at the bottom of a page. */
+export const FOOTER_CLASSES = 'w-full max-w-xl gap-2 self-center bg-background px-5 py-3';
+
 interface ScreenProps {
   /** `tab` sits above the tab bar, `stack` under a header, and `bare` has neither. */
   frame?: keyof typeof OPEN_EDGES;
@@ -57,7 +60,7 @@ export function Screen({
           {children}
         </>
       )}
-      {footer && <View className="w-full max-w-xl gap-2 self-center px-5 py-3">{footer}</View>}
+      {footer && <View className={FOOTER_CLASSES}>{footer}</View>}
     </SafeAreaView>
   );
 }

@@ -7,7 +7,7 @@ const OLDEST_AGE = 120;
 const MAX_NAME_LENGTH = 100;
 const MAX_EMAIL_LENGTH = 254;
 
-export const RELATIONSHIPS = ['parent', 'guardian'] as const;
+const RELATIONSHIPS = ['parent', 'guardian'] as const;
 
 const unitsSchema = z.enum(UNIT_SYSTEMS);
 
@@ -93,7 +93,7 @@ export const profileSchema = z.object({
 
 export const sessionReplySchema = profileSchema.extend({ token: z.string().min(1) });
 
-export const REFUSAL_CODES = [
+const REFUSAL_CODES = [
   'invalid_request',
   'invalid_code',
   'sign_in_required',

@@ -1,5 +1,5 @@
 export const MINIMUM_AGE = 13;
-export const ADULT_AGE = 18;
+const ADULT_AGE = 18;
 
 export type AgeGroup = 'tooYoung' | 'minor' | 'adult';
 

@@ -2,7 +2,7 @@ const MB = 1_000_000;
 
 export const MIN_FREE_BYTES = 200 * MB;
 /** A recording is stopped with this much left, so that the result can be saved and the phone still works. */
-export const RESERVED_BYTES = 100 * MB;
+const RESERVED_BYTES = 100 * MB;
 /** Enough for a sharp ball at 720p. Ten minutes take 375 MB. */
 export const VIDEO_BITS_PER_SEC = 5_000_000;
 /** Encoders overshoot their target in busy scenes. */

@@ -47,7 +47,7 @@ const SAMPLES: { [Code in DrillCode]: { value: number; findings: DrillFindings[C
   },
 };
 
-export const DAY_MS = 86_400_000;
+const DAY_MS = 86_400_000;
 
 export interface SampleResult {
   drillCode: DrillCode;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { CONFIDENCE_LABELS } from '@/components/findings/confidenceLabels';
@@ -7,17 +7,16 @@ import { AttemptValue } from '@/components/progress/AttemptValue';
 import { HistoryChart } from '@/components/progress/HistoryChart';
 import { PAGE_CLASSES, Screen } from '@/components/Screen';
 import { SourceBadge } from '@/components/SourceBadge';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { DRILLS, type DrillCode } from '@/constants/drills';
 import { useUser } from '@/context/AccountContext';
-import { useLiveQuery } from '@/context/DatabaseContext';
+import { useLiveList, useLiveQuery } from '@/context/DatabaseContext';
 import { findBest, listAttempts, listChartPoints } from '@/db/queries/drillProgress';
 import { cn } from '@/lib/cn';
 import { formatMoment } from '@/utils/formatMoment';
 import type { ScreenProps } from '../navigation/routes';
-
-const FIRST_PAGE = 30;
 
 function Overview({ drill }: { drill: DrillCode }): ReactElement | null {
   const userId = useUser().id;
@@ -43,27 +42,22 @@ function Overview({ drill }: { drill: DrillCode }): ReactElement | null {
 
 export function DrillHistoryScreen({ navigation, route }: ScreenProps<'DrillHistory'>): ReactElement {
   const { drill } = route.params;
-  const [limit, setLimit] = useState(FIRST_PAGE);
-  const attempts = useLiveQuery(listAttempts, useUser().id, drill, limit);
+  const attempts = useLiveList(listAttempts, useUser().id, drill);
   const record = (): void => navigation.popTo('Tabs', { screen: 'Record', params: { drill } });
 
   return (
     <Screen scroll={false}>
       <FlatList
-        data={attempts}
+        {...attempts}
         contentContainerClassName={cn(PAGE_CLASSES, 'gap-3')}
         ListHeaderComponent={<Overview drill={drill} />}
         ListEmptyComponent={
-          attempts && (
-            <EmptyState
-              title="No attempts"
-              help="Results that you save for this drill appear here."
-              action={{ label: 'Record this drill', onPress: record }}
-            />
+          attempts.data && (
+            <EmptyState title="No attempts" help="Results that you save for this drill appear here.">
+              <Button label="Record this drill" onPress={record} />
+            </EmptyState>
           )
         }
-        // Each page reads the list from the top again; doubling keeps the total work in step with its length.
-        onEndReached={() => attempts?.length === limit && setLimit(limit * 2)}
         renderItem={({ item }) => (
           <ListRow onPress={() => navigation.navigate('Attempt', { id: item.id })}>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -7,6 +7,7 @@ import { AttemptValue } from '@/components/progress/AttemptValue';
 import { Sparkline } from '@/components/progress/Sparkline';
 import { Screen } from '@/components/Screen';
 import { SourceBadge } from '@/components/SourceBadge';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { DRILLS } from '@/constants/drills';
 import { useUser } from '@/context/AccountContext';
@@ -43,11 +44,9 @@ export function HomeScreen(): ReactElement {
         <EmptyState
           title="No drills yet — record your first"
           help="Prop up your phone, do the drill, and get a measured result."
-          action={{
-            label: 'Record a drill',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Record' }),
-          }}
-        />
+        >
+          <Button label="Record a drill" onPress={() => navigation.navigate('Tabs', { screen: 'Record' })} />
+        </EmptyState>
       )}
       <View className="gap-3">
         {progress?.map((ofDrill) => (

@@ -53,8 +53,9 @@ export function CameraGate(props: CameraScreenProps): ReactElement {
         <EmptyState
           title="The camera stopped"
           help="Nothing was measured. A call, or another app that uses the camera, can cause this."
-          action={{ label: 'Try again', onPress: () => send({ type: 'retake' }) }}
-        />
+        >
+          <Button label="Try again" onPress={() => send({ type: 'retake' })} />
+        </EmptyState>
       </Obstacle>
     );
   }

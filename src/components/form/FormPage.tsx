@@ -3,7 +3,7 @@ import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PAGE_CLASSES, Screen } from '../Screen';
+import { FOOTER_CLASSES, PAGE_CLASSES, Screen } from '../Screen';
 import { Button, type ButtonProps } from '../ui/button';
 import { Text } from '../ui/text';
 
@@ -40,7 +40,7 @@ export function FormPage<Values extends FieldValues, Output>({
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>
           <View
-            className="w-full max-w-xl gap-2 self-center bg-background px-5 py-3"
+            className={FOOTER_CLASSES}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {problem && <Text variant="error">{problem}</Text>}

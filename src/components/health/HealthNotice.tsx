@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { showToast } from '@/lib/toast';
+import { EmptyState } from '../EmptyState';
+import { OpenSettingsButton } from '../OpenSettingsButton';
 import { Button } from '../ui/button';
-import { Card } from '../ui/card';
-import { Text } from '../ui/text';
 
 interface Notice {
   title: string;
@@ -57,15 +56,9 @@ interface HealthNoticeProps {
 export function HealthNotice({ status, settings, connecting, onConnect }: HealthNoticeProps): ReactElement {
   const { title, help, connectLabel, linksToSettings }: Notice = NOTICES[status];
   const link = linksToSettings ? settings : undefined;
-  const openSettings = (): void =>
-    void link
-      ?.open()
-      .catch(() => showToast('Settings could not be opened. Open them from your home screen.', 'error'));
   return (
-    <Card tinted className="gap-2 p-5">
-      <Text variant="heading">{title}</Text>
-      <Text className="mb-2 text-muted-foreground">{link ? `${help} ${link.directions}` : help}</Text>
-      {link && <Button role="link" label="Open settings" onPress={openSettings} />}
+    <EmptyState title={title} help={link ? `${help} ${link.directions}` : help}>
+      {link && <OpenSettingsButton open={link.open} />}
       {connectLabel && (
         <Button
           label={connectLabel}
@@ -74,6 +67,6 @@ export function HealthNotice({ status, settings, connecting, onConnect }: Health
           onPress={onConnect}
         />
       )}
-    </Card>
+    </EmptyState>
   );
 }

@@ -2,16 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useUser } from '@/context/AccountContext';
-import { useLiveQuery } from '@/context/DatabaseContext';
+import { useLiveList } from '@/context/DatabaseContext';
 import { cn } from '@/lib/cn';
 import { EmptyState } from '../EmptyState';
-import { PAGE_CLASSES } from '../Screen';
+import { FOOTER_CLASSES, PAGE_CLASSES } from '../Screen';
 import { Button } from '../ui/button';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import type { LogKind, StoredEntry } from './logKind';
 import { SwipeRow } from './SwipeRow';
-
-const FIRST_PAGE = 30;
 
 interface EntryListProps<Row extends StoredEntry, Entry> {
   kind: LogKind<Row, Entry>;
@@ -28,22 +26,20 @@ export function EntryList<Row extends StoredEntry, Entry>({
   onEdit,
   onOpen = onEdit,
 }: EntryListProps<Row, Entry>): ReactElement {
-  const [limit, setLimit] = useState(FIRST_PAGE);
   const [doomedId, setDoomedId] = useState<number>();
-  const entries = useLiveQuery(kind.queries.list, useUser().id, limit);
-  const add = { label: `Add ${kind.noun}`, icon: Plus, onPress: () => onEdit() };
+  const entries = useLiveList(kind.queries.list, useUser().id);
+  const addButton = <Button label={`Add ${kind.noun}`} icon={Plus} onPress={() => onEdit()} />;
   const closeDialog = (): void => setDoomedId(undefined);
 
   return (
     <>
       <FlatList
-        data={entries}
+        {...entries}
         contentContainerClassName={cn(PAGE_CLASSES, 'gap-3')}
         ListHeaderComponent={header}
-        ListEmptyComponent={entries && <EmptyState {...kind.empty} action={add} />}
+        ListEmptyComponent={entries.data && <EmptyState {...kind.empty}>{addButton}</EmptyState>}
         initialNumToRender={6}
         windowSize={7}
-        onEndReached={() => entries?.length === limit && setLimit(limit * 2)}
         renderItem={({ item }) => (
           <SwipeRow
             onPress={() => onOpen(item.id)}
@@ -54,11 +50,7 @@ export function EntryList<Row extends StoredEntry, Entry>({
           </SwipeRow>
         )}
       />
-      {Boolean(entries?.length) && (
-        <View className="w-full max-w-xl self-center px-5 py-3">
-          <Button {...add} />
-        </View>
-      )}
+      {Boolean(entries.data?.length) && <View className={FOOTER_CLASSES}>{addButton}</View>}
       {doomedId !== undefined && (
         <DeleteEntryDialog kind={kind} id={doomedId} onCancel={closeDialog} onDeleted={closeDialog} />
       )}

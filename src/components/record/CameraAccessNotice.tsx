@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { EmptyState } from '../EmptyState';
+import { OpenSettingsButton } from '../OpenSettingsButton';
 import { useCameraAccess } from './useCameraAccess';
 
 const WHY = 'Drills are measured from video, which stays on this phone.';
@@ -13,8 +14,9 @@ export function CameraDenied(): ReactElement {
     <EmptyState
       title="Camera access is off"
       help={`${WHY} Allow the camera in ${web ? 'this site’s settings, beside the address bar' : 'Settings'}.`}
-      action={web ? undefined : { label: 'Open Settings', onPress: () => void openSettings() }}
-    />
+    >
+      {!web && <OpenSettingsButton open={openSettings} />}
+    </EmptyState>
   );
 }
 
