@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { cn } from '@/lib/cn';
@@ -8,7 +8,13 @@ import { Text } from './ui/text';
 function Bubble({ message, failed }: { message?: string; failed?: boolean }): ReactElement | null {
   if (!message) return null;
   return (
-    <View role="status" className={cn('mx-5 rounded-xl px-4 py-3', failed ? 'bg-destructive' : 'bg-primary')}>
+    <View
+      role="status"
+      className={cn(
+        'pointer-events-none mx-5 rounded-xl px-4 py-3',
+        failed ? 'bg-destructive' : 'bg-primary',
+      )}
+    >
       <Text variant="label" className={failed ? 'text-destructive-foreground' : 'text-primary-foreground'}>
         {message}
       </Text>
@@ -21,6 +27,17 @@ const BUBBLES: ToastConfig = {
   error: ({ text1 }) => <Bubble message={text1} failed />,
 };
 
+/** Clears a button above the tab bar, or the shutter. Sideways, the camera has nothing along the bottom. */
+const LIFT = { upright: 140, sideways: 16 };
+
+/** At the bottom, where a toast covers neither a title nor the failed-delete banner. */
 export function ToastHost(): ReactElement {
-  return <Toast config={BUBBLES} type="info" topOffset={useSafeAreaInsets().top + 8} />;
+  const { width, height } = useWindowDimensions();
+  const offset = useSafeAreaInsets().bottom + (width > height ? LIFT.sideways : LIFT.upright);
+  // A toast rests below the edge, where a browser would otherwise make room for it.
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0 overflow-hidden">
+      <Toast config={BUBBLES} type="info" position="bottom" bottomOffset={offset} />
+    </View>
+  );
 }

@@ -1,15 +1,13 @@
 import { newPerson } from '../support/backendClient';
 import {
   bornYearsAgo,
-  button,
   confirmDeleteAll,
-  dialogButton,
   enterBirthDate,
   giveConsent,
   homeTab,
   signOut,
 } from './support/account';
-import { expect, goBack, openTab, shown } from './support/app';
+import { button, dialogButton, expect, goBack, openTab, shown } from './support/app';
 import {
   createAccount,
   openSignInPage,

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, homeTab, openAsAdult } from './support/account';
-import { expect, setStandIn, shown, test } from './support/app';
+import { homeTab, openAsAdult } from './support/account';
+import { button, expect, setStandIn, shown, test } from './support/app';
 import {
   film,
   keepSwitch,

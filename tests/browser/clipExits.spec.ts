@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-import { button, openAsAdult, signInAsAdult, signOut } from './support/account';
-import { expect, openTab, setStandIn, shown, test } from './support/app';
+import { openAsAdult, signInAsAdult, signOut } from './support/account';
+import { button, dialogButton, expect, openTab, setStandIn, shown, test } from './support/app';
 import {
   expectNothingStored,
   film,
-  inDialog,
   keepSwitch,
   keptClipsRow,
   openCamera,
@@ -64,7 +63,7 @@ test('every way out of an analysis or a result deletes the clip', async ({ page 
     await expect(shown(page, 'The clip stays on this phone when you save.')).toBeVisible();
     await expectStored(page, 'camera', 'stills');
     await button(page, 'Retake').click();
-    await inDialog(page, 'Discard and retake').click();
+    await dialogButton(page, 'Discard and retake').click();
     await expectNothingStored(page);
   });
 
@@ -72,10 +71,10 @@ test('every way out of an analysis or a result deletes the clip', async ({ page 
     await film(page);
     await expect(keepSwitch(page)).not.toBeChecked();
     await button(page, 'Back').click();
-    await inDialog(page, 'Stay').click();
+    await dialogButton(page, 'Stay').click();
     await expectStored(page, 'camera', 'stills');
     await button(page, 'Back').click();
-    await inDialog(page, 'Discard and leave').click();
+    await dialogButton(page, 'Discard and leave').click();
     await expectNothingStored(page);
   });
 
@@ -171,7 +170,7 @@ test('a delete that fails is shown and retried, and sign-out leaves only kept cl
   await recordAndSave(page, 'juggles', { keep: true });
   await expect(await keptClipsRow(page)).toContainText('1 clip on this phone');
   await page.getByRole('button', { name: 'Delete all kept clips' }).click();
-  await inDialog(page, 'Delete').click();
+  await dialogButton(page, 'Delete').click();
   await expect(shown(page, 'Kept clips deleted')).toBeVisible();
   expect(await storedFolders(page)).toEqual(['kept']);
   await openTab(page, 'Home');

@@ -1,5 +1,5 @@
-import { button, openAsAdult } from './support/account';
-import { expect, openTab, setStandIn, shown, test } from './support/app';
+import { openAsAdult } from './support/account';
+import { button, expect, openTab, setStandIn, shown, test } from './support/app';
 import { daysAgo, logLastNight } from './support/logs';
 import { runSql } from './support/results';
 

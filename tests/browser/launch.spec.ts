@@ -1,6 +1,6 @@
 import { sampleResult } from '../support/sampleResults';
-import { button, openAsAdult } from './support/account';
-import { expect, setStandIn, shown, test } from './support/app';
+import { openAsAdult } from './support/account';
+import { button, expect, setStandIn, shown, test } from './support/app';
 import { runSql, seedResults } from './support/results';
 
 test.beforeEach(async ({ page }) => {

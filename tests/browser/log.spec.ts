@@ -1,7 +1,7 @@
 import { gameLogs, injuries } from '@/db/schema/logs';
 import { game, injury } from '../support/logEntries';
-import { button, openAsAdult } from './support/account';
-import { expect, goBack, openTab, shown, test } from './support/app';
+import { openAsAdult } from './support/account';
+import { asksBeforeClosing, button, dialogButton, expect, goBack, openTab, shown, test } from './support/app';
 import {
   addEntry,
   daysAgo,
@@ -15,8 +15,6 @@ import {
   swipeLeft,
 } from './support/logs';
 import { runSql } from './support/results';
-
-const answer = (page, name) => page.getByRole('alertdialog').getByRole('button', { name }).click();
 
 test.beforeEach(({ page }) => openAsAdult(page));
 
@@ -36,13 +34,13 @@ test('a swipe edits or deletes, a tap opens, and deleting asks first', async ({ 
   await expect(button(page, 'Edit')).toHaveCount(0);
   await entries(page).click();
   await button(page, 'Delete game').click();
-  await answer(page, 'Cancel');
+  await dialogButton(page, 'Cancel').click();
   await goBack(page);
   await expect(entries(page)).toHaveCount(1);
 
   await swipeLeft(entries(page));
   await button(page, 'Delete').click();
-  await answer(page, 'Delete');
+  await dialogButton(page, 'Delete').click();
   await expect(shown(page, 'No games yet')).toBeVisible();
 });
 
@@ -51,9 +49,11 @@ test('what was typed survives going back and a failed save, and a double tap sav
 }) => {
   await openSegment(page, 'Games');
   await button(page, 'Add game').click();
+  expect(await asksBeforeClosing(page)).toBe(false);
   await fillForm(page, { 'Minutes played': '31' });
+  await expect.poll(() => asksBeforeClosing(page)).toBe(true);
   await goBack(page);
-  await answer(page, 'Keep editing');
+  await dialogButton(page, 'Keep editing').click();
 
   await runSql(
     page,
@@ -70,7 +70,7 @@ test('what was typed survives going back and a failed save, and a double tap sav
   await entries(page).click();
   await fillForm(page, { 'Minutes played': '5' });
   await goBack(page);
-  await answer(page, 'Discard');
+  await dialogButton(page, 'Discard').click();
   await expect(entries(page)).toHaveText([/31 min/]);
 });
 
@@ -134,7 +134,7 @@ test('onset and rehab dates stay in order, and deleting an injury returns to the
   await expect(errorAt(page, 'Onset date')).toContainText('cannot be after the first rehab session');
 
   await button(page, 'Delete injury').click();
-  await answer(page, 'Delete');
+  await dialogButton(page, 'Delete').click();
   await expect(shown(page, 'No injuries')).toBeVisible();
 });
 

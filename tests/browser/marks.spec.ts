@@ -1,13 +1,11 @@
-import { button, openAsAdult } from './support/account';
-import { expect, openTab, shown, test } from './support/app';
-import { openCamera, placeMarks } from './support/record';
-
-const picture = (page) => page.getByRole('img', { name: 'Marks on the camera picture' });
+import { openAsAdult } from './support/account';
+import { button, expect, openTab, shown, test } from './support/app';
+import { marksPicture, openCamera, placeMarks } from './support/record';
 
 /** Where the marks are drawn, as fractions of the camera's own picture. */
 async function drawnMarks(page) {
   const video = await page.locator('video').boundingBox();
-  const dots = await picture(page).locator('circle').all();
+  const dots = await marksPicture(page).locator('circle').all();
   const boxes = await Promise.all(dots.map((dot) => dot.boundingBox()));
   return boxes.map(({ x, y, width, height }) =>
     [(x + width / 2 - video.x) / video.width, (y + height / 2 - video.y) / video.height].map((share) =>
@@ -33,7 +31,7 @@ test('markers that are too close block recording until dragged apart, and hold t
   await expect(button(page, 'Record')).toBeDisabled();
 
   // The finger stays below the marker, so that it does not hide the cone.
-  const { x, y, width, height } = await picture(page).boundingBox();
+  const { x, y, width, height } = await marksPicture(page).boundingBox();
   await page.mouse.move(x + 0.35 * width, y + 0.9 * height);
   await page.mouse.down();
   await page.mouse.move(x + 0.85 * width, y + 0.9 * height, { steps: 4 });
@@ -47,7 +45,7 @@ test('markers that are too close block recording until dragged apart, and hold t
   await expect.poll(() => drawnMarks(page)).toEqual(placed);
 
   await page.setViewportSize({ width: 844, height: 390 });
-  await expect.poll(async () => (await picture(page).boundingBox()).width).toBeGreaterThan(600);
+  await expect.poll(async () => (await marksPicture(page).boundingBox()).width).toBeGreaterThan(600);
   expect(await drawnMarks(page)).toEqual(placed);
 });
 

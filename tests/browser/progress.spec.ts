@@ -1,6 +1,6 @@
 import { sampleHistory, sampleResult } from '../support/sampleResults';
-import { button, openAsAdult } from './support/account';
-import { expect, goBack, openTab, shown, test } from './support/app';
+import { openAsAdult } from './support/account';
+import { button, expect, goBack, openTab, shown, test } from './support/app';
 import { seedResults } from './support/results';
 
 const row = (page, name: string | RegExp) => page.getByRole('button', { name });

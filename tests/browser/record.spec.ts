@@ -1,10 +1,9 @@
-import { button, homeTab, openAsAdult } from './support/account';
+import { homeTab, openAsAdult } from './support/account';
 import { APP_URL } from './support/addresses';
-import { expect, openTab, setStandIn, shown, test } from './support/app';
+import { button, dialogButton, expect, openTab, setStandIn, shown, test } from './support/app';
 import {
   expectNothingStored,
   film,
-  inDialog,
   keepSwitch,
   openCamera,
   save,
@@ -39,7 +38,7 @@ test('marks carry over to a retake, but not to the other camera', async ({ page 
   await openCamera(page, 'dash_10m');
   await film(page);
   await button(page, 'Retake').click();
-  await inDialog(page, 'Discard and retake').click();
+  await dialogButton(page, 'Discard and retake').click();
   await expect(button(page, 'Record')).toBeEnabled();
   await button(page, 'Switch camera').click();
   await expect(shown(page, 'Tap the foot of the start cone.')).toBeVisible();

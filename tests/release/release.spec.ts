@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button } from '../browser/support/account';
-import { expect, shown, test } from '../browser/support/app';
+import { button, expect, shown, test } from '../browser/support/app';
 import { signUpAsAdult } from '../browser/support/backend';
 import { footageTest, shownValue } from '../browser/support/footageCamera';
 import { expectNothingStored, openCamera, save, startRecording } from '../browser/support/record';

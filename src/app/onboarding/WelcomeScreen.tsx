@@ -4,11 +4,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Video from 'lucide-react-native/icons/video';
 import { useTransition, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { FadingIn } from '@/components/FadingIn';
+import { JumpDrawing } from '@/components/onboarding/JumpDrawing';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { JumpDrawing } from '@/components/onboarding/JumpDrawing';
 import { useAccount } from '@/context/AccountContext';
 import { showToast } from '@/lib/toast';
 
@@ -41,7 +42,7 @@ export function WelcomeScreen(): ReactElement {
         </>
       }
     >
-      <View className="grow justify-center gap-4">
+      <FadingIn className="justify-center gap-4">
         <JumpDrawing />
         <Text variant="title">Film a drill.{'\n'}Get your number.</Text>
         {PURPOSES.map(({ icon, text }) => (
@@ -51,7 +52,7 @@ export function WelcomeScreen(): ReactElement {
           </View>
         ))}
         <Text variant="help">For athletes aged 13 and up. New here? Sign in to create an account.</Text>
-      </View>
+      </FadingIn>
     </Screen>
   );
 }

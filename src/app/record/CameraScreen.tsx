@@ -80,6 +80,11 @@ export function CameraScreen({ flow, framing, onBack }: CameraScreenProps): Reac
         />
       </View>
       <View className="flex-1">
+        {message && (
+          <Text variant="label" role="alert" className="px-5 py-2 text-center text-white">
+            {message}
+          </Text>
+        )}
         <Viewfinder
           aspect={aspect ?? (wide ? 16 / 9 : 9 / 16)}
           recording={rolling}
@@ -109,11 +114,6 @@ export function CameraScreen({ flow, framing, onBack }: CameraScreenProps): Reac
           )}
         </Viewfinder>
         {stage.step === 'countdown' && <Countdown secondsLeft={stage.secondsLeft} />}
-        {message && (
-          <Text variant="label" role="alert" className="px-5 py-2 text-center text-white">
-            {message}
-          </Text>
-        )}
       </View>
       <ShutterControls
         state={flow}

@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { warnBeforeClosing } from '@/lib/warnBeforeClosing';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
+import { useClosingWarning } from '@/lib/useClosingWarning';
 import type { ScreenProps } from '../navigation/routes';
 import { AnalyzingScreen } from './AnalyzingScreen';
 import { CameraGate } from './CameraGate';
@@ -47,7 +48,7 @@ export function RecordFlowScreen({ navigation, route }: ScreenProps<'RecordFlow'
   const saving = stage?.step === 'result' && stage.save === 'saving';
 
   usePreventRemove(unsaved, () => saving || setAsking('leave'));
-  useEffect(() => (unsaved ? warnBeforeClosing() : undefined), [unsaved]);
+  useClosingWarning(unsaved || stage?.step === 'recording');
   useEffect(() => {
     if (stage?.step === 'closed') navigation.popTo('Tabs', stage.saved ? { screen: 'Home' } : undefined);
   }, [navigation, stage]);
@@ -56,6 +57,7 @@ export function RecordFlowScreen({ navigation, route }: ScreenProps<'RecordFlow'
   return (
     <>
       <Step flow={flow} framing={framing} onBack={navigation.goBack} onRetake={() => setAsking('retake')} />
+      {flow.stage.step !== 'framing' && <DoubleTapShield key={flow.stage.step} />}
       {asking && (
         <ConfirmDialog
           open={stage?.step !== 'closed'}

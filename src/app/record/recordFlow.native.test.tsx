@@ -7,6 +7,7 @@ import { openSettings } from 'expo-linking';
 import * as ScreenCapture from 'expo-screen-capture';
 import { lockAsync } from 'expo-screen-orientation';
 import { AppState, Dimensions, Platform } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { ClipPlayer } from '@/components/clips/ClipPlayer';
 import type { DrillCode } from '@/constants/drills';
 import { UserContext } from '@/context/AccountContext';
@@ -37,7 +38,7 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => mockSound),
   setAudioModeAsync: jest.fn(),
 }));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(),
   allowScreenCaptureAsync: jest.fn(),
@@ -198,6 +199,29 @@ test('the back button or gesture asks before it deletes an unsaved attempt', asy
   expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
 });
 
+test('"Clip deleted" never shows over the next attempt', async () => {
+  const [show, hide] = [jest.spyOn(Toast, 'show'), jest.spyOn(Toast, 'hide')];
+  const abandon = async () => {
+    const deliver = await startRecording();
+    setAppState('background');
+    setAppState('active');
+    return deliver;
+  };
+  await open('juggles');
+  const deliverInTime = await abandon();
+  await deliverInTime();
+  await waitFor(() => expect(show).toHaveBeenCalledWith({ type: 'info', text1: 'Clip deleted' }), WAIT);
+  show.mockClear();
+  hide.mockClear();
+
+  const deliverLate = await abandon();
+  expect(hide).toHaveBeenCalled();
+  await tap('Record');
+  await deliverLate();
+  await waitFor(() => expect(files.paths()).toEqual([]), WAIT);
+  expect(show).not.toHaveBeenCalled();
+});
+
 test('unmounting, as sign-out does, deletes a recording that arrives afterwards', async () => {
   await open('juggles');
   const deliver = await startRecording();
@@ -212,7 +236,7 @@ test('a refused camera links to Settings, and opens on return once it is allowed
   jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(refused);
   jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(refused);
   await open('juggles');
-  await tap('Open Settings');
+  await tap('Open settings');
   expect(openSettings).toHaveBeenCalled();
 
   setAppState('background');

@@ -4,11 +4,11 @@ import { AppState } from 'react-native';
 import type { DrillCode } from '@/constants/drills';
 import { useUser } from '@/context/AccountContext';
 import { useClips } from '@/context/ClipsContext';
-import { showToast } from '@/lib/toast';
+import { hideToast, showToast } from '@/lib/toast';
 import { analyse } from '@/services/analyser/analyse';
 import type { Camera } from '@/services/camera/camera';
 import { RecordFlow, type Ending } from '@/services/record/recordFlow';
-import type { RecordAction, RecordState } from '@/services/record/state';
+import type { RecordAction, RecordState, Stage } from '@/services/record/state';
 import { systemClock } from '@/services/record/systemClock';
 import { endingMessage } from './endingMessage';
 
@@ -18,9 +18,11 @@ export interface LiveFlow extends RecordState {
   cameraRef: RefObject<Camera | null>;
 }
 
-function announce(ending: Ending): void {
+/** Over a later attempt, "Clip deleted" would read as news of the wrong clip. */
+function announce(ending: Ending, { step }: Stage): void {
   const message = endingMessage(ending);
-  if (message) showToast(message, ending.saved === 'clipNotKept' ? 'error' : 'info');
+  const betweenAttempts = step === 'framing' || step === 'failed' || step === 'closed';
+  if (message && betweenAttempts) showToast(message, ending.saved === 'clipNotKept' ? 'error' : 'info');
 }
 
 function mountedCamera(ref: RefObject<Camera | null>): Camera {
@@ -39,16 +41,15 @@ export function useRecordFlow(drill: DrillCode): LiveFlow | undefined {
   useEffect(() => {
     const cameraRef = createRef<Camera>();
     const camera = mountedCamera(cameraRef);
-    const ports = {
+    const flow: RecordFlow = new RecordFlow(drill, {
       userId,
       clips,
       camera,
       analyse,
       clock: systemClock,
       newId: randomUUID,
-      onEnding: announce,
-    };
-    const flow = new RecordFlow(drill, ports);
+      onEnding: (ending) => announce(ending, flow.state.get().stage),
+    });
     const publish = (): void => setLive({ ...flow.state.get(), send: flow.send, cameraRef });
     const unsubscribe = flow.state.subscribe(publish);
     const appState = AppState.addEventListener('change', (status) => {
@@ -61,6 +62,11 @@ export function useRecordFlow(drill: DrillCode): LiveFlow | undefined {
       flow.send({ type: 'leave' });
     };
   }, [clips, drill, userId]);
+
+  const starting = live?.stage.step === 'countdown';
+  useEffect(() => {
+    if (starting) hideToast();
+  }, [starting]);
 
   return live;
 }

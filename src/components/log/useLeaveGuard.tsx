@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
+import { useClosingWarning } from '@/lib/useClosingWarning';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 interface LeaveGuard {
@@ -15,6 +16,7 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const allowed = useRef(false);
   const [held, setHeld] = useState<NavigationAction>();
 
+  useClosingWarning(hasChanges);
   usePreventRemove(hasChanges, ({ data }) =>
     allowed.current ? navigation.dispatch(data.action) : setHeld(data.action),
   );

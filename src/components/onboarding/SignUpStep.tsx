@@ -2,9 +2,9 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { showToast } from '@/lib/toast';
 import { ServerRefusal } from '@/utils/accountSchemas';
+import { FadingIn } from '../FadingIn';
 import { FormPage } from '../form/FormPage';
 import { Text } from '../ui/text';
 import { CancelSignUpButton } from './CancelSignUpButton';
@@ -59,12 +59,10 @@ export function SignUpStep<Values extends FieldValues, Answer>({
           <View className="h-1 rounded-full bg-primary" style={{ width: `${percentDone}%` }} />
         </View>
       </View>
-      <Animated.View entering={FadeIn}>
-        <View className="gap-4">
-          <Text variant="title">{question}</Text>
-          {children}
-        </View>
-      </Animated.View>
+      <FadingIn className="gap-4">
+        <Text variant="title">{question}</Text>
+        {children}
+      </FadingIn>
     </FormPage>
   );
 }

@@ -1,6 +1,7 @@
 import * as SwitchPrimitive from '@rn-primitives/switch';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { cn } from '@/lib/cn';
 
 export interface ToggleProps {
@@ -24,7 +25,9 @@ export function Switch({ label, ...props }: ToggleProps): ReactElement {
           props.checked ? 'items-end bg-primary' : 'items-start bg-input',
         )}
       >
-        <View className="h-6 w-6 rounded-full bg-background" />
+        <Animated.View layout={LinearTransition.duration(150)}>
+          <View className="h-6 w-6 rounded-full bg-background" />
+        </Animated.View>
       </View>
     </SwitchPrimitive.Root>
   );

@@ -1,5 +1,5 @@
-import { bornYearsAgo, button, enterBirthDate } from '../support/account';
-import { expect } from '../support/app';
+import { bornYearsAgo, enterBirthDate } from '../support/account';
+import { button, expect } from '../support/app';
 import { createAccount, test } from '../support/backend';
 import { databaseText, storedSettings } from '../support/device';
 

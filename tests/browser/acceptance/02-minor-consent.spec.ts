@@ -1,5 +1,5 @@
-import { bornYearsAgo, button, enterBirthDate, homeTab } from '../support/account';
-import { expect, shown } from '../support/app';
+import { bornYearsAgo, enterBirthDate, homeTab } from '../support/account';
+import { button, expect, shown } from '../support/app';
 import { createAccount, test } from '../support/backend';
 
 test('check 2: a 15-year-old reaches Home only with consent', async ({ page, backend }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, openAsAdult } from '../support/account';
-import { expect, goBack, shown, test } from '../support/app';
+import { openAsAdult } from '../support/account';
+import { button, expect, goBack, shown, test } from '../support/app';
 import { footageTest, shownValue } from '../support/footageCamera';
 import {
   film,

@@ -1,8 +1,7 @@
 import { formatBytes } from '@/utils/formatBytes';
-import { button, openAsAdult } from '../support/account';
-import { expect, openTab, shown, test } from '../support/app';
+import { openAsAdult } from '../support/account';
+import { button, dialogButton, expect, openTab, shown, test } from '../support/app';
 import {
-  inDialog,
   keptClipsRow,
   openLatestAttempt,
   recordAndSave,
@@ -39,7 +38,7 @@ test('check 5: a kept clip plays from the attempt, and can be deleted alone', as
   await expect(video).toHaveAttribute('controlslist', /nodownload.*noremoteplayback/);
 
   await button(page, 'Delete clip').click();
-  await inDialog(page, 'Delete').click();
+  await dialogButton(page, 'Delete').click();
   await expect(shown(page, 'Clip deleted')).toBeVisible();
   expect(await storedFiles(page)).toEqual({});
   await expect(shown(page, 'No clip is kept for this attempt.')).toBeVisible();

@@ -1,5 +1,5 @@
-import { button, openAsAdult } from '../support/account';
-import { expect, goBack, shown, test } from '../support/app';
+import { openAsAdult } from '../support/account';
+import { button, expect, goBack, shown, test } from '../support/app';
 import { addEntry, daysAgo, entries, errorAt, field, openSegment, saveForm } from '../support/logs';
 
 test('check 8: a rehab session moves an injury to rehab, and returning needs a date', async ({ page }) => {

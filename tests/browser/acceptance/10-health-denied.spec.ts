@@ -1,5 +1,5 @@
-import { button, openAsAdult } from '../support/account';
-import { expect, openTab, setStandIn, shown, test } from '../support/app';
+import { openAsAdult } from '../support/account';
+import { button, expect, openTab, setStandIn, shown, test } from '../support/app';
 import { logLastNight } from '../support/logs';
 
 test('check 10: with health permission denied, the notice, the settings link and logged sleep show', async ({

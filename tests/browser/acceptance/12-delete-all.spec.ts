@@ -1,5 +1,5 @@
-import { button, confirmDeleteAll } from '../support/account';
-import { expect, shown } from '../support/app';
+import { confirmDeleteAll } from '../support/account';
+import { button, expect, shown } from '../support/app';
 import { signUpAsAdult, test } from '../support/backend';
 import { databaseText, storedSettings } from '../support/device';
 import { addEntry, entries, logLastNight, openSegment } from '../support/logs';

@@ -1,11 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { DateTime } from 'luxon';
-import { openTab, setStandIn } from './app';
+import { button, dialogButton, openTab, setStandIn } from './app';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const homeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
-export const dialogButton = (page: Page, name: string) =>
-  page.getByRole('alertdialog').getByRole('button', { name });
 
 export function bornYearsAgo(years: number): string {
   return DateTime.now().minus({ years, days: 7 }).toISODate();

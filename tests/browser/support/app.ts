@@ -15,12 +15,21 @@ export async function setStandIn(page: Page, name: string, value: unknown): Prom
   await page.evaluate(apply, setting);
 }
 
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const dialogButton = (page: Page, name: string) =>
+  page.getByRole('alertdialog').getByRole('button', { name, exact: true });
+
+/** Whether the browser's Back, Reload and Close would ask first. */
+export function asksBeforeClosing(page: Page): Promise<boolean> {
+  return page.evaluate(() => !window.dispatchEvent(new Event('beforeunload', { cancelable: true })));
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tablist', { name: 'Sections' }).getByRole('tab', { name }).click();
 }
 
 export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Go back' }).click();
+  await button(page, 'Go back').click();
 }
 
 /** Screens below the top one stay in the page, so a plain text search also finds what is hidden. */

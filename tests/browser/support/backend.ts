@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { newPerson, type Person } from '../../support/backendClient';
 import { startBackend, type BackendProcess } from '../../support/backendProcess';
-import { bornYearsAgo, button, enterBirthDate, homeTab } from './account';
+import { bornYearsAgo, enterBirthDate, homeTab } from './account';
 import { APP_URL } from './addresses';
-import { expect, setStandIn, test as appTest } from './app';
+import { button, expect, setStandIn, test as appTest } from './app';
 
 /** A `test` whose app signs in to the real backend, which its tests share. */
 export const test = appTest.extend<object, { backend: BackendProcess }>({

@@ -2,8 +2,8 @@ import { chromium, type Page } from '@playwright/test';
 import type { DrillCode } from '@/constants/drills';
 import { footage, hasFootage } from '../../support/footage';
 import { videoFixtures } from '../../support/videoFixtures';
-import { button, openAsAdult } from './account';
-import { expect, setStandIn, test } from './app';
+import { openAsAdult } from './account';
+import { button, expect, setStandIn, test } from './app';
 import { chromiumOptions } from './chromium';
 import { openCamera } from './record';
 

@@ -3,8 +3,7 @@ import { sql } from 'drizzle-orm';
 import { SQLiteAsyncDialect, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import { DateTime } from 'luxon';
-import { button } from './account';
-import { openTab } from './app';
+import { button, openTab } from './app';
 import { runSql } from './results';
 
 export const daysAgo = (days: number) => DateTime.now().minus({ days }).toISODate();

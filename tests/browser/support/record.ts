@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Marks, Point } from '@/analysis/contract';
 import { DRILLS, type DrillCode } from '@/constants/drills';
-import { button, homeTab } from './account';
-import { expect, openTab, shown } from './app';
+import { homeTab } from './account';
+import { button, expect, openTab, shown } from './app';
 
 const SPORT_TABS = { combine: 'Combine', basketball: 'Basketball', football: 'Football' };
 
@@ -34,8 +34,7 @@ const ANY_MARKS: Record<string, Marks> = {
 };
 
 export const keepSwitch = (page: Page) => page.getByRole('switch', { name: 'Keep clip' });
-export const inDialog = (page: Page, name: string) =>
-  page.getByRole('alertdialog').getByRole('button', { name, exact: true });
+export const marksPicture = (page: Page) => page.getByRole('img', { name: 'Marks on the camera picture' });
 
 /** Every file in the origin's private file system apart from the database, by path, with its size. */
 export function storedFiles(page: Page): Promise<Record<string, number>> {
@@ -91,7 +90,7 @@ export function setVisibility(page: Page, state: 'hidden' | 'visible') {
 }
 
 export async function placeMarks(page: Page, { markers, rim, arc }: Marks) {
-  const picture = page.getByRole('img', { name: 'Marks on the camera picture' });
+  const picture = marksPicture(page);
   for (const { x, y } of [markers, rim, arc].flatMap((points): Point[] => points ?? [])) {
     const box = (await picture.boundingBox())!;
     await picture.click({ position: { x: x * box.width, y: y * box.height } });

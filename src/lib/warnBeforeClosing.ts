@@ -1,4 +1,0 @@
-/** A phone gives an app no say in being closed. */
-export function warnBeforeClosing(): () => void {
-  return () => undefined;
-}
