@@ -113,3 +113,15 @@ describe('choosing frames', () => {
     expect(frameIndices({ times: [0, 1, 2, 3, 4] }, { fromSec: 1, toSec: 3 })).toEqual([1, 2, 3]);
   });
 });
+
+it('a copy can take over a spare copy, or leave one of another size alone', () => {
+  const greyPicture = (level, side) => {
+    const canvas = new Canvas({ width: side, height: side });
+    canvas.fill(() => [level, level, level]);
+    return canvas.picture();
+  };
+  const levelOf = (picture) => picture.luma(wholeFrame(picture), { width: 1, height: 1 }).data[0];
+  const [sameSize, smaller] = [greyPicture(10, 8).copy(), greyPicture(10, 4).copy()];
+  const copies = [sameSize, smaller].map((spare) => greyPicture(200, 8).copy(spare));
+  expect([...copies, sameSize, smaller].map(levelOf)).toEqual([200, 200, 200, 10]);
+});

@@ -69,8 +69,12 @@ export class YuvPicture implements Picture {
     return out;
   }
 
-  copy(): Picture {
-    return new YuvPicture({ ...this.frame, bytes: this.frame.bytes.slice() });
+  copy(spare?: Picture): Picture {
+    const { length } = this.frame.bytes;
+    const fits = spare instanceof YuvPicture && spare.frame.bytes.length === length;
+    const bytes = fits ? spare.frame.bytes : new Uint8Array(length);
+    bytes.set(this.frame.bytes);
+    return new YuvPicture({ ...this.frame, bytes });
   }
 
   private resample(

@@ -32,8 +32,11 @@ export interface Picture extends Size {
   chroma(box: Box, size: Size): { u: Plane; v: Plane };
   /** Interleaved red, green and blue from 0 to 1, black outside the frame: what models take. */
   rgb(box: TurnedBox, size: Size): Float32Array;
-  /** A picture that outlives its turn of the loop. It holds the whole frame, so keep few. */
-  copy(): Picture;
+  /**
+   * A picture that outlives its turn of the loop. It holds the whole frame, so keep few, and pass an earlier
+   * copy that is no longer needed as `spare` to take over its memory.
+   */
+  copy(spare?: Picture): Picture;
 }
 
 export interface Frame {

@@ -55,9 +55,12 @@ function medianOfFive([a, b, c, d, e]: Uint8Array[]): Uint8Array {
 }
 
 /** Each pixel's difference in brightness and colour, capped at 255. */
-export function changeFrom(still: View, { width, height, y, u, v }: View): Uint8Array {
+export function changeFrom(
+  still: View,
+  { width, height, y, u, v }: View,
+  change: Uint8Array = new Uint8Array(y.length),
+): Uint8Array {
   const { y: stillY, u: stillU, v: stillV } = still;
-  const change = new Uint8Array(y.length);
   for (let row = 0, cell = 0; row < height; row += 2) {
     for (let i = row * width, end = i + width; i < end; i += 2, cell++) {
       const colour = COLOUR_WEIGHT * (gap(u[cell], stillU[cell]) + gap(v[cell], stillV[cell]));

@@ -1,4 +1,4 @@
-import type { Box } from '../../frames/types';
+import type { Box, Size } from '../../frames/types';
 import { clamp, distance } from '../../maths/geometry';
 import { type Backdrop, boxInView, changeFrom, type View } from './backdrop';
 import type { Sighting } from './hoop';
@@ -38,47 +38,52 @@ interface Movement {
   moved: number[];
 }
 
-let sums = new Int32Array(0);
+/** Used again from frame to frame: fresh buffers pile up faster than they are collected. */
+let scratch: Movement | undefined;
+
+function blankMovement({ width, height }: Size): Movement {
+  if (scratch?.width !== width || scratch.height !== height) {
+    const [change, weights] = [new Uint8Array(width * height), new Uint8Array(width * height)];
+    scratch = { width, height, change, weights, sums: new Int32Array((width + 1) * (height + 1)), moved: [] };
+  }
+  return { ...scratch, weights: scratch.weights.fill(0), moved: [] };
+}
+
+function sumWeights({ width, height, weights, sums }: Movement): void {
+  const stride = width + 1;
+  for (let row = 0; row < height; row++) {
+    for (let column = 0, total = 0, at = (row + 1) * stride + 1; column < width; column++, at++) {
+      total += weights[row * width + column];
+      sums[at] = sums[at - stride] + total;
+    }
+  }
+}
 
 function movementIn(view: View, backdrop: Backdrop, within: Box): Movement {
-  const { width, height } = view;
+  const movement = blankMovement(view);
+  const { width, height, change, weights, moved } = movement;
   const { tolerance } = backdrop;
-  const change = changeFrom(backdrop, view);
-  const weights = new Uint8Array(width * height);
-  const moved: number[] = [];
-  const [left, right] = [
-    Math.max(0, Math.ceil(within.x)),
-    Math.min(width, Math.floor(within.x + within.width)),
-  ];
-  const [top, bottom] = [
-    Math.max(0, Math.ceil(within.y)),
-    Math.min(height, Math.floor(within.y + within.height)),
-  ];
-  for (let row = top; row < bottom; row++) {
+  changeFrom(backdrop, view, change);
+  const left = Math.max(0, Math.ceil(within.x));
+  const right = Math.min(width, Math.floor(within.x + within.width));
+  const bottom = Math.min(height, Math.floor(within.y + within.height));
+  for (let row = Math.max(0, Math.ceil(within.y)); row < bottom; row++) {
     for (let i = row * width + left, end = row * width + right; i < end; i++) {
       if (change[i] <= tolerance[i]) continue;
       weights[i] = Math.min(SOLID, (SOLID * (change[i] - tolerance[i])) / tolerance[i]);
       if (weights[i] >= SOLID / 2) moved.push(i);
     }
   }
-  const stride = width + 1;
-  if (sums.length !== stride * (height + 1)) sums = new Int32Array(stride * (height + 1));
-  const table = sums;
-  for (let row = 0; row < height && moved.length > 0; row++) {
-    for (let column = 0, total = 0, at = (row + 1) * stride + 1; column < width; column++, at++) {
-      total += weights[row * width + column];
-      table[at] = table[at - stride] + total;
-    }
-  }
-  return { width, height, change, weights, sums: table, moved };
+  if (moved.length > 0) sumWeights(movement);
+  return movement;
 }
 
-function weightAround({ width, height, sums: table }: Movement, x: number, y: number, reach: number): number {
+function weightAround({ width, height, sums }: Movement, x: number, y: number, reach: number): number {
   const left = Math.max(0, x - reach);
   const right = Math.min(width, x + reach + 1);
   const top = Math.max(0, y - reach) * (width + 1);
   const bottom = Math.min(height, y + reach + 1) * (width + 1);
-  return table[bottom + right] - table[bottom + left] - table[top + right] + table[top + left];
+  return sums[bottom + right] - sums[bottom + left] - sums[top + right] + sums[top + left];
 }
 
 /** Every place and width where a moving core stands in still surroundings. */

@@ -32,14 +32,17 @@ function shrunk(picture: Picture): Picture {
 
 /** The last few seconds of the clip, so that a shot's release can be looked at without decoding it again. */
 export class RecentPictures {
-  snapshots: Snapshot[] = [];
+  readonly snapshots: Snapshot[] = [];
 
   add(frame: Picture, { centre, width }: Hoop, timeSec: number): void {
     if (timeSec - (this.snapshots.at(-1)?.timeSec ?? -Infinity) < EVERY_SEC) return;
-    const picture = Math.max(frame.width, frame.height) > MAX_SIDE ? shrunk(frame) : frame.copy();
+    const spare =
+      timeSec - (this.snapshots.at(0)?.timeSec ?? timeSec) > KEPT_SEC ? this.snapshots.shift() : undefined;
+    const picture =
+      Math.max(frame.width, frame.height) > MAX_SIDE ? shrunk(frame) : frame.copy(spare?.picture);
     const scale = picture.width / frame.width;
     const hoop = { centre: { x: centre.x * scale, y: centre.y * scale }, width: width * scale };
-    this.snapshots = this.snapshots.filter((kept) => timeSec - kept.timeSec <= KEPT_SEC);
+
     this.snapshots.push({ timeSec, picture, hoop });
   }
 }
