@@ -71,7 +71,7 @@ function delayOf(descent: Arc): number {
   const runUpSec = touch.timeSec - runUp.timeSec;
   const meanSpeed = runUpSec > 0 ? (touch.y - runUp.y) / runUpSec : 0;
   const touchSpeed = meanSpeed + Math.min(meanSpeed, (GRAVITY * runUpSec) / 2);
-  const speedAt = (y: number): number => Math.sqrt(touchSpeed ** 2 + 2 * GRAVITY * (y - touchY));
+  const speedAt = (y: number): number => Math.sqrt(touchSpeed ** 2 + 2 * GRAVITY * Math.max(0, y - touchY));
   return exit.timeSec - entry.timeSec - (speedAt(exit.y) - speedAt(entry.y)) / GRAVITY;
 }
 
