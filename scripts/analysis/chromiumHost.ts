@@ -3,13 +3,25 @@ import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pathToFileURL } from 'node:url';
 import { type Browser, chromium, type Page } from 'playwright-core';
-import type { FileKey, PageFiles, PageMessage, PageResult, PageTask } from '@/analysis/protocol';
+import type {
+  FileKey,
+  PageFiles,
+  PageMessage,
+  PageResult,
+  PageTask,
+  StartMessage,
+} from '@/analysis/protocol';
 import { type PageHost, supervise, type Supervision } from '@/services/analyser/supervise';
 import { chromiumPath, QUIET_CHROMIUM_ARGS } from '../chromium';
 import { ASSET_KEYS, assetPath, PAGE_PATH } from './assets';
 
-/** `file` is how Android reads, by ranges of `file:` URLs. `messages` is how iOS does, through its host. */
-export type Transport = 'file' | 'messages';
+/**
+ * How the page gets its bytes: `blobs` as on web, `file` ranges as on Android, or `messages` as on iOS. Only
+ * `blobs` suits long clips here, because Chromium keeps what the other two carry for its DevTools client.
+ */
+export type Transport = 'blobs' | 'file' | 'messages';
+
+const FILE_KEYS: FileKey[] = ['clip', ...ASSET_KEYS];
 
 /** The origin that the page is given on iOS. Nothing is served there. */
 const PHONE_ORIGIN = 'https://localhost/';
@@ -20,10 +32,13 @@ export const launchChromium = (extraArgs = ['--allow-file-access-from-files']): 
     args: [...QUIET_CHROMIUM_ARGS, '--disable-gpu', ...extraArgs],
   });
 
+const pathFor = (key: FileKey, clipPath: string): string =>
+  key === 'clip' ? resolve(clipPath) : assetPath(key);
+
 /** The files of one analysis as a host on this computer offers them. */
 export function localFiles(clipPath: string, transport: Transport): Omit<PageHost, 'open'> {
-  const pathOf = (key: FileKey): string => (key === 'clip' ? resolve(clipPath) : assetPath(key));
-  const entries = (['clip', ...ASSET_KEYS] as const).map((key) => [
+  const pathOf = (key: FileKey): string => pathFor(key, clipPath);
+  const entries = FILE_KEYS.map((key) => [
     key,
     {
       size: statSync(pathOf(key)).size,
@@ -46,11 +61,26 @@ async function load(
   await page.exposeFunction('tellHost', (text: string) => onMessage(JSON.parse(text)));
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => tellHost(text) }');
   if (transport === 'messages') await page.route(PHONE_ORIGIN, (route) => route.fulfill({ path: PAGE_PATH }));
-  await page.goto(transport === 'file' ? pathToFileURL(PAGE_PATH).href : PHONE_ORIGIN);
+  await page.goto(transport === 'messages' ? PHONE_ORIGIN : pathToFileURL(PAGE_PATH).href);
+}
+
+/** A file picker is the one way to hand a page files without copying them. */
+async function startWithBlobs(page: Page, start: StartMessage, clipPath: string): Promise<void> {
+  const picker = await page.evaluateHandle(() =>
+    Object.assign(document.createElement('input'), { type: 'file', multiple: true }),
+  );
+  await picker.setInputFiles(FILE_KEYS.map((key) => pathFor(key, clipPath)));
+  await picker.evaluate(
+    ({ files }, { keys, data }) => {
+      keys.forEach((key, i) => (data.files[key].blob = files?.[i]));
+      dispatchEvent(new MessageEvent('message', { data }));
+    },
+    { keys: FILE_KEYS, data: start },
+  );
 }
 
 /** Plays react-native-webview's part, so the page runs here just as it does on a phone. */
-export function chromiumHost(browser: Browser, clipPath: string, transport: Transport = 'file'): PageHost {
+export function chromiumHost(browser: Browser, clipPath: string, transport: Transport = 'blobs'): PageHost {
   const target = transport === 'file' ? 'document' : 'window';
   return {
     ...localFiles(clipPath, transport),
@@ -61,6 +91,9 @@ export function chromiumHost(browser: Browser, clipPath: string, transport: Tran
       withPage((page) => load(page, transport, onMessage));
       return {
         send(message) {
+          if (transport === 'blobs' && message.type === 'start') {
+            return withPage((page) => startWithBlobs(page, message, clipPath));
+          }
           const event = `new MessageEvent('message', ${JSON.stringify({ data: JSON.stringify(message) })})`;
           withPage((page) => page.evaluate(`${target}.dispatchEvent(${event})`));
         },
