@@ -233,6 +233,8 @@ export function paintedRun(scene: RunScene): DrillContext {
     async *frames(indices) {
       for await (const frame of painted.frames(indices)) {
         const picture = scene.slide ? slid(frame.picture, scene.slide(frame.timeSec)) : frame.picture;
+        // Each painted picture has a buffer of its own, so it serves as its own copy.
+        picture.copy = () => picture;
         shown.set(picture, shownSec(frame.timeSec));
         yield { ...frame, picture };
       }
@@ -245,7 +247,7 @@ export function paintedRun(scene: RunScene): DrillContext {
     clip,
     marks: { markers: [first, second] },
     people: peopleIn(scene, lens, (picture) => shown.get(picture) ?? 0),
-    loadModel: () => Promise.reject(new Error('Painted runs have no models')),
+    loadModel: async () => () => Promise.reject(new Error('Painted runs have no models')),
     onProgress: () => undefined,
   };
 }

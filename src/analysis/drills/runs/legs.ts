@@ -1,7 +1,7 @@
 import { bisector, greatest, pairs, sum } from 'd3-array';
 import { clamp, lerp } from '../../maths/geometry';
 import { type Mover, solidityOf } from './movers';
-import type { Path } from './paths';
+import { type Path, UNBROKEN_SEC } from './paths';
 
 /** A stretch of one person's path in one direction. */
 export interface Leg {
@@ -22,7 +22,7 @@ const SPEED_SPAN_SEC = 0.15;
 const MIN_LEG_M = 1.2;
 /** Leaves and flicker can be chained into a path too, but not one of solid sightings that follow closely. */
 const MIN_SEEN_SHARE = 0.4;
-const UNBROKEN_SEC = 0.15;
+
 /** An outline that is leaving the frame's edge, or fading in, seems still for less time than this. */
 const MIN_REST_SEC = 0.1;
 

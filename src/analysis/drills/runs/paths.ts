@@ -6,10 +6,15 @@ export type Path = Mover[];
 
 /** A runner may be lost for this long, behind someone or against a wall of their own colour. */
 const MAX_GAP_SEC = 0.45;
+/** Sightings closer than this have no missed look between them. Skipping looks must not hide a jolt for free. */
+export const UNBROKEN_SEC = 0.18;
+const UNSEEN_COST_PER_SEC = 10;
 /** Above any sprinter, with room for a course that was laid out short. */
 const MAX_SPEED_MPS = 16;
 /** Above a brisk walk. */
-const RUNNING_MPS = 2;
+export const RUNNING_MPS = 2;
+/** Under the slowest walk. */
+const STANDING_MPS = 0.35;
 /** How far the speed between sightings wavers as limbs swing, and how hard a person can change it. */
 const SPEED_WAVER_MPS = 2;
 const HARD_ACCELERATION_MPS2 = 8;
@@ -17,7 +22,8 @@ const HARD_ACCELERATION_MPS2 = 8;
 const SAME_LOOK = 25;
 /** A perfect likeness earns 1. The sprint must be kept, and a moment merged with a stranger costs little. */
 const CORE_REWARD = 10;
-const STRANGER_COST = 0.2;
+const STRANGER_COST = 0.1;
+const WORTH = { standing: 0.4, walking: 0.05 };
 /** The fastest few people are enough: the athlete is among them. */
 const MAX_PATHS = 5;
 
@@ -28,6 +34,9 @@ interface Step {
   score: number;
   previous?: Step;
 }
+
+const unseenCost = (from: Mover, to: Mover): number =>
+  Math.max(0, to.timeSec - from.timeSec - UNBROKEN_SEC) * UNSEEN_COST_PER_SEC;
 
 function extend(step: Step, earlier: Step[]): Step {
   let best = step;
@@ -51,7 +60,7 @@ function bestPath(frames: Mover[][], reward: (mover: Mover, speedMps: number) =>
         const speedMps = (to.alongM - from.alongM) / (to.timeSec - from.timeSec);
         if (!(Math.abs(speedMps) <= MAX_SPEED_MPS)) return [];
         return extend(
-          { from, to, speedMps, score: reward(to, Math.abs(speedMps)) },
+          { from, to, speedMps, score: reward(to, Math.abs(speedMps)) - unseenCost(from, to) },
           arriving.get(from) ?? [],
         );
       });
@@ -66,6 +75,12 @@ function bestPath(frames: Mover[][], reward: (mover: Mover, speedMps: number) =>
   return path;
 }
 
+/** Running and waiting make up a drill. Walking earns too little to lure a path onto a passer-by. */
+function worthOf(speedMps: number): number {
+  if (speedMps < STANDING_MPS) return WORTH.standing;
+  return Math.max(WORTH.walking, speedMps / RUNNING_MPS - 1);
+}
+
 /** Finds the fastest stretch of movement, then follows whoever looks like that before and after it. */
 function fastestPerson(frames: Mover[][]): Path {
   const sprint = bestPath(frames, (mover, speedMps) => solidityOf(mover) * (speedMps / RUNNING_MPS) - 1);
@@ -74,10 +89,11 @@ function fastestPerson(frames: Mover[][]): Path {
   const core = new Set(sprint.slice(third, sprint.length - third));
   const look = [0, 1, 2].map((channel) => median(core, (mover) => mover.look[channel]) ?? 0);
   const areaM2 = median(core, (mover) => mover.areaM2) ?? 0;
-  return bestPath(frames, (mover) => {
+  return bestPath(frames, (mover, speedMps) => {
     if (core.has(mover)) return CORE_REWARD;
     const unlike = Math.hypot(...look.map((level, channel) => level - mover.look[channel])) / SAME_LOOK;
-    return Math.min(1, mover.areaM2 / areaM2) / (1 + unlike ** 2) - STRANGER_COST;
+    const likeness = Math.min(1, mover.areaM2 / areaM2) / (1 + unlike ** 2) - STRANGER_COST;
+    return likeness * worthOf(speedMps);
   });
 }
 

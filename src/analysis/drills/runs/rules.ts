@@ -1,7 +1,7 @@
 import { max, sum } from 'd3-array';
 import { effortOf, type Leg, legsOf, passingSec, speedAt, turnBetween } from './legs';
 import type { Mover } from './movers';
-import type { Path } from './paths';
+import { type Path, RUNNING_MPS } from './paths';
 import type { RunRefusalCode } from './refusals';
 
 /** Places are metres from the first marker. */
@@ -48,6 +48,8 @@ const PERSPECTIVE_SLACK_M = 0.6;
 const CARRY_SEC = 0.15;
 /** Anyone on their way this soon after the clip opens was not seen to be still. */
 const MIN_WAIT_SEC = 0.15;
+/** From any fair set position, the line is reached sooner than this. */
+const MIN_APPROACH_SEC = 0.5;
 /** A longer stop than this at a line ends the attempt. */
 const MAX_TURN_SEC = 1.5;
 
@@ -61,6 +63,17 @@ export interface Attempt {
 
 /** In the order that a run meets them: an attempt that fails later got further. */
 const FAULTS: RunRefusalCode[] = ['not_at_start', 'no_still_start', 'short_turn', 'finish_not_reached'];
+
+/**
+ * Someone who walks behind a waiting athlete merges with them, so the survey sees a walk up to the line.
+ * Such a leg is cut at the line, and the close look decides whether the start was still.
+ */
+function withoutApproach({ startM }: RunRules, leg: Leg): Leg {
+  const lineSec = passingSec(leg, startM);
+  if (lineSec === undefined || lineSec - leg.from.timeSec < MIN_APPROACH_SEC) return leg;
+  if (Math.abs(speedAt(leg.path, lineSec)) > RUNNING_MPS) return leg;
+  return { ...leg, from: leg.path.findLast(({ timeSec }) => timeSec <= lineSec) ?? leg.from };
+}
 
 function startFault(rules: RunRules, leg: Leg, openingSec: number): RunRefusalCode | undefined {
   if (rules.turns === 0 && leg.direction < 0) return 'not_at_start';
@@ -78,7 +91,7 @@ function roughFinishSec(leg: Leg, lineM: number): number | undefined {
 }
 
 function attemptFrom(rules: RunRules, following: Leg[], openingSec: number): Attempt {
-  const legs = following.slice(0, 1);
+  const legs = [withoutApproach(rules, following[0])];
   for (const leg of following.slice(1, rules.turns + 1)) {
     const last = legs[legs.length - 1];
     if (leg.direction === last.direction || leg.from.timeSec - last.to.timeSec > MAX_TURN_SEC) break;

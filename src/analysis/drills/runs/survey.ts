@@ -6,8 +6,8 @@ import { type Mover, moverFinder } from './movers';
 import { foregroundOf, sceneryOf } from './scenery';
 import { gridOver, readView, type View } from './view';
 
-/** A sprinter covers about one body width between looks at this rate. */
-const SURVEY_HZ = 15;
+/** A sprinter covers under a metre between looks at this rate, which is enough to keep hold of them. */
+const SURVEY_HZ = 10;
 /** A trunk is five cells wide. */
 const CELLS_PER_M = 16;
 /** The strip reaches this far past the cones, and this high: well over a head, in case the course is short. */

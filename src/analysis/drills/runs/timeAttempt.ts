@@ -9,11 +9,11 @@ import type { Course } from './course';
 import { type Crossing, crossingOf, runnerOf, watchFinish } from './finish';
 import { type Leg, passingSec } from './legs';
 import { type Lines, linesIn } from './lines';
-import { onsetOf } from './onset';
+
 import { stageOf } from './progress';
 import { refusal } from './refusals';
 import { type Attempt, MAX_TURN_GAP_M, type RunRules } from './rules';
-import { watchStart } from './start';
+import { findStart } from './start';
 import { driftDuring, driftSinceMarking } from './steadiness';
 import type { Survey } from './survey';
 
@@ -103,15 +103,20 @@ export async function timeAttempt(scene: Scene, attempt: Attempt): Promise<Timed
   );
   const runner = runnerOf(lines, sightings);
   const { heightM = HUMAN_HEIGHT_M.typical, behindM = 0, seemsBehindM = 0 } = runner ?? {};
-  const start = await watchStart(stageOf(context, FINISH_SHARE, 1), scene.course, first, heightM);
-  if (!runner && !start.posed) throw refusal('no_athlete');
-  const onset = onsetOf(start.travel, start.setSec);
+  const { onset, hips, posed } = await findStart(
+    stageOf(context, FINISH_SHARE, 1),
+    scene.course,
+    first,
+    heightM,
+  );
+  if (!runner && !posed) throw refusal('no_athlete');
+
   if (!onset) throw refusal('no_still_start');
   const turnGapM = turnGapOf(scene, lines, attempt, behindM);
   if (turnGapM > MAX_TURN_GAP_M) throw refusal('short_turn');
 
   // With no cone on a shuttle's middle line, the athlete who straddles it shows where it is.
-  const hipsM = lines.course.placeOf(start.hips, behindM).alongM;
+  const hipsM = lines.course.placeOf(hips, behindM).alongM;
   const lineM = lines.finishM ?? hipsM;
   const finish = crossingOf(lines.course, sightings, { lineM, behindM }) ?? outlineCrossing(last, lineM);
   if (finish.atSec > (context.clip.times.at(-1) ?? 0)) throw refusal('finish_not_reached');

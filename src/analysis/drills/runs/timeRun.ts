@@ -34,7 +34,11 @@ export async function timeRun(context: DrillContext, rules: RunRules): Promise<T
   const { clip, marks } = context;
   if (!marks.markers) throw new Error('A run needs two markers');
   const course = courseBetween(marks.markers, rules.lengthM, clip);
-  const survey = await surveyCourse(stageOf(context, 0, SURVEY_SHARE), course);
+  // The model is fetched and compiled while the survey waits on the decoder.
+  const [survey] = await Promise.all([
+    surveyCourse(stageOf(context, 0, SURVEY_SHARE), course),
+    context.loadModel('poseFull'),
+  ]);
   const attempts = attemptsOn(rules, pathsOf(survey.movers), clip.times[0])
     .filter(({ outcome }, rank) => rank === 0 || !('fault' in outcome))
     .slice(0, MAX_CLOSE_LOOKS);

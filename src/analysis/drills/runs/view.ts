@@ -1,6 +1,5 @@
 import type { Point } from '../../contract';
 import type { Box, Picture, Size } from '../../frames/types';
-import { clamp } from '../../maths/geometry';
 
 /** A box of the frame, resampled to square cells of a fixed size in metres. */
 export interface Grid extends Size {
@@ -55,6 +54,3 @@ export function unlikeness(a: View, b: View, cell: number): number {
   const colour = Math.abs(a[1][cell] - b[1][cell]) + Math.abs(a[2][cell] - b[2][cell]);
   return Math.abs(a[0][cell] - b[0][cell]) + COLOUR_WEIGHT * colour;
 }
-
-/** From 0 at a threshold to 1 at twice it. */
-export const shareOver = (value: number, threshold: number): number => clamp(value / threshold - 1, 0, 1);
