@@ -34,7 +34,6 @@ export function scriptedPlay(script: BallScript, filming: Filming = {}): Play {
   const stances = steadyTimes(script.nowSec, 1).map((timeSec) => ({
     timeSec,
     x: 640,
-    hipY: 400,
     floorY,
     height: 500,
   }));

@@ -9,11 +9,12 @@ export interface Stance {
   timeSec: number;
   /** Halfway between the hips. */
   x: number;
-  hipY: number;
   /** The sole of the lower foot. */
   floorY: number;
   /** As if standing straight. */
   height: number;
+  /** Between sightings of a moving athlete: how far to either side of `x` they may really be. */
+  leeway?: number;
 }
 
 /** Shoulder to ankle, as a share of standing height. */
@@ -33,7 +34,7 @@ export function stanceOf({ landmarks }: Pose, timeSec: number): Stance {
     distance(at(`${side}Hip`), at(`${side}Knee`)) + distance(at(`${side}Knee`), at(`${side}Ankle`));
   const height = (trunk + Math.max(leg('left'), leg('right'))) / TRUNK_AND_LEG_SHARE;
   const lowest = max([at('leftHeel'), at('rightHeel'), at('leftToe'), at('rightToe')], ({ y }) => y) ?? 0;
-  return { timeSec, x: hips.x, hipY: hips.y, floorY: lowest + SOLE_DEPTH * height, height };
+  return { timeSec, x: hips.x, floorY: lowest + SOLE_DEPTH * height, height };
 }
 
 const byTime = bisector((stance: Stance) => stance.timeSec);
@@ -58,12 +59,12 @@ export function stanceAt(stances: Stance[], timeSec: number): Stance | undefined
     return near && { ...near, timeSec };
   }
   const share = (timeSec - before.timeSec) / (after.timeSec - before.timeSec);
-  const between = (key: keyof Stance): number => lerp(before[key], after[key], share);
+  const between = (key: 'x' | 'floorY' | 'height'): number => lerp(before[key], after[key], share);
   return {
     timeSec,
     x: between('x'),
-    hipY: between('hipY'),
     floorY: between('floorY'),
     height: between('height'),
+    leeway: Math.abs(after.x - before.x) * Math.min(share, 1 - share),
   };
 }

@@ -24,10 +24,15 @@ export interface Survey {
 
 const SURVEY_HZ = 5;
 /** The pose model finds its person again after a move of this many body heights. */
-const STEP_BETWEEN_POSES = 0.12;
+const STEP_BETWEEN_POSES = 0.18;
 const MAX_POSE_GAP_SEC = 1.2;
 /** A search for a lost athlete is repeated at once, then less often, down to this. */
 const MAX_SEARCH_GAP_SEC = 0.8;
+/**
+ * Model runs allowed at the start, and for each second of the clip. An athlete who never stops running is
+ * then placed less often, instead of the analysis taking three times as long.
+ */
+const RUNS = { atStart: 130, perSec: 2.2 };
 const MIN_PRESENCE = 0.5;
 const MIN_PERSON_SCORE = 0.3;
 /** Which crop shows the detector a ball best differs by scene, so looks take these in turn: body heights wide, and up from the floor. */
@@ -69,13 +74,15 @@ class Surveyor implements Survey {
   private crop: TurnedBox | undefined;
   private readonly dueSec = { pose: -Infinity, look: -Infinity };
   private readonly tally = { looks: 0, inPlay: 0, misses: 0, withOther: 0, searches: 0 };
+  private runsLeft = RUNS.atStart;
 
   constructor(private readonly context: DrillContext) {}
 
   async visit(frame: Frame): Promise<void> {
     const { timeSec } = frame;
+    this.runsLeft = Math.min(RUNS.atStart, this.runsLeft + RUNS.perSec / SURVEY_HZ);
     const lookIsDue = this.crop && timeSec >= this.dueSec.look;
-    if (timeSec < this.dueSec.pose && !lookIsDue) return;
+    if (this.runsLeft < 0 || (timeSec < this.dueSec.pose && !lookIsDue)) return;
     const pose = (await this.poseIn(frame, this.crop)) ?? (await this.search(frame));
     this.crop = pose?.nextCrop;
     if (!pose) {
@@ -89,21 +96,24 @@ class Surveyor implements Survey {
     if (timeSec >= this.dueSec.look) await this.lookForBall(frame, pose, stance);
   }
 
-  private poseGapSec({ timeSec, x, hipY, height }: Stance): number {
+  private poseGapSec({ timeSec, x, floorY, height }: Stance): number {
     const last = this.stances.at(-1);
     if (!last) return 0;
     const elapsedSec = timeSec - last.timeSec;
-    const speed = Math.hypot(x - last.x, hipY - last.hipY) / height / elapsedSec;
+    const speed = Math.hypot(x - last.x, floorY - last.floorY) / height / elapsedSec;
     return clamp(STEP_BETWEEN_POSES / speed, 0, Math.min(2 * elapsedSec, MAX_POSE_GAP_SEC));
   }
 
   private async detect({ picture }: Frame, crop: Box): Promise<Objects> {
+    this.runsLeft--;
     return findObjects(await this.context.loadModel('objectDetector'), picture, crop);
   }
 
   private async poseIn({ picture }: Frame, crop: TurnedBox | undefined): Promise<Pose | undefined> {
-    const pose = crop && (await this.context.people.pose(picture, { ...crop, angle: 0 }, 'lite'));
-    return pose && pose.presence >= MIN_PRESENCE ? pose : undefined;
+    if (!crop) return undefined;
+    this.runsLeft--;
+    const pose = await this.context.people.pose(picture, { ...crop, angle: 0 }, 'lite');
+    return pose.presence >= MIN_PRESENCE ? pose : undefined;
   }
 
   /** The person most like the one last followed, or else the most prominent. */
@@ -136,7 +146,8 @@ class Surveyor implements Survey {
     if (inPlay) this.followHolder(inPlay, people.filter(isSure), stance);
     else if (tally.misses % LOOKS_PER_PERSON === 0) await this.tryOthers(frame, stance);
 
-    const isSettled = tally.inPlay >= ENOUGH.sightings && tally.misses < LOOKS_PER_PERSON;
+    const isSettled =
+      tally.inPlay >= ENOUGH.sightings && (tally.misses < LOOKS_PER_PERSON || this.runsLeft < 1);
     const gapSec = isSettled ? LOOK_GAP_SEC.settled : tally.looks < ENOUGH.looks ? 0 : LOOK_GAP_SEC.hunting;
     this.dueSec.look = frame.timeSec + (tally.withOther > 0 ? 0 : gapSec);
   }

@@ -12,7 +12,7 @@ import { coloursOf, type DiscInView, likeness, type Palette, paletteFor } from '
 import { roundness, settled } from './discs';
 import { bestPath, type Candidate } from './path';
 import { changeAt } from './traits';
-import { toFrame, type View, viewAround } from './view';
+import { toFrame, type View, viewAround, viewMemory } from './view';
 
 /** Six frames a bounce at the fastest dribbling. */
 const TRACKING_HZ = 30;
@@ -20,7 +20,7 @@ const TRACKING_HZ = 30;
 const STRETCH_SEC = 8;
 /** The ball's looks are learned again this often, and whenever it is found in less than this share of a stretch. */
 const RELEARN_SEC = 20;
-const MIN_FOUND_SHARE = 0.7;
+const MIN_FOUND_SHARE = 0.6;
 /** Per group of examples: enough to cover spin and blur. */
 const MAX_EXAMPLES = 20;
 /** Sightings less like the typical one than this are shoes, faces or another ball. */
@@ -84,7 +84,7 @@ function pathThrough(views: View[], appearance: Appearance, radius: number): Spo
   return unbrokenRuns(bestPath(frames), MOVE_SEC).filter(looksLikeBall).flat();
 }
 
-/** Evenly spaced spots where the ball was moving. */
+/** Copies of evenly spaced spots where the ball was moving. */
 function examplesFrom(path: Spot[]): DiscInView[] {
   const moving = path.filter((spot, i) =>
     [path[i - 1], path[i + 1]].every((other) => {
@@ -93,20 +93,25 @@ function examplesFrom(path: Spot[]): DiscInView[] {
     }),
   );
   const stride = Math.ceil(moving.length / MAX_EXAMPLES);
-  return moving.filter((_, i) => i % stride === 0).map(({ view, disc }) => ({ view, disc }));
+  return moving.filter((_, i) => i % stride === 0).map(({ view, disc }) => structuredClone({ view, disc }));
 }
 
-/** The athlete's surroundings in every frame, a stretch at a time. */
+/** The athlete's surroundings in every frame, a stretch at a time. Each stretch overwrites the last. */
 async function* stretchesOf({ clip, onProgress }: DrillContext, stances: Stance[]): AsyncGenerator<View[]> {
   const indices = frameIndices(clip, { maxHz: TRACKING_HZ }).filter((index) =>
     stanceAt(stances, clip.times[index]),
   );
   const endSec = clip.times[indices.at(-1) ?? 0];
   let stretch: { view: View; timeSec: number; change: number }[] = [];
+  const memories: Uint8Array[] = [];
   let previous: Plane | undefined;
   for await (const { index, timeSec, picture } of clip.frames(indices)) {
     const small = picture.luma(wholeFrame(picture), sizeWithin(picture, 96));
-    const view = viewAround(picture, stanceAt(stances, timeSec) as Stance);
+    const view = viewAround(
+      picture,
+      stanceAt(stances, timeSec) as Stance,
+      (memories[stretch.length] ??= viewMemory()),
+    );
     stretch.push({ view, timeSec, change: previous ? changeBetween(previous, small) : Infinity });
     previous = small;
     onProgress(index / clip.times.length);
@@ -140,8 +145,11 @@ export async function trackBall(
     let path = pathThrough(views, current ?? relearn(), radius);
     // The detector sees mostly a slow, sharp ball in one light. A first path adds the fast, blurred one.
     const isRough = followed.length === 0 || path.length < MIN_FOUND_SHARE * views.length;
-    followed = examplesFrom(path);
-    if (isRough) path = pathThrough(views, relearn(), radius);
+    const examples = examplesFrom(path);
+    if (examples.length > 0) {
+      followed = examples;
+      if (isRough) path = pathThrough(views, relearn(), radius);
+    }
     fixes.push(...path.map(({ timeSec, x, y, width }) => ({ timeSec, x, y, width })));
   }
   return fixes;

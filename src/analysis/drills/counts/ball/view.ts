@@ -6,6 +6,8 @@ import type { Stance } from '../athlete';
 export const VIEW_BODY_HEIGHT = 88;
 /** In body heights: an arm's reach to each side, a header above, and a ball on the floor nearer the lens. */
 const REACH = { side: 0.8, above: 1.35, below: 0.3 };
+/** In body heights: the most that a view is widened on each side for an athlete on the move. */
+const MAX_LEEWAY = 0.4;
 /** In view pixels. The frame's edge repeats this far, so that a ball half out of it is still found. */
 const BORDER = 12;
 
@@ -26,19 +28,34 @@ export interface Disc extends Point {
   radius: number;
 }
 
-export function viewAround(picture: Picture, stance: Stance): View {
+/** Room for any view's three planes. */
+export const viewMemory = (): Uint8Array =>
+  new Uint8Array(
+    3 *
+      Math.ceil(2 * (REACH.side + MAX_LEEWAY) * VIEW_BODY_HEIGHT) *
+      Math.ceil((REACH.above + REACH.below) * VIEW_BODY_HEIGHT),
+  );
+
+/** Overwrites any view that was made in the same `memory`. */
+export function viewAround(picture: Picture, stance: Stance, memory = viewMemory()): View {
   const step = stance.height / VIEW_BODY_HEIGHT;
   const span = (from: number, to: number, limit: number): [number, number] => {
     const start = Math.max(from, -BORDER * step);
     return [start, Math.max(1, Math.round((Math.min(to, limit + BORDER * step) - start) / step))];
   };
-  const { x: centre, floorY, height: body } = stance;
-  const [x, width] = span(centre - REACH.side * body, centre + REACH.side * body, picture.width);
+  const { x: centre, floorY, height: body, leeway = 0 } = stance;
+  const side = REACH.side * body + Math.min(leeway, MAX_LEEWAY * body);
+  const [x, width] = span(centre - side, centre + side, picture.width);
   const [y, height] = span(floorY - REACH.above * body, floorY + REACH.below * body, picture.height);
   const box = { x, y, width: width * step, height: height * step };
   const size = { width, height };
-  const { u, v } = picture.chroma(box, size);
-  return { ...size, stance, origin: { x, y }, step, y: picture.luma(box, size).data, u: u.data, v: v.data };
+  const area = width * height;
+  const [light, u, v] = [0, 1, 2].map((plane) => memory.subarray(plane * area, (plane + 1) * area));
+  const chroma = picture.chroma(box, size);
+  picture.luma(box, size, light);
+  u.set(chroma.u.data);
+  v.set(chroma.v.data);
+  return { ...size, stance, origin: { x, y }, step, y: light, u, v };
 }
 
 /** View coordinates name pixel centres. */
