@@ -20,6 +20,5 @@ export async function measureClip(request: AnalysisRequest, workbench: Workbench
     throw new Refusal('phone_turned', 'The phone was turned after the marks were placed. Place them again.');
   }
   const analyse = DRILL_ANALYSES[drill];
-  if (!analyse) throw new Refusal('unsupported', 'This drill cannot be measured yet.');
   return analyse({ ...workbench, marks: marksInPixels(marks, clip), people: peopleFrom(loadModel) });
 }
