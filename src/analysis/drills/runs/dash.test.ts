@@ -91,6 +91,20 @@ describe('a dash is timed to 0.03 s, above low confidence', () => {
       'as someone walks behind the start, the other way',
       dash({ figures: [athlete, passer(steady(0.2, -1.3))] }),
     ],
+    [
+      'as two people stroll past the finish',
+      dash({
+        figures: [
+          athlete,
+          passer(steady(8.6, 0.8)),
+          passer(steady(7.2, 1.5), { behindM: 4, shirt: [60, 60, 160] }),
+        ],
+      }),
+    ],
+    [
+      'as someone covers the start just as it comes',
+      dash({ figures: [athlete, passer(steady(-2.4, 1.2), { behindM: 1.6 })] }),
+    ],
     ['as someone walks behind the finish', dash({ figures: [athlete, passer(steady(15, -1.3))] })],
     ['with someone standing behind the start', dash({ figures: [athlete, passer(() => -1.2)] })],
     ['with someone standing behind the finish', dash({ figures: [athlete, passer(() => 11)] })],

@@ -1,4 +1,4 @@
-import { extent, least, mean, range } from 'd3-array';
+import { extent, mean, range, sum } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
 
 import { clamp, lerp } from '../../maths/geometry';
@@ -59,7 +59,12 @@ function fitPush(travel: Travel[], errorOf: (sample: Travel) => number): number 
       .sub(targets)
       .norm('frobenius');
   }
-  return least(range(firstSec + SEARCH_STEP_SEC, lastSec, SEARCH_STEP_SEC), misfitFrom) ?? firstSec;
+  const candidates = range(firstSec, lastSec + SEARCH_STEP_SEC / 2, SEARCH_STEP_SEC);
+  const misfits = candidates.map((startSec) => misfitFrom(startSec) + Number.EPSILON);
+  // Noisy travel fits a span of starts about equally well, so they are averaged by their likelihood.
+  const best = Math.min(...misfits);
+  const likelihoods = misfits.map((misfit) => (best / misfit) ** Math.max(1, travel.length - 3));
+  return sum(candidates, (startSec, i) => startSec * likelihoods[i]) / sum(likelihoods);
 }
 
 function paceAt(travel: Travel[], { timeSec, ahead }: Travel): number {

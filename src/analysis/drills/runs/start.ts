@@ -24,6 +24,9 @@ const LEAD_IN_SEC = 1.1;
 /** The athlete is picked out this long before it; earlier still if a passer-by was in the way. */
 const SET_BEFORE_SEC = [0.15, 0.5, 0.9];
 
+/** This long into a push, a body is still in its set shape. */
+const LATE_PICK_SEC = 0.25;
+
 export interface Start {
   /** Undefined when the athlete was not seen to be still. */
   onset?: Onset;
@@ -79,6 +82,7 @@ export async function findStart(
     head: course.pixelOf({ alongM, upM: topM }),
     hips: course.pixelOf({ alongM, upM: topM / 2 }),
   };
+  let start: Omit<Start, 'posed'> = { hips: outline.hips };
   let posed = false;
   for (const [setAt, picture] of setPictures) {
     const body = await bodyIn(people, picture, crop);
@@ -91,7 +95,9 @@ export async function findStart(
       travel.map(({ timeSec, ahead }) => ({ timeSec, ahead: forwards * ahead })),
       watchedSec[setAts[0]],
     );
-    if (onset) return { onset, hips, posed };
+    if (onset) start = { onset, hips };
+    // A pick made well after the start was not of the set position, so an earlier one is better.
+    if (onset && onset.startSec > watchedSec[setAt] - LATE_PICK_SEC) break;
   }
-  return { hips: outline.hips, posed };
+  return { ...start, posed };
 }
