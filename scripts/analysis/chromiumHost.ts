@@ -72,7 +72,7 @@ async function startWithBlobs(page: Page, start: StartMessage, clipPath: string)
   await picker.setInputFiles(FILE_KEYS.map((key) => pathFor(key, clipPath)));
   await picker.evaluate(
     ({ files }, { keys, data }) => {
-      keys.forEach((key, i) => (data.files[key].blob = files?.[i]));
+      keys.forEach((key, i) => Object.assign(data.files[key], { blob: files?.[i] }));
       dispatchEvent(new MessageEvent('message', { data }));
     },
     { keys: FILE_KEYS, data: start },
