@@ -15,6 +15,8 @@ const MAX_REACH = 2;
 const MIN_PRESENCE = 0.5;
 /** As a share of its side: a crop this far off makes the landmarks worth finding again. */
 const MAX_CROP_ERROR = 0.2;
+/** In a crop that is any tighter, the model shortens the legs to fit. */
+const MIN_CROP_SHARE = 0.87;
 
 export interface Leg {
   hip: Landmark;
@@ -65,7 +67,8 @@ export async function sight(people: People, still: Still, guess: TurnedBox): Pro
   let pose = await people.pose(still.picture, guess, 'full');
   const { nextCrop } = pose;
   const error = distance(centreOf(guess), centreOf(nextCrop)) + Math.abs(guess.width - nextCrop.width) / 2;
-  if (pose.presence >= MIN_PRESENCE && error > MAX_CROP_ERROR * nextCrop.width) {
+  const poor = error > MAX_CROP_ERROR * nextCrop.width || guess.width < MIN_CROP_SHARE * nextCrop.width;
+  if (pose.presence >= MIN_PRESENCE && poor) {
     pose = await people.pose(still.picture, nextCrop, 'full');
   }
   const sighting = sightingOf(pose, still.timeSec);

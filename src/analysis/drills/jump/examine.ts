@@ -15,7 +15,7 @@ import {
   sightBelow,
   stillAt,
   TAKEOFF,
-  toeFallSec,
+  fallSecTo,
 } from './stance';
 import { checkByToes, type End, isSure, timeBySole } from './timing';
 
@@ -39,8 +39,8 @@ const MAX_FLIGHT_SEC = 1.05;
 const MIN_GRAVITY_SHARE = 0.5;
 /** In body heights: drifting toward the camera moves the floor by less, so this is a box or a step. */
 const MAX_FLOOR_CHANGE = 0.2;
-/** Feet that are seen down for less than a frame may have been falling still when the clip ended. */
-const MIN_PLANTED_SEC = 0.03;
+/** Feet that seem down for less than this at the end of a clip may have been falling still. */
+const MIN_PLANTED_SEC = 0.08;
 /** The model gives dark or blurred feet 0.4, and feet that are behind something far less. */
 const MIN_VISIBILITY = 0.2;
 /** In body heights: the sole lies this far below the model's toe. */
@@ -49,6 +49,15 @@ const SOLE_ROOM = 0.02;
 const MIN_HIP_DROP = 0.08;
 
 export const flightSecOf = ({ takeoffSec, landingSec }: Jump): number => landingSec - takeoffSec;
+
+const bySoles = (...ends: End[]): boolean => ends.every(({ source }) => source === 'sole');
+
+function seenPlanted(flight: Flight, { side, stance, fromApexSec }: End): boolean {
+  const outermost = flight.stills[side === TAKEOFF ? 0 : flight.stills.length - 1];
+  return (
+    fromApexSec < fromApex(flight, stance) && fromApexSec + MIN_PLANTED_SEC <= fromApex(flight, outermost)
+  );
+}
 
 function feetInView({ stills, apex }: Flight, stance: Sighting): boolean {
   const { width, height } = stills[0].picture;
@@ -80,7 +89,7 @@ async function findStances(flight: Flight): Promise<[Sighting, Sighting] | Miss 
     const stance = await findStance(
       flight,
       side,
-      stances[0] ? toeFallSec(flight, stances[0]) : flight.arc.riseSec,
+      stances[0] ? fallSecTo(flight, stances[0]) : flight.arc.riseSec,
     );
     if (!stance) return undefined;
     const dropped = stance.hips.y - apex.hips.y >= MIN_HIP_DROP * apex.height;
@@ -93,8 +102,7 @@ async function findStances(flight: Flight): Promise<[Sighting, Sighting] | Miss 
 function judged(flight: Flight, takeoff: End, landing: End, quality?: JumpQuality): Jump | Miss | undefined {
   const { arc, apex, box, scale } = flight;
   const flightSec = takeoff.fromApexSec + landing.fromApexSec;
-  const bySoles = takeoff.source === 'sole' && landing.source === 'sole';
-  if (!bySoles && flightSec < MIN_FLIGHT_BY_TOES_SEC) return undefined;
+  if (!bySoles(takeoff, landing) && flightSec < MIN_FLIGHT_BY_TOES_SEC) return undefined;
   if (flightSec < MIN_FLIGHT_SEC) return 'too_small';
   if (floorChangeOf(flight, takeoff, landing) > MAX_FLOOR_CHANGE) return 'uneven_landing';
   if (flightSec > MAX_FLIGHT_SEC || (quality && quality.gravityShare < MIN_GRAVITY_SHARE))
@@ -132,10 +140,12 @@ export async function examine(
 
   const takeoff = await checkByToes(flight, TAKEOFF, before, rise);
   const landing = takeoff && (await checkByToes(flight, LANDING, after, fall));
-  const roughSec = toeFallSec(flight, before) + toeFallSec(flight, after);
-  if (!takeoff || !landing) return roughSec < MIN_FLIGHT_BY_TOES_SEC ? undefined : 'unclear_feet';
-  const planted = ({ stance, fromApexSec }: End): boolean =>
-    fromApexSec + MIN_PLANTED_SEC <= fromApex(flight, stance);
-  if (!planted(takeoff) || !planted(landing)) return 'cut_off';
-  return judged(flight, takeoff, landing, qualityOf(flight, takeoff, landing));
+  const roughSec = fallSecTo(flight, before) + fallSecTo(flight, after);
+  const unclear = roughSec < MIN_FLIGHT_BY_TOES_SEC ? undefined : 'unclear_feet';
+  if (!takeoff || !landing) return unclear;
+  if (!seenPlanted(flight, takeoff) || !seenPlanted(flight, landing)) return 'cut_off';
+  const quality = qualityOf(flight, takeoff, landing);
+  // What hides the soles also misleads the pose model, by up to a fifth of a second.
+  if (quality.sureEnds === 0 && !bySoles(takeoff, landing)) return unclear;
+  return judged(flight, takeoff, landing, quality);
 }

@@ -21,6 +21,9 @@ export interface JumpQuality {
   heightPixels: number;
 }
 
+/** In body heights: the pose model puts one floor at levels this far apart. */
+const FLOOR_NOISE = 0.04;
+
 export const arcGravityShare = ({ arc, scale, apex }: Flight): number =>
   (arc.bodyHeight * scale) / apex.height;
 
@@ -60,12 +63,15 @@ export function qualityOf(flight: Flight, takeoff: CheckedEnd, landing: CheckedE
   const { apex, scale, shake } = flight;
   const ends = [takeoff, landing];
   const flightSec = takeoff.fromApexSec + landing.fromApexSec;
+  const tuck = hipHeightAt(flight, takeoff, flightSec) - hipHeightAt(flight, landing, flightSec);
+  const floorDrop = toeRise(takeoff.stance, landing.stance) / apex.height;
   return {
     flightSec,
     sureEnds: ends.filter((end) => end.source === 'sole' && isSure(end)).length,
     disagreementSec: max(ends, (end) => end.disagreementSec) ?? 0,
     frameGapSec: max(ends, (end) => frameGapAt(flight, end)) ?? 0,
-    tuck: hipHeightAt(flight, takeoff, flightSec) - hipHeightAt(flight, landing, flightSec),
+    // A slightly lower floor is as likely the model's error, and must not hide a tuck.
+    tuck: floorDrop > 0 && floorDrop < FLOOR_NOISE ? tuck + floorDrop : tuck,
     floorChange: floorChangeOf(flight, takeoff, landing),
     gravityShare: gravityShareOf(flight, ends),
     shake: (shake * scale) / apex.height,

@@ -1,12 +1,12 @@
-import { mean, median, range } from 'd3-array';
+import { extent, mean, median, range } from 'd3-array';
 import type { Box, Picture } from '../../frames/types';
 import type { Sighting } from './body';
 import type { Lift } from './contact';
 import { edgeRows, floorRows } from './edges';
 import type { Still } from './excerpt';
 
-/** In body heights: half the width of the strip that is watched, enough for a toe that swings back. */
-const STRIP_HALF_WIDTH = 0.075;
+/** In body heights: how far the strip that is watched reaches past the toes, which swing back as they rise. */
+const STRIP_MARGIN = 0.06;
 /** In body heights: how far above and below the model's toe the sole can be. */
 const SOLE_ABOVE = 0.02;
 const SOLE_BELOW = 0.11;
@@ -26,8 +26,9 @@ export interface SoleScene {
   stills: Still[];
   apex: Sighting;
   apexSec: number;
-  /** The planted toe. */
-  toe: { x: number; y: number };
+  /** The planted toe's level, and every place along the floor where its tip may be. */
+  toeY: number;
+  toesX: number[];
   /** How far the toes have risen, and drifted, at the apex. */
   rise: number;
   drift: number;
@@ -63,14 +64,23 @@ function rowContrasts([y, u, v]: Uint8Array[], empty: Uint8Array[], strip: Box, 
  * difference from that still says whether the foot is there. Yields one trace for each level that
  * the floor could be at, the likeliest first.
  */
-export function* traceSole({ stills, apex, apexSec, toe, rise, drift }: SoleScene): Generator<Lift[]> {
+export function* traceSole({
+  stills,
+  apex,
+  apexSec,
+  toeY,
+  toesX,
+  rise,
+  drift,
+}: SoleScene): Generator<Lift[]> {
   const inPixels = (bodyHeights: number): number => Math.max(1, Math.round(bodyHeights * apex.height));
-  const top = Math.round(toe.y - USABLE_RISE * rise);
+  const top = Math.round(toeY - USABLE_RISE * rise);
+  const [left = 0, right = 0] = extent(toesX.flatMap((x) => [x, x + drift / 2]));
   const strip = {
-    x: Math.round(toe.x + Math.min(0, drift / 2)) - inPixels(STRIP_HALF_WIDTH),
+    x: Math.round(left) - inPixels(STRIP_MARGIN),
     y: top,
-    width: 2 * inPixels(STRIP_HALF_WIDTH) + Math.round(Math.abs(drift / 2)),
-    height: Math.round(toe.y) + inPixels(SOLE_BELOW) - top,
+    width: Math.round(right - left) + 2 * inPixels(STRIP_MARGIN),
+    height: Math.round(toeY) + inPixels(SOLE_BELOW) - top,
   };
   const [empty, ...others] = stills.map(({ picture }) => channelsOf(picture, strip)).reverse();
   const rows = others.reverse().map((channels) => rowContrasts(channels, empty, strip, inPixels(TOE_WIDTH)));
@@ -78,7 +88,7 @@ export function* traceSole({ stills, apex, apexSec, toe, rise, drift }: SoleScen
 
   const planted = rows[0].map((contrast, row) => (contrast + rows[1][row]) / 2);
   const toeDepth = inPixels(SOLE_ABOVE);
-  for (const floor of floorRows(planted, toe.y - top - toeDepth, apex.height)) {
+  for (const floor of floorRows(planted, toeY - top - toeDepth, apex.height)) {
     const edges = edgeRows(rows, planted, floor, apex.height);
     const atToe = (contrasts: number[]): number =>
       mean(contrasts.slice(Math.max(0, floor - toeDepth), floor)) ?? 0;

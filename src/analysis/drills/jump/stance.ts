@@ -38,9 +38,13 @@ export function sightBelow(flight: Flight, still: Still, riseSec: number): Promi
 export const leftTheFloor = ({ apex }: Flight, stance: Sighting): boolean =>
   toeRise(apex, stance) >= MIN_TOE_RISE * apex.height;
 
-/** How long the toes would take to fall from the apex to this sighting's level. */
-export const toeFallSec = ({ apex }: Flight, stance: Sighting): number =>
-  fallSec(toeRise(apex, stance) / apex.height);
+/** How far the apex is above a sighting, in pixels. Drawn-up feet overstate it, and so do crouching hips. */
+export const riseAbove = ({ apex }: Flight, low: Sighting): number =>
+  Math.min(toeRise(apex, low), low.hips.y - apex.hips.y);
+
+/** How long it takes to fall from the apex to a sighting's level. */
+export const fallSecTo = (flight: Flight, low: Sighting): number =>
+  fallSec(riseAbove(flight, low) / flight.apex.height);
 
 /** The athlete with their feet planted, just before take-off or just after landing. */
 export async function findStance(
@@ -59,7 +63,7 @@ export async function findStance(
     stance = seen;
     if (!leftTheFloor(flight, stance)) break;
     // Toes that are still falling are as low as gravity can have brought them, and so send the search on.
-    riseSec = toeFallSec(flight, stance);
+    riseSec = fallSecTo(flight, stance);
     const plantedSec = fromApex(flight, stance) - riseSec;
     if (plantedSec >= PLANTED_SEC.least && plantedSec <= PLANTED_SEC.most) break;
   }

@@ -1,8 +1,9 @@
 import { least, mean, range } from 'd3-array';
+import { lerp } from '../../maths/geometry';
 import { type Leg, lowestLeg, type Sighting, toeRise } from './body';
 import { type Contact, fitContact } from './contact';
 import { traceSole } from './sole';
-import { type Flight, fromApex, type Side, sightBelow, stillAt, toeFallSec } from './stance';
+import { type Flight, fromApex, riseAbove, type Side, sightBelow, stillAt, fallSecTo } from './stance';
 
 /** One end of a flight: the take-off or the landing. */
 export interface End extends Contact {
@@ -31,6 +32,8 @@ const SURE_MISFIT = 0.75;
 const POINTED_TOE = 0.01;
 /** In body heights: feet this far apart in the picture have a strip of floor each. */
 const FEET_APART = 0.15;
+/** In lengths of the model's foot, from the heel: how far a shoe's tip can be. */
+const TIP_PAST_TOE = 1.4;
 /** Two feet of one jump leave and land closer together than this. */
 const FEET_TOGETHER_SEC = 0.06;
 /** Where the pose model looks, in seconds of flight from the floor: first briefly, then in full. */
@@ -44,14 +47,18 @@ export const isSure = <Fit extends Contact>(fit: Fit | undefined): fit is Fit =>
 
 function footContact(flight: Flight, side: Side, stance: Sighting, { toe }: Leg): Contact | undefined {
   const { apex, arc } = flight;
-  const toesX = ({ legs }: Sighting): number => mean(legs, (leg) => leg.toe.x) ?? 0;
+  const meanToeX = ({ legs }: Sighting): number => mean(legs, (leg) => leg.toe.x) ?? 0;
   const stills = flight.stills
     .filter(({ timeSec }) => side * (timeSec - apex.timeSec) >= 0 && side * (stance.timeSec - timeSec) >= 0)
     .sort((a, b) => side * (b.timeSec - a.timeSec));
-  const [rise, drift] = [toeRise(apex, stance), toesX(apex) - toesX(stance)];
+  const [rise, drift] = [riseAbove(flight, stance), meanToeX(apex) - meanToeX(stance)];
+  // Side-on, the feet overlap, and the model may put its toe on either, or short of the tip.
+  const toesX = stance.legs
+    .filter((leg) => Math.abs(leg.toe.x - toe.x) <= FEET_APART * apex.height)
+    .flatMap((leg) => [leg.toe.x, lerp(leg.heel.x, leg.toe.x, TIP_PAST_TOE)]);
   let likeliest: Contact | undefined;
-  for (const lifts of traceSole({ stills, apex, apexSec: arc.apexSec, toe, rise, drift })) {
-    const contact = fitContact(lifts, toeFallSec(flight, stance), SOLE_NOISE);
+  for (const lifts of traceSole({ stills, apex, apexSec: arc.apexSec, toeY: toe.y, toesX, rise, drift })) {
+    const contact = fitContact(lifts, fallSecTo(flight, stance), SOLE_NOISE);
     // The floor's level comes from the two outermost stills, so both must be outside the flight.
     if (!contact || contact.misfit > MAX_MISFIT || contact.fromApexSec >= fromApex(flight, stills[1]))
       continue;
@@ -109,13 +116,14 @@ export async function checkByToes(
     return toeContact(flight, stance, sightings(), roughSec);
   }
 
-  const roughSec = bySole?.fromApexSec ?? toeFallSec(flight, stance);
+  const roughSec = bySole?.fromApexSec ?? fallSecTo(flight, stance);
   const spot = await lookAround(roughSec, SPOT_CHECK_SEC);
   const byToes =
     gapTo(spot) <= AGREEMENT_SEC ? spot : await lookAround(spot?.fromApexSec ?? roughSec, FULL_CHECK_SEC);
   if (!byToes) return undefined;
 
-  const soleHolds = bySole && (gapTo(byToes) <= AGREEMENT_SEC || isSure(bySole));
+  // Between two doubtful timings the shorter wins, since a jump that reads high becomes a personal best.
+  const soleHolds = bySole && (bySole.fromApexSec <= byToes.fromApexSec + AGREEMENT_SEC || isSure(bySole));
   const end: End = soleHolds ? bySole : { ...byToes, side, stance, source: 'toes' };
   const airborne = sightings().filter((sighting) => fromApex(flight, sighting) < end.fromApexSec);
   if (airborne.length === 0 || end.misfit > MAX_MISFIT) return undefined;

@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { range } from 'd3-array';
+import { expect, it } from 'vitest';
+import { findArcs } from './arcs';
+import { GRAVITY } from './scale';
+
+const FRAME = { width: 108, height: 192 };
+const STEP_SEC = 1 / 15;
+const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
+
+/** A column of blocks that all move at one speed, given in body heights a second and seen in whole pixels. */
+const motionOf = (bodyHeight: number, speedAt: (sec: number) => number) => ({
+  blockSide: 8,
+  steps: range(0, 3, STEP_SEC).map((timeSec) => {
+    const upSpeed = Math.round(speedAt(timeSec) * bodyHeight * STEP_SEC) / STEP_SEC;
+    const movers = upSpeed === 0 ? [] : range(20, 20 + bodyHeight, 8).map((y) => ({ x: 52, y, upSpeed }));
+    return { timeSec, durationSec: STEP_SEC, movers };
+  }),
+});
+
+it('finds one arc, at the apex, for any jump by an athlete of any usable size', () => {
+  fc.assert(
+    fc.property(between(60, 150), between(1, 2), between(0.18, 0.45), (bodyHeight, apexSec, riseSec) => {
+      const speedAt = (sec) => (Math.abs(sec - apexSec) <= riseSec ? GRAVITY * (apexSec - sec) : 0);
+      const arcs = findArcs(motionOf(bodyHeight, speedAt), FRAME);
+      expect(arcs).toHaveLength(1);
+      expect(Math.abs(arcs[0].apexSec - apexSec)).toBeLessThan(0.07);
+    }),
+    { seed: 1, numRuns: 60 },
+  );
+});
+
+it.each([
+  ['the bob of a walk', (sec) => 0.15 * Math.sin(4 * Math.PI * sec)],
+  ['standing up', (sec) => (sec > 1 && sec < 1.5 ? 0.8 : 0)],
+  ['a drop and a rise', (sec) => (Math.abs(sec - 1.5) < 0.25 ? GRAVITY * (sec - 1.5) : 0)],
+])('finds none in %s', (_, speedAt) => {
+  expect(findArcs(motionOf(100, speedAt), FRAME)).toEqual([]);
+});

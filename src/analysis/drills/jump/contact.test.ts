@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { range } from 'd3-array';
+import { expect, it } from 'vitest';
+import { fitContact } from './contact';
+import { dropIn } from './scale';
+
+const NOISE = 0.005;
+const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
+
+const liftsOf = (contactSec: number, fps: number, phase: number) =>
+  range(phase / fps, contactSec + 0.15, 1 / fps).map((fromApexSec) => ({
+    fromApexSec,
+    lift: Math.max(0, dropIn(contactSec) - dropIn(fromApexSec)),
+  }));
+
+const falls = fc.record({
+  contactSec: between(0.15, 0.45),
+  fps: between(24, 60),
+  phase: between(0, 1),
+  roughBySec: between(-0.06, 0.06),
+});
+
+it('finds the contact to 2 ms at any frame rate and phase, from a rough guess', () => {
+  fc.assert(
+    fc.property(falls, ({ contactSec, fps, phase, roughBySec }) => {
+      const contact = fitContact(liftsOf(contactSec, fps, phase), contactSec + roughBySec, NOISE);
+      expect(Math.abs(contact!.fromApexSec - contactSec)).toBeLessThan(0.002);
+    }),
+    { seed: 1 },
+  );
+});
+
+it('is not pulled away by one wrong frame', () => {
+  const lifts = liftsOf(0.25, 60, 0.4);
+  lifts[11].lift = 0;
+  expect(Math.abs(fitContact(lifts, 0.25, NOISE)!.fromApexSec - 0.25)).toBeLessThan(0.004);
+});
+
+it('finds no contact for a foot that never leaves the floor', () => {
+  const lifts = range(0, 0.4, 1 / 30).map((fromApexSec) => ({ fromApexSec, lift: 0 }));
+  expect(fitContact(lifts, 0.25, NOISE)).toBeUndefined();
+});

@@ -1,0 +1,96 @@
+// The whole drill, with the real models, on a painted athlete whose contact times are exact.
+import { describe, expect, it } from 'vitest';
+import { measureInNode } from '../../../../tests/support/nodeAnalysis';
+import { steadyTimes } from '../../../../tests/support/paintedClip';
+import { bounce, type Figure, jump, jumpClip, inTurn, stand } from '../../../../tests/support/paintedJumper';
+
+const HALF_SECOND = jump(1.012, 0.5);
+const BEHIND = { x: 70, floorY: 430, height: 190 };
+
+const measure = (figures: Figure[], times = steadyTimes(2.2, 30)): Promise<any> =>
+  measureInNode(jumpClip(figures, times), { drill: 'vertical_jump', marks: {} });
+
+function expectTwelveInches(outcome) {
+  expect(outcome.status).toBe('ready');
+  expect(Math.abs(outcome.value - 12.1)).toBeLessThanOrEqual(0.5);
+  expect(outcome.details.jumps).toHaveLength(1);
+}
+
+describe('a flight of half a second', () => {
+  it('is timed between frames', async () => {
+    const outcome = await measure([{ move: HALF_SECOND }]);
+    expectTwelveInches(outcome);
+    expect(outcome.confidence).not.toBe('low');
+    expect(Math.abs(outcome.details.jumps[0].takeoffSec - 1.012)).toBeLessThan(0.008);
+    expect(Math.abs(outcome.details.jumps[0].landingSec - 1.512)).toBeLessThan(0.008);
+    expect(outcome.details.highlightSec).toBeCloseTo(1.26, 1);
+  });
+
+  it.each([
+    ['24 fps', steadyTimes(2.2, 24)],
+    ['240 fps', steadyTimes(2.2, 240)],
+    [
+      'a rate that falls from 60 to 24 fps in the air',
+      [...steadyTimes(1.2, 60), ...steadyTimes(1, 24).map((sec) => 1.2 + sec)],
+    ],
+    ['30 fps with every fifth frame dropped', steadyTimes(2.2, 30).filter((_, i) => i % 5 !== 1)],
+  ])('reads the same at %s', async (_, times) => {
+    expectTwelveInches(await measure([{ move: HALF_SECOND }], times));
+  });
+
+  it('reads the same when every frame is doubled', async () => {
+    const move = (sec) => HALF_SECOND(Math.floor(sec * 30 + 0.01) / 30);
+    expectTwelveInches(await measure([{ move }], steadyTimes(2.2, 60)));
+  });
+
+  it('is not stretched by a hard shadow that touches the shoe', async () => {
+    expectTwelveInches(await measure([{ move: HALF_SECOND, sun: { x: 0.2, y: 0.3 } }]));
+  });
+
+  it('is the athlete’s, when someone behind jumps higher', async () => {
+    const figures = [{ move: jump(0.6, 0.7), ...BEHIND }, { move: jump(1.6, 0.5) }];
+    expectTwelveInches(await measure(figures, steadyTimes(2.6, 30)));
+  });
+});
+
+it('lists every jump and reports the best', async () => {
+  const move = inTurn(jump(0.8, 0.4), 1.8, inTurn(jump(2.4, 0.75), 3.75, jump(4.3, 0.5)));
+  const { value, details } = await measure([{ move }], steadyTimes(5.4, 30));
+  expect(Math.abs(value - 27.1)).toBeLessThanOrEqual(0.8);
+  const flights = details.jumps.map(({ takeoffSec, landingSec }) => landingSec - takeoffSec);
+  expect(flights.map((sec) => Math.round(sec * 20) / 20)).toEqual([0.4, 0.75, 0.5]);
+});
+
+it.each([
+  ['a tucked landing', jump(1.012, 0.6, { tuck: 0.16 }), /bent legs/],
+  ['a landing off a kerb', jump(1.012, 0.55, { box: -0.1 }), /away from where/],
+])('has low confidence in %s', async (_, move, finding) => {
+  const { confidence, details } = await measure([{ move }]);
+  expect(confidence).toBe('low');
+  expect(details.weakest.finding).toMatch(finding);
+});
+
+it('lowers the confidence in a slightly tucked landing', async () => {
+  const { confidence, details } = await measure([{ move: jump(1.012, 0.56, { tuck: 0.09 }) }]);
+  expect(confidence).not.toBe('high');
+  expect(details.weakest.finding).toMatch(/bent legs/);
+});
+
+it('gives no height for a fast squat onto tiptoe', async () => {
+  expect((await measure([{ move: bounce(1.2) }])).code).toMatch(/^(no_jump|too_small)$/);
+});
+
+const hanging = (sec) => HALF_SECOND(sec < 1.26 ? sec : Math.max(1.26, sec - 0.34));
+
+it.each<[string, Figure[], number, string]>([
+  ['an empty scene', [], 2.2, 'no_athlete'],
+  ['a single frame', [{ move: stand }], 1 / 30, 'no_jump'],
+  ['a bystander’s jump', [{ move: HALF_SECOND, ...BEHIND }, { move: stand }], 2.2, 'bystander'],
+  ['slow motion', [{ move: (sec) => HALF_SECOND(sec / 2) }], 4.4, 'not_free_flight'],
+  ['hanging from a bar', [{ move: hanging }], 2.6, 'not_free_flight'],
+  ['a landing on a box', [{ move: jump(1.012, 0.5, { box: 0.25 }) }], 2.2, 'uneven_landing'],
+  ['feet below the frame', [{ move: HALF_SECOND, floorY: 680 }], 2.2, 'feet_hidden'],
+  ['a clip that ends in the air', [{ move: HALF_SECOND }], 1.47, 'cut_off'],
+])('refuses %s', async (_, figures, durationSec, code) => {
+  expect(await measure(figures, steadyTimes(durationSec, 30))).toMatchObject({ status: 'failed', code });
+});
