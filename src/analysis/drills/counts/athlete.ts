@@ -1,6 +1,7 @@
 import { bisector, max, median } from 'd3-array';
 import type { Point } from '../../contract';
-import { distance, lerp, midpoint } from '../../maths/geometry';
+import type { Box } from '../../frames/types';
+import { centreOf, distance, lerp, midpoint } from '../../maths/geometry';
 import { JOINT } from '../../models/joints';
 import type { Pose } from '../../models/types';
 
@@ -19,6 +20,8 @@ export interface Stance {
 
 /** Shoulder to ankle, as a share of standing height. */
 const TRUNK_AND_LEG_SHARE = 0.76;
+/** Someone on the move with a ball is bent to about this share of their height. */
+const MOVING_HEIGHT_SHARE = 0.93;
 /** Heel and toe landmarks sit this many body heights above the sole. */
 const SOLE_DEPTH = 0.01;
 /** An athlete unseen for longer than this is not assumed to be between the two sightings. */
@@ -36,6 +39,13 @@ export function stanceOf({ landmarks }: Pose, timeSec: number): Stance {
   const lowest = max([at('leftHeel'), at('rightHeel'), at('leftToe'), at('rightToe')], ({ y }) => y) ?? 0;
   return { timeSec, x: hips.x, floorY: lowest + SOLE_DEPTH * height, height };
 }
+
+export const stanceOfBox = (person: Box, timeSec: number): Stance => ({
+  timeSec,
+  x: centreOf(person).x,
+  floorY: person.y + person.height,
+  height: person.height / MOVING_HEIGHT_SHARE,
+});
 
 const byTime = bisector((stance: Stance) => stance.timeSec);
 

@@ -7,7 +7,7 @@ import { JOINT } from '../../models/joints';
 import { type Detection, findObjects, type Objects } from '../../models/objects';
 import type { Pose } from '../../models/types';
 import type { DrillContext } from '../types';
-import { type Stance, stanceOf } from './athlete';
+import { type Stance, stanceOf, stanceOfBox } from './athlete';
 import { type Disc, toView, type View, viewAround } from './ball/view';
 
 /** The detector's guess at the ball. */
@@ -32,7 +32,9 @@ const MAX_SEARCH_GAP_SEC = 0.8;
  * Model runs allowed at the start, and for each second of the clip. An athlete who never stops running is
  * then placed less often, instead of the analysis taking three times as long.
  */
-const RUNS = { atStart: 130, perSec: 2.2 };
+const RUNS = { atStart: 150, perSec: 2.5 };
+/** In runs of the lite pose model. */
+const DETECTOR_RUNS = 1.5;
 const MIN_PRESENCE = 0.5;
 const MIN_PERSON_SCORE = 0.3;
 /** Which crop shows the detector a ball best differs by scene, so looks take these in turn: body heights wide, and up from the floor. */
@@ -75,6 +77,7 @@ class Surveyor implements Survey {
   private readonly dueSec = { pose: -Infinity, look: -Infinity };
   private readonly tally = { looks: 0, inPlay: 0, misses: 0, withOther: 0, searches: 0 };
   private runsLeft = RUNS.atStart;
+  private outrunsPoses = false;
 
   constructor(private readonly context: DrillContext) {}
 
@@ -83,6 +86,8 @@ class Surveyor implements Survey {
     this.runsLeft = Math.min(RUNS.atStart, this.runsLeft + RUNS.perSec / SURVEY_HZ);
     const lookIsDue = this.crop && timeSec >= this.dueSec.look;
     if (this.runsLeft < 0 || (timeSec < this.dueSec.pose && !lookIsDue)) return;
+    const mustSave = this.runsLeft < DETECTOR_RUNS && this.tally.inPlay >= ENOUGH.sightings;
+    if (mustSave && this.outrunsPoses) return this.followByBox(frame);
     const pose = (await this.poseIn(frame, this.crop)) ?? (await this.search(frame));
     this.crop = pose?.nextCrop;
     if (!pose) {
@@ -91,9 +96,23 @@ class Surveyor implements Survey {
       return;
     }
     const stance = stanceOf(pose, timeSec);
-    this.dueSec.pose = timeSec + this.poseGapSec(stance) - 0.5 / SURVEY_HZ;
-    this.stances.push(stance);
+    this.note(stance);
     if (timeSec >= this.dueSec.look) await this.lookForBall(frame, pose, stance);
+  }
+
+  private note(stance: Stance): void {
+    const gapSec = this.poseGapSec(stance);
+    this.dueSec.pose = stance.timeSec + gapSec - 0.5 / SURVEY_HZ;
+    this.outrunsPoses = gapSec < MAX_POSE_GAP_SEC / 2;
+    this.stances.push(stance);
+  }
+
+  /** Rougher than a pose, but it cannot lose a running athlete, which would cost two more runs. */
+  private async followByBox(frame: Frame): Promise<void> {
+    const person = await this.likeliestPerson(frame);
+    if (!person) return;
+    this.crop = cropForPose(person);
+    this.note(stanceOfBox(person, frame.timeSec));
   }
 
   private poseGapSec({ timeSec, x, floorY, height }: Stance): number {
@@ -105,7 +124,7 @@ class Surveyor implements Survey {
   }
 
   private async detect({ picture }: Frame, crop: Box): Promise<Objects> {
-    this.runsLeft--;
+    this.runsLeft -= DETECTOR_RUNS;
     return findObjects(await this.context.loadModel('objectDetector'), picture, crop);
   }
 
@@ -117,14 +136,19 @@ class Surveyor implements Survey {
   }
 
   /** The person most like the one last followed, or else the most prominent. */
-  private async search(frame: Frame): Promise<Pose | undefined> {
-    const { people } = await this.detect(frame, squareAroundFrame(frame.picture));
-    const crops = people.filter(isSure).map(cropForPose);
+  private async likeliestPerson(frame: Frame): Promise<Detection | undefined> {
+    const people = (await this.detect(frame, squareAroundFrame(frame.picture))).people.filter(isSure);
     const { crop: last } = this;
-    const crop = last
-      ? least(crops, (one) => distance(centreOf(one), centreOf(last)) + Math.abs(one.height - last.height))
-      : greatest(crops, ({ height }) => height);
-    return this.poseIn(frame, crop);
+    if (!last) return greatest(people, ({ height }) => height);
+    return least(
+      people,
+      (one) => distance(centreOf(one), centreOf(last)) + Math.abs(cropForPose(one).height - last.height),
+    );
+  }
+
+  private async search(frame: Frame): Promise<Pose | undefined> {
+    const person = await this.likeliestPerson(frame);
+    return this.poseIn(frame, person && cropForPose(person));
   }
 
   private async lookForBall(frame: Frame, pose: Pose, stance: Stance): Promise<void> {
