@@ -34,10 +34,24 @@ export interface Scene {
 export const ballnessAt = ({ view, palette, colours }: Scene, pixel: number): number =>
   colours[cellOf(palette, view, pixel)];
 
+/** Hands out the same zeroed memory each time: fresh arrays on every frame add up to half a gigabyte of garbage. */
+function scratch<Values extends Int32Array | Float32Array>(
+  make: (length: number) => Values,
+): (length: number) => Values {
+  let values = make(0);
+  return (length) => {
+    if (values.length < length) values = make(length);
+    return values.subarray(0, length).fill(0) as Values;
+  };
+}
+
+const sumsScratch = scratch((length) => new Int32Array(length));
+const contrastScratch = scratch((length) => new Float32Array(length));
+
 /** Sums of ball colour above and left of each point of the grid, with a margin of empty cells all round. */
 function summedColour(scene: Scene, { width, height }: Size, margin: number): Int32Array {
   const stride = width + 2 * margin;
-  const sums = new Int32Array(stride * (height + 2 * margin));
+  const sums = sumsScratch(stride * (height + 2 * margin));
   for (let row = 0; row < height + margin; row++) {
     const start = (row + margin) * stride + margin;
     for (let column = 0, run = 0; column < width + margin; column++) {
@@ -60,7 +74,7 @@ function contrasts(scene: Scene, grid: Size, radius: number): Float32Array {
     const above = last - across * stride;
     return (sums[last] - sums[last - across] - sums[above] + sums[above - across]) / (across * across);
   };
-  const found = new Float32Array(grid.width * grid.height);
+  const found = contrastScratch(grid.width * grid.height);
   for (let row = 0; row < grid.height; row++) {
     for (let column = 0; column < grid.width; column++) {
       const at = (row + outer + 1) * stride + column + outer + 1;
