@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     include: ['{src,server,scripts,tests}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/*.native.test.ts'],
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
