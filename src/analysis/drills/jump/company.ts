@@ -12,6 +12,8 @@ import type { Miss } from './refusals';
 const MIN_SCORE = 0.4;
 /** How many frames are searched for a person, spread over the clip, before saying that it has none. */
 const LOOKS = 5;
+/** At a lower frame rate, a flight has too few frames to show as an arc. */
+const MIN_FRAME_HZ = 12;
 /** The scan can miss the jump of someone who is less than this share of the frame's height. */
 const MIN_HEIGHT_SHARE = 0.28;
 /** In body heights. */
@@ -62,6 +64,7 @@ export function rivalryOf({ others }: Company, { height, x }: Jump, frameWidth: 
 export async function explainNoJump(context: DrillContext): Promise<Miss> {
   const { clip } = context;
   const durationSec = clip.times[clip.times.length - 1] - clip.times[0];
+  if (clip.times.length < MIN_FRAME_HZ * durationSec) return 'too_few_frames';
   let miss: Miss = 'no_athlete';
   for await (const { picture } of clip.frames(frameIndices(clip, { maxHz: LOOKS / durationSec }))) {
     context.onProgress(1);

@@ -113,7 +113,10 @@ export async function* excerptsOf(
 ): AsyncGenerator<Excerpt> {
   const spans = arcs.map(({ apexSec, riseSec }) => {
     const halfSec = riseSec + MARGIN_SEC;
-    return frameIndices(clip, { fromSec: apexSec - halfSec, toSec: apexSec + halfSec, maxHz: MAX_HZ });
+    const all = frameIndices(clip, { fromSec: apexSec - halfSec, toSec: apexSec + halfSec });
+    // An even stride meets every run of doubled frames at the same place, which keeps their times even.
+    const stride = Math.max(1, Math.round(all.length / (2 * halfSec * MAX_HZ)));
+    return all.filter((_, i) => i % stride === 0);
   });
   const open = new Set(arcs.map((arc, i) => gatherer(clip, arc, spans[i])));
   const wanted = [...new Set(spans.flat())].sort((a, b) => a - b);

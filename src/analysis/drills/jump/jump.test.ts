@@ -80,6 +80,10 @@ it('gives no height for a fast squat onto tiptoe', async () => {
   expect((await measure([{ move: bounce(1.2) }])).code).toMatch(/^(no_jump|too_small)$/);
 });
 
+it('names a choppy video as the cause', async () => {
+  expect((await measure([{ move: HALF_SECOND }], steadyTimes(2.2, 4))).code).toBe('too_few_frames');
+});
+
 const hanging = (sec) => HALF_SECOND(sec < 1.26 ? sec : Math.max(1.26, sec - 0.34));
 
 it.each<[string, Figure[], number, string]>([

@@ -11,6 +11,7 @@ const REASONS = {
     'Your feet were too hard to see. Try brighter light, with the phone closer and propped still.',
   bystander: 'Only someone in the background jumped. Stand in the middle of the picture and jump.',
   too_small: 'That hop was too small to measure. Jump as high as you can.',
+  too_few_frames: 'The video is too choppy to time a jump. Film in brighter light, and close other apps.',
   too_far:
     'You were too small in the picture. Move the phone closer, until you fill about half of its height.',
   no_jump: 'No jump was found. Keep your whole body in view, and jump straight up off both feet.',
