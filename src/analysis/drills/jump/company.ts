@@ -60,18 +60,19 @@ export function rivalryOf({ others }: Company, { height, x }: Jump, frameWidth: 
   return rival / prominenceOf(height, x, frameWidth);
 }
 
-/** Says why nothing moved like a jump, from a few frames spread over the clip. */
-export async function explainNoJump(context: DrillContext): Promise<Miss> {
+/** Says why no jump was measured. With no misses to go by, it looks at a few frames spread over the clip. */
+export async function explainNoJump(context: DrillContext, misses: Miss[]): Promise<Miss[]> {
   const { clip } = context;
   const durationSec = clip.times[clip.times.length - 1] - clip.times[0];
-  if (clip.times.length < MIN_FRAME_HZ * durationSec) return 'too_few_frames';
+  if (clip.times.length < MIN_FRAME_HZ * durationSec) return ['too_few_frames'];
+  if (misses.length > 0) return misses;
   let miss: Miss = 'no_athlete';
   for await (const { picture } of clip.frames(frameIndices(clip, { maxHz: LOOKS / durationSec }))) {
     context.onProgress(1);
     for (const { height } of await peopleIn(context, picture)) {
-      if (height >= MIN_HEIGHT_SHARE * clip.height) return 'no_jump';
+      if (height >= MIN_HEIGHT_SHARE * clip.height) return ['no_jump'];
       miss = 'too_far';
     }
   }
-  return miss;
+  return [miss];
 }

@@ -61,7 +61,7 @@ async function findJumps(context: DrillContext): Promise<{ jumps: SeenJump[]; mi
 export const measureJump: Drill<'vertical_jump'> = async (context) => {
   const { jumps, misses } = await findJumps(context);
   const best = greatest(jumps, flightSecOf);
-  if (!best?.quality) throw refusalFor(misses.length > 0 ? misses : [await explainNoJump(context)]);
+  if (!best?.quality) throw refusalFor(await explainNoJump(context, misses));
   const findings = {
     jumps: jumps.map(({ takeoffSec, landingSec }) => ({
       takeoffSec: roundTo(takeoffSec, 3),
