@@ -1,4 +1,4 @@
-import { least, max } from 'd3-array';
+import { least, max, min } from 'd3-array';
 import type { Point } from '../../contract';
 import { frameIndices, sizeWithin, wholeFrame } from '../../frames/select';
 import type { Box, Clip, Frame, Picture, Plane, Size } from '../../frames/types';
@@ -6,7 +6,7 @@ import { centreOf, distance } from '../../maths/geometry';
 import { cameraShiftFrom, sceneryPatches } from '../../tracking/cameraShift';
 import { changeBetween, withoutRepeats } from '../../tracking/repeats';
 import type { Arc } from './arcs';
-import { keeperOf } from './keep';
+import { type Keep, keeper } from './keep';
 
 /** A pixel is then 6 mm, which a foot leaving the floor covers in about 2 ms. */
 const PIXELS_PER_BODY = 300;
@@ -78,7 +78,7 @@ function cameraFollower(first: Plane, arc: Arc, frame: Size): (scenery: Plane) =
 interface SeenFrame extends Frame {
   scenery: Plane;
   change: number;
-  keep: (box: Box, size: Size) => Picture;
+  keep: Keep;
 }
 
 /** Takes an arc's frames one by one, and gives its excerpt with the last. */
@@ -105,7 +105,7 @@ function gatherer(clip: Clip, arc: Arc, indices: number[]): (frame: SeenFrame) =
   };
 }
 
-/** Decodes the arcs' frames in one pass, and yields each excerpt as soon as it is whole. */
+/** Decodes the arcs' frames in one pass, and yields each excerpt as soon as it is whole. It lasts until the next. */
 export async function* excerptsOf(
   clip: Clip,
   arcs: Arc[],
@@ -118,7 +118,8 @@ export async function* excerptsOf(
     const stride = Math.max(1, Math.round(all.length / (2 * halfSec * MAX_HZ)));
     return all.filter((_, i) => i % stride === 0);
   });
-  const open = new Set(arcs.map((arc, i) => gatherer(clip, arc, spans[i])));
+  const open = new Set(arcs.map((arc, i) => ({ from: spans[i][0], gather: gatherer(clip, arc, spans[i]) })));
+  const keep = keeper();
   const wanted = [...new Set(spans.flat())].sort((a, b) => a - b);
   let done = 0;
   let previous: Plane | undefined;
@@ -126,12 +127,12 @@ export async function* excerptsOf(
     onProgress(++done / wanted.length);
     const scenery = frame.picture.luma(wholeFrame(clip), sizeWithin(clip, SCENERY_SIDE));
     const change = previous ? changeBetween(previous, scenery) : Infinity;
-    const seen = { ...frame, scenery, change, keep: keeperOf(frame.picture) };
+    const seen = { ...frame, scenery, change, keep: keep(frame, min(open, ({ from }) => from) ?? 0) };
     previous = scenery;
-    for (const gather of open) {
-      const excerpt = gather(seen);
+    for (const gathering of open) {
+      const excerpt = gathering.gather(seen);
       if (!excerpt) continue;
-      open.delete(gather);
+      open.delete(gathering);
       yield excerpt;
     }
   }

@@ -1,5 +1,5 @@
 import { YuvPicture } from '../../frames/picture';
-import type { Box, Picture, Size, TurnedBox } from '../../frames/types';
+import type { Box, Frame, Picture, Size, TurnedBox } from '../../frames/types';
 import { packedI420 } from '../../frames/yuvLayout';
 
 /** Up to 720p, which the app records, a jump's whole frames fit in memory, and copying beats resampling. */
@@ -35,9 +35,19 @@ function cutOut(picture: Picture, box: Box, size: Size): Picture {
   return new YuvPicture({ ...size, ...channels, bytes, fullRange: true });
 }
 
-/** Returns a function that keeps a box of this frame, at some size, after the next frame has replaced it. */
-export function keeperOf(picture: Picture): (box: Box, size: Size) => Picture {
-  if (picture.width * picture.height > MAX_COPIED_PIXELS) return (box, size) => cutOut(picture, box, size);
-  const kept = picture.copy();
-  return (box, size) => viewOf(kept, box, size);
+export type Keep = (box: Box, size: Size) => Picture;
+
+/**
+ * Keeps boxes of frames, at some size, after the next frame has replaced them. A frame from before
+ * `neededFrom` gives its memory to a later one, since fresh memory costs more than the copy.
+ */
+export function keeper(): (frame: Frame, neededFrom: number) => Keep {
+  const held: Pick<Frame, 'index' | 'picture'>[] = [];
+  return ({ index, picture }, neededFrom) => {
+    if (picture.width * picture.height > MAX_COPIED_PIXELS) return (box, size) => cutOut(picture, box, size);
+    const spare = held.length > 0 && held[0].index < neededFrom ? held.shift() : undefined;
+    const kept = picture.copy(spare?.picture);
+    held.push({ index, picture: kept });
+    return (box, size) => viewOf(kept, box, size);
+  };
 }
