@@ -28,10 +28,13 @@ async function bundle(entry: string, options: BuildOptions): Promise<string> {
   return outputFiles[0].text;
 }
 
-/** The analysis page: one HTML file with its worker, LiteRT's glue and every drill inside. */
+/** The analysis page: one HTML file with its workers, LiteRT's glue and every drill inside. */
 export async function buildPage(): Promise<string> {
   const glue = await transform(packageFile(`${LITERT_BUILD}.js`), { minify: true, target: TARGET });
-  const worker = await bundle('worker.ts', { banner: { js: glue.code } });
-  const script = await bundle('main.ts', { define: { WORKER_SOURCE: JSON.stringify(worker) } });
+  const define = {
+    DECODING_WORKER: JSON.stringify(await bundle('decodingWorker.ts', {})),
+    MEASURING_WORKER: JSON.stringify(await bundle('measuringWorker.ts', { banner: { js: glue.code } })),
+  };
+  const script = await bundle('main.ts', { define });
   return `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}"><script>${script}</script>`;
 }

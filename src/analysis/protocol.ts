@@ -40,7 +40,7 @@ export type PageMessage =
   | { type: 'result'; result: PageResult }
   | { type: 'crashed'; detail: string };
 
-/** What the page sends to its worker. The worker answers with page messages. */
+/** What the page sends to each worker; `start` brings the port that joins the two. They answer with page messages. */
 export type WorkerMessage = StartMessage | { type: 'bytes'; id: number; bytes: Uint8Array };
 
 export const RANGE_BYTES = 1 << 20;

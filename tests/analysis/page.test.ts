@@ -83,7 +83,7 @@ it('finishes on a new page after the first is killed', async () => {
 });
 
 it.each(['file', 'messages'] as const)(
-  'blocks requests from the %s page and its worker',
+  'blocks requests from the %s page and its workers',
   async (transport) => {
     const received = [];
     const server = createServer((request, response) => (received.push(request.url), response.end()));
@@ -104,12 +104,13 @@ it.each(['file', 'messages'] as const)(
       });
     });
     const page = openPages().at(-1);
-    await expect.poll(() => page.workers(), { timeout: 30_000 }).toHaveLength(1);
+    await expect.poll(() => page.workers(), { timeout: 30_000 }).toHaveLength(2);
     const tryImage = (to) =>
       new Promise((end) => Object.assign(new Image(), { onerror: end, onload: end, src: to }));
     await page.evaluate(tryImage, `${url}image`);
     expect(await page.evaluate(tryFetch, `${url}page`)).toBe('blocked');
-    expect(await page.workers()[0].evaluate(tryFetch, `${url}worker`)).toBe('blocked');
+    for (const worker of page.workers())
+      expect(await worker.evaluate(tryFetch, `${url}worker`)).toBe('blocked');
     open.close();
 
     // The same request from a page with no policy arrives, so the refusals above are the policy's.

@@ -11,12 +11,18 @@ import {
   WEBM,
 } from 'mediabunny';
 import { Refusal } from '../refusal';
+import type { YuvPicture } from './picture';
 import { pictureReader } from './pictureReader';
 import type { Clip, Frame, Size } from './types';
 
 export interface ByteSource {
   size: number;
   read(start: number, end: number): Promise<Uint8Array>;
+}
+
+/** A clip whose pictures can be taken apart, to be sent to another thread. */
+export interface DecodedClip extends Clip {
+  frames(indices: readonly number[]): AsyncIterable<Frame & { picture: YuvPicture }>;
 }
 
 const MAX_DURATION_SEC = 20 * 60;
@@ -71,7 +77,7 @@ async function* decode(
   track: InputVideoTrack,
   clip: Size & Pick<Clip, 'times'>,
   indices: readonly number[],
-): AsyncGenerator<Frame> {
+): AsyncGenerator<Frame & { picture: YuvPicture }> {
   const readPicture = pictureReader(clip);
   const samples = new VideoSampleSink(track).samplesAtTimestamps(indices.map((index) => clip.times[index]));
   try {
@@ -88,7 +94,7 @@ async function* decode(
   }
 }
 
-async function inspect(source: ByteSource): Promise<Clip> {
+async function inspect(source: ByteSource): Promise<DecodedClip> {
   const track = await findTrack(source);
   const size = { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() };
   if (size.width * size.height > MAX_PIXELS) throw new Refusal('too_large', 'The video is larger than 4K.');
@@ -101,7 +107,7 @@ async function inspect(source: ByteSource): Promise<Clip> {
 }
 
 /** Opens an MP4, MOV or WebM file, or refuses it with the cause before decoding anything. */
-export async function openClip(source: ByteSource): Promise<Clip> {
+export async function openClip(source: ByteSource): Promise<DecodedClip> {
   try {
     return await inspect(source);
   } catch (error) {

@@ -24,7 +24,7 @@ export class YuvPicture implements Picture {
   private readonly lumaLevels: Uint8ClampedArray;
   private readonly chromaLevels: Uint8ClampedArray;
 
-  constructor(private readonly frame: YuvFrame) {
+  constructor(readonly frame: YuvFrame) {
     this.width = frame.width;
     this.height = frame.height;
     this.lumaLevels = frame.fullRange ? AS_STORED : VIDEO_LUMA;

@@ -1,7 +1,7 @@
 import type { VideoSample } from 'mediabunny';
 import { upright } from './channel';
 import { YuvPicture } from './picture';
-import type { Picture, Size } from './types';
+import type { Size } from './types';
 import { packedI420, rgbToI420, yuvChannels, type YuvChannels } from './yuvLayout';
 
 /** Hands out one buffer again and again, so that reading frames makes no garbage. */
@@ -17,7 +17,7 @@ interface StoredFrame {
 }
 
 /** Reads decoded samples as pictures of the clip's upright size. Each picture overwrites the last. */
-export function pictureReader({ width, height }: Size): (sample: VideoSample) => Promise<Picture> {
+export function pictureReader({ width, height }: Size): (sample: VideoSample) => Promise<YuvPicture> {
   const yuvBuffer = reusedBuffer();
   const rgbBuffer = reusedBuffer();
 

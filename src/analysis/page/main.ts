@@ -1,10 +1,11 @@
-// The page's own script: it starts the worker, feeds it bytes and relays what it says. Hosts cancel by closing it.
+// The page's own script: it starts the workers, feeds them bytes and relays what they say. Hosts cancel by closing it.
 import type { ByteRange, HostMessage, PageMessage, StartMessage, WorkerMessage } from '../protocol';
 import { Replies } from './replies';
-import { chooseTransport, fromBase64 } from './transports';
+import { chooseTransport, fromBase64, type RangeReader } from './transports';
 
-/** The bundled `worker.ts`, filled in by the build. */
-declare const WORKER_SOURCE: string;
+/** The two workers' bundles, filled in by the build. */
+declare const DECODING_WORKER: string;
+declare const MEASURING_WORKER: string;
 declare const ReactNativeWebView: { postMessage(text: string): void } | undefined;
 
 const replies = new Replies<string>();
@@ -19,9 +20,8 @@ const reportCrash = (error: unknown): void => tellHost({ type: 'crashed', detail
 const askHost = async ({ key, start, end }: ByteRange): Promise<Uint8Array> =>
   fromBase64(await replies.ask((id) => tellHost({ type: 'read', id, key, start, end })));
 
-async function start(message: StartMessage): Promise<void> {
-  const worker = new Worker(URL.createObjectURL(new Blob([WORKER_SOURCE], { type: 'text/javascript' })));
-  const readRange = await chooseTransport(message.files, askHost);
+function startWorker(source: string, readRange: RangeReader): Worker {
+  const worker = new Worker(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })));
 
   async function feed(id: number, range: ByteRange): Promise<void> {
     const bytes = await readRange(range);
@@ -34,7 +34,14 @@ async function start(message: StartMessage): Promise<void> {
     if (data.type === 'read') feed(data.id, data).catch(reportCrash);
     else tellHost(data);
   };
-  worker.postMessage(message satisfies WorkerMessage);
+  return worker;
+}
+
+async function start(message: StartMessage): Promise<void> {
+  const readRange = await chooseTransport(message.files, askHost);
+  const { port1, port2 } = new MessageChannel();
+  startWorker(DECODING_WORKER, readRange).postMessage(message satisfies WorkerMessage, [port1]);
+  startWorker(MEASURING_WORKER, readRange).postMessage(message satisfies WorkerMessage, [port2]);
 }
 
 // Android's WebView dispatches on the document, which the window sees only while capturing.

@@ -1,0 +1,63 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { paintedClip, steadyTimes } from '../../../tests/support/paintedClip';
+import { wholeFrame } from '../frames/select';
+import { Refusal } from '../refusal';
+import { remoteClip, serveClip } from './remoteClip';
+
+const size = { width: 4, height: 4 };
+const times = steadyTimes(10, 10);
+const everyFrame = [...times.keys()];
+
+/** Each frame's grey level is its index. */
+async function served(damagedFrom = Infinity) {
+  const decoder = { frames: 0, openPasses: 0 };
+  const source = paintedClip({
+    ...size,
+    times,
+    paint(canvas, timeSec) {
+      const index = Math.round(timeSec * 10);
+      if (index >= damagedFrom) throw new Refusal('unreadable', 'Damaged.');
+      decoder.frames++;
+      canvas.fill(() => [index, index, index]);
+    },
+  });
+  async function* frames(indices) {
+    decoder.openPasses++;
+    try {
+      yield* source.frames(indices);
+    } finally {
+      decoder.openPasses--;
+    }
+  }
+  const { port1, port2 } = new MessageChannel();
+  onTestFinished(() => port1.close());
+  serveClip({ ...source, frames } as any, port1);
+  return { decoder, clip: await remoteClip(port2) };
+}
+
+async function levels(clip, indices, stopAt = Infinity) {
+  const seen = [];
+  for await (const { index, picture } of clip.frames(indices)) {
+    seen.push(picture.luma(wholeFrame(size), size).data[0]);
+    if (index === stopAt) break;
+  }
+  return seen;
+}
+
+it.each([0, 1, 19, 20, 21, 100])('carries a pass of %i frames whole, and ends it', async (count) => {
+  const { clip, decoder } = await served();
+  expect(await levels(clip, everyFrame.slice(0, count))).toEqual(everyFrame.slice(0, count));
+  await expect.poll(() => decoder).toEqual({ frames: count, openPasses: 0 });
+});
+
+it('decodes only a little way ahead, and stops when the reader does', async () => {
+  const { clip, decoder } = await served();
+  await levels(clip, everyFrame, 5);
+  await expect.poll(() => decoder).toEqual({ frames: 26, openPasses: 0 });
+});
+
+it('reports damage only to a reader that reaches it', async () => {
+  const { clip } = await served(8);
+  expect(await levels(clip, everyFrame, 7)).toHaveLength(8);
+  await expect(levels(clip, everyFrame)).rejects.toMatchObject({ code: 'unreadable', message: 'Damaged.' });
+});

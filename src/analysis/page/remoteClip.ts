@@ -1,0 +1,77 @@
+// A clip that one thread decodes and another reads. Each pass over it has a channel of its own.
+import type { Failure } from '../contract';
+import type { DecodedClip } from '../frames/openClip';
+import { YuvPicture, type YuvFrame } from '../frames/picture';
+import type { Clip, Frame, Size } from '../frames/types';
+import { clamp } from '../maths/geometry';
+import { Refusal } from '../refusal';
+
+/** Twenty 720p frames take longer to decode than a model takes to run, and hold 28 MB. */
+const PIXELS_AHEAD = 20 * 1280 * 720;
+const FRAMES_AHEAD = { min: 2, max: 20 };
+
+const framesAhead = ({ width, height }: Size): number =>
+  clamp(Math.floor(PIXELS_AHEAD / (width * height)), FRAMES_AHEAD.min, FRAMES_AHEAD.max);
+
+/** The reader hands back each frame's bytes, which lets one more be decoded, or says that it has finished. */
+type Receipt = Uint8Array | 'finished';
+type Delivery = { frame: YuvFrame } | { failure: Failure } | { crash: string };
+
+function inboxOf<Message>(port: MessagePort): () => Promise<Message> {
+  const reader = new ReadableStream<Message>({
+    start(queue) {
+      port.onmessage = ({ data }) => queue.enqueue(data);
+    },
+  }).getReader();
+  return async () => (await reader.read()).value as Message;
+}
+
+async function deliver(clip: DecodedClip, indices: number[], port: MessagePort): Promise<void> {
+  const nextReceipt = inboxOf<Receipt>(port);
+  let sent = 0;
+  try {
+    for await (const { picture } of clip.frames(indices)) {
+      const spare = sent++ < framesAhead(clip) ? undefined : await nextReceipt();
+      if (spare === 'finished') return;
+      const { length } = picture.frame.bytes;
+      const bytes = spare?.length === length ? spare : new Uint8Array(length);
+      bytes.set(picture.frame.bytes);
+      port.postMessage({ frame: { ...picture.frame, bytes } } satisfies Delivery, [bytes.buffer]);
+    }
+  } catch (error) {
+    // Sent in its turn, so that a reader who stops before the damage never hears of it.
+    const delivery = error instanceof Refusal ? { failure: error.toFailure() } : { crash: String(error) };
+    port.postMessage(delivery satisfies Delivery);
+  }
+}
+
+export function serveClip(clip: DecodedClip, port: MessagePort): void {
+  const { width, height, times } = clip;
+  port.onmessage = ({ data, ports }: MessageEvent<number[]>) => void deliver(clip, data, ports[0]);
+  port.postMessage({ width, height, times } satisfies Omit<Clip, 'frames'>);
+}
+
+export async function remoteClip(decoder: MessagePort): Promise<Clip> {
+  const outline = await inboxOf<Omit<Clip, 'frames'>>(decoder)();
+
+  async function* frames(indices: readonly number[]): AsyncGenerator<Frame> {
+    const { port1: port, port2 } = new MessageChannel();
+    const nextDelivery = inboxOf<Delivery>(port);
+    decoder.postMessage(indices, [port2]);
+    try {
+      for (const [position, index] of indices.entries()) {
+        const delivery = await nextDelivery();
+        if ('crash' in delivery) throw new Error(delivery.crash);
+        if ('failure' in delivery) throw new Refusal(delivery.failure.code, delivery.failure.reason);
+        yield { index, timeSec: outline.times[index], picture: new YuvPicture(delivery.frame) };
+        const { bytes } = delivery.frame;
+        const isNeeded = position + framesAhead(outline) < indices.length;
+        if (isNeeded) port.postMessage(bytes satisfies Receipt, [bytes.buffer]);
+      }
+    } finally {
+      port.postMessage('finished' satisfies Receipt);
+      port.close();
+    }
+  }
+  return { ...outline, frames };
+}
