@@ -25,6 +25,8 @@ export interface DecodedClip extends Clip {
   frames(indices: readonly number[]): AsyncIterable<Frame & { picture: YuvPicture }>;
 }
 
+/** The source keeps its own blocks, and packets that are held here too pile up between collections. */
+const PACKET_CACHE_BYTES = 1 << 18;
 const MAX_DURATION_SEC = 20 * 60;
 const MAX_PIXELS = 4096 * 2304;
 /** A container's stated length also covers the last frame's duration and the encoder's delay. */
@@ -44,7 +46,11 @@ async function findTrack(source: ByteSource): Promise<InputVideoTrack> {
   if (source.size === 0) throw unreadable('The video file is empty.');
   const input = new Input({
     formats: [MP4, QTFF, WEBM, MATROSKA],
-    source: new CustomSource({ getSize: () => source.size, read: source.read }),
+    source: new CustomSource({
+      getSize: () => source.size,
+      read: source.read,
+      maxCacheSize: PACKET_CACHE_BYTES,
+    }),
   });
   const track = await input.getPrimaryVideoTrack();
   if (track) return track;

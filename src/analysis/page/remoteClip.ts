@@ -6,9 +6,9 @@ import type { Clip, Frame, Size } from '../frames/types';
 import { clamp } from '../maths/geometry';
 import { Refusal } from '../refusal';
 
-/** Twenty 720p frames take longer to decode than a model takes to run, and hold 28 MB. */
-const PIXELS_AHEAD = 20 * 1280 * 720;
-const FRAMES_AHEAD = { min: 2, max: 20 };
+/** Twelve 720p frames take about as long to decode as a model takes to run, and hold 17 MB. */
+const PIXELS_AHEAD = 12 * 1280 * 720;
+const FRAMES_AHEAD = { min: 2, max: 12 };
 
 const framesAhead = ({ width, height }: Size): number =>
   clamp(Math.floor(PIXELS_AHEAD / (width * height)), FRAMES_AHEAD.min, FRAMES_AHEAD.max);
