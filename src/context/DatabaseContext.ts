@@ -44,13 +44,18 @@ export function useLiveQuery<Args extends unknown[], Result>(
 
 const FIRST_PAGE = 30;
 
-/** A live query for a list, as props for a `FlatList`. The query's last argument is the number of rows. */
+export interface LiveList<Row> {
+  rows: Row[] | undefined;
+  readMore: () => void;
+}
+
+/** A live query that is read a page at a time. Its last argument is the number of rows. */
 export function useLiveList<Args extends unknown[], Row>(
   query: (db: Database, ...args: [...Args, number]) => PromiseLike<Row[]>,
   ...args: Args
-): { data: Row[] | undefined; onEndReached: () => void } {
+): LiveList<Row> {
   const [limit, setLimit] = useState(FIRST_PAGE);
-  const data = useLiveQuery(query, ...([...args, limit] as [...Args, number]));
+  const rows = useLiveQuery(query, ...([...args, limit] as [...Args, number]));
   // Each page reads the list from the top again; doubling keeps the total work in step with its length.
-  return { data, onEndReached: () => data?.length === limit && setLimit(limit * 2) };
+  return { rows, readMore: () => rows?.length === limit && setLimit(limit * 2) };
 }

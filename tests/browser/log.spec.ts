@@ -1,7 +1,17 @@
 import { gameLogs, injuries } from '@/db/schema/logs';
 import { game, injury } from '../support/logEntries';
 import { openAsAdult } from './support/account';
-import { asksBeforeClosing, button, dialogButton, expect, goBack, openTab, shown, test } from './support/app';
+import {
+  asksBeforeClosing,
+  button,
+  dialogButton,
+  expect,
+  goBack,
+  neverIdle,
+  openTab,
+  shown,
+  test,
+} from './support/app';
 import {
   addEntry,
   daysAgo,
@@ -139,6 +149,9 @@ test('onset and rehab dates stay in order, and deleting an injury returns to the
 });
 
 test('a long list draws only the rows nearby, and scrolls to its oldest', async ({ page }) => {
+  await neverIdle(page);
+  await page.reload();
+  await openTab(page, 'Log');
   const games = Array.from({ length: 130 }, (_, days) => ({
     ...game(daysAgo(days)),
     opponent: `Team ${days}`,

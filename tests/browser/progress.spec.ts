@@ -1,6 +1,6 @@
 import { sampleHistory, sampleResult } from '../support/sampleResults';
 import { openAsAdult } from './support/account';
-import { button, expect, goBack, openTab, shown, test } from './support/app';
+import { button, expect, goBack, neverIdle, openTab, shown, test } from './support/app';
 import { seedResults } from './support/results';
 
 const row = (page, name: string | RegExp) => page.getByRole('button', { name });
@@ -56,6 +56,7 @@ test('an attempt is deleted only after a confirmation, and the best follows', as
 });
 
 test('a long history is drawn a few rows at a time, and scrolls to its oldest attempt', async ({ page }) => {
+  await neverIdle(page);
   await openAsAdult(page);
   const counts = Array.from({ length: 150 }, (_, index) => index + 2);
   await seedResults(page, sampleHistory('juggles', counts));
@@ -67,5 +68,5 @@ test('a long history is drawn a few rows at a time, and scrolls to its oldest at
   await expect(async () => {
     await page.mouse.wheel(0, 4000);
     await expect(page.getByText('2 touches', { exact: true })).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [100] });
+  }).toPass({ intervals: [100], timeout: 90_000 });
 });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { CONFIDENCE_LABELS } from '@/components/findings/confidenceLabels';
 import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
 import { AttemptValue } from '@/components/progress/AttemptValue';
 import { HistoryChart } from '@/components/progress/HistoryChart';
-import { PAGE_CLASSES, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { SourceBadge } from '@/components/SourceBadge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -14,7 +15,6 @@ import { DRILLS, type DrillCode } from '@/constants/drills';
 import { useUser } from '@/context/AccountContext';
 import { useLiveList, useLiveQuery } from '@/context/DatabaseContext';
 import { findBest, listAttempts, listChartPoints } from '@/db/queries/drillProgress';
-import { cn } from '@/lib/cn';
 import { formatMoment } from '@/utils/formatMoment';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -47,25 +47,24 @@ export function DrillHistoryScreen({ navigation, route }: ScreenProps<'DrillHist
 
   return (
     <Screen scroll={false}>
-      <FlatList
-        {...attempts}
-        contentContainerClassName={cn(PAGE_CLASSES, 'gap-3')}
-        ListHeaderComponent={<Overview drill={drill} />}
-        ListEmptyComponent={
-          attempts.data && (
-            <EmptyState title="No attempts" help="Results that you save for this drill appear here.">
-              <Button label="Record this drill" onPress={record} />
-            </EmptyState>
-          )
+      <PagedList
+        list={attempts}
+        header={<Overview drill={drill} />}
+        empty={
+          <EmptyState title="No attempts" help="Results that you save for this drill appear here.">
+            <Button label="Record this drill" onPress={record} />
+          </EmptyState>
         }
-        renderItem={({ item }) => (
-          <ListRow onPress={() => navigation.navigate('Attempt', { id: item.id })}>
+        renderRow={(attempt) => (
+          <ListRow onPress={() => navigation.navigate('Attempt', { id: attempt.id })}>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <AttemptValue drill={drill} attempt={item} className="text-xl" />
+              <AttemptValue drill={drill} attempt={attempt} className="text-xl" />
               <SourceBadge source="verified" />
             </View>
-            <Text variant="help">{formatMoment(item.recordedAt)}</Text>
-            {item.confidence !== 'high' && <Text variant="help">{CONFIDENCE_LABELS[item.confidence]}</Text>}
+            <Text variant="help">{formatMoment(attempt.recordedAt)}</Text>
+            {attempt.confidence !== 'high' && (
+              <Text variant="help">{CONFIDENCE_LABELS[attempt.confidence]}</Text>
+            )}
           </ListRow>
         )}
       />

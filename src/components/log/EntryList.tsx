@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { useUser } from '@/context/AccountContext';
 import { useLiveList } from '@/context/DatabaseContext';
-import { cn } from '@/lib/cn';
 import { EmptyState } from '../EmptyState';
-import { FOOTER_CLASSES, PAGE_CLASSES } from '../Screen';
+import { PagedList } from '../PagedList';
+import { FOOTER_CLASSES } from '../Screen';
 import { Button } from '../ui/button';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import type { LogKind, StoredEntry } from './logKind';
@@ -33,24 +33,21 @@ export function EntryList<Row extends StoredEntry, Entry>({
 
   return (
     <>
-      <FlatList
-        {...entries}
-        contentContainerClassName={cn(PAGE_CLASSES, 'gap-3')}
-        ListHeaderComponent={header}
-        ListEmptyComponent={entries.data && <EmptyState {...kind.empty}>{addButton}</EmptyState>}
-        initialNumToRender={6}
-        windowSize={7}
-        renderItem={({ item }) => (
+      <PagedList
+        list={entries}
+        header={header}
+        empty={<EmptyState {...kind.empty}>{addButton}</EmptyState>}
+        renderRow={(entry) => (
           <SwipeRow
-            onPress={() => onOpen(item.id)}
-            onEdit={() => onEdit(item.id)}
-            onDelete={() => setDoomedId(item.id)}
+            onPress={() => onOpen(entry.id)}
+            onEdit={() => onEdit(entry.id)}
+            onDelete={() => setDoomedId(entry.id)}
           >
-            <kind.Summary entry={item} />
+            <kind.Summary entry={entry} />
           </SwipeRow>
         )}
       />
-      {Boolean(entries.data?.length) && <View className={FOOTER_CLASSES}>{addButton}</View>}
+      {Boolean(entries.rows?.length) && <View className={FOOTER_CLASSES}>{addButton}</View>}
       {doomedId !== undefined && (
         <DeleteEntryDialog kind={kind} id={doomedId} onCancel={closeDialog} onDeleted={closeDialog} />
       )}

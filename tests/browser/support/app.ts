@@ -24,6 +24,11 @@ export function asksBeforeClosing(page: Page): Promise<boolean> {
   return page.evaluate(() => !window.dispatchEvent(new Event('beforeunload', { cancelable: true })));
 }
 
+/** As on a busy device, where work that waits for an idle moment never runs. */
+export function neverIdle(page: Page): Promise<void> {
+  return page.addInitScript('window.requestIdleCallback = () => 1');
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tablist', { name: 'Sections' }).getByRole('tab', { name }).click();
 }
