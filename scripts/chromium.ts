@@ -7,6 +7,19 @@ const NAMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+/** This list replaces Playwright's own, so it repeats the features of that one which use the network. */
+const UNWANTED_FEATURES = [
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Even headless, each window renders its address bar's popups, which takes most of a second.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 /** Keeps Chromium from calling home. */
 export const QUIET_CHROMIUM_ARGS = [
   '--disable-background-networking',
@@ -14,6 +27,7 @@ export const QUIET_CHROMIUM_ARGS = [
   '--disable-sync',
   '--disable-quic',
   '--no-first-run',
+  `--disable-features=${UNWANTED_FEATURES}`,
 ];
 
 export const chromiumPath = (): string =>

@@ -41,6 +41,7 @@ const watch = (path: string, every = 1) =>
       const frames = [];
       for await (const { timeSec, picture } of clip.frames(
         [...clip.times.keys()].filter((i) => i % every === 0),
+        async (length) => new Uint8Array(length),
       )) {
         const row = [
           ...picture.luma({ x: 0, y: 128, width: 320, height: 4 }, { width: 320, height: 1 }).data,

@@ -12,7 +12,7 @@ import {
 } from 'mediabunny';
 import { Refusal } from '../refusal';
 import type { YuvPicture } from './picture';
-import { pictureReader } from './pictureReader';
+import { type FrameMemory, pictureReader } from './pictureReader';
 import type { Clip, Frame, Size } from './types';
 
 export interface ByteSource {
@@ -20,9 +20,9 @@ export interface ByteSource {
   read(start: number, end: number): Promise<Uint8Array>;
 }
 
-/** A clip whose pictures can be taken apart, to be sent to another thread. */
-export interface DecodedClip extends Clip {
-  frames(indices: readonly number[]): AsyncIterable<Frame & { picture: YuvPicture }>;
+/** A clip that decodes into its caller's memory, so that a frame goes to another thread without a copy. */
+export interface DecodedClip extends Omit<Clip, 'frames'> {
+  frames(indices: readonly number[], memory: FrameMemory): AsyncIterable<Frame & { picture: YuvPicture }>;
 }
 
 /** The source keeps its own blocks, and packets that are held here too pile up between collections. */
@@ -83,8 +83,9 @@ async function* decode(
   track: InputVideoTrack,
   clip: Size & Pick<Clip, 'times'>,
   indices: readonly number[],
+  memory: FrameMemory,
 ): AsyncGenerator<Frame & { picture: YuvPicture }> {
-  const readPicture = pictureReader(clip);
+  const readPicture = pictureReader(clip, memory);
   const samples = new VideoSampleSink(track).samplesAtTimestamps(indices.map((index) => clip.times[index]));
   try {
     for (const index of indices) {
@@ -109,7 +110,7 @@ async function inspect(source: ByteSource): Promise<DecodedClip> {
     const codec = (await track.getCodec()) ?? 'unknown';
     throw unreadable(`This device cannot decode the video’s format (${codec.toUpperCase()}).`);
   }
-  return { ...size, times, frames: (indices) => decode(track, { ...size, times }, indices) };
+  return { ...size, times, frames: (...pass) => decode(track, { ...size, times }, ...pass) };
 }
 
 /** Opens an MP4, MOV or WebM file, or refuses it with the cause before decoding anything. */

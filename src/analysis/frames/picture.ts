@@ -1,6 +1,10 @@
 import { centreOf } from '../maths/geometry';
-import { type Channel, tapsAlong } from './channel';
+import type { Channel } from './channel';
+import { bytesFrom } from './memory';
+import { resample } from './resample';
+import { wholeFrame } from './select';
 import type { Box, Picture, Plane, Size, TurnedBox } from './types';
+import { packedI420 } from './yuvLayout';
 
 /** An upright YUV frame in one buffer. */
 export interface YuvFrame extends Size {
@@ -11,12 +15,15 @@ export interface YuvFrame extends Size {
   fullRange: boolean;
 }
 
-const levels = (convert: (stored: number) => number): Uint8ClampedArray =>
+/** What the app records. A few seconds of such frames fit in memory. */
+export const MAX_COPIED_PIXELS = 1280 * 720;
+
+const levelTable = (convert: (stored: number) => number): Uint8ClampedArray =>
   Uint8ClampedArray.from({ length: 256 }, (_, stored) => convert(stored));
 
-const AS_STORED = levels((stored) => stored);
-const VIDEO_LUMA = levels((stored) => ((stored - 16) * 255) / 219);
-const VIDEO_CHROMA = levels((stored) => 128 + ((stored - 128) * 255) / 224);
+const AS_STORED = levelTable((stored) => stored);
+const VIDEO_LUMA = levelTable((stored) => ((stored - 16) * 255) / 219);
+const VIDEO_CHROMA = levelTable((stored) => 128 + ((stored - 128) * 255) / 224);
 
 export class YuvPicture implements Picture {
   readonly width: number;
@@ -35,31 +42,41 @@ export class YuvPicture implements Picture {
     return this.resample(this.frame.y, this.lumaLevels, box, size, into);
   }
 
-  chroma(box: Box, size: Size): { u: Plane; v: Plane } {
+  chroma(
+    box: Box,
+    size: Size,
+    into: Uint8Array = new Uint8Array(2 * size.width * size.height),
+  ): { u: Plane; v: Plane } {
+    const area = size.width * size.height;
     return {
-      u: this.resample(this.frame.u, this.chromaLevels, box, size),
-      v: this.resample(this.frame.v, this.chromaLevels, box, size),
+      u: this.resample(this.frame.u, this.chromaLevels, box, size, into.subarray(0, area)),
+      v: this.resample(this.frame.v, this.chromaLevels, box, size, into.subarray(area, 2 * area)),
     };
   }
 
-  rgb(box: TurnedBox, { width, height }: Size): Float32Array {
+  rgb(
+    box: TurnedBox,
+    { width, height }: Size,
+    out: Float32Array = new Float32Array(width * height * 3),
+  ): Float32Array {
     const { bytes, y, u, v } = this.frame;
     const { lumaLevels, chromaLevels } = this;
-    const out = new Float32Array(width * height * 3);
     const centre = centreOf(box);
     const cos = Math.cos(box.angle ?? 0);
     const sin = Math.sin(box.angle ?? 0);
-    for (let row = 0; row < height; row++) {
+    const left = (0.5 / width - 0.5) * box.width;
+    const xStep = (cos * box.width) / width / this.width;
+    const yStep = (sin * box.width) / width / this.height;
+    out.fill(0);
+    for (let row = 0, at = 0; row < height; row++) {
       const down = ((row + 0.5) / height - 0.5) * box.height;
-      for (let column = 0; column < width; column++) {
-        const across = ((column + 0.5) / width - 0.5) * box.width;
-        const xShare = (centre.x + across * cos - down * sin) / this.width;
-        const yShare = (centre.y + across * sin + down * cos) / this.height;
+      let xShare = (centre.x + left * cos - down * sin) / this.width;
+      let yShare = (centre.y + left * sin + down * cos) / this.height;
+      for (let column = 0; column < width; column++, at += 3, xShare += xStep, yShare += yStep) {
         if (!(xShare >= 0 && xShare < 1 && yShare >= 0 && yShare < 1)) continue;
         const brightness = lumaLevels[interpolate(bytes, y, xShare, yShare)];
         const blue = chromaLevels[nearest(bytes, u, xShare, yShare)] - 128;
         const red = chromaLevels[nearest(bytes, v, xShare, yShare)] - 128;
-        const at = (row * width + column) * 3;
         // BT.709, which phones use for HD video.
         out[at] = toUnit(brightness + 1.5748 * red);
         out[at + 1] = toUnit(brightness - 0.1873 * blue - 0.4681 * red);
@@ -70,49 +87,48 @@ export class YuvPicture implements Picture {
   }
 
   copy(spare?: Picture): Picture {
-    const { length } = this.frame.bytes;
-    const fits = spare instanceof YuvPicture && spare.frame.bytes.length === length;
-    const bytes = fits ? spare.frame.bytes : new Uint8Array(length);
-    bytes.set(this.frame.bytes);
-    return new YuvPicture({ ...this.frame, bytes });
+    const { frame } = this;
+    const spareBytes = spare instanceof YuvPicture ? spare.frame.bytes : undefined;
+    const shrink = Math.sqrt(MAX_COPIED_PIXELS / (frame.y.width * frame.y.height));
+    if (shrink < 1) {
+      const size = { width: Math.floor(shrink * frame.y.width), height: Math.floor(shrink * frame.y.height) };
+      const shrunk = cutOut(this, wholeFrame(this), size, spareBytes).frame;
+      return new YuvPicture({ ...shrunk, width: this.width, height: this.height });
+    }
+    const bytes = bytesFrom(spareBytes, frame.bytes.length);
+    bytes.set(frame.bytes);
+    return new YuvPicture({ ...frame, bytes });
   }
 
   private resample(
     channel: Channel,
-    toFullRange: Uint8ClampedArray,
+    levels: Uint8ClampedArray,
     box: Box,
     { width, height }: Size,
     data: Uint8Array = new Uint8Array(width * height),
   ): Plane {
-    const { bytes } = this.frame;
     const xScale = channel.width / this.width;
     const yScale = channel.height / this.height;
-    const { first, second, weight } = tapsAlong(
-      { from: box.x * xScale, length: box.width * xScale, samples: channel.width, step: channel.xStep },
-      width,
-    );
-    const rows = tapsAlong(
-      { from: box.y * yScale, length: box.height * yScale, samples: channel.height, step: channel.yStep },
-      height,
-    );
-    for (let row = 0, at = 0; row < height; row++) {
-      const upperRow = channel.offset + rows.first[row];
-      const lowerRow = channel.offset + rows.second[row];
-      const lowerWeight = rows.weight[row];
-      for (let column = 0; column < width; column++, at++) {
-        const left = first[column];
-        const right = second[column];
-        const rightWeight = weight[column];
-        const upper = bytes[upperRow + left] * (256 - rightWeight) + bytes[upperRow + right] * rightWeight;
-        const lower = bytes[lowerRow + left] * (256 - rightWeight) + bytes[lowerRow + right] * rightWeight;
-        data[at] = toFullRange[(upper * (256 - lowerWeight) + lower * lowerWeight + 32768) >> 16];
-      }
-    }
-    return { width, height, data };
+    const inChannel = {
+      x: box.x * xScale,
+      y: box.y * yScale,
+      width: box.width * xScale,
+      height: box.height * yScale,
+    };
+    return resample({ bytes: this.frame.bytes, channel, levels }, inChannel, { width, height, data });
   }
 }
 
-const toUnit = (level: number): number => (level <= 0 ? 0 : level >= 255 ? 1 : level / 255);
+/** A box of a picture, resampled into a picture of its own. */
+export function cutOut(picture: Picture, box: Box, size: Size, spare?: Uint8Array): YuvPicture {
+  const { channels, byteLength } = packedI420(size);
+  const bytes = bytesFrom(spare, byteLength);
+  picture.luma(box, size, bytes);
+  picture.chroma(box, channels.u, bytes.subarray(channels.u.offset));
+  return new YuvPicture({ ...size, ...channels, bytes, fullRange: true });
+}
+
+const toUnit = (level: number): number => (level <= 0 ? 0 : level >= 255 ? 1 : level * (1 / 255));
 
 function nearest(bytes: Uint8Array, channel: Channel, xShare: number, yShare: number): number {
   const column = (xShare * channel.width) | 0;

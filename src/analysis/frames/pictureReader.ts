@@ -1,14 +1,12 @@
 import type { VideoSample } from 'mediabunny';
 import { upright } from './channel';
+import { bytesFrom } from './memory';
 import { YuvPicture } from './picture';
 import type { Size } from './types';
 import { packedI420, rgbToI420, yuvChannels, type YuvChannels } from './yuvLayout';
 
-/** Hands out one buffer again and again, so that reading frames makes no garbage. */
-function reusedBuffer(): (byteLength: number) => Uint8Array {
-  let buffer = new Uint8Array(0);
-  return (byteLength) => (buffer.length === byteLength ? buffer : (buffer = new Uint8Array(byteLength)));
-}
+/** Gives the memory for the next frame, and holds the decoder back until there is some. */
+export type FrameMemory = (byteLength: number) => Promise<Uint8Array>;
 
 interface StoredFrame {
   bytes: Uint8Array;
@@ -16,13 +14,15 @@ interface StoredFrame {
   fullRange: boolean;
 }
 
-/** Reads decoded samples as pictures of the clip's upright size. Each picture overwrites the last. */
-export function pictureReader({ width, height }: Size): (sample: VideoSample) => Promise<YuvPicture> {
-  const yuvBuffer = reusedBuffer();
-  const rgbBuffer = reusedBuffer();
+/** Reads decoded samples as pictures of the clip's upright size. */
+export function pictureReader(
+  { width, height }: Size,
+  memory: FrameMemory,
+): (sample: VideoSample) => Promise<YuvPicture> {
+  let pixels: Uint8Array | undefined;
 
   async function readYuv(sample: VideoSample): Promise<StoredFrame> {
-    const bytes = yuvBuffer(sample.allocationSize());
+    const bytes = await memory(sample.allocationSize());
     const channels = yuvChannels(sample.visibleRect, await sample.copyTo(bytes));
     return { bytes, channels, fullRange: sample.colorSpace.fullRange === true };
   }
@@ -31,9 +31,9 @@ export function pictureReader({ width, height }: Size): (sample: VideoSample) =>
   async function readRgb(sample: VideoSample): Promise<StoredFrame> {
     const order = sample.format?.startsWith('BGR') ? 'bgr' : 'rgb';
     const options: VideoFrameCopyToOptions = /^(RGB|BGR)/.test(sample.format ?? '') ? {} : { format: 'RGBX' };
-    const pixels = rgbBuffer(sample.allocationSize(options));
+    pixels = bytesFrom(pixels, sample.allocationSize(options));
     await sample.copyTo(pixels, options);
-    const bytes = yuvBuffer(packedI420(sample.visibleRect).byteLength);
+    const bytes = await memory(packedI420(sample.visibleRect).byteLength);
     return { bytes, channels: rgbToI420(pixels, order, sample.visibleRect, bytes), fullRange: true };
   }
 

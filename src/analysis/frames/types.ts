@@ -23,18 +23,18 @@ export interface Plane extends Size {
 
 /**
  * One frame's pixels, upright whatever the file's rotation. Each method resamples a box to the size asked
- * for, so its cost follows that size and not the clip's resolution.
+ * for, so its cost follows that size and not the clip's resolution. Pass `into` to reuse a buffer.
  */
 export interface Picture extends Size {
-  /** Brightness. The frame's edge repeats outside it. Pass `into` to reuse a buffer. */
+  /** Brightness. The frame's edge repeats outside it. */
   luma(box: Box, size: Size, into?: Uint8Array): Plane;
-  /** Blue and red difference; 128 is grey. */
-  chroma(box: Box, size: Size): { u: Plane; v: Plane };
+  /** Blue and red difference, one after the other; 128 is grey. */
+  chroma(box: Box, size: Size, into?: Uint8Array): { u: Plane; v: Plane };
   /** Interleaved red, green and blue from 0 to 1, black outside the frame: what models take. */
-  rgb(box: TurnedBox, size: Size): Float32Array;
+  rgb(box: TurnedBox, size: Size, into?: Float32Array): Float32Array;
   /**
-   * A picture that outlives its turn of the loop. It holds the whole frame, so keep few, and pass an earlier
-   * copy that is no longer needed as `spare` to take over its memory.
+   * A picture of the same size, with at most 720p's detail, that outlives its turn of the loop. Keep few, and
+   * pass an earlier copy that is no longer needed as `spare` to take over its memory.
    */
   copy(spare?: Picture): Picture;
 }

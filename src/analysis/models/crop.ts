@@ -1,9 +1,16 @@
 import type { Point } from '../contract';
-import type { Size, TurnedBox } from '../frames/types';
+import { scratch } from '../frames/memory';
+import type { Picture, Size, TurnedBox } from '../frames/types';
 import { centreOf, distance, squareAround } from '../maths/geometry';
 
 /** BlazePose was trained on crops this much wider than the circle around the body. */
 const CROP_MARGIN = 1.25;
+
+const inputScratch = scratch(Float32Array);
+
+/** A crop as a model takes it. The next call overwrites it. */
+export const modelInput = (picture: Picture, crop: TurnedBox, side: number): Float32Array =>
+  picture.rgb(crop, { width: side, height: side }, inputScratch(3 * side * side));
 
 /** From fractions of a crop to upright pixels. */
 export function fromCrop(crop: TurnedBox, { x, y }: Point): Point {

@@ -1,5 +1,6 @@
 import type { Box, Picture } from '../frames/types';
 import { overlapOf, sigmoid } from '../maths/geometry';
+import { modelInput } from './crop';
 import type { Model } from './types';
 
 /** The detector's input, in pixels a side. */
@@ -68,7 +69,8 @@ function brightened(rgb: Float32Array): Float32Array {
     if (rgb[at] > 0) lit++;
   }
   const gain = Math.min(MAX_GAIN, (MIN_BRIGHTNESS * lit) / total);
-  return gain > 1 ? rgb.map((level) => Math.min(1, gain * level)) : rgb;
+  for (let at = 0; gain > 1 && at < rgb.length; at++) rgb[at] = Math.min(1, gain * rgb[at]);
+  return rgb;
 }
 
 function distinct(detections: Detection[]): Detection[] {
@@ -84,9 +86,7 @@ function distinct(detections: Detection[]): Detection[] {
  * A ball needs to be about a twentieth of the crop wide, and a person an eighth of it tall.
  */
 export async function findObjects(model: Model, picture: Picture, crop: Box): Promise<Objects> {
-  const [output] = await model(
-    brightened(picture.rgb(crop, { width: DETECTOR_SIDE, height: DETECTOR_SIDE })),
-  );
+  const [output] = await model(brightened(modelInput(picture, crop, DETECTOR_SIDE)));
   const [people, balls] = CLASSES.map((_, classIndex) => distinct(detectionsOf(output, classIndex, crop)));
   return { people, balls };
 }

@@ -2,7 +2,7 @@ import { range, sum } from 'd3-array';
 import type { Point } from '../contract';
 import type { Box, Picture, TurnedBox } from '../frames/types';
 import { overlapOf, sigmoid, squareAround } from '../maths/geometry';
-import { bodyCrop, fromCrop } from './crop';
+import { bodyCrop, fromCrop, modelInput } from './crop';
 import type { Model, Person } from './types';
 
 const INPUT_SIDE = 224;
@@ -49,7 +49,7 @@ function blend(group: Candidate[], key: 'hips' | 'above'): Point {
 }
 
 export async function findPeople(model: Model, picture: Picture, within: TurnedBox): Promise<Person[]> {
-  const input = picture.rgb(within, { width: INPUT_SIDE, height: INPUT_SIDE });
+  const input = modelInput(picture, within, INPUT_SIDE);
   for (let i = 0; i < input.length; i++) input[i] = 2 * input[i] - 1;
   const [values, logits] = await model(input);
 

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import type { Point } from '../contract';
 import type { Picture, TurnedBox } from '../frames/types';
 import { sigmoid } from '../maths/geometry';
-import { bodyCrop, fromCrop } from './crop';
+import { bodyCrop, fromCrop, modelInput } from './crop';
 import type { Landmark, Model, Pose } from './types';
 
 const INPUT_SIDE = 256;
@@ -37,8 +37,7 @@ function refine(rough: Point, landmark: number, heatmap: Float32Array): Point {
 }
 
 export async function estimatePose(model: Model, picture: Picture, crop: TurnedBox): Promise<Pose> {
-  const input = picture.rgb(crop, { width: INPUT_SIDE, height: INPUT_SIDE });
-  const [values, [presence], heatmap] = await model(input);
+  const [values, [presence], heatmap] = await model(modelInput(picture, crop, INPUT_SIDE));
   const landmarkAt = (landmark: number): Landmark => {
     const [x, y, , visibility] = values.subarray(landmark * VALUES_PER_LANDMARK);
     const inCrop = refine({ x: x / INPUT_SIDE, y: y / INPUT_SIDE }, landmark, heatmap);

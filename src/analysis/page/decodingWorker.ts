@@ -1,6 +1,7 @@
 // A decoder stalls whenever its thread is busy, so it has a thread of its own and works ahead of the models.
 import { openClip } from '../frames/openClip';
 import { Refusal } from '../refusal';
+import { inBlocks } from './blockCache';
 import { serveClip } from './remoteClip';
 import { onStart } from './workerScope';
 
@@ -8,5 +9,5 @@ onStart(async ({ open, port }) => {
   if (typeof VideoDecoder === 'undefined') {
     throw new Refusal('unsupported_device', 'Measuring needs a newer browser or Android System WebView.');
   }
-  serveClip(await openClip(open('clip')), port);
+  serveClip(await openClip(inBlocks(open('clip'))), port);
 });

@@ -1,5 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { paintedClip, steadyTimes } from '../../../tests/support/paintedClip';
+import { YuvPicture } from '../frames/picture';
 import { wholeFrame } from '../frames/select';
 import { Refusal } from '../refusal';
 import { remoteClip, serveClip } from './remoteClip';
@@ -21,10 +22,15 @@ async function served(damagedFrom = Infinity) {
       canvas.fill(() => [index, index, index]);
     },
   });
-  async function* frames(indices) {
+  async function* frames(indices, memory) {
     decoder.openPasses++;
     try {
-      yield* source.frames(indices);
+      for await (const frame of source.frames(indices)) {
+        const painted = (frame.picture as YuvPicture).frame;
+        const bytes = await memory(painted.bytes.length);
+        bytes.set(painted.bytes);
+        yield { ...frame, picture: new YuvPicture({ ...painted, bytes }) };
+      }
     } finally {
       decoder.openPasses--;
     }

@@ -1,5 +1,6 @@
 // A clip that one thread decodes and another reads. Each pass over it has a channel of its own.
 import type { Failure } from '../contract';
+import { bytesFrom } from '../frames/memory';
 import type { DecodedClip } from '../frames/openClip';
 import { YuvPicture, type YuvFrame } from '../frames/picture';
 import type { Clip, Frame, Size } from '../frames/types';
@@ -29,14 +30,16 @@ function inboxOf<Message>(port: MessagePort): () => Promise<Message> {
 async function deliver(clip: DecodedClip, indices: number[], port: MessagePort): Promise<void> {
   const nextReceipt = inboxOf<Receipt>(port);
   let sent = 0;
+  let finished = false;
+  async function memory(byteLength: number): Promise<Uint8Array> {
+    const spare = sent++ < framesAhead(clip) ? undefined : await nextReceipt();
+    finished = spare === 'finished';
+    return bytesFrom(spare === 'finished' ? undefined : spare, byteLength);
+  }
   try {
-    for await (const { picture } of clip.frames(indices)) {
-      const spare = sent++ < framesAhead(clip) ? undefined : await nextReceipt();
-      if (spare === 'finished') return;
-      const { length } = picture.frame.bytes;
-      const bytes = spare?.length === length ? spare : new Uint8Array(length);
-      bytes.set(picture.frame.bytes);
-      port.postMessage({ frame: { ...picture.frame, bytes } } satisfies Delivery, [bytes.buffer]);
+    for await (const { picture } of clip.frames(indices, memory)) {
+      if (finished) return;
+      port.postMessage({ frame: picture.frame } satisfies Delivery, [picture.frame.bytes.buffer]);
     }
   } catch (error) {
     // Sent in its turn, so that a reader who stops before the damage never hears of it.

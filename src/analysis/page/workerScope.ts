@@ -2,11 +2,11 @@
 import type { ByteSource } from '../frames/openClip';
 import type { FileKey, PageMessage, PageTask, WorkerMessage } from '../protocol';
 import { Refusal } from '../refusal';
-import { inBlocks } from './blockCache';
 import { Replies } from './replies';
 
 export interface Assignment {
   task: PageTask;
+  /** Reads of at most `RANGE_BYTES`. */
   open: (key: FileKey) => ByteSource;
   /** Leads to the other worker. */
   port: MessagePort;
@@ -24,11 +24,10 @@ export function onStart(work: (assignment: Assignment) => Promise<void>): void {
   const replies = new Replies<Uint8Array>();
   addEventListener('message', ({ data, ports }: MessageEvent<WorkerMessage>) => {
     if (data.type === 'bytes') return replies.answer(data.id, data.bytes);
-    const open = (key: FileKey): ByteSource =>
-      inBlocks({
-        size: data.files[key].size,
-        read: (start, end) => replies.ask((id) => tellPage({ type: 'read', id, key, start, end })),
-      });
+    const open = (key: FileKey): ByteSource => ({
+      size: data.files[key].size,
+      read: (start, end) => replies.ask((id) => tellPage({ type: 'read', id, key, start, end })),
+    });
     work({ task: data.task, open, port: ports[0] }).catch(reportFailure);
   });
 }

@@ -25,8 +25,8 @@ export function asksBeforeClosing(page: Page): Promise<boolean> {
 }
 
 /** As on a busy device, where work that waits for an idle moment never runs. */
-export function neverIdle(page: Page): Promise<void> {
-  return page.addInitScript('window.requestIdleCallback = () => 1');
+export async function neverIdle(page: Page): Promise<void> {
+  await page.addInitScript('window.requestIdleCallback = () => 1');
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {

@@ -1,9 +1,5 @@
-import { YuvPicture } from '../../frames/picture';
+import { cutOut, MAX_COPIED_PIXELS } from '../../frames/picture';
 import type { Box, Frame, Picture, Size, TurnedBox } from '../../frames/types';
-import { packedI420 } from '../../frames/yuvLayout';
-
-/** Up to 720p, which the app records, a jump's whole frames fit in memory, and copying beats resampling. */
-const MAX_COPIED_PIXELS = 1280 * 720;
 
 /** A box of a picture as a picture of its own. Only the parts that are asked for are ever resampled. */
 function viewOf(source: Picture, box: Box, size: Size): Picture {
@@ -23,16 +19,6 @@ function viewOf(source: Picture, box: Box, size: Size): Picture {
     copy: () => view,
   };
   return view;
-}
-
-function cutOut(picture: Picture, box: Box, size: Size): Picture {
-  const { channels, byteLength } = packedI420(size);
-  const bytes = new Uint8Array(byteLength);
-  picture.luma(box, size, bytes);
-  const { u, v } = picture.chroma(box, channels.u);
-  bytes.set(u.data, channels.u.offset);
-  bytes.set(v.data, channels.v.offset);
-  return new YuvPicture({ ...size, ...channels, bytes, fullRange: true });
 }
 
 export type Keep = (box: Box, size: Size) => Picture;

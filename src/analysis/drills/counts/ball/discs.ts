@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { scratch } from '../../../frames/memory';
 import type { Size } from '../../../frames/types';
 import { distance } from '../../../maths/geometry';
 import { cellOf, type Palette } from './colours';
@@ -34,19 +35,8 @@ export interface Scene {
 export const ballnessAt = ({ view, palette, colours }: Scene, pixel: number): number =>
   colours[cellOf(palette, view, pixel)];
 
-/** Hands out the same zeroed memory each time: fresh arrays on every frame add up to half a gigabyte of garbage. */
-function scratch<Values extends Int32Array | Float32Array>(
-  make: (length: number) => Values,
-): (length: number) => Values {
-  let values = make(0);
-  return (length) => {
-    if (values.length < length) values = make(length);
-    return values.subarray(0, length).fill(0) as Values;
-  };
-}
-
-const sumsScratch = scratch((length) => new Int32Array(length));
-const contrastScratch = scratch((length) => new Float32Array(length));
+const sumsScratch = scratch(Int32Array);
+const contrastScratch = scratch(Float32Array);
 
 /** Sums of ball colour above and left of each point of the grid, with a margin of empty cells all round. */
 function summedColour(scene: Scene, { width, height }: Size, margin: number): Int32Array {

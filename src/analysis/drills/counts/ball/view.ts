@@ -50,12 +50,9 @@ export function viewAround(picture: Picture, stance: Stance, memory = viewMemory
   const box = { x, y, width: width * step, height: height * step };
   const size = { width, height };
   const area = width * height;
-  const [light, u, v] = [0, 1, 2].map((plane) => memory.subarray(plane * area, (plane + 1) * area));
-  const chroma = picture.chroma(box, size);
-  picture.luma(box, size, light);
-  u.set(chroma.u.data);
-  v.set(chroma.v.data);
-  return { ...size, stance, origin: { x, y }, step, y: light, u, v };
+  const light = picture.luma(box, size, memory.subarray(0, area));
+  const { u, v } = picture.chroma(box, size, memory.subarray(area));
+  return { ...size, stance, origin: { x, y }, step, y: light.data, u: u.data, v: v.data };
 }
 
 /** View coordinates name pixel centres. */

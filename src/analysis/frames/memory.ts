@@ -1,0 +1,16 @@
+// Pixel buffers are used again wherever they can be: fresh ones pile up faster than they are collected.
+
+/** The spare buffer if it is the right length, and otherwise a new one. */
+export const bytesFrom = (spare: Uint8Array | undefined, length: number): Uint8Array =>
+  spare?.length === length ? spare : new Uint8Array(length);
+
+/** Hands out the same zeroed memory each time, at the length asked for. */
+export function scratch<Values extends Uint8Array | Int32Array | Float32Array>(
+  Kind: new (length: number) => Values,
+): (length: number) => Values {
+  let values = new Kind(0);
+  return (length) => {
+    if (values.length < length) values = new Kind(length);
+    return values.subarray(0, length).fill(0) as Values;
+  };
+}
