@@ -5,6 +5,7 @@ import { centreOf, overlapOf } from '../../maths/geometry';
 import { squareAroundFrame } from '../../models/crop';
 import { findObjects } from '../../models/objects';
 import type { DrillContext } from '../types';
+import type { Arc } from './arcs';
 import type { Jump } from './examine';
 import { type Excerpt, likelyHeight } from './excerpt';
 import type { Miss } from './refusals';
@@ -21,10 +22,14 @@ const BODY_WIDTH = 0.3;
 /** Even a waving arm covers this much of its owner's box. */
 const MIN_OVERLAP = 0.05;
 const SAME_PERSON_OVERLAP = 0.3;
+/** In body heights: one athlete's jumps from one spot differ by less than this in place and in size. */
+const SAME_SPOT = 0.25;
 /** Someone at the picture's edge counts for a quarter of their size: they may only be near the lens. */
 const EDGE_DISCOUNT = 1.5;
 
 export interface Company {
+  /** The arc at whose top they were seen. */
+  arc: Arc;
   /** Absent when the detector missed them, as it can in blur and dim light. */
   mover?: Box;
   others: Box[];
@@ -51,7 +56,18 @@ export async function companyAt(context: DrillContext, { arc, scene }: Excerpt):
   const inColumn = people.filter((box) => overlapOf(box, moved) > MIN_OVERLAP);
   const mover = greatest(inColumn, (box) => overlapOf(box, moved));
   // The detector can box one person twice, whole and in part.
-  return { mover, others: people.filter((box) => !mover || overlapOf(box, mover) < SAME_PERSON_OVERLAP) };
+  return {
+    arc,
+    mover,
+    others: people.filter((box) => !mover || overlapOf(box, mover) < SAME_PERSON_OVERLAP),
+  };
+}
+
+/** The company of an earlier jump, if this arc repeats it. That spares the detector, the slowest model. */
+export function companyAgain({ arc: earlier, mover, others }: Company, arc: Arc): Company | undefined {
+  const shifts = [arc.x - earlier.x, arc.bottom - earlier.bottom, likelyHeight(arc) - likelyHeight(earlier)];
+  if (!mover || shifts.some((shift) => Math.abs(shift) > SAME_SPOT * likelyHeight(earlier))) return undefined;
+  return { arc, mover: { ...mover, x: mover.x + shifts[0] }, others };
 }
 
 /** How prominent the most prominent other person is, over how prominent the jumper is. */

@@ -4,7 +4,7 @@ import { type Evidence, measured } from '../../evidence';
 import { lerp, roundTo } from '../../maths/geometry';
 import type { Drill, DrillContext } from '../types';
 import { findArcs } from './arcs';
-import { companyAt, explainNoJump, rivalryOf } from './company';
+import { type Company, companyAgain, companyAt, explainNoJump, rivalryOf } from './company';
 import { CLEAR_JUMP, doubtsAbout } from './confidence';
 import { examine, flightSecOf, type Jump } from './examine';
 import { excerptsOf } from './excerpt';
@@ -45,14 +45,16 @@ async function findJumps(context: DrillContext): Promise<{ jumps: SeenJump[]; mi
   const arcs = findArcs(motion, clip);
   const jumps: SeenJump[] = [];
   const misses: Miss[] = [];
+  let own: Company | undefined;
   for await (const excerpt of excerptsOf(clip, arcs, (done) => onProgress(lerp(SCAN_SHARE, 1, done)))) {
-    const company = await companyAt(context, excerpt);
+    const company = (own && companyAgain(own, excerpt.arc)) ?? (await companyAt(context, excerpt));
     const found = await examine(people, excerpt, company.mover, max(jumps.filter(isOwn), flightSecOf) ?? 0);
     if (typeof found === 'string') misses.push(found);
     else if (found) {
-      const rivalry = rivalryOf(company, found, clip.width);
-      if (rivalry > BYSTANDER_RIVALRY) misses.push('bystander');
-      else jumps.push({ ...found, rivalry });
+      const jump = { ...found, rivalry: rivalryOf(company, found, clip.width) };
+      if (jump.rivalry > BYSTANDER_RIVALRY) misses.push('bystander');
+      else jumps.push(jump);
+      if (isOwn(jump)) own ??= company;
     }
   }
   return { jumps: jumps.some(isOwn) ? jumps.filter(isOwn) : jumps, misses };
