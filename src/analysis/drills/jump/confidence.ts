@@ -89,9 +89,14 @@ export const CLEAR_JUMP: Evidence = {
   finding: 'Your feet were clearly seen leaving and meeting the floor.',
 };
 
+/** Each medium doubt can be worth an inch or two, and they add up. */
+const MOST_MEDIUM_DOUBTS = 2;
+
 export function doubtsAbout(quality: JumpQuality): Evidence[] {
-  return DOUBTS.flatMap(({ of, medium, low, finding, advice }) => {
-    const figure = of(quality);
-    return figure > medium ? { confidence: figure > low ? 'low' : 'medium', finding, advice } : [];
-  });
+  const doubts = DOUBTS.filter(({ of, medium }) => of(quality) > medium);
+  return doubts.map(({ of, low, finding, advice }) => ({
+    confidence: of(quality) > low || doubts.length > MOST_MEDIUM_DOUBTS ? 'low' : 'medium',
+    finding,
+    advice,
+  }));
 }

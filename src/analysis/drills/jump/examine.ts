@@ -3,6 +3,7 @@ import type { Box } from '../../frames/types';
 import type { People } from '../../models/types';
 import { MIN_SLOW_RISE_SEC } from './arcs';
 import { lowestLeg, type Sighting, sightAtApex } from './body';
+import { withTrueTimes } from './cadence';
 import type { Excerpt } from './excerpt';
 import { arcGravityShare, floorChangeOf, type JumpQuality, qualityOf } from './quality';
 import type { Miss } from './refusals';
@@ -128,12 +129,12 @@ export async function examine(
 ): Promise<Jump | Miss | undefined> {
   const apex = await sightAtApex(people, excerpt, mover);
   if (!apex) return undefined;
-  const flight = { ...excerpt, people, apex };
-  if (arcGravityShare(flight) < MIN_GRAVITY_SHARE) return explainSlowArc(flight);
-  const stances = await findStances(flight);
+  const stamped = { ...excerpt, people, apex };
+  if (arcGravityShare(stamped) < MIN_GRAVITY_SHARE) return explainSlowArc(stamped);
+  const stances = await findStances(stamped);
   if (!Array.isArray(stances)) return stances;
 
-  const [before, after] = stances;
+  const { flight, before, after } = withTrueTimes(stamped, ...stances);
   const [rise, fall] = [timeBySole(flight, TAKEOFF, before), timeBySole(flight, LANDING, after)];
   if (isSure(rise) && isSure(fall) && rise.fromApexSec + fall.fromApexSec < contenderSec)
     return judged(flight, rise, fall);

@@ -38,9 +38,14 @@ describe('a flight of half a second', () => {
     expectTwelveInches(await measure([{ move: HALF_SECOND }], times));
   });
 
-  it('reads the same when every frame is doubled', async () => {
-    const move = (sec) => HALF_SECOND(Math.floor(sec * 30 + 0.01) / 30);
-    expectTwelveInches(await measure([{ move }], steadyTimes(2.2, 60)));
+  it.each([
+    [60, 0.01],
+    [24, 0.1],
+    [24, 0.6],
+    [25, 0.3],
+  ])('reads the same when 30 fps is converted to %i, at a phase of %f', async (fps, phase) => {
+    const move = (sec) => HALF_SECOND(Math.floor(sec * 30 + phase) / 30);
+    expectTwelveInches(await measure([{ move }], steadyTimes(2.2, fps)));
   });
 
   it('is not stretched by a hard shadow that touches the shoe', async () => {

@@ -1,11 +1,16 @@
-import { cross, range } from 'd3-array';
+import { cross, mean, range } from 'd3-array';
 import type { Point } from '../../contract';
-import { frameIndices, wholeFrame } from '../../frames/select';
-import type { Clip, Plane } from '../../frames/types';
+import { wholeFrame } from '../../frames/select';
+import type { Clip, Plane, Size } from '../../frames/types';
 import { cameraShiftFrom } from '../../tracking/cameraShift';
 
-/** Puts four steps inside the shortest flight that is measured. */
-const SCAN_HZ = 15;
+/**
+ * Every second frame at 24 to 30 fps, which puts three or four steps inside the shortest flight. Over a shorter
+ * step, a frame that is a little early or late would misstate a speed by half.
+ */
+const MIN_STEP_SEC = 0.055;
+/** Across skipped frames, the search reaches no further than it does for a step this long. */
+const MAX_SEARCHED_SEC = 0.133;
 /** An athlete a quarter as tall as the frame still covers several blocks. */
 const THUMBNAIL_HEIGHT = 192;
 const BLOCK_SIDE = 8;
@@ -22,6 +27,7 @@ const MAX_UNEXPLAINED = 0.5;
 const ROUGH_SLACK = 2.1;
 /** A longer shift has to be clearly better, or plain cloth and floor would match anywhere. */
 const LONGER_SHIFT_GAIN = 0.9;
+const STILL: Point = { x: 0, y: 0 };
 const NEIGHBOURS = cross([0, -1, 1], [0, -1, 1], (x, y) => ({ x, y }));
 /** With change across more of the picture's width than one athlete covers, the camera may have moved. */
 const CAMERA_MOVED_SHARE = 0.6;
@@ -55,10 +61,12 @@ function mismatch(now: Plane, before: Plane, block: Point, shift: Point, limit =
   const top = block.y - shift.y;
   if (left < 0 || top < 0 || left + BLOCK_SIDE > width || top + BLOCK_SIDE > height) return Infinity;
   const earlier = before.data;
-  const back = shift.y * width + shift.x;
+  // Points hold doubles, which would make every index below one.
+  const back = (shift.y * width + shift.x) | 0;
+  const first = (block.y * width + block.x) | 0;
   let total = 0;
   for (let row = 0; row < BLOCK_SIDE && total < limit; row++) {
-    for (let at = (block.y + row) * width + block.x, end = at + BLOCK_SIDE; at < end; at++) {
+    for (let at = (first + row * width) | 0, end = at + BLOCK_SIDE; at < end; at++) {
       total += Math.abs(data[at] - earlier[at - back]);
     }
   }
@@ -98,31 +106,29 @@ function bestShift(
 /** Every other shift that a jumping body could make, shortest first. */
 function shiftsWithin({ height }: Plane, durationSec: number): Point[] {
   const span = (speed: number): number[] => {
-    const reach = Math.floor((speed * height * Math.min(durationSec, 2 / SCAN_HZ)) / 2);
+    const reach = Math.floor((speed * height * Math.min(durationSec, MAX_SEARCHED_SEC)) / 2);
     return range(-reach, reach + 1).map((step) => 2 * step);
   };
   const shifts = cross(span(MAX_DRIFT_SPEED), span(MAX_RISE_SPEED), (x, y) => ({ x, y }));
   return shifts.sort((a, b) => a.x ** 2 + a.y ** 2 - b.x ** 2 - b.y ** 2);
 }
 
-function blocksOf({ width, height }: Plane): Point[] {
+function blocksOf({ width, height }: Size): Point[] {
   const starts = (length: number): number[] => range(0, length - BLOCK_SIDE + 1, BLOCK_SIDE);
   return cross(starts(width), starts(height), (x, y) => ({ x, y }));
 }
 
 function cameraShift(before: Plane, now: Plane, changed: Point[]): Point {
-  const still = { x: 0, y: 0 };
-  if (new Set(changed.map(({ x }) => x)).size * BLOCK_SIDE <= CAMERA_MOVED_SHARE * now.width) return still;
+  if (new Set(changed.map(({ x }) => x)).size * BLOCK_SIDE <= CAMERA_MOVED_SHARE * now.width) return STILL;
   const { shift, agreement } = cameraShiftFrom(before)(now, { reach: CAMERA_REACH });
-  return agreement >= MIN_AGREEMENT ? shift : still;
+  return agreement >= MIN_AGREEMENT ? shift : STILL;
 }
 
 /** In the thumbnails' own pixels. */
-function moversBetween(before: Plane, now: Plane, durationSec: number): Mover[] {
-  let brightness = 0;
-  for (let i = 0; i < now.data.length; i++) brightness += now.data[i];
-  const noise = (BLOCK_AREA * NOISE_SHARE * brightness) / now.data.length;
-  const changed = blocksOf(now).filter((block) => mismatch(now, before, block, { x: 0, y: 0 }) > noise);
+function moversBetween(before: Plane, now: Plane, blocks: Point[], durationSec: number): Mover[] {
+  const brightness = mean(blocks, ({ x, y }) => now.data[y * now.width + x]) ?? 0;
+  const noise = BLOCK_AREA * NOISE_SHARE * brightness;
+  const changed = blocks.filter((block) => mismatch(now, before, block, STILL) > noise);
   if (changed.length === 0) return [];
 
   const camera = cameraShift(before, now, changed);
@@ -138,17 +144,26 @@ function moversBetween(before: Plane, now: Plane, durationSec: number): Mover[] 
   });
 }
 
+function scannedFrames({ times }: Clip): number[] {
+  const indices = [0];
+  times.forEach((timeSec, index) => {
+    if (timeSec - times[indices[indices.length - 1]] >= MIN_STEP_SEC) indices.push(index);
+  });
+  return indices;
+}
+
 /** What moves up or down, and how fast, all through the clip. It runs no model. */
 export async function scanMotion(clip: Clip, onProgress: (fraction: number) => void): Promise<Motion> {
   const scale = clip.height / THUMBNAIL_HEIGHT;
   const size = { width: Math.round(clip.width / scale), height: THUMBNAIL_HEIGHT };
+  const blocks = blocksOf(size);
   const steps: MotionStep[] = [];
   let last: { plane: Plane; timeSec: number } | undefined;
-  for await (const { index, timeSec, picture } of clip.frames(frameIndices(clip, { maxHz: SCAN_HZ }))) {
+  for await (const { index, timeSec, picture } of clip.frames(scannedFrames(clip))) {
     const plane = picture.luma(wholeFrame(clip), size);
     if (last) {
       const durationSec = timeSec - last.timeSec;
-      const movers = moversBetween(last.plane, plane, durationSec).map(({ x, y, upSpeed }) => ({
+      const movers = moversBetween(last.plane, plane, blocks, durationSec).map(({ x, y, upSpeed }) => ({
         x: x * scale,
         y: y * scale,
         upSpeed: upSpeed * scale,
