@@ -1,4 +1,4 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -71,7 +71,7 @@ export function ResultScreen({ drill, stage, send, onBack, onRetake }: ResultScr
   return (
     <Screen frame="bare" footer={<Decision stage={stage} send={send} />}>
       <View className="-mx-3 -mb-3 -mt-2 flex-row flex-wrap items-center">
-        <Button label="Back" icon={ChevronLeft} iconOnly variant="ghost" disabled={saving} onPress={onBack} />
+        <Button label="Back" icon={ArrowLeft} iconOnly variant="ghost" disabled={saving} onPress={onBack} />
         <Text variant="heading" className="grow">
           {DRILLS[drill].name}
         </Text>

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import type { Point } from '@/analysis/contract';
-import { clamp } from '@/analysis/maths/geometry';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/constants/drills';
 import { FONTS } from '@/lib/theme';
-import { CONTROLS_DEPTH } from './controlsPlace';
 import { markName, PAIR, toScreen, type PreviewSize } from './markDraft';
-
-const TAG = { width: 52, height: 22, lift: 42 };
+import { TAG, tagPlaces } from './tagPlaces';
 
 /** White on a black edge, which shows against any court or sky. */
 function Outlined({ d, dashed }: { d: string; dashed?: boolean }): ReactElement {
@@ -23,17 +20,12 @@ interface PinProps {
   at: Point;
   name: string;
   selected: boolean;
-  /** Moves the tag aside, so that those of two close marks do not overlap. */
-  lean: number;
-  size: PreviewSize;
+  tag: Point;
 }
 
 /** A ring on the spot, with its name on a stalk so that neither the tag nor a thumb hides the other. */
-function Pin({ at, name, selected, lean, size }: PinProps): ReactElement {
-  const x = clamp(at.x + lean * (TAG.width / 2 + 1), TAG.width / 2, size.width - TAG.width / 2);
-  // Near the top, the tag hangs below its mark, clear of the controls.
-  const way = at.y > CONTROLS_DEPTH.row + TAG.lift + TAG.height ? -1 : 1;
-  const y = at.y + way * TAG.lift;
+function Pin({ at, name, selected, tag: { x, y } }: PinProps): ReactElement {
+  const way = Math.sign(y - at.y);
   const [paper, ink] = selected ? ['white', 'black'] : ['black', 'white'];
   return (
     <G>
@@ -65,10 +57,7 @@ interface MarkDrawingProps {
 export function MarkDrawing({ drill, points, selected, size }: MarkDrawingProps): ReactElement {
   const spots = points.map((point) => toScreen(point, size));
   const lines = [spots.slice(0, PAIR), spots.slice(PAIR)].filter((line) => line.length > 1);
-  const leanOf = (index: number): number =>
-    DRILLS[drill].marks !== 'markers' && index < PAIR && spots.length >= PAIR
-      ? Math.sign(spots[index].x - spots[1 - index].x)
-      : 0;
+  const tags = tagPlaces(drill, spots, size);
   return (
     <Svg width={size.width} height={size.height}>
       {lines.map((line, index) => (
@@ -80,8 +69,7 @@ export function MarkDrawing({ drill, points, selected, size }: MarkDrawingProps)
           at={at}
           name={markName(drill, index)}
           selected={index === selected}
-          lean={leanOf(index)}
-          size={size}
+          tag={tags[index]}
         />
       ))}
     </Svg>
