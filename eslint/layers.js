@@ -1,5 +1,5 @@
 const inSource = (...folders) => folders.map((folder) => `./src/${folder}`);
-const ANALYSIS_INSIDES = inSource('analysis/drills', 'analysis/frames', 'analysis/page', 'analysis/tracking');
+const ANALYSIS_INSIDES = inSource('analysis/drills', 'analysis/frames', 'analysis/page', 'analysis/tracking', 'analysis/vision');
 
 /** Each folder, and what it may not import. docs/architecture.md has the table. */
 const FORBIDDEN = {
@@ -7,7 +7,7 @@ const FORBIDDEN = {
   context: inSource('app'),
   services: [...inSource('app', 'components', 'context'), ...ANALYSIS_INSIDES],
   db: inSource('app', 'components', 'context', 'services'),
-  analysis: inSource('app', 'components', 'context', 'services', 'db', 'lib'),
+  analysis: inSource('app', 'components', 'context', 'services', 'db'),
   utils: inSource('app', 'components', 'context', 'services', 'db'),
   constants: inSource('app', 'components', 'context', 'services', 'db', 'analysis'),
   lib: inSource('app', 'components', 'context', 'services', 'db', 'analysis'),

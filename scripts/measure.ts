@@ -1,7 +1,7 @@
 import { accessSync, constants, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Outcome } from '@/analysis/contract';
-import { DRILLS } from '@/constants/drills';
+import { DRILLS } from '@/lib/drills';
 import { prepareAnalysisAssets } from './analysis/assets';
 import { chromiumHost, launchChromium, runTask } from './analysis/chromiumHost';
 import { type MeasureCall, parseMeasureCall, USAGE } from './analysis/measureCall';

@@ -39,6 +39,6 @@ export async function prepareAnalysisAssets(): Promise<void> {
   mkdirSync(FOLDER, { recursive: true });
   const modelsChangedAt = lastChangeIn('scripts/models');
   for (const key of ASSET_KEYS) await refresh(assetPath(key), modelsChangedAt, ASSET_MAKERS[key]);
-  const pageChangedAt = lastChangeIn('src/analysis', 'src/utils', 'src/constants', 'scripts/analysis');
+  const pageChangedAt = lastChangeIn('src/analysis', 'src/lib', 'scripts/analysis');
   await refresh(PAGE_PATH, pageChangedAt, async () => (await import('./buildPage')).buildPage());
 }

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import type { AnalysisRequest, Marks, Point } from '@/analysis/contract';
 import { marksProblem } from '@/analysis/marks';
-import { DRILL_CODES } from '@/constants/drills';
+import { DRILL_CODES } from '@/lib/drills';
 
 export const USAGE = `Usage: npm run -s measure -- CLIP --drill CODE [--markers=x,y,x,y] [--rim=x,y,x,y] [--arc=x,y,x,y,...] [--json]
 Drills: ${DRILL_CODES.join(', ')}

@@ -1,4 +1,4 @@
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 
 /** In marks, fractions (0 to 1) of the upright frame. Inside the analysis, upright pixels. */
 export interface Point {
@@ -24,24 +24,51 @@ export interface WeakestEvidence {
   advice?: string;
 }
 
+// Results are stored with their details. An optional field is one that the first release did not record.
+
 export interface Shot {
   atSec: number;
   made: boolean;
+  /** It may have gone the other way. */
+  unclear?: boolean;
+}
+
+export interface RangedShot extends Shot {
+  three: boolean;
+  /** The shooter's feet could not be placed, so it counts as a two. */
+  rangeUnknown?: boolean;
+}
+
+export interface Dash {
+  startSec: number;
+  finishSec: number;
+}
+
+export interface Shuttle extends Dash {
+  turnsSec: number[];
+}
+
+/** In the value's unit. The truth lies within it at least 9 times in 10. */
+interface Margin {
+  margin?: number;
 }
 
 /** What each drill found. Times are seconds on the clip's own timestamps. */
 export interface DrillFindings {
-  vertical_jump: { jumps: { takeoffSec: number; landingSec: number }[] };
-  dash_10m: { startSec: number; finishSec: number };
-  shuttle_5105: { startSec: number; turnsSec: number[]; finishSec: number };
+  vertical_jump: Margin & { jumps: { takeoffSec: number; landingSec: number }[] };
+  /** The best run, and every run in order. */
+  dash_10m: Margin & Dash & { runs?: Dash[] };
+  shuttle_5105: Margin & Shuttle & { runs?: Shuttle[] };
   free_throws: { makes: number; attempts: number; unclear: number; shots: Shot[] };
   shootaround: {
     makes: number;
     misses: number;
     threeMakes: number;
     threeAttempts: number;
+    /** False when the athlete marked no three-point line. */
+    lineMarked?: boolean;
     unclear: number;
-    shots: (Shot & { three: boolean })[];
+    shots: RangedShot[];
   };
   freestyle_dribble: { eventsSec: number[] };
   juggles: {
@@ -55,6 +82,10 @@ export type DrillDetails<Code extends DrillCode = DrillCode> = DrillFindings[Cod
   weakest: WeakestEvidence;
   /** The moment that best shows the attempt, for its still. */
   highlightSec: number;
+  /** Where the analysis found the marked things, as fractions of the clip's first frame. */
+  foundMarks?: Marks;
+  /** The usual time from one frame to the next. */
+  frameSec?: number;
 };
 
 export interface Measurement<Code extends DrillCode = DrillCode> {

@@ -1,5 +1,5 @@
 import { least } from 'd3-array';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import type { Confidence, DrillFindings, Measurement, WeakestEvidence } from './contract';
 
 export interface Evidence extends WeakestEvidence {

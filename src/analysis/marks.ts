@@ -1,4 +1,4 @@
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import type { Marks, Point } from './contract';
 import type { Size } from './frames/types';
 

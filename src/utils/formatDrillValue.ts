@@ -1,5 +1,5 @@
-import { DRILLS, type DrillCode } from '@/constants/drills';
-import { pluralise } from './pluralise';
+import { DRILLS, type DrillCode } from '@/lib/drills';
+import { pluralise } from '@/lib/pluralise';
 import { formatQuantity, type Units } from './units';
 
 /** "12.1 in", "1.84 s", "70.0%", "42 touches". */

@@ -7,7 +7,7 @@ import { colorScheme } from 'nativewind';
 import { Dimensions, Keyboard, Platform } from 'react-native';
 import { App } from '@/app/App';
 import { ProblemScreen } from '@/app/ProblemScreen';
-import { DRILL_CODES, DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
 import { analyse } from '@/services/analyser/analyse';
 import { fixedOutcome } from '../standIns/analyse';
 

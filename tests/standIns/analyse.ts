@@ -1,9 +1,9 @@
 import type { Analyser, DrillFindings, Outcome } from '@/analysis/contract';
 import { measured } from '@/analysis/evidence';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { analyse as reallyAnalyse } from '@/services/analyser/analyse';
-import { jumpHeightIn } from '@/utils/jumpHeight';
-import { shootingPercent } from '@/utils/shootingPercent';
+import { jumpHeightIn } from '@/lib/jumpHeight';
+import { shootingPercent } from '@/lib/shootingPercent';
 import { standInSetting } from './settings';
 
 /** `setStandIn(page, 'analyser', ...)` takes 'real', or this. With no setting, a drill gets its fixed value. */

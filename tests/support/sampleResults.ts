@@ -1,5 +1,5 @@
 import type { DrillDetails, DrillFindings } from '@/analysis/contract';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 
 const times = (count: number, step: number) => Array.from({ length: count }, (_, index) => 4 + index * step);
 const SHOTS = times(10, 9).map((atSec, index) => ({

@@ -1,4 +1,4 @@
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { freestyleDribble, juggles } from './counts';
 import { freeThrows, shootaround } from './shots';
 import { timeDash, timeShuttle } from './runs';

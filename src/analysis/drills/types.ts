@@ -1,4 +1,4 @@
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import type { Marks, Measurement } from '../contract';
 import type { Clip } from '../frames/types';
 import type { ModelLoader, People } from '../models/types';

@@ -11,7 +11,7 @@ import { SourceBadge } from '@/components/SourceBadge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import { useUser } from '@/context/AccountContext';
 import { useLiveList, useLiveQuery } from '@/context/DatabaseContext';
 import { findBest, listAttempts, listChartPoints } from '@/db/queries/drillProgress';

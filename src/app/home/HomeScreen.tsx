@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { SourceBadge } from '@/components/SourceBadge';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { DRILLS } from '@/constants/drills';
+import { DRILLS } from '@/lib/drills';
 import { useUser } from '@/context/AccountContext';
 import { useLiveQuery } from '@/context/DatabaseContext';
 import { listProgress, type DrillProgress } from '@/db/queries/drillProgress';

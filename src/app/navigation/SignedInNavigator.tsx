@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DRILLS } from '@/constants/drills';
+import { DRILLS } from '@/lib/drills';
 import { useUser } from '@/context/AccountContext';
 import { UnitsProvider } from '@/context/UnitsContext';
 import { AttemptScreen } from '../home/AttemptScreen';

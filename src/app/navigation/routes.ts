@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 
 export type TabRoutes = {
   Home: undefined;

@@ -5,7 +5,7 @@ import { Bar } from 'react-native-progress';
 import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import { useThemeColors } from '@/lib/theme';
 import type { Analysing } from '@/services/record/state';
 import { formatTimeLeft } from '@/services/record/timeLeft';

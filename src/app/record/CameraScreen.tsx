@@ -12,7 +12,7 @@ import { Countdown } from '@/components/record/Countdown';
 import { ShutterControls } from '@/components/record/ShutterControls';
 import { Viewfinder } from '@/components/record/Viewfinder';
 import { Text } from '@/components/ui/text';
-import { DRILLS } from '@/constants/drills';
+import { DRILLS } from '@/lib/drills';
 import { cn } from '@/lib/cn';
 import { beep } from '@/services/camera/beep';
 import { CameraPreview } from '@/services/camera/CameraPreview';

@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/button';
 import { Separator } from '@/components/ui/separator';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import type { RecordAction, Reviewing } from '@/services/record/state';
 
 interface DecisionProps {

@@ -1,4 +1,4 @@
-import { DRILLS } from '@/constants/drills';
+import { DRILLS } from '@/lib/drills';
 import type { RecordState } from '@/services/record/state';
 import { formatClipTime } from '@/utils/formatMoment';
 

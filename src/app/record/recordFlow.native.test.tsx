@@ -9,7 +9,7 @@ import { lockAsync } from 'expo-screen-orientation';
 import { AppState, Dimensions, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { ClipPlayer } from '@/components/clips/ClipPlayer';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { UserContext } from '@/context/AccountContext';
 import { ClipsContext } from '@/context/ClipsContext';
 import { ClipStore } from '@/services/clips/clipStore';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createRef, useEffect, useState, type RefObject } from 'react';
 import { AppState } from 'react-native';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { useUser } from '@/context/AccountContext';
 import { useClips } from '@/context/ClipsContext';
 import { hideToast, showToast } from '@/lib/toast';

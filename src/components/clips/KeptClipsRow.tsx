@@ -4,7 +4,7 @@ import { useUser } from '@/context/AccountContext';
 import { useClips } from '@/context/ClipsContext';
 import { useLiveQuery } from '@/context/DatabaseContext';
 import { formatBytes } from '@/utils/formatBytes';
-import { pluralise } from '@/utils/pluralise';
+import { pluralise } from '@/lib/pluralise';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { SettingsRow } from '../SettingsRow';
 import { Text } from '../ui/text';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DrillDetails } from '@/analysis/contract';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { useUnits } from '@/context/UnitsContext';
 import { formatDrillValue } from '@/utils/formatDrillValue';
-import { pluralise } from '@/utils/pluralise';
+import { pluralise } from '@/lib/pluralise';
 import { Text } from '../ui/text';
 
 interface DrillValueProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Confidence, DrillDetails } from '@/analysis/contract';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
 import { Separator } from '../ui/separator';

@@ -1,8 +1,8 @@
 import type { DrillFindings } from '@/analysis/contract';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { formatShare } from '@/utils/formatDrillValue';
 import { formatClipTime } from '@/utils/formatMoment';
-import { pluralise } from '@/utils/pluralise';
+import { pluralise } from '@/lib/pluralise';
 
 export interface FindingRow {
   label: string;

@@ -5,7 +5,7 @@ import { GAME_STATS, SIDE_LABELS, SPORT_LABELS, STATUS_LABELS } from '@/constant
 import { useUnits } from '@/context/UnitsContext';
 import type { BodyMeasurement, GameLog, Injury, RehabSession, SleepLog } from '@/db/schema/logs';
 import { formatDay, formatMinutes } from '@/utils/calendar';
-import { pluralise } from '@/utils/pluralise';
+import { pluralise } from '@/lib/pluralise';
 import { formatQuantity } from '@/utils/units';
 import { SourceBadge } from '../SourceBadge';
 import { Text } from '../ui/text';

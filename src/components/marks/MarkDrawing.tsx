@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import type { Point } from '@/analysis/contract';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { FONTS } from '@/lib/theme';
 import { markName, PAIR, toScreen, type PreviewSize } from './markDraft';
 import { TAG, tagPlaces } from './tagPlaces';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import type { Point } from '@/analysis/contract';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import { controlsPlace } from './controlsPlace';
 import { MarkControls } from './MarkControls';
 import {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { marksProblem } from '@/analysis/marks';
-import { DRILL_CODES, type DrillCode } from '@/constants/drills';
+import { DRILL_CODES, type DrillCode } from '@/lib/drills';
 import {
   moveMark,
   NO_MARKS,

@@ -1,8 +1,8 @@
 import type { Marks, Point } from '@/analysis/contract';
 import { ARC_POINTS } from '@/analysis/marks';
 import { clamp, distance } from '@/analysis/maths/geometry';
-import { DRILLS, type DrillCode } from '@/constants/drills';
-import { MAX_SLANT_RAD, MIN_SPAN_SHARE } from '@/constants/markerLimits';
+import { DRILLS, type DrillCode } from '@/lib/drills';
+import { MAX_SLANT_RAD, MIN_SPAN_SHARE } from '@/lib/markerLimits';
 
 /**
  * Marks as they are being placed, in fractions of the preview. The preview is upright, has the frame's shape

@@ -1,6 +1,6 @@
 import type { Point } from '@/analysis/contract';
 import { clamp } from '@/analysis/maths/geometry';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import { CONTROLS_DEPTH } from './controlsPlace';
 import { PAIR, type PreviewSize } from './markDraft';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { useUnits } from '@/context/UnitsContext';
 import { formatDrillValue, formatShare } from '@/utils/formatDrillValue';
 import { Text } from '../ui/text';

@@ -4,7 +4,7 @@ import { ticks } from 'd3-array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CartesianChart, Line, Scatter } from 'victory-native';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import { useUnits } from '@/context/UnitsContext';
 import { useThemeColors } from '@/lib/theme';
 import { formatDrillValue } from '@/utils/formatDrillValue';

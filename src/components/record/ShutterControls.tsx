@@ -1,7 +1,7 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DRILLS } from '@/constants/drills';
+import { DRILLS } from '@/lib/drills';
 import { cn } from '@/lib/cn';
 import { COUNTDOWN_SEC } from '@/services/record/machine';
 import type { RecordAction, RecordState } from '@/services/record/state';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DRILL_CODES, DRILLS, type DrillCode, type DrillSport } from '@/constants/drills';
+import { DRILL_CODES, DRILLS, type DrillCode, type DrillSport } from '@/lib/drills';
 import { Segments } from '../ui/segments';
 import { Select } from '../ui/select';
 

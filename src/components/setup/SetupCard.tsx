@@ -1,7 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import { useUnits } from '@/context/UnitsContext';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';

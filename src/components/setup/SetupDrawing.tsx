@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { useThemeColors } from '@/lib/theme';
 import { DashScene, ShootaroundScene, ShuttleScene } from './planScenes';
 import { DribbleScene, FreeThrowScene, JuggleScene, JumpScene } from './sideScenes';

@@ -1,4 +1,4 @@
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import type { Units } from '@/utils/units';
 
 export interface Guide {

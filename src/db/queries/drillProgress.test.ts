@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DRILL_CODES, DRILLS } from '@/constants/drills';
+import { DRILL_CODES, DRILLS } from '@/lib/drills';
 import { sampleHistory, sampleResult, type SampleResult } from '../../../tests/support/sampleResults';
 import { connectTo, openTestDatabase, readMigrations } from '../../../tests/support/testDatabase';
 import { seedAdult } from '../../../tests/support/users';

@@ -1,5 +1,5 @@
 import { and, asc, desc, eq, max, min, sql, type SQL } from 'drizzle-orm';
-import { DRILL_CODES, DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
 import type { Database } from '../database';
 import { drillResults, type DrillResult } from '../schema/drillResults';
 

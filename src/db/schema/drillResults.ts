@@ -2,7 +2,7 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 
 import type { DrillDetails } from '@/analysis/contract';
 
-import { DRILL_CODES } from '../../constants/drills';
+import { DRILL_CODES } from '../../lib/drills';
 import { users } from './users';
 
 /** Saved, camera-verified results. An attempt that is analysing, failed or unsaved has no row. */

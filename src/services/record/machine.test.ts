@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { DRILL_CODES, DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
 import { initialState, STOP_TIMEOUT_SEC, transition } from './machine';
 import type { RecordEvent } from './state';
 

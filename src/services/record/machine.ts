@@ -1,4 +1,4 @@
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import { isDiskNearlyFull, recordingAllowance } from '@/utils/recordingAllowance';
 import type { Analysing, RecordEvent, Recording, RecordState, Reviewing, Setup, Stage } from './state';
 

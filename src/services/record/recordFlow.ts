@@ -1,5 +1,5 @@
 import type { Analyser, Outcome } from '@/analysis/contract';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { createObservable, type Observable } from '@/utils/observable';
 import { isDiskNearlyFull, type Allowance } from '@/utils/recordingAllowance';
 import type { Camera } from '../camera/camera';

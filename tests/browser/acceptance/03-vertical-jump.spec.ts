@@ -1,4 +1,4 @@
-import { jumpHeightIn } from '@/utils/jumpHeight';
+import { jumpHeightIn } from '@/lib/jumpHeight';
 import { openAsAdult } from '../support/account';
 import { expect, shown, test } from '../support/app';
 import { footageTest, shownValue } from '../support/footageCamera';

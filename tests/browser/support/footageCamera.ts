@@ -1,5 +1,5 @@
 import { chromium, type Page } from '@playwright/test';
-import type { DrillCode } from '@/constants/drills';
+import type { DrillCode } from '@/lib/drills';
 import { footage, hasFootage } from '../../support/footage';
 import { videoFixtures } from '../../support/videoFixtures';
 import { openAsAdult } from './account';

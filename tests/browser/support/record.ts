@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Marks, Point } from '@/analysis/contract';
-import { DRILLS, type DrillCode } from '@/constants/drills';
+import { DRILLS, type DrillCode } from '@/lib/drills';
 import { homeTab } from './account';
 import { button, expect, openTab, shown } from './app';
 

@@ -1,5 +1,5 @@
 import { greatest, max } from 'd3-array';
-import { jumpHeightIn } from '@/utils/jumpHeight';
+import { jumpHeightIn } from '@/lib/jumpHeight';
 import { type Evidence, measured } from '../../evidence';
 import { lerp, roundTo } from '../../maths/geometry';
 import type { Drill, DrillContext } from '../types';

@@ -1,4 +1,4 @@
-import { GRAVITY_IN_PER_SEC2 } from '@/utils/jumpHeight';
+import { GRAVITY_IN_PER_SEC2 } from '@/lib/jumpHeight';
 
 /** Athletes from 13 up stand within about a fifth of this. */
 const TYPICAL_HEIGHT_IN = 67;

@@ -1,4 +1,4 @@
-import { MAX_SLANT_RAD, MIN_SPAN_SHARE } from '@/constants/markerLimits';
+import { MAX_SLANT_RAD, MIN_SPAN_SHARE } from '@/lib/markerLimits';
 import type { Point } from '../../contract';
 import type { Box, Size } from '../../frames/types';
 import { clamp, distance } from '../../maths/geometry';

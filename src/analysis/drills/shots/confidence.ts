@@ -1,4 +1,4 @@
-import { pluralise } from '@/utils/pluralise';
+import { pluralise } from '@/lib/pluralise';
 import type { Confidence } from '../../contract';
 import type { Evidence } from '../../evidence';
 import type { Filming } from './watchShots';

@@ -1,4 +1,4 @@
-import { shootingPercent } from '@/utils/shootingPercent';
+import { shootingPercent } from '@/lib/shootingPercent';
 import type { Shot } from '../../contract';
 import { measured } from '../../evidence';
 import { roundTo } from '../../maths/geometry';
