@@ -1,0 +1,80 @@
+export interface PathRules<One> {
+  /** The longest step from one candidate to the next. */
+  maxGapSec: number;
+  /** What a path gains by passing through a candidate. A frame left out gains nothing. */
+  rewardOf(candidate: One): number;
+  /** What a step costs, or gains if negative; `Infinity` forbids it. `before` came before `from`, so gives a velocity. */
+  stepCost(from: One, to: One, before: One | undefined): number;
+  /** The cost of breaking off and starting again anywhere, however much later. Without it, the path is one chain. */
+  restartCost?: number;
+  /** How many of the best ways into each candidate are kept. 1 is quick; `Infinity` is exact. */
+  ways?: number;
+}
+
+interface Step<One> {
+  candidate: One;
+  total: number;
+  previous?: Step<One>;
+  /** False where the path starts, or starts again. */
+  isJoined: boolean;
+}
+
+/** Takes each frame's candidates as they stream past, and remembers only those that some path still runs through. */
+export class PathSearch<One extends { timeSec: number }> {
+  private recent: Step<One>[][] = [];
+  private best: Step<One> | undefined;
+
+  constructor(private readonly rules: PathRules<One>) {}
+
+  add(candidates: readonly One[]): void {
+    if (candidates.length === 0) return;
+    const oldestSec = candidates[0].timeSec - this.rules.maxGapSec;
+    this.recent = this.recent.filter(([{ candidate }]) => candidate.timeSec >= oldestSec);
+    const arrivals = candidates.map((candidate) => this.waysInto(candidate));
+    for (const [step] of arrivals) if (step.total > (this.best?.total ?? 0)) this.best = step;
+    this.recent.push(...arrivals);
+  }
+
+  /** The most rewarding path so far, from this time on. Later frames may still change its end. */
+  path(fromSec = -Infinity): One[] {
+    const path: One[] = [];
+    for (let step = this.best; step && step.candidate.timeSec >= fromSec; step = step.previous) {
+      path.push(step.candidate);
+    }
+    return path.reverse();
+  }
+
+  /** Best first. */
+  private waysInto(candidate: One): Step<One>[] {
+    const { rewardOf, stepCost, restartCost = Infinity, ways = 1 } = this.rules;
+    const reward = rewardOf(candidate);
+    const carried = (this.best?.total ?? 0) - restartCost;
+    const previous = carried > 0 ? this.best : undefined;
+    const steps: Step<One>[] = [
+      { candidate, previous, total: reward + Math.max(0, carried), isJoined: false },
+    ];
+    for (const arrivals of this.recent) {
+      let [via, total] = [arrivals[0], -Infinity];
+      for (const arrival of arrivals) {
+        const before = arrival.isJoined ? arrival.previous?.candidate : undefined;
+        const through = arrival.total + reward - stepCost(arrival.candidate, candidate, before);
+        if (through > total) [via, total] = [arrival, through];
+      }
+      if (total <= (steps[ways - 1]?.total ?? -Infinity)) continue;
+      const at = steps.findIndex((step) => step.total < total);
+      steps.splice(at < 0 ? steps.length : at, 0, { candidate, previous: via, total, isJoined: true });
+      if (steps.length > ways) steps.pop();
+    }
+    return steps;
+  }
+}
+
+/** The most rewarding way through each frame's candidates, with gaps where none is worth its cost. */
+export function bestPath<One extends { timeSec: number }>(
+  frames: readonly (readonly One[])[],
+  rules: PathRules<One>,
+): One[] {
+  const search = new PathSearch(rules);
+  for (const candidates of frames) search.add(candidates);
+  return search.path();
+}
