@@ -21,11 +21,11 @@ export function marksProblem(drill: DrillCode, { markers, rim, arc }: Marks): st
   return undefined;
 }
 
-export function marksInPixels({ markers, rim, arc }: Marks, { width, height }: Size): Marks {
+export function scaleMarks({ markers, rim, arc }: Marks, { width, height }: Size): Marks {
   const scale = ({ x, y }: Point): Point => ({ x: x * width, y: y * height });
   return {
-    markers: markers && [scale(markers[0]), scale(markers[1])],
-    rim: rim && [scale(rim[0]), scale(rim[1])],
-    arc: arc?.map(scale),
+    ...(markers && { markers: [scale(markers[0]), scale(markers[1])] }),
+    ...(rim && { rim: [scale(rim[0]), scale(rim[1])] }),
+    ...(arc && { arc: arc.map(scale) }),
   };
 }

@@ -1,7 +1,8 @@
 import type { AnalysisRequest, Measurement } from './contract';
 import { DRILL_ANALYSES } from './drills';
 import type { DrillContext } from './drills/types';
-import { marksInPixels, marksProblem } from './marks';
+import { marksProblem, scaleMarks } from './marks';
+import { usualGapSec } from './maths/series';
 import { peopleFrom } from './models/people';
 import { Refusal } from './refusal';
 
@@ -20,5 +21,15 @@ export async function measureClip(request: AnalysisRequest, workbench: Workbench
     throw new Refusal('phone_turned', 'The phone was turned after the marks were placed. Place them again.');
   }
   const analyse = DRILL_ANALYSES[drill];
-  return analyse({ ...workbench, marks: marksInPixels(marks, clip), people: peopleFrom(loadModel) });
+  const context = { ...workbench, marks: scaleMarks(marks, clip), people: peopleFrom(loadModel) };
+  const { details, ...measurement } = await analyse(context);
+  const inFractions = { width: 1 / clip.width, height: 1 / clip.height };
+  return {
+    ...measurement,
+    details: {
+      ...details,
+      ...(details.foundMarks && { foundMarks: scaleMarks(details.foundMarks, inFractions) }),
+      frameSec: usualGapSec(clip.times),
+    },
+  };
 }
