@@ -2,7 +2,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withPrivacy } from './config/privacy';
-import { APP_NAME, APP_SCHEME } from './src/constants/signIn';
+import { APP_NAME, APP_SCHEME } from './src/lib/signIn';
 import {
   HEALTH_ANDROID_PERMISSIONS,
   HEALTH_MIN_ANDROID_SDK,

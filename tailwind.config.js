@@ -5,11 +5,11 @@ const variables = (colors) => ({ ':root': mapColors(colors, ([name, hsl]) => [`-
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./src/{app,components}/**/*.{ts,tsx}'],
+  content: ['./src/{app,components,features}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   // The variables follow the system by themselves, so no class needs a `dark:` twin.
   darkMode: 'class',
-  // `font-medium` and `font-semibold` choose a family instead: see FONTS in src/lib/theme.ts.
+  // `font-medium` and `font-semibold` choose a family instead: see FONTS in src/lib/react/theme.ts.
   corePlugins: { fontWeight: false },
   theme: {
     fontFamily: { normal: 'Inter_400Regular', medium: 'Inter_500Medium', semibold: 'Inter_600SemiBold' },

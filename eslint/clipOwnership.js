@@ -5,7 +5,7 @@ const FILE_APIS = ['getDirectory', 'showSaveFilePicker'];
 const CAMERA_APIS = ['MediaRecorder', 'getUserMedia', 'recordAsync'];
 
 /** Each of these would get round the store, or make a second copy of a clip outside it. */
-const STORE_INSIDES = /(^|\/)clips\/(deviceFiles|sweepFolder|drawFrame)(\.web)?$/;
+const STORE_INSIDES = /(^|\/)(deviceFiles|sweepFolder|drawFrame)(\.web)?$/;
 const EXPORTING_LIBRARIES = ['expo-media-library', 'expo-sharing', 'expo-image'];
 
 /** The analyser reads clips in ranges, and can do nothing else to them. */
@@ -19,7 +19,7 @@ const rule = {
     type: 'problem',
     schema: [{ enum: ['store', 'camera', 'reader'] }],
     messages: {
-      files: 'Only src/services/clips may touch video files. Use the clip store instead of {{name}}.',
+      files: 'Only the clip store may touch video files. Use it instead of {{name}}.',
       camera: 'Only src/services/camera may use {{name}}, so that all footage reaches the clip store.',
       copies: '{{name}} can copy a clip or a frame to where the clip store cannot delete it.',
     },
@@ -64,6 +64,7 @@ const within = (folder, ...role) => ({
 
 module.exports = [
   within('src'),
+  within('src/features/clips/store', 'store'),
   within('src/services/clips', 'store'),
   within('src/services/camera', 'camera'),
   within('src/services/analyser', 'reader'),

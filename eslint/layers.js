@@ -1,22 +1,39 @@
-const inSource = (...folders) => folders.map((folder) => `./src/${folder}`);
-const ANALYSIS_INSIDES = inSource('analysis/drills', 'analysis/frames', 'analysis/page', 'analysis/tracking', 'analysis/vision');
+// Who may import what: docs/architecture.md has the table.
 
-/** Each folder, and what it may not import. docs/architecture.md has the table. */
+/** A feature may import only those before it, so there can be no cycle. */
+const FEATURES = ['account', 'settings', 'clips', 'progress', 'logs', 'health', 'record', 'backup'];
+
+const inSource = (...folders) => folders.map((folder) => `./src/${folder}`);
+const inFeatures = (names) => inSource(...names.map((name) => `features/${name}`));
+const ANALYSIS_INSIDES = inSource(
+  ...['drills', 'frames', 'page', 'tracking', 'vision'].map((folder) => `analysis/${folder}`),
+);
+
+/** Each folder, and what it may not import. */
 const FORBIDDEN = {
-  components: [...inSource('app'), ...ANALYSIS_INSIDES],
-  context: inSource('app'),
-  services: [...inSource('app', 'components', 'context'), ...ANALYSIS_INSIDES],
-  db: inSource('app', 'components', 'context', 'services'),
-  analysis: inSource('app', 'components', 'context', 'services', 'db'),
-  utils: inSource('app', 'components', 'context', 'services', 'db'),
-  constants: inSource('app', 'components', 'context', 'services', 'db', 'analysis'),
-  lib: inSource('app', 'components', 'context', 'services', 'db', 'analysis'),
+  app: ANALYSIS_INSIDES,
+  features: [...inSource('app'), ...ANALYSIS_INSIDES],
+  components: inSource('app', 'features', 'services', 'db', 'analysis'),
+  services: [...inSource('app', 'features', 'components', 'db'), ...ANALYSIS_INSIDES],
+  db: [...inSource('app', 'features', 'components', 'services'), ...ANALYSIS_INSIDES],
+  analysis: inSource('app', 'features', 'components', 'services', 'db', 'lib/react'),
+  lib: inSource('app', 'features', 'components', 'services', 'db', 'analysis'),
 };
 
 const zones = [
   ...Object.entries(FORBIDDEN).map(([folder, from]) => ({ target: `./src/${folder}`, from })),
+  ...FEATURES.slice(0, -1).map((name, index) => ({
+    target: inFeatures([name]),
+    from: inFeatures(FEATURES.slice(index + 1)),
+    message: `A feature may import only those before it: ${FEATURES.join(', ')}.`,
+  })),
+  { target: './src/lib/*.ts', from: './src/lib/react', message: 'The modules at the top of lib are pure.' },
   { target: './src', from: ['./tests', './scripts', './server'] },
 ];
+
+const refusing = (patterns, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group: patterns, message }] }],
+});
 
 module.exports = [
   {
@@ -26,7 +43,12 @@ module.exports = [
     rules: { 'import/no-restricted-paths': ['error', { zones }] },
   },
   {
-    files: ['src/analysis/**/*.ts'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }] },
+    files: ['src/{app,components,features}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', 'src/features/*/repositories/**'],
+    rules: refusing(['drizzle-orm', 'expo-sqlite'], 'Only repositories query the database.'),
+  },
+  {
+    files: ['src/analysis/**/*.ts', 'src/lib/*.ts'],
+    rules: refusing(['react', 'react-*', 'expo', 'expo-*'], 'This code also runs outside the app.'),
   },
 ];

@@ -8,7 +8,7 @@ import { PROJECT_ROOT } from './packageFile';
 const MARKERS = {
   'tests/standIns/settings.ts': 'standIns',
   'tests/standIns/fixedSubject.ts': 'standIn.profile',
-  'src/components/PhoneCheckRow.tsx': 'Check this phone',
+  'src/features/settings/components/PhoneCheckRow.tsx': 'Check this phone',
 };
 
 const folder = process.argv[2];

@@ -7,7 +7,7 @@ import {
   sessionRequestSchema,
   userRequestSchema,
   type SessionRequest,
-} from '@/utils/accountSchemas';
+} from '@/lib/accountSchemas';
 import { accountExists, deleteAccount } from './accounts';
 import { createAthlete, readProfile, recordConsent } from './athletes';
 import type { Auth } from './auth';

@@ -6,7 +6,7 @@ import { HTTPException } from 'hono/http-exception';
 import { secureHeaders } from 'hono/secure-headers';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type pg from 'pg';
-import { ServerRefusal, type RefusalCode } from '@/utils/accountSchemas';
+import { ServerRefusal, type RefusalCode } from '@/lib/accountSchemas';
 import { apiRoutes, signInRequired } from './api';
 import { createAuth } from './auth';
 import type { Config } from './config';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
-import { ServerRefusal, type ConsentRequest, type Profile, type UserRequest } from '@/utils/accountSchemas';
-import { ageGroupOf, MINIMUM_AGE } from '@/utils/age';
+import { ServerRefusal, type ConsentRequest, type Profile, type UserRequest } from '@/lib/accountSchemas';
+import { ageGroupOf, MINIMUM_AGE } from '@/lib/age';
 import type { Database } from './db/connect';
 import { athletes, guardianConsents } from './db/schema';
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
-import { PHONE_RETURN_URL, RETURN_PATH } from '@/constants/signIn';
+import { PHONE_RETURN_URL, RETURN_PATH } from '@/lib/signIn';
 
 export interface Config {
   host: string;

@@ -7,12 +7,12 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { UndeletedClipBanner } from '@/components/clips/UndeletedClipBanner';
-import { ToastHost } from '@/components/ToastHost';
-import { AccountProvider } from '@/context/AccountContext';
-import { ClipsContext } from '@/context/ClipsContext';
-import { DatabaseContext } from '@/context/DatabaseContext';
-import { useThemeColors } from '@/lib/theme';
+import { UndeletedClipBanner } from '@/features/clips/components/UndeletedClipBanner';
+import { ToastHost } from '@/components/common/ToastHost';
+import { AccountProvider } from '@/features/account/hooks/AccountContext';
+import { ClipsContext } from '@/features/clips/hooks/ClipsContext';
+import { DatabaseContext } from '@/db/DatabaseContext';
+import { useThemeColors } from '@/lib/react/theme';
 import { AnalyserHost } from '@/services/analyser/AnalyserHost';
 import { launch, type Launch } from './launch';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
@@ -43,7 +43,7 @@ function LaunchedApp(): ReactElement | null {
       <DatabaseContext value={launched.db}>
         <ClipsContext value={launched.clips}>
           <UndeletedClipBanner />
-          <AccountProvider>
+          <AccountProvider clips={launched.clips}>
             <ThemedNavigation>
               <AccountGate>
                 <SignedInNavigator />

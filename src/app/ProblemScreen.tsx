@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 

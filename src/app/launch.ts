@@ -4,7 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { loadAsync } from 'expo-font';
 import { openDatabase } from '@/db/openDatabase';
 import { claimStorage } from '@/services/claimStorage';
-import { openStorage, type Storage } from '@/services/clips/openStorage';
+import { openStorage, type Storage } from '@/features/clips/store/openStorage';
 
 export type Launch = ({ status: 'ready' } & Storage) | { status: 'openElsewhere' } | { status: 'failed' };
 

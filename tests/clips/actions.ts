@@ -1,5 +1,5 @@
 import type { Outcome } from '@/analysis/contract';
-import type { RecordAction } from '@/services/record/state';
+import type { RecordAction } from '@/features/record/flow/state';
 import type { World } from './world';
 
 const MEASURED: Outcome = {

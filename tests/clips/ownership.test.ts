@@ -13,6 +13,8 @@ test.each([
   ['app', "await import('expo-video-thumbnails')"],
   ['app', "require('@dr.pogodin/react-native-fs')"],
   ['app', "import { deviceFiles } from '@/services/clips/deviceFiles'"],
+  ['features/clips/components', "import { sweepFolder } from '../store/sweepFolder'"],
+  ['features/record/flow', "import { File } from 'expo-file-system'"],
   ['app', "import { CameraView } from 'expo-camera'"],
   ['app', 'navigator.storage.getDirectory()'],
   ['app', 'new MediaRecorder(stream)'],
@@ -27,6 +29,7 @@ test.each([
 
 test.each([
   ['services/clips', "import { File } from 'expo-file-system'; navigator.storage.getDirectory()"],
+  ['features/clips/store', "import { deviceFiles } from '@/services/clips/deviceFiles'"],
   ['services/camera', "import { CameraView } from 'expo-camera'; new MediaRecorder(stream)"],
   ['services/analyser', "import { read, stat } from '@dr.pogodin/react-native-fs'"],
 ])('%s may: %s', (folder, code) => {

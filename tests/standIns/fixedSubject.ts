@@ -1,6 +1,6 @@
 import type { AccountServer } from '@/services/account/types';
-import type { Profile } from '@/utils/accountSchemas';
-import { ageGroupOf } from '@/utils/age';
+import type { Profile } from '@/lib/accountSchemas';
+import { ageGroupOf } from '@/lib/age';
 
 /** Signs in as one subject, with no network. A subject's token is its name. */
 export function fixedSubjectServer(

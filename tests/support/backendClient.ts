@@ -1,7 +1,7 @@
 // Does over HTTP what the app and a person at the sign-in page do.
 import { createHash, randomUUID } from 'node:crypto';
-import { AUTHORIZE_PATH, OAUTH_CLIENT_ID, OAUTH_SCOPE, PHONE_RETURN_URL } from '@/constants/signIn';
-import type { SessionReply, SessionRequest } from '@/utils/accountSchemas';
+import { AUTHORIZE_PATH, OAUTH_CLIENT_ID, OAUTH_SCOPE, PHONE_RETURN_URL } from '@/lib/signIn';
+import type { SessionReply, SessionRequest } from '@/lib/accountSchemas';
 
 export interface Person {
   email: string;

@@ -1,9 +1,9 @@
 import { Settings } from 'luxon';
-import type { BodyEntry } from '@/utils/logs/body';
-import type { GameEntry } from '@/utils/logs/game';
-import type { InjuryEntry } from '@/utils/logs/injury';
-import type { RehabEntry } from '@/utils/logs/rehab';
-import type { SleepEntry } from '@/utils/logs/sleep';
+import type { BodyEntry } from '@/features/logs/rules/body';
+import type { GameEntry } from '@/features/logs/rules/game';
+import type { InjuryEntry } from '@/features/logs/rules/injury';
+import type { RehabEntry } from '@/features/logs/rules/rehab';
+import type { SleepEntry } from '@/features/logs/rules/sleep';
 
 // A valid entry of each kind, for a test to change.
 

@@ -1,6 +1,6 @@
 // `html` escapes every value that is put into it.
 import { html } from 'hono/html';
-import { APP_NAME } from '@/constants/signIn';
+import { APP_NAME } from '@/lib/signIn';
 import { PASSWORD_LENGTH } from '../auth';
 
 type Html = ReturnType<typeof html>;

@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { HealthNotice } from '@/components/health/HealthNotice';
-import { HealthTable } from '@/components/health/HealthTable';
-import { Screen } from '@/components/Screen';
+import { HealthNotice } from '@/features/health/components/HealthNotice';
+import { HealthTable } from '@/features/health/components/HealthTable';
+import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/ui/text';
-import { useUser } from '@/context/AccountContext';
-import { useLiveQuery } from '@/context/DatabaseContext';
-import { listSleepSince } from '@/db/queries/sleepLogs';
-import { useThemeColors } from '@/lib/theme';
+import { useUser } from '@/features/account/hooks/AccountContext';
+import { useLiveQuery } from '@/db/DatabaseContext';
+import { listSleepSince } from '@/features/logs/repositories/sleepLogs';
+import { useThemeColors } from '@/lib/react/theme';
 import { healthStore } from '@/services/health/store';
-import {
-  firstShownDay,
-  HEALTH_DAYS_SHOWN,
-  loggedSleepByDay,
-  measuresWithData,
-  shownDays,
-} from '@/utils/healthDays';
-import { useHealth } from './useHealth';
+import { firstShownDay, HEALTH_DAYS_SHOWN, measuresWithData, shownDays } from '@/lib/healthDays';
+import { loggedSleepByDay } from '@/features/health/rules/loggedSleep';
+import { useHealth } from '@/features/health/hooks/useHealth';
 
 export function HealthScreen(): ReactElement {
   const { view, connecting, connect } = useHealth();

@@ -1,21 +1,21 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { KeptClipCard } from '@/components/clips/KeptClipCard';
-import { useDeleteAttempt } from '@/components/clips/useDeleteAttempt';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { EstimateNotice } from '@/components/EstimateNotice';
-import { DrillValue } from '@/components/findings/DrillValue';
-import { Findings } from '@/components/findings/Findings';
-import { Screen } from '@/components/Screen';
-import { SourceBadge } from '@/components/SourceBadge';
+import { KeptClipCard } from '@/features/clips/components/KeptClipCard';
+import { useDeleteAttempt } from '@/features/clips/hooks/useDeleteAttempt';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { EstimateNotice } from '@/components/common/EstimateNotice';
+import { DrillValue } from '@/features/progress/components/DrillValue';
+import { Findings } from '@/features/progress/components/Findings';
+import { Screen } from '@/components/common/Screen';
+import { SourceBadge } from '@/components/common/SourceBadge';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { DRILLS } from '@/lib/drills';
-import { useUser } from '@/context/AccountContext';
-import { useLiveQuery } from '@/context/DatabaseContext';
-import { findResult } from '@/db/queries/drillProgress';
-import { formatMoment } from '@/utils/formatMoment';
+import { useUser } from '@/features/account/hooks/AccountContext';
+import { useLiveQuery } from '@/db/DatabaseContext';
+import { findResult } from '@/features/progress/repositories/drillProgress';
+import { formatMoment } from '@/lib/formatMoment';
 import type { ScreenProps } from '../navigation/routes';
 
 export function AttemptScreen({ navigation, route }: ScreenProps<'Attempt'>): ReactElement | null {

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
-import { CONFIDENCE_LABELS } from '@/components/findings/confidenceLabels';
-import { ListRow } from '@/components/ListRow';
-import { PagedList } from '@/components/PagedList';
-import { AttemptValue } from '@/components/progress/AttemptValue';
-import { HistoryChart } from '@/components/progress/HistoryChart';
-import { Screen } from '@/components/Screen';
-import { SourceBadge } from '@/components/SourceBadge';
+import { EmptyState } from '@/components/common/EmptyState';
+import { CONFIDENCE_LABELS } from '@/features/progress/rules/confidenceLabels';
+import { ListRow } from '@/components/common/ListRow';
+import { PagedList } from '@/components/common/PagedList';
+import { AttemptValue } from '@/features/progress/components/AttemptValue';
+import { HistoryChart } from '@/features/progress/components/HistoryChart';
+import { Screen } from '@/components/common/Screen';
+import { SourceBadge } from '@/components/common/SourceBadge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { DRILLS, type DrillCode } from '@/lib/drills';
-import { useUser } from '@/context/AccountContext';
-import { useLiveList, useLiveQuery } from '@/context/DatabaseContext';
-import { findBest, listAttempts, listChartPoints } from '@/db/queries/drillProgress';
-import { formatMoment } from '@/utils/formatMoment';
+import { useUser } from '@/features/account/hooks/AccountContext';
+import { useLiveList, useLiveQuery } from '@/db/DatabaseContext';
+import { findBest, listAttempts, listChartPoints } from '@/features/progress/repositories/drillProgress';
+import { formatMoment } from '@/lib/formatMoment';
 import type { ScreenProps } from '../navigation/routes';
 
 function Overview({ drill }: { drill: DrillCode }): ReactElement | null {

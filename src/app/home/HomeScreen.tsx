@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
-import { AttemptValue } from '@/components/progress/AttemptValue';
-import { Sparkline } from '@/components/progress/Sparkline';
-import { Screen } from '@/components/Screen';
-import { SourceBadge } from '@/components/SourceBadge';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ListRow } from '@/components/common/ListRow';
+import { AttemptValue } from '@/features/progress/components/AttemptValue';
+import { Sparkline } from '@/features/progress/components/Sparkline';
+import { Screen } from '@/components/common/Screen';
+import { SourceBadge } from '@/components/common/SourceBadge';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { DRILLS } from '@/lib/drills';
-import { useUser } from '@/context/AccountContext';
-import { useLiveQuery } from '@/context/DatabaseContext';
-import { listProgress, type DrillProgress } from '@/db/queries/drillProgress';
+import { useUser } from '@/features/account/hooks/AccountContext';
+import { useLiveQuery } from '@/db/DatabaseContext';
+import { listProgress, type DrillProgress } from '@/features/progress/repositories/drillProgress';
 
 function DrillRow({ drill, recent, best }: DrillProgress): ReactElement {
   const navigation = useNavigation();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { MomentField } from '@/components/form/MomentField';
-import { NumberField } from '@/components/form/TextField';
-import { EntryForm } from '@/components/log/EntryForm';
-import { useUnits } from '@/context/UnitsContext';
-import { bodyRule, bodyValues, readBody } from '@/utils/logs/body';
-import { unitSymbol } from '@/utils/units';
+import { MomentField } from '@/components/common/form/MomentField';
+import { NumberField } from '@/components/common/form/TextField';
+import { EntryForm } from '@/features/logs/components/EntryForm';
+import { useUnits } from '@/features/settings/hooks/UnitsContext';
+import { bodyRule, bodyValues, readBody } from '@/features/logs/rules/body';
+import { unitSymbol } from '@/lib/units';
 import type { ScreenProps } from '../navigation/routes';
-import { BODY } from './kinds';
+import { BODY } from '@/features/logs/components/kinds';
 
 export function BodyFormScreen({ route }: ScreenProps<'BodyForm'>): ReactElement {
   const { units } = useUnits();

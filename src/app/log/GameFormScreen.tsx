@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { ChoiceField } from '@/components/form/ChoiceField';
-import { MomentField } from '@/components/form/MomentField';
-import { NumberField, TextField } from '@/components/form/TextField';
-import { EntryForm } from '@/components/log/EntryForm';
+import { ChoiceField } from '@/components/common/form/ChoiceField';
+import { MomentField } from '@/components/common/form/MomentField';
+import { NumberField, TextField } from '@/components/common/form/TextField';
+import { EntryForm } from '@/features/logs/components/EntryForm';
 import { Text } from '@/components/ui/text';
-import { GAME_SPORTS, GAME_STATS, SPORT_LABELS } from '@/constants/logs';
-import { gameRule, gameValues, readGame, type GameValues } from '@/utils/logs/game';
+import { GAME_SPORTS, GAME_STATS, SPORT_LABELS } from '@/lib/logTerms';
+import { gameRule, gameValues, readGame, type GameValues } from '@/features/logs/rules/game';
 import type { ScreenProps } from '../navigation/routes';
-import { GAMES } from './kinds';
+import { GAMES } from '@/features/logs/components/kinds';
 
 const SPORTS = GAME_SPORTS.map((value) => ({ value, label: SPORT_LABELS[value] }));
 

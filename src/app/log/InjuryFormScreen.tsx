@@ -1,14 +1,20 @@
 import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField } from '@/components/form/ChoiceField';
-import { MomentField } from '@/components/form/MomentField';
-import { NumberField, TextField } from '@/components/form/TextField';
-import { EntryForm } from '@/components/log/EntryForm';
-import { INJURY_SIDES, PAIN_HELP, SIDE_LABELS, STATUS_LABELS, type InjuryStatus } from '@/constants/logs';
-import { injuryRule, injuryValues, readInjury, statusesAfter, type InjuryValues } from '@/utils/logs/injury';
+import { ChoiceField } from '@/components/common/form/ChoiceField';
+import { MomentField } from '@/components/common/form/MomentField';
+import { NumberField, TextField } from '@/components/common/form/TextField';
+import { EntryForm } from '@/features/logs/components/EntryForm';
+import { INJURY_SIDES, PAIN_HELP, SIDE_LABELS, STATUS_LABELS, type InjuryStatus } from '@/lib/logTerms';
+import {
+  injuryRule,
+  injuryValues,
+  readInjury,
+  statusesAfter,
+  type InjuryValues,
+} from '@/features/logs/rules/injury';
 import type { ScreenProps } from '../navigation/routes';
-import { INJURIES } from './kinds';
+import { INJURIES } from '@/features/logs/components/kinds';
 
 const SIDES = INJURY_SIDES.map((value) => ({ value, label: SIDE_LABELS[value] }));
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EntryList } from '@/components/log/EntryList';
-import { InjurySummary } from '@/components/log/summaries';
-import { Screen } from '@/components/Screen';
+import { EntryList } from '@/features/logs/components/EntryList';
+import { InjurySummary } from '@/features/logs/components/summaries';
+import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useUser } from '@/context/AccountContext';
-import { useLiveQuery } from '@/context/DatabaseContext';
-import { injuryQueries } from '@/db/queries/injuries';
+import { useUser } from '@/features/account/hooks/AccountContext';
+import { useLiveQuery } from '@/db/DatabaseContext';
+import { injuryQueries } from '@/features/logs/repositories/injuries';
 import type { ScreenProps } from '../navigation/routes';
-import { rehabOf } from './kinds';
+import { rehabOf } from '@/features/logs/components/kinds';
 
 export function InjuryScreen({ navigation, route }: ScreenProps<'Injury'>): ReactElement | null {
   const injuryId = route.params.id;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { EntryList } from '@/components/log/EntryList';
-import { Screen } from '@/components/Screen';
+import { EntryList } from '@/features/logs/components/EntryList';
+import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/ui/segments';
-import { BODY, GAMES, INJURIES, SLEEP } from './kinds';
+import { BODY, GAMES, INJURIES, SLEEP } from '@/features/logs/components/kinds';
 
 const SEGMENTS = ['Games', 'Sleep', 'Injuries', 'Body'] as const;
 

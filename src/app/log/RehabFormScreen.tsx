@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { MomentField } from '@/components/form/MomentField';
-import { NumberField, TextField } from '@/components/form/TextField';
-import { EntryForm } from '@/components/log/EntryForm';
-import { PAIN_HELP } from '@/constants/logs';
-import { readRehab, rehabRule, rehabValues } from '@/utils/logs/rehab';
+import { MomentField } from '@/components/common/form/MomentField';
+import { NumberField, TextField } from '@/components/common/form/TextField';
+import { EntryForm } from '@/features/logs/components/EntryForm';
+import { PAIN_HELP } from '@/lib/logTerms';
+import { readRehab, rehabRule, rehabValues } from '@/features/logs/rules/rehab';
 import type { ScreenProps } from '../navigation/routes';
-import { rehabOf } from './kinds';
+import { rehabOf } from '@/features/logs/components/kinds';
 
 export function RehabFormScreen({ route }: ScreenProps<'RehabForm'>): ReactElement {
   const { injuryId, onsetDate, id } = route.params;

@@ -2,16 +2,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
-import { ChoiceField } from '@/components/form/ChoiceField';
-import { MomentField } from '@/components/form/MomentField';
-import { NumberField } from '@/components/form/TextField';
-import { EntryForm } from '@/components/log/EntryForm';
+import { ChoiceField } from '@/components/common/form/ChoiceField';
+import { MomentField } from '@/components/common/form/MomentField';
+import { NumberField } from '@/components/common/form/TextField';
+import { EntryForm } from '@/features/logs/components/EntryForm';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { MOST_NAPS, readSleep, sleepRule, sleepValues, type SleepValues } from '@/utils/logs/sleep';
+import { MOST_NAPS, readSleep, sleepRule, sleepValues, type SleepValues } from '@/features/logs/rules/sleep';
 import type { ScreenProps } from '../navigation/routes';
-import { SLEEP } from './kinds';
+import { SLEEP } from '@/features/logs/components/kinds';
 
 const QUALITIES = ['1', '2', '3', '4', '5'].map((value) => ({ value, label: value }));
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DRILLS } from '@/lib/drills';
-import { useUser } from '@/context/AccountContext';
-import { UnitsProvider } from '@/context/UnitsContext';
+import { useUser } from '@/features/account/hooks/AccountContext';
+import { UnitsProvider } from '@/features/settings/hooks/UnitsContext';
 import { AttemptScreen } from '../home/AttemptScreen';
 import { DrillHistoryScreen } from '../home/DrillHistoryScreen';
 import { logScreens } from '../log/logScreens';

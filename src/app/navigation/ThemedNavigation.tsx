@@ -1,7 +1,7 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { FONTS, useThemeColors } from '@/lib/theme';
+import { FONTS, useThemeColors } from '@/lib/react/theme';
 
 const font = (fontFamily: string): Theme['fonts']['regular'] => ({ fontFamily, fontWeight: 'normal' });
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useAccount, UserContext } from '@/context/AccountContext';
-import { showToast } from '@/lib/toast';
+import { useAccount, UserContext } from '@/features/account/hooks/AccountContext';
+import { showToast } from '@/lib/react/toast';
 import { DeletingScreen } from './DeletingScreen';
 import { OnboardingNavigator } from './OnboardingNavigator';
 

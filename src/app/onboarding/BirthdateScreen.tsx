@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { MomentField } from '@/components/form/MomentField';
-import { SignUpStep } from '@/components/onboarding/SignUpStep';
-import { useAccount } from '@/context/AccountContext';
-import { birthDateSchema } from '@/utils/accountSchemas';
-import { today } from '@/utils/calendar';
+import { MomentField } from '@/components/common/form/MomentField';
+import { SignUpStep } from '@/features/account/components/SignUpStep';
+import { useAccount } from '@/features/account/hooks/AccountContext';
+import { birthDateSchema } from '@/lib/accountSchemas';
+import { today } from '@/lib/calendar';
 
 export function BirthdateScreen(): ReactElement {
   const { flow } = useAccount();

@@ -2,17 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { ChoiceField } from '@/components/form/ChoiceField';
-import { TextField } from '@/components/form/TextField';
-import { Bullets } from '@/components/onboarding/Bullets';
-import { SignUpStep } from '@/components/onboarding/SignUpStep';
+import { ChoiceField } from '@/components/common/form/ChoiceField';
+import { TextField } from '@/components/common/form/TextField';
+import { Bullets } from '@/features/account/components/Bullets';
+import { SignUpStep } from '@/features/account/components/SignUpStep';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Text } from '@/components/ui/text';
-import { CONSENT_SUMMARY } from '@/constants/parentInfo';
-import { useAccount } from '@/context/AccountContext';
-import { guardianSchema } from '@/utils/accountSchemas';
+import { CONSENT_SUMMARY } from '@/features/account/rules/parentInfo';
+import { useAccount } from '@/features/account/hooks/AccountContext';
+import { guardianSchema } from '@/lib/accountSchemas';
 
 const RELATIONSHIP_OPTIONS = [
   { value: 'parent', label: 'Parent' },

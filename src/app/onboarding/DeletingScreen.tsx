@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/ui/text';
-import { useThemeColors } from '@/lib/theme';
+import { useThemeColors } from '@/lib/react/theme';
 
 export function DeletingScreen(): ReactElement {
   return (

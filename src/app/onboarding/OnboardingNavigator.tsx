@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAccount } from '@/context/AccountContext';
+import { useAccount } from '@/features/account/hooks/AccountContext';
 import { stackOptions } from '../navigation/stackOptions';
 import { BirthdateScreen } from './BirthdateScreen';
 import { ConsentScreen } from './ConsentScreen';

@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EstimateNotice } from '@/components/EstimateNotice';
-import { Bullets } from '@/components/onboarding/Bullets';
-import { Screen } from '@/components/Screen';
+import { EstimateNotice } from '@/components/common/EstimateNotice';
+import { Bullets } from '@/features/account/components/Bullets';
+import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/ui/text';
-import { parentInfo } from '@/constants/parentInfo';
+import { parentInfo } from '@/features/account/rules/parentInfo';
 
 export function ParentInfoScreen(): ReactElement {
   return (

@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useAccount } from '@/context/AccountContext';
+import { useAccount } from '@/features/account/hooks/AccountContext';
 import type { OnboardingRoutes } from './routes';
 
 export function TooYoungScreen({

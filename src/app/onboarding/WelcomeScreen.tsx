@@ -4,14 +4,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Video from 'lucide-react-native/icons/video';
 import { useTransition, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { FadingIn } from '@/components/FadingIn';
-import { JumpDrawing } from '@/components/onboarding/JumpDrawing';
-import { Screen } from '@/components/Screen';
+import { FadingIn } from '@/components/common/FadingIn';
+import { JumpDrawing } from '@/features/account/components/JumpDrawing';
+import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useAccount } from '@/context/AccountContext';
-import { showToast } from '@/lib/toast';
+import { useAccount } from '@/features/account/hooks/AccountContext';
+import { showToast } from '@/lib/react/toast';
 
 const PURPOSES = [
   { icon: Video, text: 'Measure jumps, sprints, shots, dribbles and juggles with your camera.' },

@@ -1,15 +1,15 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { DoubleTapShield } from '@/components/DoubleTapShield';
-import { useClosingWarning } from '@/lib/useClosingWarning';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { DoubleTapShield } from '@/components/common/DoubleTapShield';
+import { useClosingWarning } from '@/lib/react/useClosingWarning';
 import type { ScreenProps } from '../navigation/routes';
-import { AnalyzingScreen } from './AnalyzingScreen';
-import { CameraGate } from './CameraGate';
-import { FailedScreen } from './FailedScreen';
-import { ResultScreen } from './ResultScreen';
-import { useFraming, type Framing } from './useFraming';
-import { useRecordFlow, type LiveFlow } from './useRecordFlow';
+import { AnalyzingScreen } from '@/features/record/components/AnalyzingScreen';
+import { CameraGate } from '@/features/record/components/CameraGate';
+import { FailedScreen } from '@/features/record/components/FailedScreen';
+import { ResultScreen } from '@/features/record/components/ResultScreen';
+import { useFraming, type Framing } from '@/features/record/hooks/useFraming';
+import { useRecordFlow, type LiveFlow } from '@/features/record/hooks/useRecordFlow';
 
 interface StepProps {
   flow: LiveFlow;

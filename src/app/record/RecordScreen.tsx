@@ -2,10 +2,10 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import { CameraAccessNotice } from '@/components/record/CameraAccessNotice';
-import { Screen } from '@/components/Screen';
-import { DrillPicker } from '@/components/setup/DrillPicker';
-import { SetupCard } from '@/components/setup/SetupCard';
+import { CameraAccessNotice } from '@/features/record/components/CameraAccessNotice';
+import { Screen } from '@/components/common/Screen';
+import { DrillPicker } from '@/features/record/components/setup/DrillPicker';
+import { SetupCard } from '@/features/record/components/setup/SetupCard';
 import { Button } from '@/components/ui/button';
 import type { TabRoutes } from '../navigation/routes';
 

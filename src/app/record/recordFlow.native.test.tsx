@@ -8,11 +8,11 @@ import * as ScreenCapture from 'expo-screen-capture';
 import { lockAsync } from 'expo-screen-orientation';
 import { AppState, Dimensions, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { ClipPlayer } from '@/components/clips/ClipPlayer';
+import { ClipPlayer } from '@/features/clips/components/ClipPlayer';
 import type { DrillCode } from '@/lib/drills';
-import { UserContext } from '@/context/AccountContext';
-import { ClipsContext } from '@/context/ClipsContext';
-import { ClipStore } from '@/services/clips/clipStore';
+import { UserContext } from '@/features/account/hooks/AccountContext';
+import { ClipsContext } from '@/features/clips/hooks/ClipsContext';
+import { ClipStore } from '@/features/clips/store/clipStore';
 import { MemoryFiles } from '../../../tests/support/memoryFiles';
 import { openTestDatabase } from '../../../tests/support/testDatabase';
 import { seedAdult } from '../../../tests/support/users';
@@ -58,7 +58,7 @@ jest.mock('expo-video', () => ({
   },
 }));
 jest.mock('@/services/analyser/analyse', () => ({ analyse: () => new Promise(() => {}) }));
-jest.mock('@/context/AccountContext', () => {
+jest.mock('@/features/account/hooks/AccountContext', () => {
   const { createContext, use } = jest.requireActual('react');
   const context = createContext(null);
   return { UserContext: context, useUser: () => use(context) };

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DeleteAllRow } from '@/components/account/DeleteAllRow';
-import { SignOutRow } from '@/components/account/SignOutRow';
-import { KeptClipsRow } from '@/components/clips/KeptClipsRow';
-import { EstimateNotice } from '@/components/EstimateNotice';
-import { Screen } from '@/components/Screen';
-import { SettingsRow } from '@/components/SettingsRow';
+import { DeleteAllRow } from '@/features/account/components/DeleteAllRow';
+import { SignOutRow } from '@/features/account/components/SignOutRow';
+import { KeptClipsRow } from '@/features/clips/components/KeptClipsRow';
+import { EstimateNotice } from '@/components/common/EstimateNotice';
+import { Screen } from '@/components/common/Screen';
+import { SettingsRow } from '@/components/common/SettingsRow';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
-import { useUnits } from '@/context/UnitsContext';
+import { useUnits } from '@/features/settings/hooks/UnitsContext';
 
 const UNIT_OPTIONS = [
   { value: 'imperial', label: 'Imperial' },
@@ -17,8 +17,8 @@ const UNIT_OPTIONS = [
 ] as const;
 
 // Required behind __DEV__, so that Metro leaves it and its clip out of a release.
-const phoneCheck: typeof import('@/components/PhoneCheckRow') | undefined = __DEV__
-  ? require('@/components/PhoneCheckRow') // eslint-disable-line @typescript-eslint/no-require-imports
+const phoneCheck: typeof import('@/features/settings/components/PhoneCheckRow') | undefined = __DEV__
+  ? require('@/features/settings/components/PhoneCheckRow') // eslint-disable-line @typescript-eslint/no-require-imports
   : undefined;
 
 export function SettingsScreen(): ReactElement {

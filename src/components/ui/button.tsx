@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { cn } from '@/lib/cn';
-import { useThemeColors, type ColorName } from '@/lib/theme';
+import { useThemeColors, type ColorName } from '@/lib/react/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useThemeColors, type ColorName } from '@/lib/theme';
+import { useThemeColors, type ColorName } from '@/lib/react/theme';
 
 interface IconProps {
   /** Import it from `lucide-react-native/icons/NAME`: the package's index would bundle every icon. */

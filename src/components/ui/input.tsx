@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { cn } from '@/lib/cn';
-import { useThemeColors } from '@/lib/theme';
+import { useThemeColors } from '@/lib/react/theme';
 
 type InputProps = ComponentProps<typeof TextInput> & React.RefAttributes<TextInput> & { invalid?: boolean };
 

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { FONTS, useThemeColors } from '@/lib/theme';
+import { FONTS, useThemeColors } from '@/lib/react/theme';
 import type { ChoiceProps } from './segments';
 
 /** The platform's own picker: a wheel on iOS, a menu on Android and web. */

@@ -1,6 +1,6 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { GAME_SPORTS, INJURY_SIDES, INJURY_STATUSES, type Nap, type StatLine } from '../../constants/logs';
+import { GAME_SPORTS, INJURY_SIDES, INJURY_STATUSES, type Nap, type StatLine } from '../../lib/logTerms';
 import { users } from './users';
 
 // Dates are YYYY-MM-DD. Each list reads its first page straight from its (user, date) index.

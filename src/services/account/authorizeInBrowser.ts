@@ -1,6 +1,6 @@
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
-import { OAUTH_CLIENT_ID, OAUTH_SCOPE, PHONE_RETURN_URL, RETURN_PATH } from '@/constants/signIn';
-import type { SessionRequest } from '@/utils/accountSchemas';
+import { OAUTH_CLIENT_ID, OAUTH_SCOPE, PHONE_RETURN_URL, RETURN_PATH } from '@/lib/signIn';
+import type { SessionRequest } from '@/lib/accountSchemas';
 
 export async function authorizeInBrowser(authorizationEndpoint: string): Promise<SessionRequest | null> {
   const redirectUri = makeRedirectUri({ native: PHONE_RETURN_URL, path: RETURN_PATH });

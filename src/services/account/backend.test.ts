@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { ServerRefusal } from '@/utils/accountSchemas';
+import { ServerRefusal } from '@/lib/accountSchemas';
 import { backendAt } from './backend';
 
 const grant = { code: 'code', codeVerifier: 'verifier', redirectUri: 'athletedrills://signed-in' };

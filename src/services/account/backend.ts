@@ -1,12 +1,12 @@
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
-import { AUTHORIZE_PATH } from '@/constants/signIn';
+import { AUTHORIZE_PATH } from '@/lib/signIn';
 import {
   profileSchema,
   refusalSchema,
   ServerRefusal,
   sessionReplySchema,
   type SessionRequest,
-} from '@/utils/accountSchemas';
+} from '@/lib/accountSchemas';
 import type { AccountServer } from './types';
 
 const TIMEOUT_MS = 15_000;

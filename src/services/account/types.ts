@@ -1,4 +1,4 @@
-import type { ConsentRequest, Profile, SessionReply, UserRequest } from '@/utils/accountSchemas';
+import type { ConsentRequest, Profile, SessionReply, UserRequest } from '@/lib/accountSchemas';
 
 /** Each call rejects with a ServerRefusal when it is turned down, and with another error when unanswered. */
 export interface AccountServer {

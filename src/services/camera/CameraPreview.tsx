@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { VIDEO_BITS_PER_SEC } from '@/utils/recordingAllowance';
+import { VIDEO_BITS_PER_SEC } from '@/lib/recordingAllowance';
 import type { CameraPreviewProps } from './camera';
 
 /**

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { Allowance } from '@/utils/recordingAllowance';
+import type { Allowance } from '@/lib/recordingAllowance';
 import type { Footage } from '../clips/fileSystem';
 
 export interface Camera {

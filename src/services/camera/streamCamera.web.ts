@@ -1,4 +1,4 @@
-import { VIDEO_BITS_PER_SEC } from '@/utils/recordingAllowance';
+import { VIDEO_BITS_PER_SEC } from '@/lib/recordingAllowance';
 import type { Camera } from './camera';
 
 /** H.264 keeps its frames on a busy processor, where VP8 loses most of them. Firefox records only WebM. */

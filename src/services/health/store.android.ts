@@ -13,8 +13,8 @@ import {
   type AggregateResult,
   type RecordResult,
 } from 'react-native-health-connect';
-import { dayOf } from '@/utils/calendar';
-import { readingSpan, sleepByWakingDay, type DailyTotals, type HealthDays } from '@/utils/healthDays';
+import { dayOf } from '@/lib/calendar';
+import { readingSpan, sleepByWakingDay, type DailyTotals, type HealthDays } from '@/lib/healthDays';
 import type { HealthReading, HealthStore } from './types';
 
 const RECORD_TYPES = ['SleepSession', 'Steps', 'ActiveCaloriesBurned'] as const;

@@ -9,7 +9,7 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { openSettings } from 'expo-linking';
 import { DateTime, Interval } from 'luxon';
-import { measuresWithData, readingSpan, sleepByWakingDay, type DailyTotals } from '@/utils/healthDays';
+import { measuresWithData, readingSpan, sleepByWakingDay, type DailyTotals } from '@/lib/healthDays';
 import type { HealthReading, HealthStore } from './types';
 
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';

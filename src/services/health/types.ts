@@ -1,4 +1,4 @@
-import type { HealthDays } from '@/utils/healthDays';
+import type { HealthDays } from '@/lib/healthDays';
 
 export type HealthReading =
   /** A measure that the athlete did not allow is absent from `days`. */

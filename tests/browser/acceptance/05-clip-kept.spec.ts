@@ -1,4 +1,4 @@
-import { formatBytes } from '@/utils/formatBytes';
+import { formatBytes } from '@/lib/formatBytes';
 import { openAsAdult } from '../support/account';
 import { button, dialogButton, expect, openTab, shown, test } from '../support/app';
 import {

@@ -1,0 +1,68 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+import { showToast } from '@/lib/react/toast';
+import { ServerRefusal } from '@/lib/accountSchemas';
+import { FadingIn } from '@/components/common/FadingIn';
+import { FormPage } from '@/components/common/form/FormPage';
+import { Text } from '@/components/ui/text';
+import { CancelSignUpButton } from './CancelSignUpButton';
+
+interface SignUpStepProps<Values extends FieldValues, Answer> {
+  question: string;
+  percentDone: number;
+  form: UseFormReturn<Values, unknown, Answer>;
+  canContinue: boolean;
+  /** A rejection is shown to the athlete, whose answers stay on screen. */
+  onContinue: (answer: Answer) => Promise<void>;
+  children: ReactNode;
+}
+
+// A toast, because some refusals end on Welcome.
+function showFailure(error: unknown): void {
+  const unanswered = 'That was not saved. Check your connection and try again.';
+  showToast(error instanceof ServerRefusal ? error.message : unanswered, 'error');
+}
+
+/** One question, under a progress line and above a Continue button. */
+export function SignUpStep<Values extends FieldValues, Answer>({
+  question,
+  percentDone,
+  form,
+  canContinue,
+  onContinue,
+  children,
+}: SignUpStepProps<Values, Answer>): ReactElement {
+  const busy = form.formState.isSubmitting;
+  const proceed = form.handleSubmit((answer) => {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    return onContinue(answer).catch(showFailure);
+  });
+
+  return (
+    <FormPage
+      form={form}
+      frame="bare"
+      submit={{ label: 'Continue', disabled: !canContinue, busy, onPress: () => proceed() }}
+    >
+      <View className="-my-2 -ml-3 flex-row items-center gap-2">
+        <CancelSignUpButton disabled={busy} />
+        <View
+          role="progressbar"
+          aria-label="Sign-up"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percentDone}
+          className="h-1 flex-1 rounded-full bg-muted"
+        >
+          <View className="h-1 rounded-full bg-primary" style={{ width: `${percentDone}%` }} />
+        </View>
+      </View>
+      <FadingIn className="gap-4">
+        <Text variant="title">{question}</Text>
+        {children}
+      </FadingIn>
+    </FormPage>
+  );
+}

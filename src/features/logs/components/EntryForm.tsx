@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+} from 'react-hook-form';
+import { z } from 'zod';
+import { useUser } from '@/features/account/hooks/AccountContext';
+import { useDatabase, useLiveQuery } from '@/db/DatabaseContext';
+import { FormPage } from '@/components/common/form/FormPage';
+import { Button } from '@/components/ui/button';
+import { DeleteEntryDialog } from './DeleteEntryDialog';
+import type { LogKind, StoredEntry } from './logKind';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+
+interface EntryFormProps<Row extends StoredEntry, Entry, Values> {
+  kind: LogKind<Row, Entry>;
+  /** Absent for a new entry. */
+  id?: number;
+  toValues: (before?: Row) => Values;
+  /** Never fails: what cannot be read becomes NaN or a blank, and `rule` says so. */
+  toEntry: (values: Values, before?: Row) => Entry;
+  /** The rule that the write applies too. */
+  rule: z.ZodType<NoInfer<Entry>, NoInfer<Entry>>;
+  afterDelete?: NavigationAction;
+  children: ReactNode | ((before?: Row) => ReactNode);
+}
+
+function LoadedForm<Row extends StoredEntry, Entry, Values extends FieldValues>({
+  kind,
+  id,
+  before,
+  toValues,
+  toEntry,
+  rule,
+  afterDelete = StackActions.pop(),
+  children,
+}: EntryFormProps<Row, Entry, Values> & { before?: Row }): ReactElement {
+  const db = useDatabase();
+  const userId = useUser().id;
+  const schema = z
+    .transform((values: Values) => toEntry(values, before))
+    .pipe(rule as z.ZodType<Entry, Awaited<Entry>>);
+  const form = useForm<Values, unknown, Entry>({
+    defaultValues: toValues(before) as DefaultValues<Values>,
+    resolver: zodResolver(schema) as Resolver<Values, unknown, Entry>,
+  });
+  const { isDirty, isSubmitted, isSubmitting, errors } = form.formState;
+  const guard = useLeaveGuard(isDirty);
+  const [deleting, setDeleting] = useState(false);
+  // It stays set after a save, since a second tap can land while the screen slides away.
+  const sent = useRef(false);
+
+  // A change to one field can settle another's error, as a later bedtime does the wake time's.
+  const typed = JSON.stringify(useWatch({ control: form.control }));
+  const recheck = useEffectEvent(() => isSubmitted && void form.trigger());
+  useEffect(() => void recheck(), [typed]);
+
+  const save = async (entry: Entry): Promise<void> => {
+    if (sent.current) return;
+    sent.current = true;
+    try {
+      await kind.queries.save(db, userId, entry, id);
+      guard.leave(StackActions.pop());
+    } catch (error) {
+      sent.current = false;
+      // Rules that need other rows are checked only by the write.
+      if (!(error instanceof z.ZodError)) return form.setError('root', { type: 'notSaved' });
+      error.issues.forEach(({ path, message }) => form.setError(path.join('.') as Path<Values>, { message }));
+    }
+  };
+  const problem = errors.root
+    ? 'This could not be saved. Check that the phone has free space, and try again.'
+    : 'Not saved yet. Check the marked fields.';
+
+  return (
+    <FormPage
+      form={form}
+      submit={{ label: 'Save', busy: isSubmitting, onPress: () => form.handleSubmit(save)() }}
+      problem={Object.keys(errors).length > 0 ? problem : undefined}
+    >
+      {typeof children === 'function' ? children(before) : children}
+      {id !== undefined && (
+        <Button
+          label={`Delete ${kind.noun}`}
+          variant="destructiveOutline"
+          className="mt-2"
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {id !== undefined && deleting && (
+        <DeleteEntryDialog
+          kind={kind}
+          id={id}
+          onCancel={() => setDeleting(false)}
+          onDeleted={() => guard.leave(afterDelete)}
+        />
+      )}
+      {guard.dialog}
+    </FormPage>
+  );
+}
+
+function EditForm<Row extends StoredEntry, Entry, Values extends FieldValues>(
+  props: EntryFormProps<Row, Entry, Values> & { id: number },
+): ReactElement | null {
+  const before = useLiveQuery(props.kind.queries.find, useUser().id, props.id);
+  return before ? <LoadedForm {...props} before={before} /> : null;
+}
+
+/** Adds, edits or deletes one entry. The children are its fields. */
+export function EntryForm<Row extends StoredEntry, Entry, Values extends FieldValues>(
+  props: EntryFormProps<Row, Entry, Values>,
+): ReactElement {
+  return props.id === undefined ? <LoadedForm {...props} /> : <EditForm {...props} id={props.id} />;
+}

@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import { DateTime } from 'luxon';
+import { afterEach, expect, test, vi } from 'vitest';
+import { inZone, problems } from '../../../../tests/support/logEntries';
+import { readSleep, sleepRule, sleepValues } from './sleep';
+
+afterEach(() => vi.useRealTimers());
+
+const typed = (date, bedtime, wakeTime, naps = []) =>
+  sleepRule.safeParse(readSleep({ date, bedtime, wakeTime, quality: '3', naps }));
+
+/** Days on which the clocks changed, by an hour or half of one, at night or at midnight. */
+const CLOCK_CHANGES = [
+  ['America/New_York', '2024-03-10'],
+  ['America/New_York', '2024-11-03'],
+  ['Europe/London', '2024-03-31'],
+  ['Europe/London', '2024-10-27'],
+  ['Australia/Lord_Howe', '2024-04-07'],
+  ['Australia/Lord_Howe', '2024-10-06'],
+  ['America/Santiago', '2024-04-07'],
+  ['America/Santiago', '2024-09-08'],
+  ['Asia/Kathmandu', '2024-01-01'],
+];
+
+/** A real night near a clock change, as two instants. A repeated clock time could mean either, so those are left out. */
+const anyNight = (minutes) =>
+  fc
+    .tuple(fc.constantFrom(...CLOCK_CHANGES), fc.integer({ min: -240, max: 1200 }), minutes)
+    .map(([[zone, day], wakeMin, minutes]) => {
+      const wake = DateTime.fromISO(day, { zone }).plus({ minutes: wakeMin });
+      return { zone, wake, bed: wake.minus({ minutes }), minutes };
+    })
+    .filter(({ bed, wake }) => [bed, wake].every((time) => time.getPossibleOffsets().length === 1));
+const logNight = ({ zone, bed, wake }) =>
+  inZone(zone, () => typed(wake.toISODate(), bed.toFormat('HH:mm'), wake.toFormat('HH:mm')));
+
+test.each([
+  ['2024-03-09', 480],
+  ['2024-03-10', 420],
+  ['2024-11-03', 540],
+])('23:00 to 07:00 in New York, waking on %s, is %i minutes', (date, minutes) => {
+  expect(inZone('America/New_York', () => typed(date, '23:00', '07:00').data.durationMin)).toBe(minutes);
+});
+
+test('the clock times of any real night give back its instants and length', () => {
+  fc.assert(
+    fc.property(anyNight(fc.integer({ min: 1, max: 960 })), (night) => {
+      const { data } = logNight(night);
+      expect(Date.parse(data.bedtime)).toBe(night.bed.toMillis());
+      expect(Date.parse(data.wakeTime)).toBe(night.wake.toMillis());
+      expect(data).toMatchObject({ date: night.wake.toISODate(), durationMin: night.minutes });
+    }),
+    { seed: 4, numRuns: 500 },
+  );
+});
+
+test('more than 16 real hours is refused', () => {
+  fc.assert(
+    fc.property(anyNight(fc.integer({ min: 961, max: 1300 })), (night) => {
+      expect(problems(logNight(night)).wakeTime).toMatch('at most 16 hours');
+    }),
+    { seed: 5 },
+  );
+});
+
+test('editing the quality in another time zone moves no time', () => {
+  fc.assert(
+    fc.property(
+      anyNight(fc.integer({ min: 1, max: 960 })),
+      fc.constantFrom(...CLOCK_CHANGES),
+      (night, [zone]) => {
+        const before = logNight(night).data;
+        const after = inZone(zone, () =>
+          sleepRule.parse(readSleep({ ...sleepValues(before), quality: '5' }, before)),
+        );
+        expect(after).toEqual({ ...before, quality: 5 });
+      },
+    ),
+    { seed: 6 },
+  );
+});
+
+test('a time that happens twice is read as the first', () => {
+  expect(inZone('America/New_York', () => typed('2024-11-03', '01:30', '07:00').data.bedtime)).toBe(
+    '2024-11-03T01:30:00-04:00',
+  );
+});
+
+test('equal, missing and future times are named at their fields', () => {
+  vi.setSystemTime('2024-05-10T06:00:00Z');
+  inZone('UTC', () => {
+    expect(problems(typed('2024-05-09', '07:00', '07:00'))).toEqual({
+      wakeTime: 'Wake time must be after bedtime',
+    });
+    expect(problems(typed('2024-05-09', '', ''))).toEqual({
+      bedtime: 'Choose a time',
+      wakeTime: 'Choose a time',
+    });
+    expect(problems(typed('', '23:00', '07:00'))).toEqual({ date: 'Choose a date' });
+    expect(problems(typed('2024-05-10', '23:00', '07:00'))).toEqual({
+      wakeTime: 'This time is still in the future',
+    });
+    expect(problems(typed('2024-05-11', '23:00', '07:00'))).toEqual({
+      date: 'The date cannot be in the future',
+    });
+  });
+});
+
+test('naps need a start and a length, and may touch other sleep but not overlap it', () => {
+  const naps = [
+    { start: '06:30', durationMin: '20' },
+    { start: '14:00', durationMin: '30' },
+    { start: '14:30', durationMin: '30' },
+    { start: '14:59', durationMin: '10' },
+    { start: '', durationMin: '' },
+    { start: '18:00', durationMin: '9'.repeat(400) },
+  ];
+  expect(problems(typed('2024-05-10', '23:00', '07:00', naps))).toEqual({
+    'naps.0.start': 'This nap overlaps the night or another nap',
+    'naps.3.start': 'This nap overlaps the night or another nap',
+    'naps.4.start': 'Choose a time',
+    'naps.4.durationMin': 'Enter a whole number from 1 to 360',
+    'naps.5.durationMin': 'Enter a whole number from 1 to 360',
+  });
+});

@@ -1,0 +1,56 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { Screen } from '@/components/common/Screen';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { DRILLS, type DrillCode } from '@/lib/drills';
+import { useThemeColors } from '@/lib/react/theme';
+import type { Analysing } from '../flow/state';
+import { formatTimeLeft } from '../flow/timeLeft';
+
+interface AnalyzingScreenProps {
+  drill: DrillCode;
+  stage: Analysing;
+  onCancel: () => void;
+}
+
+export function AnalyzingScreen({ drill, stage, onCancel }: AnalyzingScreenProps): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const colors = useThemeColors();
+  const percent = Math.floor(stage.progress * 100);
+  return (
+    <Screen frame="bare" footer={<Button label="Cancel" variant="outline" onPress={onCancel} />}>
+      <View className="grow justify-center gap-4">
+        <View>
+          <Text variant="help">{DRILLS[drill].name}</Text>
+          <Text variant="title">Analyzing</Text>
+        </View>
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Analysis"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+        >
+          <Bar
+            progress={stage.progress}
+            width={null}
+            height={8}
+            borderRadius={4}
+            borderWidth={0}
+            color={colors.primary}
+            unfilledColor={colors.border}
+          />
+        </View>
+        <View className="flex-row justify-between">
+          <Text variant="label">{percent}%</Text>
+          {stage.secondsLeft !== undefined && <Text variant="help">{formatTimeLeft(stage.secondsLeft)}</Text>}
+        </View>
+        <Text variant="help">The clip is measured on this phone and is not uploaded. Cancel deletes it.</Text>
+      </View>
+    </Screen>
+  );
+}

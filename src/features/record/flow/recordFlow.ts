@@ -1,0 +1,187 @@
+import type { Analyser, Outcome } from '@/analysis/contract';
+import type { DrillCode } from '@/lib/drills';
+import { createObservable, type Observable } from '@/lib/observable';
+import { isDiskNearlyFull, type Allowance } from '@/lib/recordingAllowance';
+import type { Camera } from '@/services/camera/camera';
+import type { ClipStore } from '@/features/clips/store/clipStore';
+import type { HeldClip } from '@/features/clips/store/heldClip';
+import type { Cleanup } from '@/features/clips/store/sweeper';
+import { holdsClip, initialState, transition } from './machine';
+import type { RecordAction, RecordEvent, RecordState, Reviewing, Setup, Stage } from './state';
+import { createTimeLeft } from './timeLeft';
+
+/** How an attempt ended, reported once the disk has been checked. */
+export interface Ending {
+  id: string;
+  saved: 'no' | 'withoutClip' | 'withClip' | 'clipNotKept';
+  cleanup: Cleanup;
+}
+
+export interface Clock {
+  nowMs(): number;
+  everySecond(tick: () => void, until: AbortSignal): void;
+}
+
+export interface FlowPorts {
+  userId: string;
+  clips: ClipStore;
+  camera: Camera;
+  analyse: Analyser;
+  clock: Clock;
+  newId(): string;
+  onEnding(ending: Ending): void;
+}
+
+interface Attempt {
+  id: string;
+  recordedAt: Date;
+  clip: HeldClip;
+  saved: Promise<Ending['saved']>;
+}
+
+/** The work of one step. Leaving the step aborts its signal, and what it reports after that is dropped. */
+interface Work {
+  signal: AbortSignal;
+  report(event: RecordEvent): void;
+}
+
+const UNREADABLE: Outcome = {
+  status: 'failed',
+  code: 'unreadable',
+  reason: 'The recording could not be opened',
+};
+
+/** Runs the record machine's side effects, outside React, so that no render or unmount can skip one. */
+export class RecordFlow {
+  readonly state: Observable<RecordState>;
+  private readonly current: ReturnType<typeof createObservable<RecordState>>;
+  private step = new AbortController();
+  private attempt?: Attempt;
+
+  constructor(
+    drill: DrillCode,
+    private readonly ports: FlowPorts,
+  ) {
+    this.state = this.current = createObservable(initialState(drill));
+    this.enter(this.state.get());
+  }
+
+  readonly send = (action: RecordAction): void => this.apply(action);
+
+  private apply(event: RecordEvent): void {
+    const before = this.state.get().stage;
+    const state = transition(this.state.get(), event);
+    const { stage } = state;
+    this.current.set(state);
+    if (stage.step !== before.step) {
+      this.step.abort();
+      this.step = new AbortController();
+      if (!holdsClip(stage)) void this.endAttempt();
+      this.enter(state);
+    } else if (isStopping(stage) && stage !== before) {
+      // Repeated each second, because a camera that is still starting ignores it.
+      this.ports.camera.stop();
+    } else if (isSaving(stage) && !isSaving(before) && this.attempt) {
+      this.attempt.saved = this.save(this.attempt, state.setup.drill, stage);
+    }
+  }
+
+  private work(): Work {
+    const { signal } = this.step;
+    return { signal, report: (event) => signal.aborted || this.apply(event) };
+  }
+
+  private enter({ stage, setup }: RecordState): void {
+    const work = this.work();
+    if (stage.step === 'framing' || stage.step === 'countdown' || stage.step === 'recording')
+      this.watch(work);
+    if (stage.step === 'recording') void this.record(work, stage.limit);
+    if (!this.attempt) return;
+    if (stage.step === 'analysing') void this.analyse(work, this.attempt.clip, setup);
+    if (stage.step === 'result') void this.showStill(work, this.attempt.clip, stage);
+  }
+
+  /** Keeps time, and an eye on the disk, which other apps fill and empty too. */
+  private watch({ signal, report }: Work): void {
+    const { clock } = this.ports;
+    const startMs = clock.nowMs();
+    const readSpace = async (): Promise<void> =>
+      report({ type: 'spaceRead', freeBytes: await this.freeBytes() });
+    void readSpace();
+    clock.everySecond(() => {
+      report({ type: 'ticked', elapsedSec: Math.round((clock.nowMs() - startMs) / 1000) });
+      void readSpace();
+    }, signal);
+  }
+
+  private freeBytes(): Promise<number | null> {
+    return this.ports.clips.freeBytes().catch(() => null);
+  }
+
+  private async record({ signal, report }: Work, limit: Allowance): Promise<void> {
+    const { camera, clips, clock, newId } = this.ports;
+    const startMs = clock.nowMs();
+    const clip = clips.holdNewClip();
+    this.attempt = { id: newId(), recordedAt: new Date(startMs), clip, saved: Promise.resolve('no') };
+    signal.addEventListener('abort', () => camera.stop());
+    try {
+      await clip.record(() => camera.record(limit));
+      report({ type: 'recorded', elapsedSec: (clock.nowMs() - startMs) / 1000 });
+    } catch (error) {
+      const overQuota = error instanceof Error && error.name === 'QuotaExceededError';
+      const diskFull = overQuota || isDiskNearlyFull(await this.freeBytes());
+      report({ type: 'interrupted', by: diskFull ? 'diskFull' : 'cameraError' });
+    }
+  }
+
+  private async analyse({ signal, report }: Work, clip: HeldClip, setup: Setup): Promise<void> {
+    const { drill, marks, previewAspect } = setup;
+    const timeLeft = createTimeLeft(this.ports.clock.nowMs);
+    const onProgress = (progress: number): void =>
+      report({ type: 'progressed', progress, secondsLeft: timeLeft(progress) });
+    const outcome = await clip
+      .uri()
+      .then((clipUri) => this.ports.analyse({ drill, marks, previewAspect, clipUri, signal, onProgress }))
+      .catch(() => UNREADABLE);
+    report({ type: 'analysed', outcome });
+  }
+
+  private async showStill({ report }: Work, clip: HeldClip, { measurement }: Reviewing): Promise<void> {
+    // The result stands without its picture.
+    const uri = await clip.still(measurement.details.highlightSec).catch(() => null);
+    if (uri) report({ type: 'stillReady', uri });
+  }
+
+  private async save(attempt: Attempt, drillCode: DrillCode, stage: Reviewing): Attempt['saved'] {
+    const { report } = this.work();
+    const { id, recordedAt, clip } = attempt;
+    const { value, confidence, details } = stage.measurement;
+    const result = { id, userId: this.ports.userId, drillCode, recordedAt, value, confidence, details };
+    try {
+      const kept = await clip.save(result, stage.keep);
+      report({ type: 'saved' });
+      if (kept) return 'withClip';
+      return stage.keep ? 'clipNotKept' : 'withoutClip';
+    } catch {
+      report({ type: 'saveFailed' });
+      return 'no';
+    }
+  }
+
+  /** Every way out of an attempt comes through here. */
+  private async endAttempt(): Promise<void> {
+    const { attempt } = this;
+    if (!attempt) return;
+    this.attempt = undefined;
+    const cleanup = await attempt.clip.release();
+    this.ports.onEnding({ id: attempt.id, saved: await attempt.saved, cleanup });
+  }
+}
+
+function isStopping(stage: Stage): boolean {
+  return stage.step === 'recording' && stage.stop !== undefined;
+}
+
+function isSaving(stage: Stage): stage is Reviewing & { save: 'saving' } {
+  return stage.step === 'result' && stage.save === 'saving';
+}
