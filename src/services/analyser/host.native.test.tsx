@@ -15,13 +15,22 @@ jest.mock('react-native-webview', () => {
   };
 });
 
-const mockFiles = { read: jest.fn(), readFile: jest.fn(), stat: jest.fn() };
+const mockFiles = { exists: jest.fn(), read: jest.fn(), readFile: jest.fn(), stat: jest.fn() };
 jest.mock('@dr.pogodin/react-native-fs', () => new Proxy({}, { get: (_, name) => mockFiles[name] }));
 
+// expo-asset's own code runs, and remembers paths. Like its native module, this unpacks what is not there.
 const mockAssetUri = 'file:///Athlete%20Drills.app/asset';
-const mockUnpack = jest.fn(async () => ({ localUri: mockAssetUri }));
-jest.mock('expo-asset', () => ({ Asset: { fromModule: () => ({ downloadAsync: mockUnpack }) } }));
+const ASSET_PATH = '/Athlete Drills.app/asset';
+const mockTrimmed = new Set<string>();
+const mockUnpack = jest.fn(async () => (mockTrimmed.delete(ASSET_PATH), mockAssetUri));
+jest.mock('expo-asset', () => jest.requireActual('../../../node_modules/expo-asset/src/Asset'));
+jest.mock('../../../node_modules/expo-asset/src/ExpoAsset', () => ({ downloadAsync: () => mockUnpack() }));
+jest.mock('../../../node_modules/expo-asset/src/resolveAssetSource', () => () => ({ uri: 'raw_asset' }));
+jest.mock('@react-native/assets-registry/registry', () => ({
+  getAssetByID: () => ({ name: 'asset', type: 'tflite', hash: 'hash', scales: [1] }),
+}));
 
+const UNREADABLE = { status: 'failed', code: 'unreadable', reason: 'Damaged.' };
 const READY = { status: 'ready', value: 12.1 };
 const CLIP = 'file:///cache/my%20clip.mp4';
 const onAndroid = Platform.OS === 'android';
@@ -50,6 +59,8 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove: jest.fn() });
+  mockTrimmed.clear();
+  mockFiles.exists.mockImplementation(async (path) => !mockTrimmed.has(path));
   mockFiles.stat.mockResolvedValue({ size: 900 });
   mockFiles.readFile.mockResolvedValue('<html>');
   mockFiles.read.mockResolvedValue('AAEC');
@@ -106,7 +117,49 @@ test('the page and each model are unpacked once for an analysis', async () => {
   await cancel();
 });
 
-test('a clip that has gone is a failure, not a hang', async () => {
-  mockFiles.stat.mockRejectedValue(new Error('ENOENT'));
+test('a clip that cannot be read is a failure, not a hang', async () => {
+  mockFiles.stat.mockRejectedValue(new Error('EIO'));
   expect(await (await begin()).outcome).toMatchObject({ status: 'failed', code: 'analyser_stopped' });
+});
+
+describe('when the phone trims its cache', () => {
+  async function trimDuringAnalysis(path) {
+    mockTrimmed.add(path);
+    await say({ type: 'result', result: UNREADABLE });
+  }
+
+  test('between analyses, the page and the models are unpacked again', async () => {
+    await (await begin()).cancel();
+    mockTrimmed.add(ASSET_PATH);
+    const { cancel } = await begin();
+    expect(mockTrimmed.size).toBe(0);
+    await cancel();
+  });
+
+  test('during an analysis, they are unpacked again and it starts over', async () => {
+    const { outcome } = await begin();
+    await trimDuringAnalysis(ASSET_PATH);
+    expect(mockTrimmed.size).toBe(0);
+    await say({ type: 'result', result: READY });
+    expect(await outcome).toEqual(READY);
+  });
+
+  test('again and again, the failure names the space', async () => {
+    const { outcome } = await begin();
+    for (let round = 0; round < 3; round++) await trimDuringAnalysis(ASSET_PATH);
+    expect(await outcome).toMatchObject({ code: 'low_space' });
+  });
+
+  test('a clip that goes before or during its analysis is not called damaged', async () => {
+    const during = await begin();
+    await trimDuringAnalysis('/cache/my clip.mp4');
+    const removed = { code: 'clip_removed', reason: expect.stringContaining('low on space') };
+    expect([await during.outcome, await (await begin()).outcome]).toMatchObject([removed, removed]);
+  });
+
+  test('a failure with every file in place stands', async () => {
+    const { outcome } = await begin();
+    await trimDuringAnalysis('/cache/another file');
+    expect(await outcome).toEqual(UNREADABLE);
+  });
 });

@@ -20,6 +20,8 @@ export interface PageHost {
   open(onMessage: (message: PageMessage) => void): OpenPage;
   /** For pages that cannot read the files themselves. */
   readBase64?(range: ByteRange): Promise<string>;
+  /** For hosts whose files the system may delete during an analysis. */
+  hasLostFile?(): Promise<boolean>;
 }
 
 export interface Foreground {
