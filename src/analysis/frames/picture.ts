@@ -1,9 +1,9 @@
-import { centreOf } from '../maths/geometry';
+import { centreOf, plus } from '../maths/geometry';
 import type { Channel } from './channel';
 import { bytesFrom } from './memory';
 import { resample } from './resample';
 import { wholeFrame } from './select';
-import type { Box, Picture, Plane, Size, TurnedBox } from './types';
+import type { Box, Correction, Picture, Plane, Size, TurnedBox } from './types';
 import { packedI420 } from './yuvLayout';
 
 /** An upright YUV frame in one buffer. */
@@ -18,12 +18,14 @@ export interface YuvFrame extends Size {
 /** What the app records. A few seconds of such frames fit in memory. */
 export const MAX_COPIED_PIXELS = 1280 * 720;
 
-const levelTable = (convert: (stored: number) => number): Uint8ClampedArray =>
-  Uint8ClampedArray.from({ length: 256 }, (_, stored) => convert(stored));
+const UNCORRECTED: Correction = { gain: 1, colourGain: 1, shift: { x: 0, y: 0 } };
 
-const AS_STORED = levelTable((stored) => stored);
-const VIDEO_LUMA = levelTable((stored) => ((stored - 16) * 255) / 219);
-const VIDEO_CHROMA = levelTable((stored) => 128 + ((stored - 128) * 255) / 224);
+/** Stretches stored levels by a gain, so that `from` becomes `to`. */
+function levelTable(from: number, to: number, gain: number): Uint8ClampedArray {
+  const levels = new Uint8ClampedArray(256);
+  for (let stored = 0; stored < 256; stored++) levels[stored] = to + (stored - from) * gain;
+  return levels;
+}
 
 export class YuvPicture implements Picture {
   readonly width: number;
@@ -31,11 +33,19 @@ export class YuvPicture implements Picture {
   private readonly lumaLevels: Uint8ClampedArray;
   private readonly chromaLevels: Uint8ClampedArray;
 
-  constructor(readonly frame: YuvFrame) {
+  constructor(
+    readonly frame: YuvFrame,
+    private readonly correction = UNCORRECTED,
+  ) {
+    const { gain, colourGain } = correction;
     this.width = frame.width;
     this.height = frame.height;
-    this.lumaLevels = frame.fullRange ? AS_STORED : VIDEO_LUMA;
-    this.chromaLevels = frame.fullRange ? AS_STORED : VIDEO_CHROMA;
+    this.lumaLevels = frame.fullRange ? levelTable(0, 0, gain) : levelTable(16, 0, (gain * 255) / 219);
+    this.chromaLevels = levelTable(128, 128, colourGain * (frame.fullRange ? 1 : 255 / 224));
+  }
+
+  corrected(correction: Correction): Picture {
+    return new YuvPicture(this.frame, correction);
   }
 
   luma(box: Box, size: Size, into?: Uint8Array): Plane {
@@ -61,7 +71,7 @@ export class YuvPicture implements Picture {
   ): Float32Array {
     const { bytes, y, u, v } = this.frame;
     const { lumaLevels, chromaLevels } = this;
-    const centre = centreOf(box);
+    const centre = plus(centreOf(box), this.correction.shift);
     const cos = Math.cos(box.angle ?? 0);
     const sin = Math.sin(box.angle ?? 0);
     const left = (0.5 / width - 0.5) * box.width;
@@ -92,12 +102,12 @@ export class YuvPicture implements Picture {
     const shrink = Math.sqrt(MAX_COPIED_PIXELS / (frame.y.width * frame.y.height));
     if (shrink < 1) {
       const size = { width: Math.floor(shrink * frame.y.width), height: Math.floor(shrink * frame.y.height) };
-      const shrunk = cutOut(this, wholeFrame(this), size, spareBytes).frame;
-      return new YuvPicture({ ...shrunk, width: this.width, height: this.height });
+      const shrunk = cutOut(new YuvPicture(frame), wholeFrame(this), size, spareBytes).frame;
+      return new YuvPicture({ ...shrunk, width: this.width, height: this.height }, this.correction);
     }
     const bytes = bytesFrom(spareBytes, frame.bytes.length);
     bytes.set(frame.bytes);
-    return new YuvPicture({ ...frame, bytes });
+    return new YuvPicture({ ...frame, bytes }, this.correction);
   }
 
   private resample(
@@ -107,11 +117,12 @@ export class YuvPicture implements Picture {
     { width, height }: Size,
     data: Uint8Array = new Uint8Array(width * height),
   ): Plane {
+    const { shift } = this.correction;
     const xScale = channel.width / this.width;
     const yScale = channel.height / this.height;
     const inChannel = {
-      x: box.x * xScale,
-      y: box.y * yScale,
+      x: (box.x + shift.x) * xScale,
+      y: (box.y + shift.y) * yScale,
       width: box.width * xScale,
       height: box.height * yScale,
     };

@@ -1,3 +1,5 @@
+import type { Point } from '../contract';
+
 /** A rectangle in upright pixels. It may be fractional, and may reach outside the frame. */
 export interface Box {
   x: number;
@@ -21,6 +23,16 @@ export interface Plane extends Size {
   data: Uint8Array;
 }
 
+/** What undoes a change of exposure and a move of the camera. */
+export interface Correction {
+  /** Multiplies brightness. */
+  gain: number;
+  /** Multiplies the colour differences. */
+  colourGain: number;
+  /** How far the scenery has moved, in upright pixels. A box is read this much further on. */
+  shift: Point;
+}
+
 /**
  * One frame's pixels, upright whatever the file's rotation. Each method resamples a box to the size asked
  * for, so its cost follows that size and not the clip's resolution. Pass `into` to reuse a buffer.
@@ -37,6 +49,8 @@ export interface Picture extends Size {
    * pass an earlier copy that is no longer needed as `spare` to take over its memory.
    */
   copy(spare?: Picture): Picture;
+  /** The same pixels read through a correction, in place of any earlier one. It copies nothing. */
+  corrected(correction: Correction): Picture;
 }
 
 export interface Frame {

@@ -17,6 +17,7 @@ function viewOf(source: Picture, box: Box, size: Size): Picture {
     chroma: (part, wanted) => source.chroma(inSource(part), wanted),
     rgb: (part, wanted) => source.rgb(inSource(part), wanted),
     copy: () => view,
+    corrected: (correction) => viewOf(source.corrected(correction), box, size),
   };
   return view;
 }

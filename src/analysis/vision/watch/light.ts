@@ -1,0 +1,197 @@
+import { median, quantile } from 'd3-array';
+import { wholeFrame } from '../../frames/select';
+import type { Box, Picture, Plane, Size } from '../../frames/types';
+import { clamp, holds } from '../../maths/geometry';
+
+/** The picture is compared in this many tiles along its longer side, each of this many samples to a side. */
+const TILES = 32;
+const TILE_SIDE = 6;
+const TILE_AREA = TILE_SIDE ** 2;
+/** A dim picture is brightened until its highlights reach this level, which any well-lit one's do. */
+const HIGHLIGHTS = { share: 0.98, level: 170 };
+/** Brightening by more than this shows only noise. */
+const MAX_GAIN = 4;
+/** In grey levels: a tile that varies by more has a pattern to know it by. */
+const PATTERNED = 5;
+/** Correlation above which a tile surely shows the same thing, and under which it surely does not. */
+const LIKENESS = { same: 0.8, other: 0.3 };
+/** In grey levels: more than a shadow's edge or a passing cloud changes a tile. */
+const OTHER_BRIGHTNESS = 25;
+/** Outside these levels, a tile is clipped and does not follow the exposure. */
+const FOLLOWS_EXPOSURE = { from: 8, to: 235 };
+const MIN_TILES = 8;
+/** A smaller change of gain is under a grey level. */
+const SAME_GAIN = 0.004;
+/** In squared levels: where the scenery has less colour than this, its colour is taken to follow its brightness. */
+const FAINT_COLOUR = 4;
+/** Whatever stays in a tile this long, such as the floor where the athlete first stood, is the scenery. */
+const BECOMES_SCENERY_SEC = 2;
+
+/** One tile, at the exposure that it was filmed with. */
+interface Tile {
+  level: number;
+  /** Standard deviation. */
+  spread: number;
+  likeness: number;
+  u: number;
+  v: number;
+}
+
+/** How a tile should look, at the corrected exposure. */
+interface KnownTile extends Omit<Tile, 'likeness'> {
+  hidden: boolean;
+  hiddenSec: number;
+}
+
+/** The gain that makes a picture a well-lit one. */
+export function brighteningOf(picture: Picture): number {
+  const { data } = picture.luma(wholeFrame(picture), { width: TILES, height: TILES });
+  return clamp(HIGHLIGHTS.level / (quantile(data, HIGHLIGHTS.share) ?? 0), 1, MAX_GAIN);
+}
+
+/** Compares pictures with how the scenery should look, to find their exposure and what hides it. */
+export class LightMeter {
+  /** The latest picture, small and at its own exposure. */
+  readonly thumbnail: Plane;
+  private readonly size: Size;
+  private readonly frame: Box;
+  private readonly tiles: Tile[];
+  private readonly known: KnownTile[] = [];
+  /** Each known tile's samples, less their mean and scaled to a length of one. */
+  private readonly patterns: Float32Array;
+  private readonly colours: Uint8Array;
+
+  constructor(
+    first: Picture,
+    public gain: number,
+    public colourGain: number,
+  ) {
+    const step = Math.max(first.width, first.height) / TILES;
+    const [width, height] = [first.width, first.height].map((side) => Math.max(1, Math.round(side / step)));
+    this.size = { width, height };
+    this.frame = wholeFrame(first);
+    const data = new Uint8Array(width * height * TILE_AREA);
+    this.thumbnail = { width: width * TILE_SIDE, height: height * TILE_SIDE, data };
+    this.patterns = new Float32Array(data.length);
+    this.colours = new Uint8Array(2 * width * height);
+    this.tiles = Array.from({ length: width * height }, () => ({
+      level: 0,
+      spread: 0,
+      likeness: 0,
+      u: 0,
+      v: 0,
+    }));
+    this.readTiles(first, this.frame);
+    this.tiles.forEach((_, index) => this.learn(index));
+  }
+
+  /** Reads the box of a picture where the first one's frame now lies. */
+  read(picture: Picture, box: Box): void {
+    this.readTiles(picture, box);
+    const { tiles, known } = this;
+    const patterned = known.filter(({ spread }) => spread > PATTERNED).length >= MIN_TILES;
+    const gains: number[] = [];
+    tiles.forEach(({ level, likeness }, i) => {
+      const follows =
+        level > FOLLOWS_EXPOSURE.from && Math.max(level, known[i].level / this.gain) < FOLLOWS_EXPOSURE.to;
+      if (follows && (!patterned || likeness > LIKENESS.same)) gains.push(known[i].level / level);
+    });
+    const gain = gains.length >= MIN_TILES ? (median(gains) ?? this.gain) : this.gain;
+    const hasChanged = Math.abs(gain / this.gain - 1) > SAME_GAIN;
+    if (hasChanged) this.gain = gain;
+    tiles.forEach(({ level, likeness }, i) => {
+      const clipped = level >= FOLLOWS_EXPOSURE.to && known[i].level >= level * this.gain;
+      const otherLevel = Math.abs(level * this.gain - known[i].level) > OTHER_BRIGHTNESS;
+      const otherPattern = known[i].spread > 2 * PATTERNED && likeness < LIKENESS.other;
+      known[i].hidden = !clipped && likeness < LIKENESS.same && (otherLevel || otherPattern);
+    });
+    if (hasChanged) this.colourGain = this.measureColourGain();
+  }
+
+  /** The share of a box of the first picture that shows something else now. Plain tiles count less: a cover of their own shade would not show. */
+  hiddenShareOf(box: Box): number {
+    const [across, down] = [this.frame.width / this.size.width, this.frame.height / this.size.height];
+    const reached = {
+      x: box.x - across / 2,
+      y: box.y - down / 2,
+      width: box.width + across,
+      height: box.height + down,
+    };
+    const centre = { x: 0, y: 0 };
+    let [all, hidden] = [0, 0];
+    this.known.forEach((tile, i) => {
+      centre.x = ((i % this.size.width) + 0.5) * across;
+      centre.y = (Math.floor(i / this.size.width) + 0.5) * down;
+      if (!holds(reached, centre)) return;
+      all += tile.hidden || tile.spread > PATTERNED ? 1 : 1 / 2;
+      if (tile.hidden) hidden++;
+    });
+    return all > 0 ? hidden / all : 1;
+  }
+
+  /** Lets time pass with a clear view, in which lasting changes become the scenery. */
+  settle(elapsedSec: number): void {
+    this.known.forEach((tile, index) => {
+      tile.hiddenSec = tile.hidden ? tile.hiddenSec + elapsedSec : 0;
+      if (tile.hiddenSec > BECOMES_SCENERY_SEC) this.learn(index);
+    });
+  }
+
+  private measureColourGain(): number {
+    let [wanted, seen] = [FAINT_COLOUR * this.gain, FAINT_COLOUR];
+    this.known.forEach(({ u, v, hidden }, i) => {
+      if (hidden) return;
+      wanted += (u * u + v * v) / this.known.length;
+      seen += (u * this.tiles[i].u + v * this.tiles[i].v) / this.known.length;
+    });
+    return clamp(wanted / seen, this.gain / 2, 2 * this.gain);
+  }
+
+  private cornerOf(index: number): number {
+    const { width } = this.size;
+    return TILE_SIDE * (Math.floor(index / width) * this.thumbnail.width + (index % width));
+  }
+
+  private learn(index: number): void {
+    const { level, spread, u, v } = this.tiles[index];
+    const { gain, colourGain, thumbnail } = this;
+    this.known[index] = {
+      level: level * gain,
+      spread: spread * gain,
+      u: u * colourGain,
+      v: v * colourGain,
+      hidden: false,
+      hiddenSec: 0,
+    };
+    for (let row = 0; row < TILE_SIDE; row++) {
+      for (let at = this.cornerOf(index) + row * thumbnail.width, end = at + TILE_SIDE; at < end; at++) {
+        this.patterns[at] = (thumbnail.data[at] - level) / (TILE_SIDE * spread || 1);
+      }
+    }
+  }
+
+  private readTiles(picture: Picture, box: Box): void {
+    const { tiles, patterns, thumbnail } = this;
+    const { data, width } = picture.luma(box, thumbnail, thumbnail.data);
+    const { u, v } = picture.chroma(box, this.size, this.colours);
+    for (let index = 0; index < tiles.length; index++) {
+      let total = 0;
+      let squares = 0;
+      let product = 0;
+      for (let row = 0, start = this.cornerOf(index); row < TILE_SIDE; row++, start += width) {
+        for (let at = start; at < start + TILE_SIDE; at++) {
+          const level = data[at];
+          total += level;
+          squares += level * level;
+          product += level * patterns[at];
+        }
+      }
+      const tile = tiles[index];
+      tile.level = total / TILE_AREA;
+      tile.spread = Math.sqrt(Math.max(0, squares / TILE_AREA - tile.level * tile.level));
+      tile.likeness = tile.spread > 0 ? product / (TILE_SIDE * tile.spread) : 0;
+      tile.u = u.data[index] - 128;
+      tile.v = v.data[index] - 128;
+    }
+  }
+}
