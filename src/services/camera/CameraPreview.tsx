@@ -1,8 +1,9 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { VIDEO_BITS_PER_SEC } from '@/lib/recordingAllowance';
 import type { CameraPreviewProps } from './camera';
+import { useStartDeadline } from './useStartDeadline';
 
 /**
  * False for one frame after mounting, and after each turn of the screen. The camera binds to the screen's
@@ -18,11 +19,22 @@ function useLastCameraGone(landscape: boolean): boolean {
   return clearFor === landscape;
 }
 
-export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps): ReactElement | null {
-  const view = useRef<CameraView>(null);
+export function CameraPreview(props: CameraPreviewProps): ReactElement | null {
   const { width, height } = useWindowDimensions();
   const landscape = width > height;
-  const mayStart = useLastCameraGone(landscape);
+  return useLastCameraGone(landscape) ? <LiveCamera {...props} aspect={landscape ? 16 / 9 : 9 / 16} /> : null;
+}
+
+function LiveCamera({
+  ref,
+  facing,
+  aspect,
+  onReady,
+  onError,
+}: CameraPreviewProps & { aspect: number }): ReactElement {
+  const view = useRef<CameraView>(null);
+  const [started, setStarted] = useState(false);
+  useStartDeadline(!started, onError);
 
   useImperativeHandle(
     ref,
@@ -42,12 +54,13 @@ export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewPr
     [],
   );
 
-  if (!mayStart) return null;
   return (
     <CameraView
       ref={view}
       style={StyleSheet.absoluteFill}
-      mode="video"
+      // iOS applies one render's props in any order, and opens the microphone if video comes before `mute`.
+      // Android needs no wait, and a change of mode would restart its camera.
+      mode={started || Platform.OS === 'android' ? 'video' : 'picture'}
       mute
       facing={facing}
       // The front preview is a mirror image, so the recording must be one too.
@@ -59,7 +72,10 @@ export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewPr
       videoBitrate={VIDEO_BITS_PER_SEC}
       // Stabilisation crops the recording but not the preview, which would shift the marks.
       videoStabilizationMode="off"
-      onCameraReady={() => onReady(landscape ? 16 / 9 : 9 / 16)}
+      onCameraReady={() => {
+        setStarted(true);
+        onReady(aspect);
+      }}
       onMountError={onError}
     />
   );

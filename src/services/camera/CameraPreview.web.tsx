@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import type { CameraPreviewProps } from './camera';
 import { streamCamera } from './streamCamera.web';
+import { useStartDeadline } from './useStartDeadline';
 
 // A browser must not crop or rescale to meet these: it gives the camera's nearest own format.
 const FORMAT = { width: 1280, height: 720, frameRate: 30, resizeMode: { exact: 'none' } };
@@ -9,7 +10,10 @@ const FORMAT = { width: 1280, height: 720, frameRate: 30, resizeMode: { exact: '
 export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const [stream, setStream] = useState(() => new MediaStream());
+  const [showing, setShowing] = useState<MediaProvider | null>();
   const fail = useEffectEvent(onError);
+  // Until a stream opens, the browser may be asking for permission.
+  useStartDeadline(stream.active && showing !== stream, onError);
 
   useImperativeHandle(ref, () => streamCamera(stream), [stream]);
 
@@ -43,9 +47,11 @@ export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewPr
       playsInline
       disablePictureInPicture
       disableRemotePlayback
-      onResize={({ currentTarget: { videoWidth, videoHeight } }) =>
-        videoHeight > 0 && onReady(videoWidth / videoHeight)
-      }
+      onResize={({ currentTarget: { videoWidth, videoHeight, srcObject } }) => {
+        if (videoHeight === 0) return;
+        setShowing(srcObject);
+        onReady(videoWidth / videoHeight);
+      }}
       style={{ position: 'absolute', width: '100%', height: '100%' }}
     />
   );
