@@ -11,8 +11,8 @@ const CONTENT_POLICY = [
   "form-action 'none'",
 ].join('; ');
 
-/** Expo 57's oldest iOS, and the first Android WebView with WebCodecs and 'wasm-unsafe-eval'. */
-const TARGET = ['safari16.4', 'chrome97'];
+/** Expo 57's oldest iOS, and the first Android WebView whose decoder has the `dequeue` event. */
+const TARGET = ['safari16.4', 'chrome106'];
 
 async function bundle(entry: string, options: BuildOptions): Promise<string> {
   const { outputFiles } = await build({

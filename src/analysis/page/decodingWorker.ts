@@ -6,7 +6,8 @@ import { serveClip } from './remoteClip';
 import { onStart } from './workerScope';
 
 onStart(async ({ open, port }) => {
-  if (typeof VideoDecoder === 'undefined') {
+  // mediabunny waits for the decoder's `dequeue` event, the newest feature that the page needs.
+  if (typeof VideoDecoder === 'undefined' || !('ondequeue' in VideoDecoder.prototype)) {
     throw new Refusal('unsupported_device', 'Measuring needs a newer browser or Android System WebView.');
   }
   serveClip(await openClip(inBlocks(open('clip'))), port);
