@@ -1,7 +1,9 @@
 // Lets this file import other TypeScript files.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { withOrientation } from './config/orientation';
 import { withPrivacy } from './config/privacy';
+import { readSettings, withFreshBundle } from './config/settings';
 import { APP_NAME, APP_SCHEME } from './src/lib/signIn';
 import {
   HEALTH_ANDROID_PERMISSIONS,
@@ -9,7 +11,7 @@ import {
   HEALTH_PLUGINS,
 } from './src/services/health/appConfig';
 
-const APP_ID = process.env.APP_ID ?? 'com.example.athletedrills';
+const { appId, apiUrl, operatorContact } = readSettings(process.env);
 const INK = '#09090b';
 
 const config: ExpoConfig = {
@@ -18,12 +20,11 @@ const config: ExpoConfig = {
   version: '0.1.0',
   scheme: APP_SCHEME,
   platforms: ['ios', 'android', 'web'],
-  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
   android: {
-    package: APP_ID,
+    package: appId,
     adaptiveIcon: {
       foregroundImage: './src/assets/mark-light.png',
       monochromeImage: './src/assets/mark-light.png',
@@ -33,7 +34,11 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './src/assets/icon.png' },
   plugins: [
-    ['expo-build-properties', { android: { minSdkVersion: HEALTH_MIN_ANDROID_SDK } }],
+    [
+      'expo-build-properties',
+      // Built with Xcode 27, an app without scenes ends at launch.
+      { android: { minSdkVersion: HEALTH_MIN_ANDROID_SDK }, ios: { enableSceneSupport: true } },
+    ],
     [
       'expo-splash-screen',
       {
@@ -47,10 +52,7 @@ const config: ExpoConfig = {
     'expo-web-browser',
     '@react-native-community/datetimepicker',
   ],
-  extra: {
-    apiUrl: process.env.API_URL ?? 'http://localhost:8787',
-    operatorContact: process.env.OPERATOR_CONTACT,
-  },
+  extra: { apiUrl, operatorContact },
 };
 
-export default withPrivacy(config);
+export default withFreshBundle(withOrientation(withPrivacy(config)));

@@ -10,7 +10,16 @@ const BLOCKED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
 ].map((name) => `android.permission.${name}`);
 
-const NO_MICROPHONE = { microphonePermission: false, recordAudioAndroid: false };
+const NO_MICROPHONE = {
+  microphonePermission: 'This app never uses the microphone. Drills are filmed without sound.',
+  recordAudioAndroid: false,
+};
+
+/** App Store Connect wants a purpose string for each API that a library links, whether or not it is called. */
+const UNUSED_APIS = {
+  NSPhotoLibraryUsageDescription: 'This app never opens your photo library. Clips stay inside the app.',
+  NSMotionUsageDescription: 'The camera senses which way up the phone is. Your activity is not tracked.',
+};
 
 const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   [
@@ -18,6 +27,7 @@ const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
     {
       ...NO_MICROPHONE,
       cameraPermission: 'The camera films your drills so that they can be measured on this phone.',
+      // On Android this leaves ML Kit out only because package.json has expo-camera built from source.
       barcodeScannerEnabled: false,
     },
   ],
@@ -31,6 +41,7 @@ const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
 export function withPrivacy(config: ExpoConfig): ExpoConfig {
   return {
     ...config,
+    ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...UNUSED_APIS } },
     android: { ...config.android, allowBackup: false, blockedPermissions: BLOCKED_PERMISSIONS },
     plugins: [...(config.plugins ?? []), ...PLUGINS],
   };

@@ -17,7 +17,8 @@ export const HEALTH_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
     {
       NSHealthShareUsageDescription:
         'Shows your sleep, steps and active energy beside your own log. They are read on this phone, and never stored or sent.',
-      NSHealthUpdateUsageDescription: false,
+      // App Store Connect refuses a build that links HealthKit without this.
+      NSHealthUpdateUsageDescription: 'This app only reads health data. It never adds to it or changes it.',
       background: false,
     },
   ],
