@@ -9,7 +9,7 @@ const STORE_INSIDES = /(^|\/)(deviceFiles|sweepFolder|drawFrame)(\.web)?$/;
 const EXPORTING_LIBRARIES = ['expo-media-library', 'expo-sharing', 'expo-image'];
 
 /** The analyser reads clips in ranges, and can do nothing else to them. */
-const READ_ONLY = { '@dr.pogodin/react-native-fs': ['read', 'readFile', 'stat'] };
+const READ_ONLY = { '@dr.pogodin/react-native-fs': ['exists', 'read', 'readFile', 'stat'] };
 
 const isFrom = (source, libraries) =>
   libraries.some((name) => source === name || source.startsWith(`${name}/`));

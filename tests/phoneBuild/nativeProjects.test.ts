@@ -34,14 +34,8 @@ const readIos = (ending: string) =>
 
 /** As Xcode and Gradle run Node: with none of the shell's settings. */
 function node(...args: string[]): string {
-  const {
-    APP_ID: _id,
-    API_URL: _url,
-    OPERATOR_CONTACT: _contact,
-    NODE_ENV: _mode,
-    EXPO_NO_DOTENV: _off,
-    ...env
-  } = process.env;
+  const setting = /^(APP_ID|API_URL|OPERATOR_CONTACT|NODE_ENV|EXPO_NO_DOTENV)$/;
+  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !setting.test(name)));
   return execFileSync(process.execPath, args, {
     cwd: copy,
     env: { ...env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
