@@ -10,7 +10,7 @@ export const roundTo = (value: number, decimals: number): number => Number(value
 
 export const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
 
-export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 
 export const plus = (a: Point, b: Point): Point => ({ x: a.x + b.x, y: a.y + b.y });
 
@@ -18,7 +18,12 @@ export const minus = (a: Point, b: Point): Point => ({ x: a.x - b.x, y: a.y - b.
 
 export const times = ({ x, y }: Point, factor: number): Point => ({ x: x * factor, y: y * factor });
 
-export const shifted = (box: Box, by: Point): Box => ({ ...box, ...plus(box, by) });
+export const shifted = (box: Box, by: Point): Box => ({
+  x: box.x + by.x,
+  y: box.y + by.y,
+  width: box.width,
+  height: box.height,
+});
 
 export const holds = (box: Box, { x, y }: Point): boolean =>
   x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;

@@ -1,23 +1,29 @@
-import { extent, greatest, max, median, sort, sum } from 'd3-array';
+import { extent, max, quantile, sort, sum } from 'd3-array';
 import type { Point } from '../../contract';
 import { wholeFrame } from '../../frames/select';
 import type { Box, Picture, Plane } from '../../frames/types';
-import { centreOf, distance, minus, plus, shifted, times } from '../../maths/geometry';
+import { centreOf, clamp, distance, minus, plus, shifted, times } from '../../maths/geometry';
 import { matchPatch } from '../../tracking/match';
 import { brightnessOf, gridOver } from '../view';
 import { cornersIn, type Landmark, landmarksIn, matchLandmark } from './landmarks';
 
-/** Samples along the frame's longer side, and parts to a side: to place the view finely, and to search for it. */
+/** Samples along the frame's longer side, and parts to a side, for placing the view finely. */
 const FINE = { samples: 512, parts: 6 };
-const COARSE = { samples: 128, parts: 4 };
-/** Shares of the longer side: a shake moves the view less in one frame, and a knock that keeps the drill in view. */
-const REACH = { near: 0.025, far: 0.25 };
+/** The same for searches, with their reach in samples: as far as a shake goes in one frame, and a third of the frame. */
+const NEAR = { samples: 128, parts: 4, reach: 3 };
+const FAR = { samples: 80, parts: 3, reach: 24 };
 const MIN_SCORE = 0.7;
 /** In samples: matches this close tell of one movement. */
 const AGREEMENT = 0.75;
 /** In fine samples: a smaller movement is the matches' own noise, and a still phone must stay exactly still. */
 const STILL_WITHIN = 0.1;
 const MIN_WITNESSES = 3;
+/** Fewer of the usual landmarks than this may agree by chance. */
+const MIN_GRIP = 1 / 3;
+/** While this many landmarks lie in place, the rest are not looked at. */
+const ENOUGH_IN_PLACE = 10;
+/** Lost focus dulls every landmark, and a passing athlete only some. */
+const SHARPEST_SHARE = 0.75;
 /** A share of the frame's width. People are narrow, so only what moves as one across this much is the scenery. */
 const MIN_BREADTH = 0.4;
 
@@ -67,6 +73,20 @@ function coarsely(picture: Picture, box: Box, step: number): Plane {
   return { width, height, data };
 }
 
+/** The first picture, coarse enough to search in. */
+interface Chart {
+  step: number;
+  reach: number;
+  plane: Plane;
+  patches: Box[];
+}
+
+function chartOf(picture: Picture, { samples, parts, reach }: typeof NEAR): Chart {
+  const step = Math.max(picture.width, picture.height) / samples;
+  const plane = coarsely(picture, wholeFrame(picture), step);
+  return { step, reach, plane, patches: cornersIn(plane, parts) };
+}
+
 /** Follows the camera from one picture of the scenery. */
 export class CameraFollower {
   /** The share of its usual landmarks that the latest picture showed in place. */
@@ -78,16 +98,15 @@ export class CameraFollower {
   private readonly frame: Box;
   private readonly landmarks: Landmark[];
   private readonly fineStep: number;
-  private readonly coarse: { step: number; plane: Plane; patches: Box[] };
+  private readonly near: Chart;
+  private readonly far: Chart;
 
   constructor(first: Picture) {
     const longerSide = Math.max(first.width, first.height);
     this.frame = wholeFrame(first);
     this.fineStep = Math.max(1, longerSide / FINE.samples);
     this.landmarks = sort(landmarksIn(first, this.fineStep, FINE.parts), ({ texture }) => -texture);
-    const step = longerSide / COARSE.samples;
-    const plane = coarsely(first, this.frame, step);
-    this.coarse = { step, plane, patches: cornersIn(plane, COARSE.parts) };
+    [this.near, this.far] = [chartOf(first, NEAR), chartOf(first, FAR)];
   }
 
   /** How far the scenery at a place has moved, in upright pixels. */
@@ -98,11 +117,9 @@ export class CameraFollower {
   /** Whether the scenery was found. Otherwise the camera is taken to be where it was. */
   follow(picture: Picture, mayLookFar: boolean): boolean {
     if (!this.isBroad(this.landmarks.map(({ centre }) => centre))) return false;
-    return (
-      this.placeFinely(picture, this.motion) ||
-      this.search(picture, REACH.near) ||
-      (mayLookFar && this.search(picture, REACH.far))
-    );
+    if (this.placeFinely(picture, this.motion) || this.placeNear(picture, this.motion)) return true;
+    const guess = mayLookFar ? this.search(picture, this.far, this.motion)?.motion : undefined;
+    return guess !== undefined && this.placeNear(picture, guess);
   }
 
   private isBroad(places: Point[]): boolean {
@@ -115,60 +132,70 @@ export class CameraFollower {
     const groups = witnesses.map(({ miss }) =>
       witnesses.filter((other) => distance(other.miss, miss) <= AGREEMENT * step),
     );
-    const broad = groups.filter((group) => this.isBroad(group.map(({ place }) => place)));
-    return greatest(broad, ({ length }) => length) ?? [];
+    const largestFirst = groups.sort((a, b) => b.length - a.length);
+    return largestFirst.find((group) => this.isBroad(group.map(({ place }) => place))) ?? [];
   }
 
-  private placeFinely(picture: Picture, guess: Motion): boolean {
-    const matches = this.landmarks.map((landmark) => {
+  /** The landmarks that were found near a guess, strongest first. */
+  private witnessesOf(picture: Picture, guess: Motion): { witnesses: Witness[]; isStill: boolean } {
+    const witnesses: Witness[] = [];
+    const sharpnesses: number[] = [];
+    let inPlace = 0;
+    for (const landmark of this.landmarks) {
       const place = minus(landmark.centre, centreOf(this.frame));
       const expected = shiftAt(guess, place);
       const { shift, score, sharpness } = matchLandmark(landmark, picture, expected);
-      return { place, miss: minus(shift, expected), score, sharpness };
-    });
-    // The fainter corners may be only noise.
-    this.sharpness = median(matches.slice(0, (matches.length + 1) >> 1), ({ sharpness }) => sharpness) ?? 1;
-    const witnesses = matches.filter(({ score }) => score >= MIN_SCORE);
-    const stillWithin = STILL_WITHIN * this.fineStep;
-    const inPlace = witnesses.filter(({ miss }) => Math.hypot(miss.x, miss.y) <= stillWithin);
-    const isStill = inPlace.length >= Math.max(MIN_WITNESSES, 0.6 * witnesses.length);
+      // The fainter corners may be only noise.
+      if (2 * sharpnesses.length < this.landmarks.length) sharpnesses.push(sharpness);
+      if (score < MIN_SCORE) continue;
+      witnesses.push({ place, miss: minus(shift, expected) });
+      if (distance(shift, expected) <= STILL_WITHIN * this.fineStep && ++inPlace === ENOUGH_IN_PLACE) break;
+    }
+    this.sharpness = quantile(sharpnesses, SHARPEST_SHARE) ?? 1;
+    const isStill = inPlace >= Math.max(MIN_WITNESSES, Math.min(ENOUGH_IN_PLACE, 0.6 * witnesses.length));
+    return { witnesses, isStill };
+  }
+
+  private placeFinely(picture: Picture, guess: Motion): boolean {
+    const { witnesses, isStill } = this.witnessesOf(picture, guess);
     const scenery = isStill ? witnesses : this.sceneryAmong(witnesses, this.fineStep);
     this.usualWitnesses = Math.max(this.usualWitnesses, scenery.length);
-    this.grip = scenery.length / Math.max(1, this.usualWitnesses);
+    this.grip = scenery.length / clamp(this.usualWitnesses, 1, isStill ? ENOUGH_IN_PLACE : Infinity);
     // A few landmarks match anywhere by chance, but not just where they were.
-    const holdsStill = isStill && guess === this.motion;
-    if (scenery.length === 0 || (this.grip < 1 / 3 && !holdsStill)) return false;
-    const change = isStill ? undefined : fitMotion(scenery);
-    const furthest = change
-      ? max(scenery, ({ place }) => distance(shiftAt(change, place), { x: 0, y: 0 }))
-      : 0;
-    this.motion =
-      change && (furthest ?? 0) > stillWithin
-        ? {
-            shift: plus(guess.shift, change.shift),
-            zoom: guess.zoom + change.zoom,
-            roll: guess.roll + change.roll,
-          }
-        : guess;
+    if (isStill && guess === this.motion) return true;
+    if (scenery.length === 0 || this.grip < MIN_GRIP) return false;
+    const change = fitMotion(scenery);
+    const furthest = max(scenery, ({ place }) => distance(shiftAt(change, place), { x: 0, y: 0 })) ?? 0;
+    const { shift, zoom, roll } = guess;
+    const moved = { shift: plus(shift, change.shift), zoom: zoom + change.zoom, roll: roll + change.roll };
+    this.motion = furthest > STILL_WITHIN * this.fineStep ? moved : guess;
     return true;
   }
 
-  private search(picture: Picture, reachShare: number): boolean {
-    const { step, plane: first, patches } = this.coarse;
-    const plane = coarsely(picture, shifted(this.frame, this.motion.shift), step);
-    const reach = Math.round(reachShare * COARSE.samples);
+  private placeNear(picture: Picture, guess: Motion): boolean {
+    const found = this.search(picture, this.near, guess);
+    if (!found) return false;
+    if (this.placeFinely(picture, found.motion)) return true;
+    // A blurred picture has no fine landmarks left, so the coarse ones must do.
+    if (found.share < MIN_GRIP) return false;
+    if (distance(found.motion.shift, this.motion.shift) > this.near.step / 4) this.motion = found.motion;
+    return true;
+  }
+
+  private search(
+    picture: Picture,
+    chart: Chart,
+    guess: Motion,
+  ): { motion: Motion; share: number } | undefined {
+    const { step, reach, patches } = chart;
+    const plane = coarsely(picture, shifted(this.frame, guess.shift), step);
     const witnesses = patches.flatMap((patch) => {
-      const { shift, score } = matchPatch(first, patch, plane, { reach: { x: reach, y: reach } });
+      const { shift, score } = matchPatch(chart.plane, patch, plane, { reach: { x: reach, y: reach } });
       return score >= MIN_SCORE ? [{ place: times(centreOf(patch), step), miss: times(shift, step) }] : [];
     });
     const scenery = this.sceneryAmong(witnesses, step);
-    if (scenery.length === 0) return false;
-    const miss = meanOf(scenery.map((witness) => witness.miss));
-    const guess = { ...this.motion, shift: plus(this.motion.shift, miss) };
-    if (this.placeFinely(picture, guess)) return true;
-    // A blurred picture has no fine landmarks left, so most of the coarse ones must agree.
-    if (scenery.length < patches.length / 2) return false;
-    if (Math.hypot(miss.x, miss.y) > step / 4) this.motion = guess;
-    return true;
+    if (scenery.length === 0) return undefined;
+    const shift = plus(guess.shift, meanOf(scenery.map(({ miss }) => miss)));
+    return { motion: { ...guess, shift }, share: scenery.length / patches.length };
   }
 }

@@ -15,6 +15,8 @@ const MIN_TEXTURE = 2;
 /** In samples: a slide that ends with a smaller step than this has arrived. */
 const SETTLED = 0.15;
 const MOST_SLIDES = 4;
+/** From a correlation this low, sliding leads nowhere. */
+const HOPELESS = 0.3;
 
 interface Slopes {
   xx: number;
@@ -67,7 +69,7 @@ function slopesIn({ width, data }: Plane, patch: Box): Slopes {
 /** The most corner-like patch in each part of a plane, so that one moving person cannot outvote the scenery. */
 export function cornersIn(plane: Plane, partsPerSide: number): (Box & { texture: number })[] {
   const startsIn = (length: number): number[][] => {
-    const startOf = (i: number): number => Math.round(SIDE / 2 + (i * (length - 2 * SIDE)) / partsPerSide);
+    const startOf = (i: number): number => Math.round(1 + (i * (length - SIDE - 1)) / partsPerSide);
     return range(partsPerSide).map((i) => range(startOf(i), startOf(i + 1), SIDE / 2));
   };
   const rated = (x: number, y: number): Box & { texture: number } => {
@@ -170,7 +172,7 @@ export function matchLandmark(landmark: Landmark, picture: Picture, guess: Point
     match.sharpness = crispnessOf(samples) / landmark.crispness;
     match.score = past.score;
     match.shift = minus(match.shift, times(past, landmark.step));
-    if (Math.hypot(past.x, past.y) < SETTLED) break;
+    if (past.x ** 2 + past.y ** 2 < SETTLED ** 2 || past.score < HOPELESS) break;
   }
   return match;
 }

@@ -1,7 +1,7 @@
-import { median, quantile } from 'd3-array';
+import { quantile, quickselect } from 'd3-array';
 import { wholeFrame } from '../../frames/select';
 import type { Box, Picture, Plane, Size } from '../../frames/types';
-import { clamp, holds } from '../../maths/geometry';
+import { clamp } from '../../maths/geometry';
 
 /** The picture is compared in this many tiles along its longer side, each of this many samples to a side. */
 const TILES = 32;
@@ -43,6 +43,8 @@ interface KnownTile extends Omit<Tile, 'likeness'> {
   hiddenSec: number;
 }
 
+const middleOf = (values: number[]): number => quickselect(values, values.length >> 1)[values.length >> 1];
+
 /** The gain that makes a picture a well-lit one. */
 export function brighteningOf(picture: Picture): number {
   const { data } = picture.luma(wholeFrame(picture), { width: TILES, height: TILES });
@@ -60,6 +62,8 @@ export class LightMeter {
   /** Each known tile's samples, less their mean and scaled to a length of one. */
   private readonly patterns: Float32Array;
   private readonly colours: Uint8Array;
+  /** A blank scene has no tile to recognise, so all of them tell its exposure. */
+  private readonly patterned: boolean;
 
   constructor(
     first: Picture,
@@ -83,20 +87,21 @@ export class LightMeter {
     }));
     this.readTiles(first, this.frame);
     this.tiles.forEach((_, index) => this.learn(index));
+    this.patterned = this.known.filter(({ spread }) => spread > PATTERNED).length >= MIN_TILES;
   }
 
   /** Reads the box of a picture where the first one's frame now lies. */
   read(picture: Picture, box: Box): void {
     this.readTiles(picture, box);
     const { tiles, known } = this;
-    const patterned = known.filter(({ spread }) => spread > PATTERNED).length >= MIN_TILES;
+    const { patterned } = this;
     const gains: number[] = [];
     tiles.forEach(({ level, likeness }, i) => {
       const follows =
         level > FOLLOWS_EXPOSURE.from && Math.max(level, known[i].level / this.gain) < FOLLOWS_EXPOSURE.to;
       if (follows && (!patterned || likeness > LIKENESS.same)) gains.push(known[i].level / level);
     });
-    const gain = gains.length >= MIN_TILES ? (median(gains) ?? this.gain) : this.gain;
+    const gain = gains.length >= MIN_TILES ? middleOf(gains) : this.gain;
     const hasChanged = Math.abs(gain / this.gain - 1) > SAME_GAIN;
     if (hasChanged) this.gain = gain;
     tiles.forEach(({ level, likeness }, i) => {
@@ -111,21 +116,24 @@ export class LightMeter {
   /** The share of a box of the first picture that shows something else now. Plain tiles count less: a cover of their own shade would not show. */
   hiddenShareOf(box: Box): number {
     const [across, down] = [this.frame.width / this.size.width, this.frame.height / this.size.height];
-    const reached = {
-      x: box.x - across / 2,
-      y: box.y - down / 2,
-      width: box.width + across,
-      height: box.height + down,
-    };
-    const centre = { x: 0, y: 0 };
-    let [all, hidden] = [0, 0];
-    this.known.forEach((tile, i) => {
-      centre.x = ((i % this.size.width) + 0.5) * across;
-      centre.y = (Math.floor(i / this.size.width) + 0.5) * down;
-      if (!holds(reached, centre)) return;
-      all += tile.hidden || tile.spread > PATTERNED ? 1 : 1 / 2;
-      if (tile.hidden) hidden++;
-    });
+    const { width, height } = this.size;
+    const [left, right] = [
+      Math.max(0, Math.floor(box.x / across)),
+      Math.min(width, (box.x + box.width) / across),
+    ];
+    const [top, bottom] = [
+      Math.max(0, Math.floor(box.y / down)),
+      Math.min(height, (box.y + box.height) / down),
+    ];
+    let all = 0;
+    let hidden = 0;
+    for (let row = top; row < bottom; row++) {
+      for (let column = left; column < right; column++) {
+        const tile = this.known[row * width + column];
+        all += tile.hidden || tile.spread > PATTERNED ? 1 : 1 / 2;
+        if (tile.hidden) hidden++;
+      }
+    }
     return all > 0 ? hidden / all : 1;
   }
 

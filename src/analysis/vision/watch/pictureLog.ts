@@ -14,7 +14,7 @@ import {
 } from '../../maths/series';
 import type { Refusal } from '../../refusal';
 import type { FrameHealth } from './health';
-import { LOOK_AHEAD_SEC, markRepeatsBefore } from './repeats';
+import { LOOK_AHEAD_SEC, markRepeatsBefore, STALL_SEC } from './repeats';
 import {
   BLOCKED_SHARE,
   evidenceOfTrouble,
@@ -25,8 +25,6 @@ import {
   type TroubleKind,
 } from './troubles';
 
-/** In the dimmest light a camera still gives a frame more often than this. */
-const STALL_SEC = 0.11;
 /** A freeze that began at rest leaves no sign of when, so it is given the length of a long one. */
 const UNDATED_FREEZE_SEC = 0.35;
 /** A phone on a bouncing floor moves its view by less than this share of the longer side, within this time each way. */

@@ -1,16 +1,18 @@
 import type { Point } from '../../contract';
 import { wholeFrame } from '../../frames/select';
 import type { Box, Picture, Plane } from '../../frames/types';
-import { centreOf, plus, shifted } from '../../maths/geometry';
+import { centreOf, distance, plus, shifted } from '../../maths/geometry';
 import { CameraFollower } from './camera';
 import type { FrameHealth } from './health';
 import { brighteningOf, LightMeter } from './light';
 import { BLOCKED_SHARE, MIN_SHARPNESS } from './troubles';
 
 /** With no landmark found and this much of the frame changed, it is no longer the same view. */
-const LOST_SHARE = 0.4;
+const LOST_SHARE = 0.5;
 /** Landmarks are chosen again when under this share has been found for this long: the light or the angle has changed. */
 const WORN = { grip: 0.6, sec: 0.3 };
+/** A phone in the hand turns as it moves, so its landmarks are chosen again at once when this much of the frame has changed. */
+const DRIFTED_SHARE = 0.25;
 /** A lens that stays blurred this long is not hunting for focus. */
 const STAYS_BLURRED_SEC = 2;
 /** A far search is slow. It runs all through a knock, which is this short, and then once in every such time. */
@@ -55,10 +57,12 @@ export class Scene {
 
   /** `focus` is in steadied pixels. The picture is held stillest there. */
   read(picture: Picture, timeSec: number, elapsedSec: number, focus: Box | undefined): Reading {
-    const found = this.isFoundIn(picture, timeSec);
     const { camera, light, frame } = this;
+    const before = camera.shiftAt(centreOf(frame));
+    const found = this.isFoundIn(picture, timeSec);
+    const now = camera.shiftAt(centreOf(frame));
     const watched = focus ? shifted(focus, this.origin) : frame;
-    light.read(picture, shifted(frame, camera.shiftAt(centreOf(frame))));
+    light.read(picture, shifted(frame, now));
     const hiddenShare = light.hiddenShareOf(watched);
     const lost = !found && light.hiddenShareOf(frame) >= LOST_SHARE;
     const shift = plus(this.origin, camera.shiftAt(centreOf(watched)));
@@ -76,7 +80,9 @@ export class Scene {
     if (!blocked) light.settle(elapsedSec);
     if (blocked || (found && camera.grip >= WORN.grip)) this.grippedSec = timeSec;
     const patienceSec = camera.sharpness < MIN_SHARPNESS ? STAYS_BLURRED_SEC : WORN.sec;
-    if (timeSec - this.grippedSec > patienceSec) {
+    const drifts = !blocked && distance(before, now) > 1 && camera.sharpness >= MIN_SHARPNESS;
+    const hasDrifted = drifts && (camera.grip < WORN.grip || light.hiddenShareOf(frame) > DRIFTED_SHARE);
+    if (hasDrifted || timeSec - this.grippedSec > patienceSec) {
       this.origin = shift;
       this.camera = new CameraFollower(this.lit(picture));
       this.light = new LightMeter(picture, gain, colourGain);
