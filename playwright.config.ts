@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { APP_PORT, APP_URL, TEST_BUILD_FOLDER, TEST_OUTPUT_FOLDER } from './tests/browser/support/addresses';
+import { SMALL_CAMERA } from './tests/browser/support/camera';
 import { chromiumOptions } from './tests/browser/support/chromium';
 
 export default defineConfig({
@@ -7,7 +8,9 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: TEST_OUTPUT_FOLDER,
   reporter: 'list',
-  workers: 1,
+  globalSetup: require.resolve('./tests/browser/support/camera'),
+  fullyParallel: true,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
@@ -17,7 +20,7 @@ export default defineConfig({
     permissions: ['camera'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions(SMALL_CAMERA),
   },
   webServer: [
     { command: `tsx scripts/web/serve.ts --folder ${TEST_BUILD_FOLDER} --port ${APP_PORT}`, port: APP_PORT },

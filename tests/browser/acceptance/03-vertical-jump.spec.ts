@@ -1,7 +1,9 @@
 import { jumpHeightIn } from '@/lib/jumpHeight';
+import { encodeClip } from '../../support/encodeClip';
+import { jump, jumpClip } from '../../support/paintedJumper';
 import { openAsAdult } from '../support/account';
 import { expect, shown, test } from '../support/app';
-import { footageTest, shownValue } from '../support/footageCamera';
+import { filmFile, footageTest, openWithRealAnalyser, shownValue } from '../support/footageCamera';
 import { expectNothingStored, film, openCamera, save } from '../support/record';
 
 const NOTICE = /estimate, not medical advice/;
@@ -13,6 +15,15 @@ test('check 3: 0.50 s of flight shows 12.1 in, with the estimate notice', async 
   await expect(shown(page, '0.50 s in the air')).toBeVisible();
   await expect(shown(page, '12.1 in')).toBeInViewport();
   await expect(shown(page, NOTICE)).toBeInViewport();
+});
+
+test('check 3: a painted 0.50 s of flight reads within 0.5 in of 12.1 (real analyser)', async ({
+  page,
+}, info) => {
+  const clip = await encodeClip(jumpClip([{ move: jump(1.012, 0.5) }]), info.outputPath('jump.mp4'));
+  await openWithRealAnalyser(page);
+  await filmFile(page, clip, { drill: 'vertical_jump', marks: {} });
+  expect(Math.abs(Number(await shownValue(page, 'in')) - 12.1)).toBeLessThanOrEqual(0.5);
 });
 
 footageTest(

@@ -8,7 +8,9 @@ export function chromiumOptions(cameraFile?: string): LaunchOptions {
     args: [
       ...QUIET_CHROMIUM_ARGS,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      // The charts need WebGL. Drawing the rest of the page through its software stand-in is slow.
       '--enable-unsafe-swiftshader',
+      '--disable-gpu-compositing',
       '--use-fake-device-for-media-stream',
       ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
     ],

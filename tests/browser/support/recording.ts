@@ -1,0 +1,41 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+
+async function replaceCamera(base64: string) {
+  const clip = new Blob([Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0))]);
+  const video = Object.assign(document.createElement('video'), { src: URL.createObjectURL(clip) });
+  await new Promise((onseeked, onerror) => Object.assign(video, { onseeked, onerror, currentTime: 0.001 }));
+  const firstFrame = await createImageBitmap(video);
+  URL.revokeObjectURL(video.src);
+
+  navigator.mediaDevices.getUserMedia = async () => {
+    const { width, height } = firstFrame;
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    const stream = canvas.captureStream();
+    canvas.getContext('2d')!.drawImage(firstFrame, 0, 0);
+    return stream;
+  };
+  (globalThis as any).MediaRecorder = class {
+    static isTypeSupported = () => true;
+    ondataavailable;
+    onstop;
+    state = 'inactive';
+    start() {
+      this.state = 'recording';
+    }
+    stop() {
+      if (this.state === 'inactive') return;
+      this.state = 'inactive';
+      this.ondataavailable?.({ data: clip });
+      this.onstop?.();
+    }
+  };
+}
+
+/**
+ * Until the page is reloaded, a camera that opens shows this MP4's first frame, and each recording is the whole
+ * file. A recording made in real time would lose or stretch frames on a busy machine.
+ */
+export async function handOverRecording(page: Page, path: string): Promise<void> {
+  await page.evaluate(replaceCamera, readFileSync(path, 'base64'));
+}
