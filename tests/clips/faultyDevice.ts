@@ -1,4 +1,4 @@
-import type Sqlite from 'better-sqlite3';
+import type Sqlite from 'libsql';
 import { prepareDatabase, type Database } from '@/db/database';
 import { pathOf, type ClipFileSystem } from '@/services/clips/fileSystem';
 import type { MemoryFiles } from '../support/memoryFiles';

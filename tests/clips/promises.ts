@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type Sqlite from 'better-sqlite3';
+import type Sqlite from 'libsql';
 import type { MemoryFiles } from '../support/memoryFiles';
 
 export const CLIP_BYTES = 1000;

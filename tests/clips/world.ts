@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import type Sqlite from 'better-sqlite3';
+import type Sqlite from 'libsql';
 import type { Outcome } from '@/analysis/contract';
 import type { ClipStore } from '@/features/clips/store/clipStore';
 import type { ClipFileSystem } from '@/services/clips/fileSystem';

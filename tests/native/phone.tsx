@@ -20,7 +20,7 @@ export function loadStyles(): void {
 
 jest.mock('expo-sqlite', () => {
   const { connectTo } = jest.requireActual('../support/testDatabase');
-  const Sqlite = jest.requireActual('better-sqlite3');
+  const Sqlite = jest.requireActual('libsql');
   return {
     openDatabaseAsync: async () => {
       const run = connectTo(new Sqlite(':memory:'));

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Sqlite from 'better-sqlite3';
+import Sqlite from 'libsql';
 import { prepareDatabase } from '@/db/database';
 import { bodyQueries } from '@/features/logs/repositories/bodyMeasurements';
 import { saveResult } from '@/features/clips/repositories/drillResultWrites';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import Sqlite from 'better-sqlite3';
+import Sqlite from 'libsql';
 import { prepareDatabase, type Connection, type Database, type Migrations } from '@/db/database';
 
 export function readMigrations(): Migrations {
@@ -20,7 +20,7 @@ export function connectTo(sqlite: Sqlite.Database): Connection {
   };
 }
 
-/** The app's own database code and migrations, on better-sqlite3. In memory unless a file is named. */
+/** The app's own database code and migrations, on libSQL, a build of SQLite that needs no compiling. In memory unless a file is named. */
 export function openTestDatabase(file = ':memory:'): Promise<Database> {
   return prepareDatabase(connectTo(new Sqlite(file)), readMigrations());
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import Sqlite from 'better-sqlite3';
+import Sqlite from 'libsql';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DRILL_CODES, DRILLS } from '@/lib/drills';
