@@ -21,10 +21,10 @@ const mockKeychain = { ...releasedSettings.secureStore };
 
 jest.mock('expo-sqlite', () => {
   const { connectTo } = jest.requireActual('../support/testDatabase');
-  const Sqlite = jest.requireActual('better-sqlite3');
+  const Sqlite = jest.requireActual('libsql');
   return {
     openDatabaseAsync: async (name) => {
-      const run = connectTo(new Sqlite(`${mockDocuments}/SQLite/${name}`, { fileMustExist: true }));
+      const run = connectTo(new Sqlite(`${mockDocuments}/SQLite/${name}`));
       return {
         prepareAsync: async (source) => ({
           executeForRawResultAsync: async (params) => ({ getAllAsync: () => run(source, params) }),
