@@ -20,6 +20,10 @@ const OTHER_BRIGHTNESS = 25;
 /** Outside these levels, a tile is clipped and does not follow the exposure. */
 const FOLLOWS_EXPOSURE = { from: 8, to: 235 };
 const MIN_TILES = 8;
+/** With no more of the tiles patterned than an athlete fills, the scenery itself is blank. */
+const ATHLETE_SHARE = 0.2;
+/** No camera changes its exposure by more than this factor in one frame, but a cover over a blank scene can seem to. */
+const FASTEST_CHANGE = 1.3;
 /** A smaller change of gain is under a grey level. */
 const SAME_GAIN = 0.004;
 /** In squared levels: where the scenery has less colour than this, its colour is taken to follow its brightness. */
@@ -87,21 +91,15 @@ export class LightMeter {
     }));
     this.readTiles(first, this.frame);
     this.tiles.forEach((_, index) => this.learn(index));
-    this.patterned = this.known.filter(({ spread }) => spread > PATTERNED).length >= MIN_TILES;
+    this.patterned =
+      this.known.filter(({ spread }) => spread > PATTERNED).length > ATHLETE_SHARE * this.known.length;
   }
 
   /** Reads the box of a picture where the first one's frame now lies. */
   read(picture: Picture, box: Box): void {
     this.readTiles(picture, box);
     const { tiles, known } = this;
-    const { patterned } = this;
-    const gains: number[] = [];
-    tiles.forEach(({ level, likeness }, i) => {
-      const follows =
-        level > FOLLOWS_EXPOSURE.from && Math.max(level, known[i].level / this.gain) < FOLLOWS_EXPOSURE.to;
-      if (follows && (!patterned || likeness > LIKENESS.same)) gains.push(known[i].level / level);
-    });
-    const gain = gains.length >= MIN_TILES ? middleOf(gains) : this.gain;
+    const gain = this.measureGain();
     const hasChanged = Math.abs(gain / this.gain - 1) > SAME_GAIN;
     if (hasChanged) this.gain = gain;
     tiles.forEach(({ level, likeness }, i) => {
@@ -143,6 +141,18 @@ export class LightMeter {
       tile.hiddenSec = tile.hidden ? tile.hiddenSec + elapsedSec : 0;
       if (tile.hiddenSec > BECOMES_SCENERY_SEC) this.learn(index);
     });
+  }
+
+  private measureGain(): number {
+    const gains: number[] = [];
+    this.tiles.forEach(({ level, likeness }, i) => {
+      const gain = this.known[i].level / level;
+      const brighter = Math.max(level, this.known[i].level / this.gain);
+      if (level <= FOLLOWS_EXPOSURE.from || brighter >= FOLLOWS_EXPOSURE.to) return;
+      const isPlausible = gain < this.gain * FASTEST_CHANGE && gain > this.gain / FASTEST_CHANGE;
+      if (likeness > LIKENESS.same || (!this.patterned && isPlausible)) gains.push(gain);
+    });
+    return gains.length >= MIN_TILES ? middleOf(gains) : this.gain;
   }
 
   private measureColourGain(): number {
