@@ -13,10 +13,14 @@ const UNCOMPILED_PACKAGES = [
   'victory-native',
 ];
 
-const project = (platform) => ({
+/** These draw the whole app, which is compiled anew for each platform. */
+const WHOLE_APP_TESTS = ['<rootDir>/src/app/', '<rootDir>/tests/native/'];
+
+const project = (platform, testPathIgnorePatterns = []) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   testMatch: ['**/*.native.test.ts?(x)'],
+  testPathIgnorePatterns,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
   transform: { '\\.wav$': 'jest-expo/src/preset/assetFileTransformer.js', '\\.mjs$': 'babel-jest' },
@@ -35,4 +39,7 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android', process.env.TEST_DEPTH === 'full' ? [] : WHOLE_APP_TESTS)],
+  testTimeout: 120_000,
+};

@@ -27,7 +27,7 @@ test('check 3: a painted 0.50 s of flight reads within 0.5 in of 12.1 (real anal
 });
 
 footageTest(
-  'check 3: a filmed 0.50 s of flight reads within 0.5 in of 12.1',
+  'check 3: a filmed 0.50 s of flight reads within 0.5 in of 12.1 @full',
   'sim-jump-01.mp4',
   async ({ page, filmClip }) => {
     await filmClip();
@@ -37,7 +37,7 @@ footageTest(
 );
 
 footageTest(
-  'a real jump is measured, saved, and still there after a reload',
+  'a real jump is measured, saved, and still there after a reload @full',
   'jump-08.mp4',
   async ({ page, truth, filmClip }) => {
     await filmClip();

@@ -18,7 +18,7 @@ test('check 6: 7 makes, 3 misses and 2 of 4 threes show 70.0% and 2/4', async ({
 });
 
 footageTest(
-  'check 6: a filmed shootaround shows 70.0% and 2/4',
+  'check 6: a filmed shootaround shows 70.0% and 2/4 @full',
   'sim-shoot-01.mp4',
   async ({ page, filmClip }) => {
     await filmClip();
