@@ -96,10 +96,10 @@ export class YuvPicture implements Picture {
     return out;
   }
 
-  copy(spare?: Picture): Picture {
+  copy(spare?: Picture, maxPixels = MAX_COPIED_PIXELS): Picture {
     const { frame } = this;
     const spareBytes = spare instanceof YuvPicture ? spare.frame.bytes : undefined;
-    const shrink = Math.sqrt(MAX_COPIED_PIXELS / (frame.y.width * frame.y.height));
+    const shrink = Math.sqrt(maxPixels / (frame.y.width * frame.y.height));
     if (shrink < 1) {
       const size = { width: Math.floor(shrink * frame.y.width), height: Math.floor(shrink * frame.y.height) };
       const shrunk = cutOut(new YuvPicture(frame), wholeFrame(this), size, spareBytes).frame;

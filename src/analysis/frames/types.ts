@@ -45,10 +45,10 @@ export interface Picture extends Size {
   /** Interleaved red, green and blue from 0 to 1, black outside the frame: what models take. */
   rgb(box: TurnedBox, size: Size, into?: Float32Array): Float32Array;
   /**
-   * A picture of the same size, with at most 720p's detail, that outlives its turn of the loop. Keep few, and
-   * pass an earlier copy that is no longer needed as `spare` to take over its memory.
+   * A picture of the same size, with at most 720p's detail or `maxPixels`, that outlives its turn of the loop.
+   * Keep few, and pass an earlier copy that is no longer needed as `spare` to take over its memory.
    */
-  copy(spare?: Picture): Picture;
+  copy(spare?: Picture, maxPixels?: number): Picture;
   /** The same pixels read through a correction, in place of any earlier one. It copies nothing. */
   corrected(correction: Correction): Picture;
 }
