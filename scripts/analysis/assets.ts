@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { AssetKey } from '@/analysis/models/runtime';
 import { ASSET_MAKERS } from '../models';
 import { PROJECT_ROOT } from '../packageFile';
+import { buildPage } from './buildPage';
 
 const FOLDER = join(PROJECT_ROOT, 'src/assets/generated');
 
@@ -40,5 +41,5 @@ export async function prepareAnalysisAssets(): Promise<void> {
   const modelsChangedAt = lastChangeIn('scripts/models');
   for (const key of ASSET_KEYS) await refresh(assetPath(key), modelsChangedAt, ASSET_MAKERS[key]);
   const pageChangedAt = lastChangeIn('src/analysis', 'src/lib', 'scripts/analysis');
-  await refresh(PAGE_PATH, pageChangedAt, async () => (await import('./buildPage')).buildPage());
+  await refresh(PAGE_PATH, pageChangedAt, buildPage);
 }

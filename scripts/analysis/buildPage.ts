@@ -33,7 +33,8 @@ export async function buildPage(): Promise<string> {
   const glue = await transform(packageFile(`${LITERT_BUILD}.js`), { minify: true, target: TARGET });
   const define = {
     DECODING_WORKER: JSON.stringify(await bundle('decodingWorker.ts', {})),
-    MEASURING_WORKER: JSON.stringify(await bundle('measuringWorker.ts', { banner: { js: glue.code } })),
+    MEASURING_WORKER: JSON.stringify(await bundle('measuringWorker.ts', {})),
+    MODEL_WORKER: JSON.stringify(await bundle('modelWorker.ts', { banner: { js: glue.code } })),
   };
   const script = await bundle('main.ts', { define });
   return `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}"><script>${script}</script>`;

@@ -1,117 +1,146 @@
-import { createReadStream, statSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { createReadStream, readFileSync, statSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { pathToFileURL } from 'node:url';
-import { type Browser, chromium, type Page } from 'playwright-core';
-import type {
-  FileKey,
-  PageFiles,
-  PageMessage,
-  PageResult,
-  PageTask,
-  StartMessage,
-} from '@/analysis/protocol';
-import { type PageHost, supervise, type Supervision } from '@/services/analyser/supervise';
-import { chromiumPath, QUIET_CHROMIUM_ARGS } from '../chromium';
+import type { PageMessage, PageResult, PageTask } from '@/analysis/protocol';
+import { AttemptPage } from '@/services/analyser/attemptPage';
+import type { HostedFile, OpenPage, PageHost } from '@/services/analyser/pageHost';
+import { supervise, type Supervision } from '@/services/analyser/supervise';
 import { ASSET_KEYS, assetPath, PAGE_PATH } from './assets';
+import { type HeadlessChromium, launchHeadless } from './headlessChromium';
 
-/**
- * How the page gets its bytes: `blobs` as on web, `file` ranges as on Android, or `messages` as on iOS. Only
- * `blobs` suits long clips here, because Chromium keeps what the other two carry for its DevTools client.
- */
-export type Transport = 'blobs' | 'file' | 'messages';
+/** How the page gets its bytes: `file` ranges as on Android, or `messages` as on iOS. */
+export type Transport = 'file' | 'messages';
 
-const FILE_KEYS: FileKey[] = ['clip', ...ASSET_KEYS];
+/** A host on this computer, with the clip that it will be given. */
+export interface LocalHost extends PageHost {
+  clip: HostedFile;
+}
 
 /** The origin that the page is given on iOS. Nothing is served there. */
 const PHONE_ORIGIN = 'https://localhost/';
 
-export const launchChromium = (extraArgs = ['--allow-file-access-from-files']): Promise<Browser> =>
-  chromium.launch({
-    executablePath: chromiumPath(),
-    args: [...QUIET_CHROMIUM_ARGS, '--disable-gpu', ...extraArgs],
+/** Under this, the decoding library redraws each frame as RGB, as it does on a phone. */
+export const ANDROID_USER_AGENT =
+  '--user-agent=Mozilla/5.0 (Linux; Android 14; wv) AppleWebKit/537.36 Chrome/130.0.0.0 Mobile Safari/537.36';
+export const READ_FILES = '--allow-file-access-from-files';
+
+export const launchChromium = (extraArgs = [READ_FILES]): Promise<HeadlessChromium> =>
+  launchHeadless(extraArgs);
+
+export function localFiles(clipPath: string, transport: Transport): Omit<LocalHost, 'open'> {
+  const hosted = (path: string): HostedFile => ({
+    file: { size: statSync(path).size, url: transport === 'file' ? pathToFileURL(path).href : undefined },
+    readBase64: async (start, end) =>
+      (await buffer(createReadStream(path, { start, end: end - 1 }))).toString('base64'),
   });
-
-const pathFor = (key: FileKey, clipPath: string): string =>
-  key === 'clip' ? resolve(clipPath) : assetPath(key);
-
-/** The files of one analysis as a host on this computer offers them. */
-export function localFiles(clipPath: string, transport: Transport): Omit<PageHost, 'open'> {
-  const pathOf = (key: FileKey): string => pathFor(key, clipPath);
-  const entries = FILE_KEYS.map((key) => [
-    key,
-    {
-      size: statSync(pathOf(key)).size,
-      url: transport === 'file' ? pathToFileURL(pathOf(key)).href : undefined,
-    },
-  ]);
-  return {
-    files: Object.fromEntries(entries) as PageFiles,
-    readBase64: async ({ key, start, end }) =>
-      (await buffer(createReadStream(pathOf(key), { start, end: end - 1 }))).toString('base64'),
-  };
+  const assets = Object.fromEntries(ASSET_KEYS.map((key) => [key, hosted(assetPath(key))]));
+  return { assets: assets as PageHost['assets'], clip: hosted(clipPath) };
 }
 
-async function load(
-  page: Page,
+/** The parts of DevTools' events that are read here. */
+interface PageEvent {
+  payload: string;
+  executionContextId: number;
+  requestId: string;
+}
+
+function openTab(
+  browser: HeadlessChromium,
   transport: Transport,
   onMessage: (message: PageMessage) => void,
-): Promise<void> {
-  page.on('crash', () => onMessage({ type: 'crashed', detail: 'Chromium ended the page.' }));
-  await page.exposeFunction('tellHost', (text: string) => onMessage(JSON.parse(text)));
-  await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => tellHost(text) }');
-  if (transport === 'messages') await page.route(PHONE_ORIGIN, (route) => route.fulfill({ path: PAGE_PATH }));
-  await page.goto(transport === 'messages' ? PHONE_ORIGIN : pathToFileURL(PAGE_PATH).href);
-}
+): OpenPage {
+  const crashed = (detail: unknown = 'Chromium ended the page.'): void =>
+    onMessage({ type: 'crashed', detail: String(detail) });
+  let sessionId = '';
+  let executionContextId: number | undefined;
+  const command = (method: string, params?: object): Promise<unknown> =>
+    browser.send(method, params, sessionId).catch(crashed);
 
-/** A file picker is the one way to hand a page files without copying them. */
-async function startWithBlobs(page: Page, start: StartMessage, clipPath: string): Promise<void> {
-  const picker = await page.evaluateHandle(() =>
-    Object.assign(document.createElement('input'), { type: 'file', multiple: true }),
-  );
-  await picker.setInputFiles(FILE_KEYS.map((key) => pathFor(key, clipPath)));
-  await picker.evaluate(
-    ({ files }, { keys, data }) => {
-      keys.forEach((key, i) => Object.assign(data.files[key], { blob: files?.[i] }));
-      dispatchEvent(new MessageEvent('message', { data }));
-    },
-    { keys: FILE_KEYS, data: start },
-  );
+  function onEvent(method: string, event: PageEvent): void {
+    if (method === 'Inspector.targetCrashed') crashed();
+    if (method === 'Runtime.bindingCalled') {
+      executionContextId = event.executionContextId;
+      onMessage(JSON.parse(event.payload));
+    }
+    if (method === 'Fetch.requestPaused') {
+      void command('Fetch.fulfillRequest', {
+        requestId: event.requestId,
+        responseCode: 200,
+        responseHeaders: [{ name: 'content-type', value: 'text/html' }],
+        body: readFileSync(PAGE_PATH, 'base64'),
+      });
+    }
+  }
+
+  async function load(): Promise<object> {
+    const target = await browser.send<object>('Target.createTarget', { url: 'about:blank' });
+    ({ sessionId } = await browser.send<{ sessionId: string }>('Target.attachToTarget', {
+      ...target,
+      flatten: true,
+    }));
+    browser.events.on(sessionId, onEvent).on('exit', crashed);
+    await Promise.all([
+      ...['Inspector', 'Runtime', 'Page'].map((domain) => command(`${domain}.enable`)),
+      command('Runtime.addBinding', { name: 'tellHost' }),
+      command('Page.addScriptToEvaluateOnNewDocument', {
+        source: 'window.ReactNativeWebView = { postMessage: (text) => tellHost(text) }',
+      }),
+      transport === 'messages' && command('Fetch.enable', { patterns: [{ urlPattern: PHONE_ORIGIN }] }),
+    ]);
+    void command('Page.navigate', {
+      url: transport === 'file' ? pathToFileURL(PAGE_PATH).href : PHONE_ORIGIN,
+    });
+    return target;
+  }
+  const loading = load();
+  loading.catch(crashed);
+
+  const receiver = transport === 'file' ? 'document' : 'window';
+  return {
+    send: (message) =>
+      void command('Runtime.callFunctionOn', {
+        executionContextId,
+        functionDeclaration: `(data) => ${receiver}.dispatchEvent(new MessageEvent('message', { data }))`,
+        arguments: [{ value: JSON.stringify(message) }],
+      }),
+    close: () =>
+      void loading
+        .then((target) => {
+          browser.events.off(sessionId, onEvent).off('exit', crashed);
+          return browser.send('Target.closeTarget', target);
+        })
+        // A page that never opened, or whose browser has gone, is closed already.
+        .catch(() => undefined),
+  };
 }
 
 /** Plays react-native-webview's part, so the page runs here just as it does on a phone. */
-export function chromiumHost(browser: Browser, clipPath: string, transport: Transport = 'blobs'): PageHost {
-  const target = transport === 'file' ? 'document' : 'window';
-  return {
-    ...localFiles(clipPath, transport),
-    open(onMessage) {
-      const opening = browser.newPage();
-      const withPage = (use: (page: Page) => Promise<unknown>): void =>
-        void opening.then(use).catch((error) => onMessage({ type: 'crashed', detail: String(error) }));
-      withPage((page) => load(page, transport, onMessage));
-      return {
-        send(message) {
-          if (transport === 'blobs' && message.type === 'start') {
-            return withPage((page) => startWithBlobs(page, message, clipPath));
-          }
-          const event = `new MessageEvent('message', ${JSON.stringify({ data: JSON.stringify(message) })})`;
-          withPage((page) => page.evaluate(`${target}.dispatchEvent(${event})`));
-        },
-        close: () => withPage((page) => page.close()),
-      };
-    },
-  };
+export const chromiumHost = (
+  browser: HeadlessChromium,
+  clipPath: string,
+  transport: Transport = 'file',
+): LocalHost => ({
+  ...localFiles(clipPath, transport),
+  open: (onMessage) => openTab(browser, transport, onMessage),
+});
+
+export interface TaskOptions extends Partial<Pick<Supervision, 'signal' | 'onProgress'>> {
+  /** Runs between opening the page and giving it the clip, as the countdown and the recording do. */
+  beforeClip?: () => Promise<unknown>;
 }
 
-/** Runs a task on a computer, where nothing is ever backgrounded. */
-export const runTask = <Task extends PageTask>(
-  host: PageHost,
+/** Runs a task on a page of its own, on a computer, where nothing is ever backgrounded. */
+export async function runTask<Task extends PageTask>(
+  host: LocalHost,
   task: Task,
-  options: Partial<Supervision> = {},
-): Promise<PageResult<Task>> =>
-  supervise(host, task, {
-    signal: new AbortController().signal,
-    onProgress: () => undefined,
-    foreground: { isActive: () => true, onChange: () => () => undefined },
-    ...options,
-  });
+  { signal = new AbortController().signal, onProgress = () => undefined, beforeClip }: TaskOptions = {},
+): Promise<PageResult<Task>> {
+  const page = new AttemptPage(host, 'probe' in task ? task.probe : task.drill, signal);
+  const foreground = { isActive: () => true, onChange: () => () => undefined };
+  try {
+    await beforeClip?.();
+    return await supervise(page, task, { clip: host.clip, signal, onProgress, foreground });
+  } finally {
+    page.close();
+  }
+}

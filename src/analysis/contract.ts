@@ -121,3 +121,9 @@ export interface AnalysisJob extends AnalysisRequest {
 
 /** Resolves with an outcome, whatever goes wrong. Rejects only when the signal aborts. */
 export type Analyser = (job: AnalysisJob) => Promise<Outcome>;
+
+/**
+ * Gets one attempt's analyser ready, before there is a clip. Call that as often as needed, with the attempt's
+ * clip and any marks. `until` ends the attempt: it closes the analyser and cancels its work.
+ */
+export type OpenAnalyser = (drill: DrillCode, until: AbortSignal) => Analyser;

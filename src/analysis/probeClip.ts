@@ -16,7 +16,7 @@ export interface ProbeReport {
   width: number;
   height: number;
   lastFrameSec: number;
-  /** Without the time to start the page and load the model. */
+  /** Over the second half of the frames, by when the page has started and the model is up to speed. */
   msPerFrame: number;
 }
 
@@ -26,9 +26,9 @@ export async function probeClip({ probe, toSec }: ProbeRequest, workbench: Workb
   const { clip, loadModel, onProgress } = workbench;
   const people = peopleFrom(loadModel);
   const indices = frameIndices(clip, { toSec });
-  if (probe === 'pose') await loadModel('poseFull');
+  const untimedFrames = indices.length >> 1;
 
-  const startedMs = performance.now();
+  let startedMs = performance.now();
   let crop: TurnedBox = squareAroundFrame(clip);
   let frames = 0;
   let lastFrameSec = 0;
@@ -39,7 +39,8 @@ export async function probeClip({ probe, toSec }: ProbeRequest, workbench: Workb
     }
     lastFrameSec = timeSec;
     onProgress(++frames / indices.length);
+    if (frames === untimedFrames) startedMs = performance.now();
   }
-  const msPerFrame = (performance.now() - startedMs) / frames;
+  const msPerFrame = (performance.now() - startedMs) / (frames - untimedFrames);
   return { status: 'probed', frames, width: clip.width, height: clip.height, lastFrameSec, msPerFrame };
 }

@@ -1,3 +1,4 @@
+import type { DrillCode } from '@/lib/drills';
 import type { AnalysisRequest, Failure, Outcome } from './contract';
 import type { AssetKey } from './models/runtime';
 import type { ProbeReport, ProbeRequest } from './probeClip';
@@ -13,8 +14,9 @@ export interface PageFile {
   url?: string;
 }
 
-export type PageFiles = Record<FileKey, PageFile>;
 export type PageTask = AnalysisRequest | ProbeRequest;
+/** What a page is told before there is a clip. */
+export type TaskKind = DrillCode | ProbeRequest['probe'];
 export type PageResult<Task extends PageTask = PageTask> = Task extends ProbeRequest
   ? ProbeReport | Failure
   : Outcome;
@@ -25,13 +27,21 @@ export interface ByteRange {
   end: number;
 }
 
+/** Sent once. The page starts its workers and compiles the models. */
+export interface PrepareMessage {
+  type: 'prepare';
+  kind: TaskKind;
+  assets: Record<AssetKey, PageFile>;
+}
+
+/** May be sent again after a result. */
 export interface StartMessage {
   type: 'start';
   task: PageTask;
-  files: PageFiles;
+  clip: PageFile;
 }
 
-export type HostMessage = StartMessage | { type: 'bytes'; id: number; base64: string };
+export type HostMessage = PrepareMessage | StartMessage | { type: 'bytes'; id: number; base64: string };
 
 export type PageMessage =
   | { type: 'loaded' }
@@ -40,7 +50,7 @@ export type PageMessage =
   | { type: 'result'; result: PageResult }
   | { type: 'crashed'; detail: string };
 
-/** What the page sends to each worker; `start` brings the port that joins the two. They answer with page messages. */
-export type WorkerMessage = StartMessage | { type: 'bytes'; id: number; bytes: Uint8Array };
+/** What the page sends to each worker; `start` brings the ports that join them. They answer with page messages. */
+export type WorkerMessage = PrepareMessage | StartMessage | { type: 'bytes'; id: number; bytes: Uint8Array };
 
 export const RANGE_BYTES = 1 << 20;

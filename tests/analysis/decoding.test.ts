@@ -2,8 +2,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { launchChromium } from '../../scripts/analysis/chromiumHost';
 import { videoFixtures } from '../support/videoFixtures';
+import { launchScripted } from './scriptedChromium';
 
 const clips = videoFixtures();
 let browser, page;
@@ -21,7 +21,7 @@ beforeAll(async () => {
     write: false,
   }).outputFiles;
   writeFileSync(clips.path('page.html'), `<script>${text}</script>`);
-  browser = await launchChromium();
+  browser = await launchScripted();
   page = await browser.newPage();
   await page.goto(`file://${clips.path('page.html')}`);
   clips.make('plain.mp4', `${scene(30)} ${H264}`);

@@ -3,11 +3,13 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { RANGE_BYTES } from '@/analysis/protocol';
-import { prepareAnalysisAssets } from '../../scripts/analysis/assets';
-import { chromiumHost, launchChromium, runTask } from '../../scripts/analysis/chromiumHost';
+import { AttemptPage } from '@/services/analyser/attemptPage';
+import { PAGE_PATH, prepareAnalysisAssets } from '../../scripts/analysis/assets';
+import { chromiumHost, launchChromium, READ_FILES, runTask } from '../../scripts/analysis/chromiumHost';
 import { videoFixtures } from '../support/videoFixtures';
+import { launchScripted } from './scriptedChromium';
 
 const clips = videoFixtures();
 const JUMP = { drill: 'vertical_jump', marks: {} } as const;
@@ -27,14 +29,27 @@ afterAll(async () => {
   clips.remove();
 });
 
-const openPages = () => browser.contexts().flatMap((context) => context.pages());
+async function targets(type) {
+  const { targetInfos } = await browser.send('Target.getTargets');
+  return targetInfos.filter((target) => target.type === type);
+}
+
+/** Lists what the page asks its host for, as it asks. */
+function rangesAskedOf(host) {
+  const ranges = [];
+  for (const [key, file] of Object.entries<any>({ ...host.assets, clip: host.clip })) {
+    const { readBase64 } = file;
+    file.readBase64 = (start, end) => (ranges.push({ key, start, end }), readBase64(start, end));
+  }
+  return ranges;
+}
 
 describe('transports', () => {
   async function readsAskedOfHost(host) {
-    const readBase64 = vi.spyOn(host, 'readBase64');
+    const ranges = rangesAskedOf(host);
     expect(await runTask(host, { probe: 'decode' })).toMatchObject(DECODED);
     expect(await runTask(host, { probe: 'pose', toSec: 0.1 })).toMatchObject({ frames: 4 });
-    return readBase64.mock.calls.map(([range]) => range);
+    return ranges;
   }
 
   it('Android’s page reads the files itself', async () => {
@@ -54,6 +69,26 @@ describe('transports', () => {
   });
 });
 
+it('a page loads its models before there is a clip, and keeps them for the next analysis', async () => {
+  const host = chromiumHost(browser, clip, 'messages');
+  const ranges = rangesAskedOf(host);
+  const bytesOf = (wanted) =>
+    ranges.reduce((sum, { key, start, end }) => sum + (key === wanted ? end - start : 0), 0);
+  const page = new AttemptPage(host, 'pose', new AbortController().signal);
+  onTestFinished(page.close);
+  await expect.poll(() => bytesOf('poseFull'), { timeout: 60_000 }).toBe(host.assets.poseFull.file.size);
+  expect(bytesOf('clip')).toBe(0);
+
+  const analyse = (toSec) =>
+    new Promise((onEnd) =>
+      page.start({ task: { probe: 'pose', toSec }, clip: host.clip, onMessage: () => undefined, onEnd }),
+    );
+  expect([await analyse(0.1), await analyse(0.2)]).toMatchObject([{ frames: 4 }, { frames: 7 }]);
+  expect(bytesOf('poseFull')).toBe(host.assets.poseFull.file.size);
+  // Only the models' worker is left, so no frame outlives an analysis.
+  await expect.poll(() => targets('worker'), { timeout: 30_000 }).toHaveLength(1);
+});
+
 it('closes the page on cancel', async () => {
   const cancel = new AbortController();
   const onProgress = (fraction) => fraction > 0 && cancel.abort();
@@ -63,21 +98,19 @@ it('closes the page on cancel', async () => {
     { signal: cancel.signal, onProgress },
   );
   await expect(running).rejects.toThrow('cancelled');
-  await expect.poll(openPages, { timeout: 30_000 }).toHaveLength(0);
+  await expect.poll(() => targets('page'), { timeout: 30_000 }).toHaveLength(0);
 });
 
 it('finishes on a new page after the first is killed', async () => {
   vi.spyOn(console, 'warn').mockImplementation(() => undefined);
   const host = chromiumHost(browser, clip);
   const open = vi.spyOn(host, 'open');
+  async function kill() {
+    const { processInfo } = await browser.send('SystemInfo.getProcessInfo');
+    for (const { type, id } of processInfo) if (type === 'renderer') process.kill(id, 'SIGKILL');
+  }
   let killing;
-  const onProgress = (fraction) => {
-    if (fraction > 0)
-      killing ??= openPages()
-        .at(-1)
-        .goto('chrome://crash')
-        .catch(() => undefined);
-  };
+  const onProgress = (fraction) => fraction > 0 && (killing ??= kill());
   expect(await runTask(host, { probe: 'pose', toSec: 1 }, { onProgress })).toMatchObject({ frames: 31 });
   expect(open).toHaveBeenCalledTimes(2);
 });
@@ -95,27 +128,26 @@ it.each(['file', 'messages'] as const)(
         () => 'blocked',
       );
 
-    const host = chromiumHost(browser, clip, transport);
-    const open = await new Promise<any>((started) => {
-      const page = host.open((message) => {
-        if (message.type === 'loaded')
-          page.send({ type: 'start', task: { probe: 'decode' }, files: host.files });
-        else started(page);
-      });
-    });
-    const page = openPages().at(-1);
-    await expect.poll(() => page.workers(), { timeout: 30_000 }).toHaveLength(2);
+    const scripted = await launchScripted([READ_FILES]);
+    onTestFinished(() => scripted.close());
+    const page = await scripted.newPage();
+    await page.addInitScript('window.ReactNativeWebView = { postMessage() {} }');
+    await page.route('https://localhost/', (route) => route.fulfill({ path: PAGE_PATH }));
+    await page.goto(transport === 'file' ? `file://${PAGE_PATH}` : 'https://localhost/');
+    await page.evaluate(() =>
+      postMessage({ type: 'prepare', kind: 'decode', assets: { poseFull: {} } }, '*'),
+    );
+    await expect.poll(() => page.workers(), { timeout: 30_000 }).toHaveLength(3);
     const tryImage = (to) =>
       new Promise((end) => Object.assign(new Image(), { onerror: end, onload: end, src: to }));
     await page.evaluate(tryImage, `${url}image`);
     expect(await page.evaluate(tryFetch, `${url}page`)).toBe('blocked');
     for (const worker of page.workers())
       expect(await worker.evaluate(tryFetch, `${url}worker`)).toBe('blocked');
-    open.close();
 
     // The same request from a page with no policy arrives, so the refusals above are the policy's.
     writeFileSync(clips.path('plain.html'), '');
-    const plain = await browser.newPage();
+    const plain = await scripted.newPage();
     await plain.goto(`file://${clips.path('plain.html')}`);
     await plain.evaluate(tryFetch, `${url}control`);
     await plain.close();

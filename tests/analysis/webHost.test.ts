@@ -3,19 +3,18 @@ import { readFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 import { expect, it, onTestFinished } from 'vitest';
 import { assetPath, PAGE_PATH, prepareAnalysisAssets } from '../../scripts/analysis/assets';
-import { launchChromium } from '../../scripts/analysis/chromiumHost';
+import { launchScripted } from './scriptedChromium';
 
 const ORIGIN = 'https://localhost/';
 const FILES = {
   clip: 'src/assets/phoneCheck.mp4',
   runtime: assetPath('runtime'),
   poseFull: assetPath('poseFull'),
-  poseLite: assetPath('poseLite'),
 };
 
 it('measures in a frame that cannot reach the network', async () => {
   await prepareAnalysisAssets();
-  const browser = await launchChromium([]);
+  const browser = await launchScripted();
   onTestFinished(() => browser.close());
   const page = await browser.newPage();
   const requested = [];
@@ -33,16 +32,17 @@ it('measures in a frame that cannot reach the network', async () => {
 
   const result = await page.evaluate(
     async ([html, keys]) => {
-      const files = {};
+      const files: any = {};
       for (const key of keys) {
         const blob = await (await fetch(key)).blob();
         files[key] = { blob, size: blob.size };
       }
       return new Promise((resolve) => {
         const frame = (globalThis as any).host.openFrame(html, (message) => {
-          if (message.type === 'loaded')
-            frame.send({ type: 'start', task: { probe: 'pose', toSec: 0.1 }, files });
-          else if (message.type !== 'progress') resolve(message);
+          if (message.type === 'loaded') {
+            frame.send({ type: 'prepare', kind: 'pose', assets: files });
+            frame.send({ type: 'start', task: { probe: 'pose', toSec: 0.1 }, clip: files.clip });
+          } else if (message.type !== 'progress') resolve(message);
         });
       });
     },

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
 import type Sqlite from 'libsql';
-import type { Outcome } from '@/analysis/contract';
+import type { Analyser, Outcome } from '@/analysis/contract';
 import type { ClipStore } from '@/features/clips/store/clipStore';
 import type { ClipFileSystem } from '@/services/clips/fileSystem';
 import type { HeldClip } from '@/features/clips/store/heldClip';
@@ -29,6 +29,7 @@ export class World {
   poster?: { id: string; held: HeldClip };
   recordings: { id: string; answer(ok: boolean): void }[] = [];
   analyses: ((outcome: Outcome) => void)[] = [];
+  readonly openAnalysers = new Set<AbortSignal>();
   tickers = new Set<() => void>();
   /** Attempts whose kept clip has been viewed. A poster may still be being written when its clip goes. */
   readonly postered = new Set<string>();
@@ -54,6 +55,7 @@ export class World {
     if (this.sqlite.inTransaction) this.sqlite.exec('rollback');
     Object.assign(this, { clips: undefined, flow: undefined, story: undefined, poster: undefined });
     Object.assign(this, { recordings: [], analyses: [], tickers: new Set(), faults: 0 });
+    this.openAnalysers.clear();
     this.process = new Process(this.disk, this.sqlite);
     running.files = this.process.files;
     openStorage(this.process.openDatabase).then(
@@ -69,7 +71,7 @@ export class World {
       userId,
       clips: this.clips!,
       camera: { record: () => this.film(this.story!.id), stop: () => undefined },
-      analyse: () => new Promise((resolve) => this.analyses.push(resolve)),
+      openAnalyser: (_drill, until) => this.openAnalyser(until),
       clock: {
         nowMs: () => this.nowMs,
         everySecond: (tick, until) => {
@@ -114,6 +116,8 @@ export class World {
     assert.deepEqual(this.breaches, []);
     this.promises.assertNothingLost();
     const step = this.stage?.step;
+    const inAttempt = ['countdown', 'recording', 'analysing', 'result'].includes(step ?? '');
+    assert.equal(this.openAnalysers.size, Number(inAttempt), `open analysers while ${step}`);
     if (step === 'analysing' || step === 'result') {
       const name = `${this.story!.id}.mp4`;
       const exists = ['camera', 'kept'].some(
@@ -146,6 +150,19 @@ export class World {
       return id === this.poster?.id && this.promises.keptPaths().includes(`kept/${id}.mp4`);
     // A camera that fails never names its file, so it cannot be told from a recording that is running.
     return step === 'recording' && !this.process.received.has(path);
+  }
+
+  /** An analyser lives from its attempt's countdown to its end, and is shown no other attempt's clip. */
+  private openAnalyser(until: AbortSignal): Analyser {
+    const earlier = this.story;
+    let seenUri: string | undefined;
+    this.openAnalysers.add(until);
+    until.addEventListener('abort', () => this.openAnalysers.delete(until));
+    return ({ clipUri }) => {
+      const isEarlierClip = earlier && clipUri.includes(`/${earlier.id}.`);
+      if (isEarlierClip || (seenUri ??= clipUri) !== clipUri) this.breaches.push(`analysed ${clipUri} again`);
+      return new Promise((resolve) => this.analyses.push(resolve));
+    };
   }
 
   /** Like expo-camera, it creates its file at once, and may write it again after it has been deleted. */

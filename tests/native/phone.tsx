@@ -52,7 +52,7 @@ jest.mock('@/services/account', () => {
   return { accountServer: fixedSubjectServer(() => expect.getState().currentTestName, storage) };
 });
 
-jest.mock('@/services/analyser/analyse', () => ({ analyse: jest.fn() }));
+jest.mock('@/services/analyser/analyse', () => ({ openAnalyser: jest.fn() }));
 jest.mock('@/services/analyser/AnalyserHost', () => ({ AnalyserHost: () => null }));
 jest.mock('@/services/camera/beep', () => ({ beep: async () => {} }));
 

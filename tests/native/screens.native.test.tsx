@@ -8,7 +8,7 @@ import { Dimensions, Keyboard, Platform } from 'react-native';
 import { App } from '@/app/App';
 import { ProblemScreen } from '@/app/ProblemScreen';
 import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
-import { analyse } from '@/services/analyser/analyse';
+import { openAnalyser } from '@/services/analyser/analyse';
 import { fixedOutcome } from '../standIns/analyse';
 
 const WAIT = { timeout: 15_000 };
@@ -155,14 +155,15 @@ test('a dash is marked, filmed, retaken, saved with its clip, and found in Histo
   }
 
   let settle;
-  jest.mocked(analyse).mockImplementation(() => new Promise((resolve) => (settle = resolve)));
+  const analyse = jest.fn((_job) => new Promise<any>((resolve) => (settle = resolve)));
+  jest.mocked(openAnalyser).mockReturnValue(analyse);
   await film();
   await see('Analyzing');
   await act(async () => settle({ status: 'failed', code: 'no_athlete', reason: 'No athlete found' }));
   await tap('Retake');
   await film();
   await see('Analyzing');
-  expect(jest.mocked(analyse).mock.lastCall[0].marks).toEqual({
+  expect(analyse.mock.lastCall[0].marks).toEqual({
     markers: [
       { x: 0.125, y: 0.75 },
       { x: 0.875, y: 0.75 },

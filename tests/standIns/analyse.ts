@@ -1,7 +1,7 @@
-import type { Analyser, DrillFindings, Outcome } from '@/analysis/contract';
+import type { Analyser, DrillFindings, OpenAnalyser, Outcome } from '@/analysis/contract';
 import { measured } from '@/analysis/evidence';
 import type { DrillCode } from '@/lib/drills';
-import { analyse as reallyAnalyse } from '@/services/analyser/analyse';
+import { openAnalyser as openRealAnalyser } from '@/services/analyser/analyse';
 import { jumpHeightIn } from '@/lib/jumpHeight';
 import { shootingPercent } from '@/lib/shootingPercent';
 import { standInSetting } from './settings';
@@ -41,10 +41,9 @@ export function fixedOutcome(drill: DrillCode): Outcome {
   ]);
 }
 
-export const analyse: Analyser = async (job) => {
-  const setting = () => standInSetting<FixedAnalysis | 'real'>('analyser') ?? {};
-  if (setting() === 'real') return reallyAnalyse(job);
+const setting = () => standInSetting<FixedAnalysis | 'real'>('analyser') ?? {};
 
+const analyseFixed: Analyser = async (job) => {
   const fixed = () => setting() as FixedAnalysis;
   job.onProgress(0.5);
   do {
@@ -53,3 +52,6 @@ export const analyse: Analyser = async (job) => {
   } while (fixed().hold);
   return fixed().outcome ?? fixedOutcome(job.drill);
 };
+
+export const openAnalyser: OpenAnalyser = (drill, until) =>
+  setting() === 'real' ? openRealAnalyser(drill, until) : analyseFixed;

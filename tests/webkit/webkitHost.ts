@@ -5,9 +5,8 @@ import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { vi } from 'vitest';
-import type { PageHost } from '@/services/analyser/supervise';
 import { PAGE_PATH } from '../../scripts/analysis/assets';
-import { localFiles } from '../../scripts/analysis/chromiumHost';
+import { type LocalHost, localFiles } from '../../scripts/analysis/chromiumHost';
 
 const DRIVER_PORT = 4445;
 const BRIDGE =
@@ -39,7 +38,7 @@ export async function launchWebKit() {
   const { sessionId } = await drive('POST', '/session', { capabilities: {} });
   const session = `/session/${sessionId}`;
 
-  const hostFor = (clipPath: string): PageHost => ({
+  const hostFor = (clipPath: string): LocalHost => ({
     ...localFiles(clipPath, 'messages'),
     open(onMessage) {
       const inbox: string[] = [];

@@ -3,12 +3,17 @@ import type { Model, ModelKey, ModelLoader } from './types';
 
 export type AssetKey = ModelKey | 'runtime';
 
+/** Every model that is compiled ahead takes a 256 px square of red, green and blue. */
+export const MODEL_INPUT_LENGTH = 3 * 256 * 256;
+
 function startRuntime(wasmBinary: Uint8Array): Promise<LiteRt> {
   // LiteRT would fetch its glue script and WASM. The build has put the glue ahead of this bundle.
   Object.assign(globalThis, {
     importScripts: (): void => undefined,
     Module: { wasmBinary, printErr: (): void => undefined },
   });
+  // It would also open a WebGPU device, which these models never use.
+  Object.defineProperty(navigator, 'gpu', { value: undefined });
   return loadLiteRt('bundled.js');
 }
 

@@ -3,7 +3,10 @@ import type { Picture, TurnedBox } from '../frames/types';
 
 export type ModelKey = 'personDetector' | 'poseLite' | 'poseFull' | 'objectDetector';
 
-/** Runs a model on one input and returns its outputs in order. */
+/**
+ * Runs a model on one input and returns its outputs in order. The input is copied before the call returns, and
+ * the model runs on another thread, so a drill can go on to later frames and await the outputs when it needs them.
+ */
 export type Model = (input: Float32Array) => Promise<Float32Array[]>;
 
 /** Loads a model the first time that it is asked for. */

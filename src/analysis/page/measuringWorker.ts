@@ -1,13 +1,10 @@
-// The drills and the models run here, off the page's thread.
-import { range } from 'd3-array';
-import type { ByteSource } from '../frames/openClip';
+// The drills run here, off the page's thread.
 import { measureClip } from '../measureClip';
-import { modelLoader } from '../models/runtime';
 import { probeClip } from '../probeClip';
-import { RANGE_BYTES } from '../protocol';
 import { Refusal } from '../refusal';
 import { remoteClip } from './remoteClip';
-import { onStart, tellPage } from './workerScope';
+import { remoteModels } from './remoteModels';
+import { onPageMessage, tellPage } from './workerScope';
 
 const PROGRESS_EVERY_MS = 100;
 
@@ -22,16 +19,7 @@ function progressReporter(): (fraction: number) => void {
   };
 }
 
-/** Asks for every range at once, so that the page reads them while this thread is busy. */
-async function readWhole({ size, read }: ByteSource): Promise<Uint8Array> {
-  const bytes = new Uint8Array(size);
-  const readFrom = async (start: number): Promise<void> =>
-    bytes.set(await read(start, Math.min(size, start + RANGE_BYTES)), start);
-  await Promise.all(range(0, size, RANGE_BYTES).map(readFrom));
-  return bytes;
-}
-
-onStart(async ({ task, open, port }) => {
+onPageMessage('start', async ({ task }, [decoder, models]) => {
   if (typeof WebAssembly === 'undefined') {
     throw new Refusal(
       'lockdown_mode',
@@ -39,8 +27,8 @@ onStart(async ({ task, open, port }) => {
     );
   }
   const workbench = {
-    clip: await remoteClip(port),
-    loadModel: modelLoader((key) => readWhole(open(key))),
+    clip: await remoteClip(decoder),
+    loadModel: remoteModels(models),
     onProgress: progressReporter(),
   };
   const result = await ('probe' in task ? probeClip(task, workbench) : measureClip(task, workbench));

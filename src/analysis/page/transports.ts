@@ -1,11 +1,20 @@
-import type { ByteRange, PageFiles } from '../protocol';
+import { range } from 'd3-array';
+import { type ByteRange, type PageFile, RANGE_BYTES } from '../protocol';
 
-export type RangeReader = (range: ByteRange) => Promise<Uint8Array>;
+export type RangeReader = (file: PageFile, range: ByteRange) => Promise<Uint8Array>;
+type Base64Reader = (range: ByteRange) => Promise<string>;
 
-export function fromBase64(base64: string): Uint8Array {
-  const text = atob(base64);
-  const bytes = new Uint8Array(text.length);
-  for (let i = 0; i < text.length; i++) bytes[i] = text.charCodeAt(i);
+/** Asks for every piece at once, so that the host reads one while another crosses the bridge. */
+async function readThroughHost(askHost: Base64Reader, { key, start, end }: ByteRange): Promise<Uint8Array> {
+  const bytes = new Uint8Array(end - start);
+  async function readPiece(from: number): Promise<void> {
+    const to = Math.min(end, from + RANGE_BYTES);
+    const text = atob(await askHost({ key, start: from, end: to }));
+    if (text.length !== to - from) throw new Error(`The host’s piece of ${key} came up short.`);
+    const piece = bytes.subarray(from - start);
+    for (let i = 0; i < text.length; i++) piece[i] = text.charCodeAt(i);
+  }
+  await Promise.all(range(start, end, RANGE_BYTES).map(readPiece));
   return bytes;
 }
 
@@ -30,12 +39,11 @@ async function honoursRanges(url: string): Promise<boolean> {
 }
 
 /** The cheapest way to the files that works here. Asking the host works everywhere, but copies the most. */
-export async function chooseTransport(files: PageFiles, askHost: RangeReader): Promise<RangeReader> {
-  const probeUrl = files.poseLite.url;
-  const readsUrls = probeUrl !== undefined && (await honoursRanges(probeUrl));
-  return async (range) => {
-    const { blob, url } = files[range.key];
-    if (blob) return new Uint8Array(await blob.slice(range.start, range.end).arrayBuffer());
-    return url && readsUrls ? readFileUrl(url, range.start, range.end) : askHost(range);
+export function chooseTransport(model: PageFile, askHost: Base64Reader): RangeReader {
+  const readsUrls = model.url !== undefined && honoursRanges(model.url);
+  return async ({ blob, url }, wanted) => {
+    const { start, end } = wanted;
+    if (blob) return new Uint8Array(await blob.slice(start, end).arrayBuffer());
+    return url && (await readsUrls) ? readFileUrl(url, start, end) : readThroughHost(askHost, wanted);
   };
 }

@@ -57,7 +57,7 @@ jest.mock('expo-video', () => ({
     return player;
   },
 }));
-jest.mock('@/services/analyser/analyse', () => ({ analyse: () => new Promise(() => {}) }));
+jest.mock('@/services/analyser/analyse', () => ({ openAnalyser: () => () => new Promise(() => {}) }));
 jest.mock('@/features/account/hooks/AccountContext', () => {
   const { createContext, use } = jest.requireActual('react');
   const context = createContext(null);

@@ -1,5 +1,8 @@
-import type { Analyser, AnalysisRequest } from '@/analysis/contract';
-import { runTask } from './runTask';
+import type { AnalysisRequest, OpenAnalyser } from '@/analysis/contract';
+import { TaskRunner } from './taskRunner';
 
-export const analyse: Analyser = ({ drill, marks, previewAspect, ...job }) =>
-  runTask<AnalysisRequest>({ drill, marks, previewAspect }, job);
+export const openAnalyser: OpenAnalyser = (expectedDrill, until) => {
+  const runner = new TaskRunner(expectedDrill, until);
+  return ({ drill, marks, previewAspect, ...job }) =>
+    runner.run<AnalysisRequest>({ drill, marks, previewAspect }, job);
+};

@@ -1,15 +1,18 @@
 import { Asset } from 'expo-asset';
 import type { ProbeReport, ProbeRequest } from '@/analysis/probeClip';
 import testPattern from '@/assets/phoneCheck.mp4';
-import { runTask } from './runTask';
+import { TaskRunner } from './taskRunner';
 
-/** A white square crossing a grey frame. docs/architecture.md has the command that draws it. */
+/** A white square crossing a grey frame. docs/analysis-page.md has the command that draws it. */
 const TEST_PATTERN = { frames: 60, width: 1280, height: 720, lastFrameSec: 59 / 30 };
 
 async function probe(request: ProbeRequest): Promise<ProbeReport> {
   const { localUri, uri } = await Asset.fromModule(testPattern).downloadAsync();
-  const job = { clipUri: localUri ?? uri, signal: new AbortController().signal, onProgress: () => undefined };
-  const result = await runTask(request, job);
+  const check = new AbortController();
+  const job = { clipUri: localUri ?? uri, signal: check.signal, onProgress: () => undefined };
+  const result = await new TaskRunner(request.probe, check.signal)
+    .run(request, job)
+    .finally(() => check.abort());
   if (result.status === 'failed') throw new Error(result.reason);
   return result;
 }

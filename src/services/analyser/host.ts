@@ -1,10 +1,9 @@
 import { exists, read, readFile, stat } from '@dr.pogodin/react-native-fs';
 import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
-import type { PageFile } from '@/analysis/protocol';
 import { Refusal } from '@/analysis/refusal';
 import { mapModelAssets, PAGE_ASSET } from './assets';
-import type { PageHost } from './supervise';
+import type { HostedFile, PageHost } from './pageHost';
 import { openWebView, type PageSource } from './webViewSlot';
 
 /** WebCodecs needs a secure origin. Nothing is served or fetched at this one. */
@@ -26,35 +25,40 @@ async function uriOfAsset(id: number): Promise<string> {
 /** Android's page reads `file:` URLs itself. WKWebView cannot, so there it asks for each range. */
 const readsFiles = Platform.OS === 'android';
 
-async function pageFileAt(uri: string): Promise<PageFile> {
-  const { size } = await stat(pathOf(uri));
-  return { size, url: readsFiles ? uri : undefined };
+const isGone = async (uri: string): Promise<boolean> => !(await exists(pathOf(uri)));
+
+async function hostedFile(uri: string): Promise<HostedFile> {
+  const path = pathOf(uri);
+  const { size } = await stat(path);
+  return {
+    file: { size, url: readsFiles ? uri : undefined },
+    readBase64: (start, end) => read(path, end - start, start, 'base64'),
+    isGone: () => isGone(uri),
+  };
 }
 
 async function pageSource(uri: string): Promise<PageSource> {
   return readsFiles ? { uri } : { html: await readFile(pathOf(uri)), baseUrl: SECURE_ORIGIN };
 }
 
-async function isAnyGone(uris: string[]): Promise<boolean> {
-  return (await Promise.all(uris.map((uri) => exists(pathOf(uri))))).includes(false);
-}
-
-export async function hostFor(clipUri: string): Promise<PageHost> {
+export async function hostedClip(uri: string): Promise<HostedFile> {
   // The camera writes to the cache too.
-  if (await isAnyGone([clipUri])) {
+  if (await isGone(uri)) {
     throw new Refusal(
       'clip_removed',
       'The phone deleted the recording because it is low on space. Free about 1 GB and record again.',
     );
   }
+  return hostedFile(uri);
+}
+
+export async function createHost(): Promise<PageHost> {
   const pageUri = await uriOfAsset(PAGE_ASSET);
   const source = await pageSource(pageUri);
-  const uris = { ...(await mapModelAssets(uriOfAsset)), clip: clipUri };
-  const files = Object.entries(uris).map(async ([key, uri]) => [key, await pageFileAt(uri)]);
-  return {
-    files: Object.fromEntries(await Promise.all(files)),
-    open: (onMessage) => openWebView(source, onMessage),
-    readBase64: ({ key, start, end }) => read(pathOf(uris[key]), end - start, start, 'base64'),
-    hasLostFile: () => isAnyGone([pageUri, ...Object.values(uris)]),
-  };
+  const assets = await mapModelAssets(async (id) => hostedFile(await uriOfAsset(id)));
+  async function hasLostFile(): Promise<boolean> {
+    const losses = [isGone(pageUri), ...Object.values(assets).map((asset) => asset.isGone?.())];
+    return (await Promise.all(losses)).includes(true);
+  }
+  return { assets, open: (onMessage) => openWebView(source, onMessage), hasLostFile };
 }

@@ -1,28 +1,26 @@
 import { Asset } from 'expo-asset';
-import type { AssetKey } from '@/analysis/models/runtime';
-import type { PageFile } from '@/analysis/protocol';
 import { mapModelAssets, PAGE_ASSET } from './assets';
 import { openFrame } from './openFrame';
-import type { PageHost } from './supervise';
+import type { HostedFile, PageHost } from './pageHost';
 
 interface PageAssets {
   html: string;
-  models: Record<AssetKey, PageFile>;
+  assets: PageHost['assets'];
 }
 
-async function fileAt(url: string): Promise<Required<Omit<PageFile, 'url'>>> {
+async function fileAt(url: string): Promise<{ file: { blob: Blob; size: number } }> {
   const response = await fetch(url);
   if (!response.ok) throw new Error(`${url} answered ${response.status}.`);
   const blob = await response.blob();
-  return { blob, size: blob.size };
+  return { file: { blob, size: blob.size } };
 }
 
 async function download(): Promise<PageAssets> {
-  const [page, models] = await Promise.all([
+  const [page, assets] = await Promise.all([
     fileAt(Asset.fromModule(PAGE_ASSET).uri),
     mapModelAssets((id) => fileAt(Asset.fromModule(id).uri)),
   ]);
-  return { html: await page.blob.text(), models };
+  return { html: await page.file.blob.text(), assets };
 }
 
 let pageAssets: Promise<PageAssets> | undefined;
@@ -33,7 +31,9 @@ export function loadPageAssets(): Promise<PageAssets> {
   return pageAssets;
 }
 
-export async function hostFor(clipUri: string): Promise<PageHost> {
-  const [{ html, models }, clip] = await Promise.all([loadPageAssets(), fileAt(clipUri)]);
-  return { files: { ...models, clip }, open: (onMessage) => openFrame(html, onMessage) };
+export const hostedClip: (uri: string) => Promise<HostedFile> = fileAt;
+
+export async function createHost(): Promise<PageHost> {
+  const { html, assets } = await loadPageAssets();
+  return { assets, open: (onMessage) => openFrame(html, onMessage) };
 }

@@ -1,5 +1,5 @@
 import type { PageMessage } from '@/analysis/protocol';
-import type { OpenPage } from './supervise';
+import type { OpenPage } from './pageHost';
 
 /** Runs the page in a browser. The frame is not sandboxed: a worker of an opaque origin has no WebCodecs. */
 export function openFrame(html: string, onMessage: (message: PageMessage) => void): OpenPage {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { AttemptPage } from './attemptPage';
 import { ANALYSER_STOPPED, supervise, WATCHDOG_MS } from './supervise';
 
 const TASK = { drill: 'juggles', marks: {} } as const;
@@ -12,14 +13,15 @@ beforeEach(() => {
 });
 afterEach(() => vi.useRealTimers());
 
-function start(readBase64 = async () => 'AAEC') {
+/** An attempt whose page has opened, and which has no clip yet. */
+function prepare(readBase64 = async () => 'AAEC') {
   const pages = [];
   const listeners = new Set<() => void>();
   const cancel = new AbortController();
   const state = { active: true, ended: undefined, progress: [] };
-  const host = {
-    files: {},
-    readBase64,
+  const attempt = new AbortController();
+  const host: any = {
+    assets: { runtime: { file: { size: 5 }, readBase64 } },
     open(say) {
       const page = { say, sent: [], closed: false };
       pages.push(page);
@@ -30,14 +32,19 @@ function start(readBase64 = async () => 'AAEC') {
     isActive: () => state.active,
     onChange: (listener) => (listeners.add(listener), () => listeners.delete(listener)),
   };
-  supervise(host, TASK, {
-    signal: cancel.signal,
-    foreground,
-    onProgress: (f) => state.progress.push(f),
-  }).then(
-    (result) => (state.ended = result),
-    () => (state.ended = 'cancelled'),
-  );
+  const page = new AttemptPage(host, TASK.drill, attempt.signal);
+  function analyse() {
+    state.ended = undefined;
+    supervise(page, TASK, {
+      clip: { file: { size: 3 }, readBase64 },
+      signal: cancel.signal,
+      foreground,
+      onProgress: (f) => state.progress.push(f),
+    }).then(
+      (result) => (state.ended = result),
+      () => (state.ended = 'cancelled'),
+    );
+  }
   const wait = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
   const settled = (act) => async (value?) => (await wait(), act(value), await wait());
   return {
@@ -45,28 +52,71 @@ function start(readBase64 = async () => 'AAEC') {
     listeners,
     state,
     wait,
+    analyse,
+    endAttempt: settled(() => attempt.abort()),
     say: settled((message) => pages.at(-1).say(message)),
     cancel: settled(() => cancel.abort()),
     setActive: settled((active) => ((state.active = active), [...listeners].forEach((tell) => tell()))),
   };
 }
 
-it('starts the page, serves its reads, relays progress and closes it', async () => {
+function start(readBase64?) {
+  const run = prepare(readBase64);
+  run.analyse();
+  return run;
+}
+
+it('starts the page, serves its reads, relays progress and closes it with the attempt', async () => {
   const run = start();
   await run.say({ type: 'loaded' });
   await run.say({ type: 'read', id: 7, key: 'clip', start: 0, end: 3 });
   await run.say({ type: 'progress', fraction: 0.4 });
   await run.say({ type: 'result', result: READY });
+  await run.endAttempt();
   expect(run.pages).toMatchObject([
     {
       closed: true,
       sent: [
-        { type: 'start', task: TASK },
+        { type: 'prepare', kind: 'juggles', assets: { runtime: { size: 5 } } },
+        { type: 'start', task: TASK, clip: { size: 3 } },
         { type: 'bytes', id: 7, base64: 'AAEC' },
       ],
     },
   ]);
   expect(run.state).toMatchObject({ ended: READY, progress: [0, 0.4] });
+});
+
+it('keeps one page through a long recording and two analyses, and serves the clip only during them', async () => {
+  const run = prepare();
+  const read = (id, key) => run.say({ type: 'read', id, key, start: 0, end: 3 });
+  await run.say({ type: 'loaded' });
+  await read(0, 'runtime');
+  for (const id of [1, 2]) {
+    await read(id, 'clip');
+    await run.wait(10 * WATCHDOG_MS);
+    run.analyse();
+    await run.say({ type: 'result', result: READY });
+    expect(run.state.ended).toBe(READY);
+  }
+  expect(run.pages.map(({ sent }) => sent.map(({ type }) => type))).toEqual([
+    ['prepare', 'bytes', 'start', 'start'],
+  ]);
+});
+
+it('does not count a page that died while it waited', async () => {
+  const run = prepare();
+  await run.say({ type: 'crashed' });
+  run.analyse();
+  await run.say({ type: 'crashed' });
+  await run.say({ type: 'crashed' });
+  await run.say({ type: 'result', result: READY });
+  expect([run.pages.length, run.state.ended]).toEqual([4, READY]);
+});
+
+it('the attempt’s end cancels its analysis, and opens no other page', async () => {
+  const run = start();
+  await run.endAttempt();
+  expect([run.pages.map((page) => page.closed), run.state.ended]).toEqual([[true], 'cancelled']);
 });
 
 it('starts again after a killed page, and gives up on the third', async () => {
@@ -134,6 +184,7 @@ it('never has two pages open, and leaves nothing behind once it ends', async () 
       const endedBefore = run.state.ended;
       await run.cancel();
       expect(run.state.ended).toBe(endedBefore ?? 'cancelled');
+      await run.endAttempt();
       expect([run.pages.every((page) => page.closed), run.listeners.size, vi.getTimerCount()]).toEqual([
         true,
         0,

@@ -1,28 +1,7 @@
 import type { Failure } from '@/analysis/contract';
-import type {
-  ByteRange,
-  HostMessage,
-  PageFiles,
-  PageMessage,
-  PageResult,
-  PageTask,
-} from '@/analysis/protocol';
-
-export interface OpenPage {
-  send(message: HostMessage): void;
-  close(): void;
-}
-
-/** One way to run the analysis page: a WebView, a frame or a headless browser. */
-export interface PageHost {
-  files: PageFiles;
-  /** Starts a fresh page. If the page dies, the host passes on a `crashed` message for it. */
-  open(onMessage: (message: PageMessage) => void): OpenPage;
-  /** For pages that cannot read the files themselves. */
-  readBase64?(range: ByteRange): Promise<string>;
-  /** For hosts whose files the system may delete during an analysis. */
-  hasLostFile?(): Promise<boolean>;
-}
+import type { PageMessage, PageResult, PageTask } from '@/analysis/protocol';
+import { type AttemptPage, stopIfCancelled } from './attemptPage';
+import type { HostedFile } from './pageHost';
 
 export interface Foreground {
   isActive(): boolean;
@@ -31,6 +10,7 @@ export interface Foreground {
 }
 
 export interface Supervision {
+  clip: HostedFile;
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
   foreground: Foreground;
@@ -53,55 +33,34 @@ interface PageEnd {
   leftForeground: boolean;
 }
 
-function runPage(host: PageHost, task: PageTask, supervision: Supervision): Promise<PageEnd> {
-  const { signal, onProgress, foreground } = supervision;
+function runOnce(page: AttemptPage, task: PageTask, supervision: Supervision): Promise<PageEnd> {
+  const { clip, signal, onProgress, foreground } = supervision;
   return new Promise((resolve) => {
     let watchdog: ReturnType<typeof setTimeout> | undefined;
     let leftForeground = false;
-    let ended = false;
 
     function watch(): void {
       clearTimeout(watchdog);
       // A suspended page is silent without being stuck.
-      if (foreground.isActive()) watchdog = setTimeout(abandon, WATCHDOG_MS);
+      if (foreground.isActive()) watchdog = setTimeout(page.close, WATCHDOG_MS);
       else leftForeground = true;
     }
 
-    function end(result?: PageResult): void {
-      if (ended) return;
-      ended = true;
+    function onMessage(message: PageMessage): void {
+      watch();
+      if (message.type === 'progress') onProgress(message.fraction);
+    }
+
+    function onEnd(result?: PageResult): void {
       clearTimeout(watchdog);
       stopListening();
-      signal.removeEventListener('abort', abandon);
-      page.close();
+      signal.removeEventListener('abort', page.close);
       resolve({ result, leftForeground });
     }
 
-    const abandon = (): void => end();
-
-    function onMessage(message: PageMessage): void {
-      if (ended) return;
-      watch();
-      switch (message.type) {
-        case 'loaded':
-          return page.send({ type: 'start', task, files: host.files });
-        case 'progress':
-          return onProgress(message.fraction);
-        case 'read':
-          return void host.readBase64?.(message).then((base64) => {
-            if (!ended) page.send({ type: 'bytes', id: message.id, base64 });
-          }, abandon);
-        case 'result':
-          return end(message.result);
-        case 'crashed':
-          console.warn(`The analysis page stopped: ${message.detail}`);
-          return end();
-      }
-    }
-
-    const page = host.open(onMessage);
+    page.start({ task, clip, onMessage, onEnd });
     const stopListening = foreground.onChange(watch);
-    signal.addEventListener('abort', abandon);
+    signal.addEventListener('abort', page.close);
     watch();
   });
 }
@@ -125,7 +84,7 @@ function untilActive({ foreground, signal }: Supervision): Promise<void> {
  * from a backgrounded app, so what goes wrong after that is never held against the clip.
  */
 export async function supervise<Task extends PageTask>(
-  host: PageHost,
+  page: AttemptPage,
   task: Task,
   supervision: Supervision,
 ): Promise<PageResult<Task>> {
@@ -133,16 +92,12 @@ export async function supervise<Task extends PageTask>(
     await untilActive(supervision);
     stopIfCancelled(supervision.signal);
     supervision.onProgress(0);
-    const { result, leftForeground } = await runPage(host, task, supervision);
+    const { result, leftForeground } = await runOnce(page, task, supervision);
     stopIfCancelled(supervision.signal);
     const lostDecoder = leftForeground && result?.status === 'failed' && result.code === 'unreadable';
     if (result && !lostDecoder) return result as PageResult<Task>;
+    page.close();
     if (!leftForeground) crashes++;
   }
   return ANALYSER_STOPPED;
-}
-
-/** React Native's AbortSignal has no `throwIfAborted`. */
-export function stopIfCancelled(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The analysis was cancelled.');
 }

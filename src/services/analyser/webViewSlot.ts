@@ -1,5 +1,5 @@
 import type { PageMessage } from '@/analysis/protocol';
-import type { OpenPage } from './supervise';
+import type { OpenPage } from './pageHost';
 
 export type PageSource = { uri: string } | { html: string; baseUrl: string };
 

@@ -1,4 +1,4 @@
-import type { Analyser, Outcome } from '@/analysis/contract';
+import type { Analyser, OpenAnalyser, Outcome } from '@/analysis/contract';
 import type { DrillCode } from '@/lib/drills';
 import { createObservable, type Observable } from '@/lib/observable';
 import { isDiskNearlyFull, type Allowance } from '@/lib/recordingAllowance';
@@ -26,7 +26,7 @@ export interface FlowPorts {
   userId: string;
   clips: ClipStore;
   camera: Camera;
-  analyse: Analyser;
+  openAnalyser: OpenAnalyser;
   clock: Clock;
   newId(): string;
   onEnding(ending: Ending): void;
@@ -57,6 +57,8 @@ export class RecordFlow {
   private readonly current: ReturnType<typeof createObservable<RecordState>>;
   private step = new AbortController();
   private attempt?: Attempt;
+  /** Opened with the countdown, so that its models are ready by Stop, and closed with the attempt. */
+  private analyser?: { analyse: Analyser; life: AbortController };
 
   constructor(
     drill: DrillCode,
@@ -95,9 +97,13 @@ export class RecordFlow {
     const work = this.work();
     if (stage.step === 'framing' || stage.step === 'countdown' || stage.step === 'recording')
       this.watch(work);
+    if (stage.step === 'countdown') {
+      const life = new AbortController();
+      this.analyser = { analyse: this.ports.openAnalyser(setup.drill, life.signal), life };
+    }
     if (stage.step === 'recording') void this.record(work, stage.limit);
-    if (!this.attempt) return;
-    if (stage.step === 'analysing') void this.analyse(work, this.attempt.clip, setup);
+    if (!this.attempt || !this.analyser) return;
+    if (stage.step === 'analysing') void this.analyse(work, this.analyser.analyse, this.attempt.clip, setup);
     if (stage.step === 'result') void this.showStill(work, this.attempt.clip, stage);
   }
 
@@ -134,14 +140,19 @@ export class RecordFlow {
     }
   }
 
-  private async analyse({ signal, report }: Work, clip: HeldClip, setup: Setup): Promise<void> {
+  private async analyse(
+    { signal, report }: Work,
+    analyse: Analyser,
+    clip: HeldClip,
+    setup: Setup,
+  ): Promise<void> {
     const { drill, marks, previewAspect } = setup;
     const timeLeft = createTimeLeft(this.ports.clock.nowMs);
     const onProgress = (progress: number): void =>
       report({ type: 'progressed', progress, secondsLeft: timeLeft(progress) });
     const outcome = await clip
       .uri()
-      .then((clipUri) => this.ports.analyse({ drill, marks, previewAspect, clipUri, signal, onProgress }))
+      .then((clipUri) => analyse({ drill, marks, previewAspect, clipUri, signal, onProgress }))
       .catch(() => UNREADABLE);
     report({ type: 'analysed', outcome });
   }
@@ -170,6 +181,8 @@ export class RecordFlow {
 
   /** Every way out of an attempt comes through here. */
   private async endAttempt(): Promise<void> {
+    this.analyser?.life.abort();
+    this.analyser = undefined;
     const { attempt } = this;
     if (!attempt) return;
     this.attempt = undefined;

@@ -5,7 +5,7 @@ import type { DrillCode } from '@/lib/drills';
 import { useUser } from '@/features/account/hooks/AccountContext';
 import { useClips } from '@/features/clips/hooks/ClipsContext';
 import { hideToast, showToast } from '@/lib/react/toast';
-import { analyse } from '@/services/analyser/analyse';
+import { openAnalyser } from '@/services/analyser/analyse';
 import type { Camera } from '@/services/camera/camera';
 import { RecordFlow, type Ending } from '../flow/recordFlow';
 import type { RecordAction, RecordState, Stage } from '../flow/state';
@@ -45,7 +45,7 @@ export function useRecordFlow(drill: DrillCode): LiveFlow | undefined {
       userId,
       clips,
       camera,
-      analyse,
+      openAnalyser,
       clock: systemClock,
       newId: randomUUID,
       onEnding: (ending) => announce(ending, flow.state.get().stage),

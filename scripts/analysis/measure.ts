@@ -2,9 +2,9 @@ import { accessSync, constants, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Outcome } from '@/analysis/contract';
 import { DRILLS } from '@/lib/drills';
-import { prepareAnalysisAssets } from './analysis/assets';
-import { chromiumHost, launchChromium, runTask } from './analysis/chromiumHost';
-import { type MeasureCall, parseMeasureCall, USAGE } from './analysis/measureCall';
+import { prepareAnalysisAssets } from './assets';
+import { chromiumHost, launchChromium, runTask } from './chromiumHost';
+import { type MeasureCall, parseMeasureCall, USAGE } from './measureCall';
 
 const EXIT = { ready: 0, failed: 1, wrongCall: 2 };
 const UNIT_SUFFIX = { inches: ' in', seconds: ' s', percent: '%', count: '' };
