@@ -32,7 +32,7 @@ function smallTargets(min: number): string[] {
 
 test.use({ viewport: { width: 360, height: 640 } });
 
-test('every screen passes axe in light and dark, with targets of 44 pt @full', async ({ page }) => {
+test('every screen passes axe in light and dark, with targets of 44 pt', async ({ page }) => {
   test.slow();
   const findings: string[] = [];
   await page.addInitScript(axe.source);

@@ -24,7 +24,7 @@ const NO_DRILLS = 'No drills yet — record your first';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-test('a cancelled, unreachable or slow sign-in stays on Welcome and stores nothing @full', async ({
+test('a cancelled, unreachable or slow sign-in stays on Welcome and stores nothing', async ({
   page,
   backend,
 }) => {

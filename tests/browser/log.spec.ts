@@ -148,7 +148,7 @@ test('onset and rehab dates stay in order, and deleting an injury returns to the
   await expect(shown(page, 'No injuries')).toBeVisible();
 });
 
-test('a long list draws only the rows nearby, and scrolls to its oldest @full', async ({ page }) => {
+test('a long list draws only the rows nearby, and scrolls to its oldest', async ({ page }) => {
   await neverIdle(page);
   await page.reload();
   await openTab(page, 'Log');

@@ -55,9 +55,7 @@ test('an attempt is deleted only after a confirmation, and the best follows', as
   await expect(page.getByLabel('Drill', { exact: true })).toHaveValue('juggles');
 });
 
-test('a long history is drawn a few rows at a time, and scrolls to its oldest attempt @full', async ({
-  page,
-}) => {
+test('a long history is drawn a few rows at a time, and scrolls to its oldest attempt', async ({ page }) => {
   await neverIdle(page);
   await openAsAdult(page);
   const counts = Array.from({ length: 150 }, (_, index) => index + 2);
