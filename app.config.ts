@@ -5,6 +5,7 @@ import { withOrientation } from './config/orientation';
 import { withPrivacy } from './config/privacy';
 import { readSettings, withFreshBundle } from './config/settings';
 import { APP_NAME, APP_SCHEME } from './src/lib/signIn';
+import { COLORS } from './src/lib/theme';
 import {
   HEALTH_ANDROID_PERMISSIONS,
   HEALTH_MIN_ANDROID_SDK,
@@ -12,7 +13,6 @@ import {
 } from './src/services/health/appConfig';
 
 const { appId, apiUrl, operatorContact } = readSettings(process.env);
-const INK = '#09090b';
 
 const config: ExpoConfig = {
   name: APP_NAME,
@@ -20,15 +20,17 @@ const config: ExpoConfig = {
   version: '0.1.0',
   scheme: APP_SCHEME,
   platforms: ['ios', 'android', 'web'],
-  userInterfaceStyle: 'automatic',
+  userInterfaceStyle: 'dark',
+  backgroundColor: COLORS.page,
+  primaryColor: COLORS.lime,
   icon: './src/assets/icon.png',
   ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
   android: {
     package: appId,
     adaptiveIcon: {
-      foregroundImage: './src/assets/mark-light.png',
-      monochromeImage: './src/assets/mark-light.png',
-      backgroundColor: INK,
+      foregroundImage: './src/assets/mark.png',
+      monochromeImage: './src/assets/mark.png',
+      backgroundColor: COLORS.page,
     },
     permissions: HEALTH_ANDROID_PERMISSIONS,
   },
@@ -42,10 +44,9 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
-        image: './src/assets/mark-dark.png',
+        image: './src/assets/mark.png',
         imageWidth: 200,
-        backgroundColor: '#ffffff',
-        dark: { image: './src/assets/mark-light.png', backgroundColor: INK },
+        backgroundColor: COLORS.page,
       },
     ],
     ...HEALTH_PLUGINS,

@@ -9,7 +9,9 @@ const UNCOMPILED_PACKAGES = [
   'its-fine',
   'nativewind',
   'react-error-boundary',
+  'sonner-native',
   'standard-navigation',
+  '@shopify/flash-list',
   'victory-native',
 ];
 

@@ -4,6 +4,6 @@
 
 /* Web only: the page behind the app, and the browser's own menus and scroll bars. */
 body {
-  background-color: hsl(var(--background));
-  color-scheme: light dark;
+  background-color: theme('colors.page');
+  color-scheme: dark;
 }

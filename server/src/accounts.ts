@@ -1,6 +1,6 @@
 import { generateRandomString, hashPassword } from 'better-auth/crypto';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import type { Database } from './db/connect';
 import { account, athletes, guardianConsents, session, user, verification } from './db/schema';
 
@@ -44,7 +44,7 @@ export async function resetPassword(db: Database, subject: string): Promise<stri
 }
 
 /** Drops sign-ups that were left unfinished, and sessions and codes that have run out. */
-export async function dropExpired(db: Database, now: DateTime = DateTime.now()): Promise<void> {
+export async function dropExpired(db: Database, now: Date = new Date()): Promise<void> {
   const unfinished = db
     .select({ id: user.id })
     .from(user)
@@ -52,11 +52,11 @@ export async function dropExpired(db: Database, now: DateTime = DateTime.now()):
     .leftJoin(guardianConsents, eq(guardianConsents.athleteId, athletes.id))
     .where(
       and(
-        lt(user.createdAt, now.minus({ hours: UNFINISHED_HOURS }).toJSDate()),
+        lt(user.createdAt, subHours(now, UNFINISHED_HOURS)),
         or(isNull(athletes.id), and(athletes.isMinor, isNull(guardianConsents.id))),
       ),
     );
   await deleteAccounts(db, inArray(user.id, unfinished));
-  await db.delete(session).where(lt(session.expiresAt, now.toJSDate()));
-  await db.delete(verification).where(lt(verification.expiresAt, now.toJSDate()));
+  await db.delete(session).where(lt(session.expiresAt, now));
+  await db.delete(verification).where(lt(verification.expiresAt, now));
 }

@@ -1,7 +1,8 @@
+import { addHours } from 'date-fns/addHours';
 import { eq } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import { ServerRefusal, type ConsentRequest, type Profile, type UserRequest } from '@/lib/accountSchemas';
 import { ageGroupOf, MINIMUM_AGE } from '@/lib/age';
+import { dayOf } from '@/lib/calendar';
 import type { Database } from './db/connect';
 import { athletes, guardianConsents } from './db/schema';
 
@@ -9,9 +10,8 @@ import { athletes, guardianConsents } from './db/schema';
 const CLOCK_RANGE = { behindHours: 13, aheadHours: 15 };
 
 function requireSaneClock(day: string): void {
-  const now = DateTime.utc();
-  const earliest = now.minus({ hours: CLOCK_RANGE.behindHours }).toISODate();
-  const latest = now.plus({ hours: CLOCK_RANGE.aheadHours }).toISODate();
+  const utcDayIn = (hours: number): string => dayOf(addHours(new Date(), hours).toISOString());
+  const [earliest, latest] = [utcDayIn(-CLOCK_RANGE.behindHours), utcDayIn(CLOCK_RANGE.aheadHours)];
   if (day < earliest || day > latest) {
     throw new ServerRefusal('wrong_clock', 'The date on this phone is wrong. Set it and try again.');
   }

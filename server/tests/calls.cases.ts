@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { DateTime } from 'luxon';
+import { subYears } from 'date-fns/subYears';
 import { describe, expect, it } from 'vitest';
+import { dayAt, daysAfter } from '@/lib/calendar';
 import { newPerson } from '../../tests/support/backendClient';
 import { athlete, born, client, consent, rows } from './suite';
 
@@ -57,13 +58,13 @@ describe('POST /auth/session', () => {
 });
 
 describe('POST /users', () => {
-  it.each(['UTC-12', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'])(
+  it.each(['Etc/GMT+12', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'])(
     'turns 13 and 18 on the birthday in %s, whatever isMinor claims',
     async (zone) => {
-      const now = DateTime.now().setZone(zone);
+      const day = new Intl.DateTimeFormat('sv', { timeZone: zone }).format();
       const send = async (token: string, years: number, daysShort: number, isMinor: boolean) => {
-        const birthDate = now.minus({ years }).plus({ days: daysShort }).toISODate();
-        const body = { birthDate, today: now.toISODate(), isMinor, units: 'imperial' };
+        const birthDate = daysAfter(dayAt(subYears(`${day}T12:00`, years)), daysShort);
+        const body = { birthDate, today: day, isMinor, units: 'imperial' };
         return (await client.call('POST', '/users', token, body)).json();
       };
       const [first, second, third] = await Promise.all([client.signUp(), client.signUp(), client.signUp()]);

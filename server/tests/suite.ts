@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { bornAgo } from '../../tests/support/birthDate';
 import { afterAll } from 'vitest';
 import { Client } from '../../tests/support/backendClient';
 import { everyRow, throwAwayServer } from './throwAway';
@@ -10,7 +10,7 @@ export const { db } = server;
 export const client = new Client(server.url);
 export const rows = () => everyRow(db);
 
-export const born = (years: number) => DateTime.utc().minus({ years, days: 7 }).toISODate();
+export const born = bornAgo;
 export const consent = (change = {}) => ({
   guardianName: 'Test Guardian',
   relationship: 'parent',

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { addHours } from 'date-fns/addHours';
 import { describe, expect, it, vi } from 'vitest';
 import { accountExists, dropExpired } from '../src/accounts';
 import { readConfig } from '../src/config';
@@ -14,9 +14,9 @@ it('drops a sign-up after 24 unfinished hours, and no other', async () => {
   ];
   const existing = () => Promise.all(accounts.map(({ authSubject }) => accountExists(db, authSubject)));
 
-  await dropExpired(db, DateTime.now().plus({ hours: 23 }));
+  await dropExpired(db, addHours(new Date(), 23));
   expect(await existing()).toEqual([true, true, true, true]);
-  await dropExpired(db, DateTime.now().plus({ hours: 24 }));
+  await dropExpired(db, addHours(new Date(), 24));
   expect(await existing()).toEqual([false, false, true, true]);
   expect((await rows()).join()).not.toContain(accounts[1].authSubject);
 });
@@ -24,7 +24,7 @@ it('drops a sign-up after 24 unfinished hours, and no other', async () => {
 it('ends a token after 30 days, and still deletes after a new sign-in', async () => {
   const { token, authSubject, email, password } = await athlete(30);
   const path = `/me?subject=${authSubject}`;
-  vi.setSystemTime(DateTime.now().plus({ days: 30, hours: 2 }).toJSDate());
+  vi.setSystemTime(addHours(new Date(), 30 * 24 + 2));
   try {
     expect((await client.call('DELETE', path, token)).status).toBe(401);
     await dropExpired(db);

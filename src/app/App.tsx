@@ -11,8 +11,8 @@ import { UndeletedClipBanner } from '@/features/clips/components/UndeletedClipBa
 import { ToastHost } from '@/components/common/ToastHost';
 import { AccountProvider } from '@/features/account/hooks/AccountContext';
 import { ClipsContext } from '@/features/clips/hooks/ClipsContext';
-import { DatabaseContext } from '@/db/DatabaseContext';
-import { useThemeColors } from '@/lib/react/theme';
+import { DatabaseProvider } from '@/db/DatabaseContext';
+import { COLORS } from '@/lib/theme';
 import { AnalyserHost } from '@/services/analyser/AnalyserHost';
 import { launch, type Launch } from './launch';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
@@ -40,7 +40,7 @@ function LaunchedApp(): ReactElement | null {
         <ProblemScreen problem="crashed" onRetry={resetErrorBoundary} />
       )}
     >
-      <DatabaseContext value={launched.db}>
+      <DatabaseProvider db={launched.db}>
         <ClipsContext value={launched.clips}>
           <UndeletedClipBanner />
           <AccountProvider clips={launched.clips}>
@@ -51,17 +51,17 @@ function LaunchedApp(): ReactElement | null {
             </ThemedNavigation>
           </AccountProvider>
         </ClipsContext>
-      </DatabaseContext>
+      </DatabaseProvider>
     </ErrorBoundary>
   );
 }
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useThemeColors().background }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.page }}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <StatusBar style="auto" />
+          <StatusBar style="light" />
           <LaunchedApp />
           <AnalyserHost />
           <PortalHost />

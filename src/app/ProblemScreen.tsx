@@ -29,7 +29,7 @@ export function ProblemScreen({ problem, onRetry }: ProblemScreenProps): ReactEl
     <Screen frame="bare" footer={<Button label="Try again" onPress={() => onRetry()} />}>
       <View className="grow justify-center gap-3">
         <Text variant="title">{PROBLEMS[problem].title}</Text>
-        <Text className="text-muted-foreground">{PROBLEMS[problem].help}</Text>
+        <Text className="text-ink-faint">{PROBLEMS[problem].help}</Text>
       </View>
     </Screen>
   );

@@ -1,6 +1,8 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Archivo_400Regular } from '@expo-google-fonts/archivo/400Regular';
+import { Archivo_500Medium } from '@expo-google-fonts/archivo/500Medium';
+import { Archivo_600SemiBold } from '@expo-google-fonts/archivo/600SemiBold';
+import { Archivo_800ExtraBold } from '@expo-google-fonts/archivo/800ExtraBold';
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
 import { loadAsync } from 'expo-font';
 import { openDatabase } from '@/db/openDatabase';
 import { claimStorage } from '@/services/claimStorage';
@@ -18,7 +20,13 @@ export async function launch(): Promise<Launch> {
   const [storage] = await Promise.allSettled([
     claimAndOpenStorage(),
     // Without them, text falls back to the system's font.
-    loadAsync({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold }),
+    loadAsync({
+      Archivo_400Regular,
+      Archivo_500Medium,
+      Archivo_600SemiBold,
+      Archivo_800ExtraBold,
+      IBMPlexMono_500Medium,
+    }),
   ]);
   if (storage.status === 'fulfilled') return storage.value;
   console.error(storage.reason);

@@ -5,7 +5,7 @@ import Sqlite from 'libsql';
 import { sql } from 'drizzle-orm';
 import { generateSQLiteDrizzleJson, generateSQLiteMigration } from 'drizzle-kit/api';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { connectTo, openTestDatabase, readMigrations } from '../../tests/support/testDatabase';
+import { connectTo, openTestDatabase, migrationsOnDisk } from '../../tests/support/testDatabase';
 import { onDatabaseWrite, prepareDatabase, scrubDeletedRows, type Database } from './database';
 
 async function withNotes(file?: string) {
@@ -61,7 +61,7 @@ test('a deleted row cannot be read from the files after a scrub', async () => {
 
 test('a migration that fails half way changes nothing, and the next launch can still open', async () => {
   const connection = connectTo(new Sqlite(':memory:'));
-  const { journal, migrations } = readMigrations();
+  const { journal, migrations } = migrationsOnDisk();
   const db = await prepareDatabase(connection, { journal, migrations });
   await db.run(sql`create table notes (text)`);
   await addNote(db, 'kept');
@@ -77,7 +77,7 @@ test('a migration that fails half way changes nothing, and the next launch can s
 
 test('the migrations are up to date with the schema', async () => {
   const tables = Object.assign({}, ...Object.values(import.meta.glob('./schema/*.ts', { eager: true })));
-  const number = readMigrations().journal.entries.at(-1).tag.slice(0, 4);
+  const number = migrationsOnDisk().journal.entries.at(-1).tag.slice(0, 4);
   const migrated = JSON.parse(readFileSync(`drizzle/meta/${number}_snapshot.json`, 'utf8'));
   expect(await generateSQLiteMigration(migrated, await generateSQLiteDrizzleJson(tables))).toEqual([]);
 });

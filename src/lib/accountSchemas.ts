@@ -1,6 +1,6 @@
 // The backend's requests and replies. The forms and the server both validate with these.
 import { z } from 'zod';
-import { ageOn } from './age';
+import { wholeYearsBetween } from './age';
 import { UNIT_SYSTEMS } from './units';
 
 const OLDEST_AGE = 120;
@@ -29,7 +29,10 @@ export function birthDateSchema(today: string): z.ZodISODate {
   return z.iso
     .date({ error: 'Enter your date of birth', abort: true })
     .refine((birthDate) => birthDate < today, 'A date of birth must be in the past')
-    .refine((birthDate) => ageOn(birthDate, today) <= OLDEST_AGE, 'Check the year of your date of birth');
+    .refine(
+      (birthDate) => wholeYearsBetween(birthDate, today) <= OLDEST_AGE,
+      'Check the year of your date of birth',
+    );
 }
 
 export const userRequestSchema = z

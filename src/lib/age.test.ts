@@ -1,7 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInYears } from 'date-fns/differenceInYears';
 import fc from 'fast-check';
-import { DateTime } from 'luxon';
 import { expect, it } from 'vitest';
-import { ageGroupOf, ageOn } from './age';
+import { ageGroupOf, wholeYearsBetween } from './age';
+import { dayAt } from './calendar';
 
 it.each([
   ['2014-06-15', '2027-06-14', 'tooYoung'],
@@ -16,11 +18,11 @@ it.each([
 });
 
 it('counts the same whole years as a calendar library, leap-day births aside', () => {
-  const day = fc.nat(40_000).map((days) => DateTime.utc(1940).plus({ days }));
+  const day = fc.nat(40_000).map((days) => addDays('1940-01-01T12:00', days));
   const agrees = fc.property(day, fc.nat(40_000), (birth, days) => {
-    fc.pre(birth.toFormat('MM-dd') !== '02-29');
-    const later = birth.plus({ days });
-    expect(ageOn(birth.toISODate()!, later.toISODate()!)).toBe(later.diff(birth, ['years', 'days']).years);
+    fc.pre(!dayAt(birth).endsWith('02-29'));
+    const later = addDays(birth, days);
+    expect(wholeYearsBetween(dayAt(birth), dayAt(later))).toBe(differenceInYears(later, birth));
   });
   fc.assert(agrees, { seed: 13, numRuns: 2000 });
 });

@@ -1,11 +1,25 @@
-import { DateTime } from 'luxon';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { intlFormat } from 'date-fns/intlFormat';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Anything earlier is a mistyped year. */
 export const EARLIEST_DAY = '1900-01-01';
 
 /** YYYY-MM-DD, where the device is. */
+export function dayAt(moment: Date | number): string {
+  return formatISO(moment, { representation: 'date' });
+}
+
 export function today(): string {
-  return DateTime.now().toISODate();
+  return dayAt(new Date());
+}
+
+/** Calendar days, which need not be 24 hours long. A negative count goes back. */
+export function daysAfter(day: string, days: number): string {
+  return dayAt(addDays(parseISO(day), days));
 }
 
 /** The YYYY-MM-DD of an ISO 8601 time, in the UTC offset that it carries. */
@@ -20,13 +34,31 @@ export function clockOf(time: string): string {
 
 /** "Tue, Jan 5, 2027", in the device's language, from YYYY-MM-DD. */
 export function formatDay(day: string): string {
-  return DateTime.fromISO(day).toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
+  return intlFormat(parseISO(day), { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' });
 }
 
-/** "Tue 5". On iOS, Hermes mislabels the parts of a date, so `toFormat('ccc')` reads "null" outside US English. */
+/** "Jan 5", with the year if it is not this one. */
+export function formatDayBriefly(day: string): string {
+  const date = parseISO(day);
+  return intlFormat(date, { month: 'short', day: 'numeric', ...(!isThisYear(date) && { year: 'numeric' }) });
+}
+
+/** "Jan 2027". */
+export function formatMonth(day: string): string {
+  return intlFormat(parseISO(day), { month: 'short', year: 'numeric' });
+}
+
+/** "Today", "Yesterday", "3 days ago", and from a week back the date. */
+export function formatDaysAgo(day: string, currentDay: string): string {
+  const days = differenceInCalendarDays(parseISO(currentDay), parseISO(day));
+  if (days < 0 || days >= 7) return formatDayBriefly(day);
+  return ['Today', 'Yesterday'][days] ?? `${days} days ago`;
+}
+
+/** "Tue 5". It is not put together from `formatToParts`, whose parts Hermes mislabels on iOS. */
 export function formatShortDay(day: string): string {
-  const date = DateTime.fromISO(day);
-  return `${date.toLocaleString({ weekday: 'short' })} ${date.day}`;
+  const date = parseISO(day);
+  return `${intlFormat(date, { weekday: 'short' })} ${date.getDate()}`;
 }
 
 /** "7 h 30 min", "8 h", "45 min". */

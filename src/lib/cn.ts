@@ -1,7 +1,10 @@
 import { clsx, type ClassValue } from 'clsx';
-import { twMerge } from 'tailwind-merge';
+import { extendTailwindMerge } from 'tailwind-merge';
+
+// Every `font-` class names a family here, so `font-mono` must replace `font-semibold`.
+const merge = extendTailwindMerge({ override: { classGroups: { 'font-weight': [] } } });
 
 /** Joins class names; of two that conflict, the later one wins. */
 export function cn(...classes: ClassValue[]): string {
-  return twMerge(clsx(classes));
+  return merge(clsx(classes));
 }

@@ -1,18 +1,21 @@
-import { DateTime } from 'luxon';
+import { intlFormat } from 'date-fns/intlFormat';
+
+export const DATE_PARTS = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+export const CLOCK_PARTS = { hour: 'numeric', minute: 'numeric' } as const;
 
 /** "Jan 6, 2027, 9:30 AM", in the phone's language and time zone. */
 export function formatMoment(moment: Date): string {
-  return DateTime.fromJSDate(moment).toLocaleString(DateTime.DATETIME_MED);
+  return intlFormat(moment, { ...DATE_PARTS, ...CLOCK_PARTS });
 }
 
-const HOUR_MS = 3_600_000;
+/** "9:30 AM". */
+export function formatClock(moment: Date): string {
+  return intlFormat(moment, CLOCK_PARTS);
+}
 
-/** A label for a time axis that covers `spanMs`: only as fine as tells its ticks apart. */
-export function formatAxisTime(atMs: number, spanMs: number): string {
-  const time = DateTime.fromMillis(atMs);
-  if (spanMs > 365 * 24 * HOUR_MS) return time.toLocaleString({ month: 'short', year: 'numeric' });
-  const clock = spanMs > 0 && spanMs < 24 * HOUR_MS ? DateTime.TIME_SIMPLE : {};
-  return time.toLocaleString({ month: 'short', day: 'numeric', ...clock });
+/** "9:30 AM" from HH:mm, whatever the time zone. */
+export function formatClockText(clock: string): string {
+  return intlFormat(new Date(`2000-01-01T${clock}:00Z`), { ...CLOCK_PARTS, timeZone: 'UTC' });
 }
 
 /** A place in a clip, as a player shows it: "2:05". */

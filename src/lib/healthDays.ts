@@ -1,10 +1,13 @@
 import { sum } from 'd3-array';
-import { DateTime, Interval } from 'luxon';
+import { parseISO } from 'date-fns/parseISO';
+import { dayAt, daysAfter, today } from './calendar';
+import { merged, type Period } from './periods';
 
 export const HEALTH_DAYS_SHOWN = 14;
 
 /** Waking for less than this is a break in one sleep, not the start of another. */
 const LONGEST_BREAK_MIN = 90;
+const MINUTE_MS = 60_000;
 
 /** By YYYY-MM-DD. A day with no data is absent, never 0. */
 export type DailyTotals = Partial<Record<string, number>>;
@@ -20,8 +23,8 @@ export function measuresWithData(days: HealthDays): boolean[] {
 
 /** The days that the Health tab shows, newest first. */
 export function shownDays(): string[] {
-  const now = DateTime.now();
-  return Array.from({ length: HEALTH_DAYS_SHOWN }, (_, daysAgo) => now.minus({ days: daysAgo }).toISODate());
+  const latest = today();
+  return Array.from({ length: HEALTH_DAYS_SHOWN }, (_, daysAgo) => daysAfter(latest, -daysAgo));
 }
 
 export function firstShownDay(): string {
@@ -30,32 +33,25 @@ export function firstShownDay(): string {
 
 /** Local midnights. Sleep is read from a day earlier, because the first night starts the evening before. */
 export function readingSpan(firstDay: string): { sleepStart: Date; start: Date; end: Date } {
-  const start = DateTime.fromISO(firstDay);
   return {
-    sleepStart: start.minus({ days: 1 }).toJSDate(),
-    start: start.toJSDate(),
-    end: DateTime.now().plus({ days: 1 }).startOf('day').toJSDate(),
+    sleepStart: parseISO(daysAfter(firstDay, -1)),
+    start: parseISO(firstDay),
+    end: parseISO(daysAfter(today(), 1)),
   };
 }
 
-function union(intervals: Interval[]): Interval<true>[] {
-  return Interval.merge(
-    intervals.filter((interval) => interval.isValid && !interval.isEmpty()),
-  ) as Interval<true>[];
-}
-
-export function minutesCovered(intervals: Interval[]): number {
-  return Math.round(sum(union(intervals), (interval) => interval.length('minutes')));
+export function minutesCovered(periods: Period[]): number {
+  return Math.round(sum(merged(periods), ({ start, end }) => end - start) / MINUTE_MS);
 }
 
 /** Minutes asleep by day of waking. Time that several sources recorded counts once. */
-export function sleepByWakingDay(asleep: Interval[], firstDay: string): DailyTotals {
-  const byDay = new Map<string, Interval[]>();
-  let later: Interval<true> | undefined;
+export function sleepByWakingDay(asleep: Period[], firstDay: string): DailyTotals {
+  const byDay = new Map<string, Period[]>();
+  let later: Period | undefined;
   let wakingDay = '';
-  for (const stretch of union(asleep).reverse()) {
-    const endsASleep = !later || later.start.diff(stretch.end).as('minutes') > LONGEST_BREAK_MIN;
-    if (endsASleep) wakingDay = stretch.end.toISODate();
+  for (const stretch of merged(asleep).reverse()) {
+    const endsASleep = !later || later.start - stretch.end > LONGEST_BREAK_MIN * MINUTE_MS;
+    if (endsASleep) wakingDay = dayAt(stretch.end);
     if (wakingDay >= firstDay) byDay.set(wakingDay, [...(byDay.get(wakingDay) ?? []), stretch]);
     later = stretch;
   }

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseCount, parseDecimal } from './parseNumber';
+import { parseCount, parseAmount } from './parseNumber';
 
 test.each(['72.5', '72,5', ' 72.5 ', '\u00a072,50\n', '072.5', '７２．５', '٧٢٫٥', '۷۲.۵'])(
   'reads %j as 72.5',
   (typed) => {
-    expect(parseDecimal(typed)).toBe(72.5);
+    expect(parseAmount(typed)).toBe(72.5);
   },
 );
 
 test.each(['', ' ', '.', '7 2', '72.5.1', '1,234.5', `5'11"`, '72 kg', '1e2', '0x10', 'Infinity'])(
   'refuses %j',
   (typed) => {
-    expect(parseDecimal(typed)).toBeNaN();
+    expect(parseAmount(typed)).toBeNaN();
   },
 );
 
@@ -24,7 +24,7 @@ test('a comma and spaces never change the number', () => {
   fc.assert(
     fc.property(fc.nat(99_999), fc.constantFrom('', ' ', '\t'), (hundredths, space) => {
       const clean = (hundredths / 100).toFixed(2);
-      expect(parseDecimal(space + clean.replace('.', ',') + space)).toBe(Number(clean));
+      expect(parseAmount(space + clean.replace('.', ',') + space)).toBe(Number(clean));
     }),
     { seed: 1 },
   );

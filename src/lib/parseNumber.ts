@@ -8,12 +8,12 @@ function toPlainDigits(typed: string): string {
 }
 
 /** A typed number with a decimal point or comma. NaN for anything else, a blank included. */
-export function parseDecimal(typed: string): number {
+export function parseAmount(typed: string): number {
   const text = toPlainDigits(typed);
   return /^-?(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : NaN;
 }
 
-/** As `parseDecimal`, but "1,000" is refused, because it may mean a thousand and would read as 1. */
+/** As `parseAmount`, but "1,000" is refused, because it may mean a thousand and would read as 1. */
 export function parseCount(typed: string): number {
-  return /\.\d{3}$/.test(toPlainDigits(typed)) ? NaN : parseDecimal(typed);
+  return /\.\d{3}$/.test(toPlainDigits(typed)) ? NaN : parseAmount(typed);
 }

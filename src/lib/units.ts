@@ -26,3 +26,10 @@ export function toStored(shown: number, quantity: Quantity, units: Units): numbe
 export function formatQuantity(stored: number, quantity: Quantity, units: Units): string {
   return `${toShown(stored, quantity, units).toFixed(1)} ${unitSymbol(quantity, units)}`;
 }
+
+const FEET_PER_METRE = 3.28;
+
+/** A distance to pace out, not to measure. */
+export function roughDistance(metres: number, units: Units): string {
+  return units === 'metric' ? `${metres}\u00a0m` : `${Math.round(metres * FEET_PER_METRE)}\u00a0ft`;
+}

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { prepareDatabase } from '@/db/database';
 import { byDepth } from '../support/depth';
-import { connectTo, readMigrations } from '../support/testDatabase';
+import { connectTo, migrationsOnDisk } from '../support/testDatabase';
 import { seedAdult } from '../support/users';
 import { ACTIONS, chooseAction } from './actions';
 import { FAULTS, type Fault } from './faultyDevice';
@@ -23,7 +23,7 @@ const TIMEOUT_MS = 1_200_000;
 const sqlite = new Sqlite(':memory:');
 
 beforeAll(async () => {
-  const db = await prepareDatabase(connectTo(sqlite), readMigrations());
+  const db = await prepareDatabase(connectTo(sqlite), migrationsOnDisk());
   await Promise.all(['ana', 'ben'].map((id) => seedAdult(db, id)));
 });
 
@@ -76,10 +76,10 @@ async function windDown(world: World) {
   ACTIONS.closePoster(world);
   while (world.recordings.length > 0) ACTIONS.recordingArrives(world);
   await world.settle();
-  if (world.clips!.isStuck.get()) ACTIONS.retryDeletes(world);
+  if (world.clips!.isStuck.getState()) ACTIONS.retryDeletes(world);
   await world.settle();
   assert.deepEqual(world.promises.strays(), []);
-  assert.equal(world.clips!.isStuck.get(), false);
+  assert.equal(world.clips!.isStuck.getState(), false);
 }
 
 function tally() {

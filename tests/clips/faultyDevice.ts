@@ -2,7 +2,7 @@ import type Sqlite from 'libsql';
 import { prepareDatabase, type Database } from '@/db/database';
 import { pathOf, type ClipFileSystem } from '@/services/clips/fileSystem';
 import type { MemoryFiles } from '../support/memoryFiles';
-import { readMigrations } from '../support/testDatabase';
+import { migrationsOnDisk } from '../support/testDatabase';
 
 /**
  * - `crash`: the app dies just before the operation.
@@ -13,7 +13,7 @@ import { readMigrations } from '../support/testDatabase';
 export const FAULTS = ['crash', 'error', 'errorAfter', 'partial'] as const;
 export type Fault = (typeof FAULTS)[number];
 
-const MIGRATIONS = readMigrations();
+const MIGRATIONS = migrationsOnDisk();
 const statements = new Map<string, Sqlite.Statement>();
 
 /**

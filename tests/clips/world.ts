@@ -47,7 +47,7 @@ export class World {
   }
 
   get stage() {
-    return this.flow?.state.get().stage;
+    return this.flow?.state.getState().stage;
   }
 
   /** Kills the process, wherever it is, and starts another. */
@@ -90,7 +90,7 @@ export class World {
         ),
     });
     flow.state.subscribe(() => {
-      const { stage } = flow.state.get();
+      const { stage } = flow.state.getState();
       if (stage.step === 'closed' && stage.saved) stories.at(-1)!.toldSaved = true;
     });
     this.flow = flow;
@@ -136,7 +136,7 @@ export class World {
       return;
     }
     const strays = this.promises.strays((path) => this.isOnScreenOrUnnamed(path));
-    const stuck = this.clips.isStuck.get();
+    const stuck = this.clips.isStuck.getState();
     assert(strays.length === 0 || stuck, `${strays} left behind, and nobody is told`);
     assert(!stuck || this.faults > 0, `${strays} reported as stuck, though nothing failed`);
     if (stuck) this.note('stuck file shown');

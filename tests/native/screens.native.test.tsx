@@ -2,14 +2,14 @@ import { loadStyles } from './phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { DateTime } from 'luxon';
-import { colorScheme } from 'nativewind';
+import { parseISO } from 'date-fns/parseISO';
 import { Dimensions, Keyboard, Platform } from 'react-native';
 import { App } from '@/app/App';
 import { ProblemScreen } from '@/app/ProblemScreen';
 import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
 import { openAnalyser } from '@/services/analyser/analyse';
 import { fixedOutcome } from '../standIns/analyse';
+import { bornAgo } from '../support/birthDate';
 
 const WAIT = { timeout: 15_000 };
 const see = (text: string | RegExp) => screen.findByText(text, {}, WAIT);
@@ -42,7 +42,7 @@ async function goBack() {
 async function signUp(age: number) {
   render(<App />);
   await tap('Sign in');
-  const born = DateTime.now().minus({ years: age, days: 7 }).toJSDate();
+  const born = parseISO(bornAgo(age));
   jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation((picker) => picker.onValueChange(null, born));
   await tap(/^Date of birth:/);
   if (Platform.OS === 'ios')
@@ -75,16 +75,13 @@ afterEach(() =>
   expect(complaints.flatMap((spy) => spy.mock.calls).filter((call) => !isAboutAct(call))).toEqual([]),
 );
 
-test('text takes the theme’s font, and its colours in light and dark', () => {
+test('text takes the theme’s font and colour', () => {
   render(<ProblemScreen problem="crashed" onRetry={() => {}} />);
-  const title = () => screen.getByText('Something went wrong');
-  expect(title()).toHaveStyle({
-    fontFamily: 'Inter_600SemiBold',
-    fontSize: 30,
-    color: 'hsla(240, 10%, 3.9%, 1)',
+  expect(screen.getByText('Something went wrong')).toHaveStyle({
+    fontFamily: 'Archivo_800ExtraBold',
+    fontSize: 28,
+    color: '#f5f5f2',
   });
-  act(() => colorScheme.set('dark'));
-  expect(title()).toHaveStyle({ color: 'hsla(0, 0%, 98%, 1)' });
 });
 
 test('an under-13 is refused, and a parent can read Parent Info', async () => {
@@ -176,7 +173,8 @@ test('a dash is marked, filmed, retaken, saved with its clip, and found in Histo
   await see('Verified');
   await tapText('10 m dash');
   await see('Personal best');
-  await tapText(/\d{4}, /);
+  await see('Clip');
+  await tapText('Personal best');
   await tap('Play clip');
   await tap('Delete attempt');
   await tap('Cancel');

@@ -15,7 +15,7 @@ import { fixedSubjectServer } from '../standIns/fixedSubject';
 import { body, game, injury, rehab, sleep } from './logEntries';
 import { MemoryFiles } from './memoryFiles';
 import { sampleResult } from './sampleResults';
-import { connectTo, readMigrations } from './testDatabase';
+import { connectTo, migrationsOnDisk } from './testDatabase';
 
 function storageIn(map: Map<string, string>) {
   return {
@@ -45,7 +45,7 @@ export class AccountPhone {
     this.onBoundary = () => undefined;
     if (this.sqlite.inTransaction) this.sqlite.exec('ROLLBACK');
     Object.assign(AsyncStorage, this.mortal(storageIn(this.settings)));
-    this.db = await prepareDatabase(this.mortal({ run: connectTo(this.sqlite) }).run, readMigrations());
+    this.db = await prepareDatabase(this.mortal({ run: connectTo(this.sqlite) }).run, migrationsOnDisk());
     this.clips = new ClipStore(this.db, this.files);
     const tokens = this.mortal({
       read: async () => this.token,

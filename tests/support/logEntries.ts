@@ -1,4 +1,3 @@
-import { Settings } from 'luxon';
 import type { BodyEntry } from '@/features/logs/rules/body';
 import type { GameEntry } from '@/features/logs/rules/game';
 import type { InjuryEntry } from '@/features/logs/rules/injury';
@@ -46,13 +45,4 @@ export const body = (date = '2024-05-10'): BodyEntry => ({ date, heightIn: 70, w
 export function problems(result: { error?: { issues: { path: PropertyKey[]; message: string }[] } }) {
   const issues = [...(result.error?.issues ?? [])].reverse();
   return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
-}
-
-export function inZone<Result>(zone: string, work: () => Result): Result {
-  Settings.defaultZone = zone;
-  try {
-    return work();
-  } finally {
-    Settings.defaultZone = 'system';
-  }
 }

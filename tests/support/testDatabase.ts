@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import Sqlite from 'libsql';
 import { prepareDatabase, type Connection, type Database, type Migrations } from '@/db/database';
 
-export function readMigrations(): Migrations {
+export function migrationsOnDisk(): Migrations {
   const journal = JSON.parse(readFileSync('drizzle/meta/_journal.json', 'utf8'));
   const files = journal.entries.map(({ tag }) => [
     `m${tag.slice(0, 4)}`,
@@ -22,5 +22,5 @@ export function connectTo(sqlite: Sqlite.Database): Connection {
 
 /** The app's own database code and migrations, on libSQL, a build of SQLite that needs no compiling. In memory unless a file is named. */
 export function openTestDatabase(file = ':memory:'): Promise<Database> {
-  return prepareDatabase(connectTo(new Sqlite(file)), readMigrations());
+  return prepareDatabase(connectTo(new Sqlite(file)), migrationsOnDisk());
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DateTime } from 'luxon';
+import { bornAgo } from './birthDate';
 import type { Database } from '@/db/database';
 import { guardianConsents, users, type User } from '@/db/schema/users';
 
@@ -7,7 +7,7 @@ async function seedUser(db: Database, age: number, id: string): Promise<User> {
   const user = {
     id,
     authSubject: `subject-${id}`,
-    birthDate: DateTime.now().minus({ years: age }).toISODate(),
+    birthDate: bornAgo(age),
     isMinor: age < 18,
     units: 'imperial' as const,
     createdAt: new Date(),

@@ -54,7 +54,7 @@ function page(title: string, content: Html): Html {
       <body>
         <main>
           <header>
-            <p class="help">${APP_NAME}</p>
+            <p class="overline">${APP_NAME}</p>
             <h1>${title}</h1>
           </header>
           ${content}

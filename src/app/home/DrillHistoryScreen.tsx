@@ -1,71 +1,50 @@
+import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
-import { CONFIDENCE_LABELS } from '@/features/progress/rules/confidenceLabels';
-import { ListRow } from '@/components/common/ListRow';
-import { PagedList } from '@/components/common/PagedList';
-import { AttemptValue } from '@/features/progress/components/AttemptValue';
-import { HistoryChart } from '@/features/progress/components/HistoryChart';
+import { LongList } from '@/components/common/LongList';
+import { PageTitle } from '@/components/common/PageTitle';
 import { Screen } from '@/components/common/Screen';
-import { SourceBadge } from '@/components/common/SourceBadge';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
-import { DRILLS, type DrillCode } from '@/lib/drills';
-import { useUser } from '@/features/account/hooks/AccountContext';
-import { useLiveList, useLiveQuery } from '@/db/DatabaseContext';
-import { findBest, listAttempts, listChartPoints } from '@/features/progress/repositories/drillProgress';
-import { formatMoment } from '@/lib/formatMoment';
+import { AttemptRow } from '@/features/progress/components/AttemptRow';
+import { Standing } from '@/features/progress/components/Standing';
+import { TrendCard } from '@/features/progress/components/TrendCard';
+import { useAttempts, useBest } from '@/features/progress/hooks/useProgress';
+import { DRILLS } from '@/lib/drills';
 import type { ScreenProps } from '../navigation/routes';
-
-function Overview({ drill }: { drill: DrillCode }): ReactElement | null {
-  const userId = useUser().id;
-  const best = useLiveQuery(findBest, userId, drill);
-  const points = useLiveQuery(listChartPoints, userId, drill);
-  if (!best || !points?.length) return null;
-  return (
-    <View className="gap-6">
-      <Card>
-        <View>
-          <Text variant="help">Personal best</Text>
-          <AttemptValue drill={drill} attempt={best} />
-        </View>
-        <HistoryChart drill={drill} points={points} />
-        <Text variant="help">
-          Best by date. {DRILLS[drill].betterIs === 'lower' ? 'Lower' : 'Higher'} is better.
-        </Text>
-      </Card>
-      <Text variant="heading">Attempts</Text>
-    </View>
-  );
-}
 
 export function DrillHistoryScreen({ navigation, route }: ScreenProps<'DrillHistory'>): ReactElement {
   const { drill } = route.params;
-  const attempts = useLiveList(listAttempts, useUser().id, drill);
+  const attempts = useAttempts(drill);
+  const latest = attempts.query.data?.[0];
+  const bestId = useBest(drill).data?.id;
+  const open = (id: string): void => navigation.navigate('Attempt', { id });
   const record = (): void => navigation.popTo('Tabs', { screen: 'Record', params: { drill } });
 
   return (
-    <Screen scroll={false}>
-      <PagedList
+    <Screen scroll={false} footer={<Button label="Record this drill" icon={Video} onPress={record} />}>
+      <LongList
         list={attempts}
-        header={<Overview drill={drill} />}
-        empty={
-          <EmptyState title="No attempts" help="Results that you save for this drill appear here.">
-            <Button label="Record this drill" onPress={record} />
-          </EmptyState>
-        }
-        renderRow={(attempt) => (
-          <ListRow onPress={() => navigation.navigate('Attempt', { id: attempt.id })}>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <AttemptValue drill={drill} attempt={attempt} className="text-xl" />
-              <SourceBadge source="verified" />
-            </View>
-            <Text variant="help">{formatMoment(attempt.recordedAt)}</Text>
-            {attempt.confidence !== 'high' && (
-              <Text variant="help">{CONFIDENCE_LABELS[attempt.confidence]}</Text>
+        header={
+          <View className="gap-4">
+            <PageTitle title={DRILLS[drill].name} overline={DRILLS[drill].sport} />
+            {latest && (
+              <View className="gap-2">
+                <Standing drill={drill} latest={latest} onOpen={open} />
+                <TrendCard drill={drill} />
+              </View>
             )}
-          </ListRow>
+          </View>
+        }
+        empty={<EmptyState title="No attempts" help="Results that you save for this drill appear here." />}
+        renderRow={(attempt, above) => (
+          <AttemptRow
+            drill={drill}
+            attempt={attempt}
+            above={above}
+            isBest={attempt.id === bestId}
+            onPress={() => open(attempt.id)}
+          />
         )}
       />
     </Screen>

@@ -6,24 +6,21 @@ import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useUser } from '@/features/account/hooks/AccountContext';
-import { useLiveQuery } from '@/db/DatabaseContext';
-import { injuryQueries } from '@/features/logs/repositories/injuries';
+import { useEntry } from '@/features/logs/hooks/useEntries';
+import { WhenRead } from '@/components/common/WhenRead';
+import type { Injury } from '@/db/schema/logs';
 import type { ScreenProps } from '../navigation/routes';
-import { rehabOf } from '@/features/logs/components/kinds';
+import { INJURIES, rehabOf } from '@/features/logs/components/kinds';
 
-export function InjuryScreen({ navigation, route }: ScreenProps<'Injury'>): ReactElement | null {
+export function InjuryScreen({ navigation, route }: ScreenProps<'Injury'>): ReactElement {
   const injuryId = route.params.id;
-  const injury = useLiveQuery(injuryQueries.find, useUser().id, injuryId);
-  if (!injury) return null;
-
-  const header = (
+  const header = (injury: Injury): ReactElement => (
     <View className="gap-6">
       <Card className="gap-1">
         <InjurySummary entry={injury} whole />
         <Button
           label="Edit or change status"
-          variant="outline"
+          variant="secondary"
           className="mt-3"
           onPress={() => navigation.navigate('InjuryForm', { id: injuryId })}
         />
@@ -33,11 +30,17 @@ export function InjuryScreen({ navigation, route }: ScreenProps<'Injury'>): Reac
   );
   return (
     <Screen scroll={false}>
-      <EntryList
-        kind={rehabOf(injuryId)}
-        header={header}
-        onEdit={(id) => navigation.navigate('RehabForm', { injuryId, onsetDate: injury.onsetDate, id })}
-      />
+      <WhenRead query={useEntry(INJURIES, injuryId)} padded>
+        {(injury) =>
+          injury && (
+            <EntryList
+              kind={rehabOf(injuryId)}
+              header={header(injury)}
+              onEdit={(id) => navigation.navigate('RehabForm', { injuryId, onsetDate: injury.onsetDate, id })}
+            />
+          )
+        }
+      </WhenRead>
     </Screen>
   );
 }

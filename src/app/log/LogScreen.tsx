@@ -13,7 +13,7 @@ export function LogScreen(): ReactElement {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Games');
   return (
     <Screen frame="tab" title="Log" scroll={false}>
-      <View className="w-full max-w-xl self-center px-5 pb-1 pt-4">
+      <View className="w-full max-w-xl self-center px-4 pt-4">
         <Segments
           role="tab"
           label="Kind of entry"

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { DRILLS } from '@/lib/drills';
 import { useUser } from '@/features/account/hooks/AccountContext';
 import { UnitsProvider } from '@/features/settings/hooks/UnitsContext';
 import { AttemptScreen } from '../home/AttemptScreen';
@@ -8,7 +7,7 @@ import { logScreens } from '../log/logScreens';
 import { ParentInfoScreen } from '../onboarding/ParentInfoScreen';
 import { RecordFlowScreen } from '../record/RecordFlowScreen';
 import { Stack } from './routes';
-import { stackOptions } from './stackOptions';
+import { stackOptions, TITLE_IN_PAGE } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
@@ -16,18 +15,14 @@ export function SignedInNavigator(): ReactElement {
     <UnitsProvider user={useUser()}>
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-        <Stack.Screen
-          name="DrillHistory"
-          component={DrillHistoryScreen}
-          options={({ route }) => ({ title: DRILLS[route.params.drill].name })}
-        />
+        <Stack.Screen name="DrillHistory" component={DrillHistoryScreen} options={TITLE_IN_PAGE} />
         <Stack.Screen
           name="RecordFlow"
           component={RecordFlowScreen}
           // From iOS 26 a drag to the right goes back from anywhere, so moving a mark would close the camera.
           options={{ headerShown: false, gestureEnabled: false }}
         />
-        <Stack.Screen name="Attempt" component={AttemptScreen} />
+        <Stack.Screen name="Attempt" component={AttemptScreen} options={TITLE_IN_PAGE} />
         <Stack.Screen name="ParentInfo" component={ParentInfoScreen} options={{ title: 'Parent Info' }} />
         {logScreens}
       </Stack.Navigator>

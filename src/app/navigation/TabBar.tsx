@@ -20,11 +20,10 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Settings,
 };
 
-/** The focused tab widens to show its name, which the stock bar's equal columns have no room for. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
-    <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" aria-label="Sections" className="w-full max-w-xl flex-row self-center px-3 py-1.5">
+    <View className="border-t border-line bg-panel" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" aria-label="Sections" className="w-full max-w-xl flex-row self-center px-1">
         {state.routes.map(({ key, name, params }, index) => {
           const focused = index === state.index;
           return (
@@ -34,21 +33,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-label={name}
               aria-selected={focused}
               onPress={() => navigation.navigate(name, params)}
-              className={cn(
-                'h-11 min-w-11 grow flex-row items-center justify-center gap-2 rounded-full active:opacity-60',
-                focused && 'bg-muted',
-              )}
+              className="min-h-[60px] min-w-11 grow items-center justify-center gap-1 active:opacity-60"
             >
-              <Icon
-                as={ICONS[name as keyof TabRoutes]}
-                size={22}
-                tone={focused ? 'foreground' : 'muted-foreground'}
-              />
-              {focused && (
-                <Text variant="label" className="font-semibold" maxFontSizeMultiplier={1.3}>
-                  {name}
-                </Text>
-              )}
+              <Icon as={ICONS[name as keyof TabRoutes]} size={22} tone={focused ? 'lime' : 'ink-faint'} />
+              <Text
+                variant="overline"
+                className={cn('min-w-14 text-center tracking-[0.5px]', focused && 'text-lime')}
+                // Five names fit a small phone only up to this much growth.
+                maxFontSizeMultiplier={1.15}
+              >
+                {name}
+              </Text>
             </Pressable>
           );
         })}

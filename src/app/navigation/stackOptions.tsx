@@ -1,7 +1,10 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/button';
+
+/** For a screen that draws a large title of its own. */
+export const TITLE_IN_PAGE: NativeStackNavigationOptions = { title: '', headerTitle: () => null };
 
 /** The header of every stack. */
 export function stackOptions({
@@ -11,6 +14,8 @@ export function stackOptions({
 }): NativeStackNavigationOptions {
   return {
     headerShadowVisible: false,
+    headerTitleAlign: 'center',
+    headerTitleStyle: { fontSize: 17 },
     headerBackButtonDisplayMode: 'minimal',
     // Screen readers would otherwise say the name of the route below.
     headerBackTitle: 'Back',
@@ -20,7 +25,7 @@ export function stackOptions({
         canGoBack && (
           <Button
             label="Go back"
-            icon={ArrowLeft}
+            icon={ChevronLeft}
             iconOnly
             variant="ghost"
             className="ml-1.5"

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useAccount, UserContext } from '@/features/account/hooks/AccountContext';
 import { showToast } from '@/lib/react/toast';
@@ -12,6 +13,12 @@ export function AccountGate({ children }: { children: ReactNode }): ReactElement
   useEffect(() => {
     if (deletionFailed) showToast('Delete all did not finish. Try again from Settings.', 'error');
   }, [deletionFailed]);
+
+  const cache = useQueryClient();
+  const signedIn = state.step === 'ready';
+  useEffect(() => {
+    if (!signedIn) cache.clear();
+  }, [cache, signedIn]);
 
   if (state.step === 'starting') return null;
   if (state.step === 'deleting') return <DeletingScreen />;

@@ -36,10 +36,10 @@ export function ConsentScreen(): ReactElement {
       canContinue={consented && name.trim() !== ''}
       onContinue={(guardian) => flow.submitConsent(guardian)}
     >
-      <Text className="text-muted-foreground">
+      <Text className="text-ink-faint">
         Under 18, one of them must read this and fill in the form below it.
       </Text>
-      <Card tinted>
+      <Card>
         <Bullets points={CONSENT_SUMMARY} />
         <Button
           label="Read Parent Info"

@@ -15,7 +15,7 @@ export function TooYoungScreen({
     <Screen frame="bare" footer={<Button label="Close" variant="outline" onPress={() => flow.resume()} />}>
       <View className="grow justify-center gap-3">
         <Text variant="title">Not available under 13</Text>
-        <Text className="text-muted-foreground">
+        <Text className="text-ink-faint">
           This app is for athletes aged 13 and up. Your date of birth was not stored, and{' '}
           {route.params.accountDeleted
             ? 'the account that you just made has been deleted.'

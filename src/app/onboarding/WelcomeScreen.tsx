@@ -48,7 +48,7 @@ export function WelcomeScreen(): ReactElement {
         {PURPOSES.map(({ icon, text }) => (
           <View key={text} className="flex-row items-center gap-3">
             <Icon as={icon} />
-            <Text className="flex-1 text-muted-foreground">{text}</Text>
+            <Text className="flex-1 text-ink-faint">{text}</Text>
           </View>
         ))}
         <Text variant="help">For athletes aged 13 and up. New here? Sign in to create an account.</Text>

@@ -47,14 +47,14 @@ export function ConfirmDialog({
       <AlertDialog.Portal>
         <AboveScreens>
           <AlertDialog.Overlay className="absolute inset-0 web:fixed">
-            <FadingIn className="absolute inset-0 items-center justify-center bg-black/60 px-5 py-14">
-              <AlertDialog.Content className="max-h-full w-full max-w-sm rounded-xl border border-border bg-background">
+            <FadingIn className="absolute inset-0 items-center justify-center bg-black/70 px-5 py-14">
+              <AlertDialog.Content className="max-h-full w-full max-w-sm rounded-xl border border-line bg-panel">
                 <ScrollView contentContainerClassName="gap-2 p-5">
                   <AlertDialog.Title asChild>
                     <Text variant="heading">{title}</Text>
                   </AlertDialog.Title>
                   <AlertDialog.Description asChild>
-                    <Text className="text-muted-foreground">{message}</Text>
+                    <Text className="text-ink-soft">{message}</Text>
                   </AlertDialog.Description>
                   <View className="mt-3 gap-2">
                     <Button
@@ -64,7 +64,7 @@ export function ConfirmDialog({
                       onPress={onConfirm}
                     />
                     <AlertDialog.Cancel asChild disabled={busy}>
-                      <Button label={cancelLabel} variant="outline" />
+                      <Button label={cancelLabel} variant="secondary" />
                     </AlertDialog.Cancel>
                   </View>
                 </ScrollView>

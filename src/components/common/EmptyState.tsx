@@ -13,11 +13,9 @@ interface EmptyStateProps {
 /** Says why there is nothing to show, and what to do next. */
 export function EmptyState({ title, help, children }: EmptyStateProps): ReactElement {
   return (
-    <Card tinted className="gap-2 p-5">
+    <Card className="gap-2 p-5">
       <Text variant="heading">{title}</Text>
-      <Text className={cn('text-muted-foreground', Children.toArray(children).length > 0 && 'mb-2')}>
-        {help}
-      </Text>
+      <Text className={cn('text-ink-soft', Children.toArray(children).length > 0 && 'mb-2')}>{help}</Text>
       {children}
     </Card>
   );

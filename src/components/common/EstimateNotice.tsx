@@ -8,7 +8,7 @@ export function EstimateNotice(): ReactElement {
   return (
     <View className="flex-row gap-2">
       <View className="pt-0.5">
-        <Icon as={Info} size={16} tone="muted-foreground" />
+        <Icon as={Info} size={16} tone="ink-faint" />
       </View>
       <Text variant="help" className="flex-1">
         A video measurement is an estimate, not medical advice. Use it for training only.

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
-import { Text } from '../ui/text';
+import { FootBar } from './FootBar';
+import { PageTitle, type PageTitleProps } from './PageTitle';
 
 /** The edges that no header or tab bar already keeps clear. */
 const OPEN_EDGES = {
@@ -11,16 +12,11 @@ const OPEN_EDGES = {
   bare: ['top', 'bottom', 'left', 'right'],
 } satisfies Record<string, Edge[]>;
 
-/** The page margins, for a list that scrolls by itself: pass it as `contentContainerClassName`. */
-export const PAGE_CLASSES = 'w-full max-w-xl grow gap-4 self-center p-5';
+export const PAGE_CLASSES = 'w-full max-w-xl grow gap-4 self-center p-4';
 
-/** The margins of the buttons that stay at the bottom of a page. */
-export const FOOTER_CLASSES = 'w-full max-w-xl gap-2 self-center bg-background px-5 py-3';
-
-interface ScreenProps {
+interface ScreenProps extends Partial<PageTitleProps> {
   /** `tab` sits above the tab bar, `stack` under a header, and `bare` has neither. */
   frame?: keyof typeof OPEN_EDGES;
-  title?: string;
   /** False when the child is a list, which then brings its own margins. */
   scroll?: boolean;
   /** Stays at the bottom while the rest scrolls. */
@@ -34,9 +30,11 @@ export function Screen({
   scroll = true,
   footer,
   children,
+  ...beside
 }: ScreenProps): ReactElement {
+  const heading = title && <PageTitle title={title} {...beside} />;
   return (
-    <SafeAreaView edges={OPEN_EDGES[frame]} className="flex-1 bg-background">
+    <SafeAreaView edges={OPEN_EDGES[frame]} className="flex-1 bg-page">
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={48}
@@ -46,21 +44,17 @@ export function Screen({
           contentContainerStyle={{ flexGrow: 1 }}
         >
           <View className={PAGE_CLASSES}>
-            {title && <Text variant="title">{title}</Text>}
+            {heading}
             {children}
           </View>
         </KeyboardAwareScrollView>
       ) : (
         <>
-          {title && (
-            <Text variant="title" className="w-full max-w-xl self-center px-5 pt-5">
-              {title}
-            </Text>
-          )}
+          {heading && <View className="w-full max-w-xl self-center px-4 pt-4">{heading}</View>}
           {children}
         </>
       )}
-      {footer && <View className={FOOTER_CLASSES}>{footer}</View>}
+      {footer && <FootBar>{footer}</FootBar>}
     </SafeAreaView>
   );
 }

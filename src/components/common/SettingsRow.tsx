@@ -22,7 +22,7 @@ export function SettingsRow({ label, help, destructive, onPress, children }: Set
   const content = (
     <>
       <View className="grow basis-24">
-        <Text className={cn('font-medium', destructive && 'text-destructive')}>{label}</Text>
+        <Text className={cn('font-medium', destructive && 'text-danger')}>{label}</Text>
         {help && <Text variant="help">{help}</Text>}
       </View>
       {children}
@@ -33,7 +33,7 @@ export function SettingsRow({ label, help, destructive, onPress, children }: Set
       {onPress ? (
         <Pressable role="button" onPress={onPress} className={cn(ROW, 'active:opacity-60')}>
           {content}
-          <Icon as={ChevronRight} tone="muted-foreground" />
+          <Icon as={ChevronRight} tone="ink-faint" />
         </Pressable>
       ) : (
         <View className={ROW}>{content}</View>

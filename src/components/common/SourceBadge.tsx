@@ -1,13 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { Badge } from '../ui/badge';
+import { Pill } from '../ui/pill';
 
 /** Tells a result measured from video apart from a record that was typed in. */
 export function SourceBadge({ source }: { source: 'verified' | 'manual' }): ReactElement {
   return source === 'verified' ? (
-    <Badge label="Verified" variant="solid" icon={Check} />
+    <Pill label="Verified" variant="seal" icon={BadgeCheck} />
   ) : (
-    <Badge label="Logged" variant="outline" icon={Pencil} />
+    <Pill label="Logged" variant="outline" icon={Pencil} />
   );
 }

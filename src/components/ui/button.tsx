@@ -3,30 +3,30 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { cn } from '@/lib/cn';
-import { useThemeColors, type ColorName } from '@/lib/react/theme';
+import { COLORS, type ColorName } from '@/lib/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 
-const buttonStyle = cva('min-h-12 flex-row items-center justify-center gap-2 rounded-lg px-4 py-2', {
+const buttonStyle = cva('min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2', {
   variants: {
     variant: {
-      primary: 'bg-primary active:opacity-80',
-      secondary: 'bg-muted active:opacity-70',
-      outline: 'border border-border bg-background active:bg-muted',
-      ghost: 'active:bg-muted',
-      destructive: 'bg-destructive active:opacity-80',
-      destructiveOutline: 'border border-border bg-background active:bg-muted',
+      primary: 'min-h-[52px] bg-lime active:opacity-80',
+      secondary: 'bg-control active:opacity-70',
+      outline: 'border border-line bg-panel active:bg-control',
+      ghost: 'active:bg-control',
+      destructive: 'bg-danger active:opacity-80',
+      destructiveOutline: 'border border-line bg-panel active:bg-control',
     },
   },
 });
 
 const CONTENT_TONES = {
-  primary: 'primary-foreground',
-  secondary: 'foreground',
-  outline: 'foreground',
-  ghost: 'foreground',
-  destructive: 'destructive-foreground',
-  destructiveOutline: 'destructive',
+  primary: 'on-lime',
+  secondary: 'ink',
+  outline: 'ink',
+  ghost: 'ink',
+  destructive: 'on-danger',
+  destructiveOutline: 'danger',
 } satisfies Record<string, ColorName>;
 
 export interface ButtonProps extends Omit<ComponentProps<typeof Pressable>, 'children'> {
@@ -50,7 +50,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const tone = CONTENT_TONES[variant];
-  const color = useThemeColors()[tone];
+  const color = COLORS[tone];
   return (
     <Pressable
       role="button"
@@ -62,7 +62,7 @@ export function Button({
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon as={icon} tone={tone} />}
       {!iconOnly && (
-        <Text className="shrink text-center font-medium" style={{ color }}>
+        <Text className="shrink text-center font-semibold" style={{ color }}>
           {label}
         </Text>
       )}

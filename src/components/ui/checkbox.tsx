@@ -18,10 +18,10 @@ export function Checkbox({ label, ...props }: ToggleProps): ReactElement {
       <View
         className={cn(
           'h-6 w-6 items-center justify-center rounded-md border',
-          props.checked ? 'border-primary bg-primary' : 'border-input',
+          props.checked ? 'border-lime bg-lime' : 'border-edge',
         )}
       >
-        {props.checked && <Icon as={Check} size={16} tone="primary-foreground" />}
+        {props.checked && <Icon as={Check} size={16} tone="on-lime" />}
       </View>
       <Text className="flex-1 text-left">{label}</Text>
     </CheckboxPrimitive.Root>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useThemeColors, type ColorName } from '@/lib/react/theme';
+import { COLORS, type ColorName } from '@/lib/theme';
 
 interface IconProps {
   /** Import it from `lucide-react-native/icons/NAME`: the package's index would bundle every icon. */
@@ -10,6 +10,6 @@ interface IconProps {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ as: Glyph, tone = 'foreground', size = 20 }: IconProps): ReactElement {
-  return <Glyph aria-hidden color={useThemeColors()[tone]} size={size} />;
+export function Icon({ as: Glyph, tone = 'ink', size = 20 }: IconProps): ReactElement {
+  return <Glyph aria-hidden color={COLORS[tone]} size={size} />;
 }

@@ -16,6 +16,12 @@ interface SegmentsProps<Value> extends ChoiceProps<Value> {
   role?: 'tab' | 'radio';
 }
 
+/** A value that will be saved is marked more plainly than the view that happens to be open. */
+const CHOSEN_LOOKS = {
+  tab: { surface: 'border-control bg-control', text: 'text-ink' },
+  radio: { surface: 'border-lime bg-lime-wash', text: 'text-lime' },
+};
+
 /** A few choices side by side. They wrap under large text. */
 export function Segments<Value extends string | number>({
   label,
@@ -28,7 +34,7 @@ export function Segments<Value extends string | number>({
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className="flex-row flex-wrap rounded-lg bg-muted p-0.5"
+      className="flex-row flex-wrap rounded-xl border border-line bg-panel p-[3px]"
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -39,11 +45,14 @@ export function Segments<Value extends string | number>({
             {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
             className={cn(
-              'min-h-11 min-w-11 grow items-center justify-center rounded-md border px-3 active:opacity-70',
-              chosen ? 'border-input bg-background' : 'border-transparent',
+              'min-h-11 min-w-11 grow items-center justify-center rounded-[10px] border px-3 active:opacity-70',
+              chosen ? CHOSEN_LOOKS[role].surface : 'border-transparent',
             )}
           >
-            <Text variant="label" className={chosen ? 'text-foreground' : 'text-muted-foreground'}>
+            <Text
+              variant="label"
+              className={chosen ? cn('font-semibold', CHOSEN_LOOKS[role].text) : 'text-ink-faint'}
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { FONTS, useThemeColors } from '@/lib/react/theme';
+import { COLORS, FONTS } from '@/lib/theme';
 import type { ChoiceProps } from './segments';
 
 /** The platform's own picker: a wheel on iOS, a menu on Android and web. */
@@ -11,17 +11,16 @@ export function Select<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
-  const colors = useThemeColors();
-  const type = { color: colors.foreground, fontFamily: FONTS.normal, fontSize: 16 };
-  const menu = { ...type, minHeight: 48, backgroundColor: colors.background };
+  const type = { color: COLORS.ink, fontFamily: FONTS.normal, fontSize: 16 };
+  const menu = { ...type, minHeight: 48, backgroundColor: COLORS.panel };
   return (
-    <View className="overflow-hidden rounded-lg border border-input web:px-2">
+    <View className="overflow-hidden rounded-lg border border-edge bg-panel web:px-2">
       <Picker<Value>
         accessibilityLabel={label}
         selectedValue={value}
         onValueChange={(chosen) => onChange(chosen)}
         mode="dropdown"
-        dropdownIconColor={colors.foreground}
+        dropdownIconColor={COLORS.ink}
         style={Platform.OS === 'ios' ? undefined : menu}
         itemStyle={{ ...type, height: 120 }}
       >

@@ -20,13 +20,10 @@ export function Switch({ label, ...props }: ToggleProps): ReactElement {
       {...props}
     >
       <View
-        className={cn(
-          'w-14 rounded-full p-1',
-          props.checked ? 'items-end bg-primary' : 'items-start bg-input',
-        )}
+        className={cn('w-14 rounded-full p-1', props.checked ? 'items-end bg-lime' : 'items-start bg-edge')}
       >
         <Animated.View layout={LinearTransition.duration(150)}>
-          <View className="h-6 w-6 rounded-full bg-background" />
+          <View className={cn('h-6 w-6 rounded-full', props.checked ? 'bg-on-lime' : 'bg-ink')} />
         </Animated.View>
       </View>
     </SwitchPrimitive.Root>

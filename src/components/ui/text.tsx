@@ -3,17 +3,22 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import { cn } from '@/lib/cn';
 
-const textStyle = cva('font-normal text-foreground', {
+const textStyle = cva('font-normal text-ink', {
   variants: {
     variant: {
-      title: 'font-semibold text-3xl tracking-tight',
-      heading: 'font-semibold text-xl tracking-tight',
-      body: 'text-base',
+      title: 'font-extrabold text-[28px] leading-[34px] tracking-[-0.6px]',
+      heading: 'font-semibold text-lg leading-6 tracking-[-0.2px]',
+      plain: 'text-base',
       strong: 'font-semibold text-base',
       label: 'font-medium text-sm',
-      help: 'text-sm text-muted-foreground',
-      error: 'text-sm text-destructive',
-      value: 'font-semibold text-3xl tracking-tight',
+      help: 'text-sm text-ink-faint',
+      error: 'text-sm text-danger',
+      /** Names a figure or a section. */
+      overline: 'font-mono text-[11px] uppercase leading-4 tracking-[1.1px] text-ink-faint',
+      /** A number in a row, a table or a tile. */
+      figure: 'font-mono text-base',
+      /** The one number that a screen or a card is about. */
+      value: 'font-extrabold text-[32px] leading-[38px] tracking-[-0.8px]',
     },
   },
 });
@@ -28,10 +33,10 @@ const VARIANT_PROPS: Partial<Record<Variant, TextProps & { 'aria-level'?: number
   title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: LARGE_TYPE_GROWTH },
   heading: { role: 'heading', 'aria-level': 2 },
   error: { role: 'alert' },
-  value: { style: { fontVariant: ['tabular-nums'] }, maxFontSizeMultiplier: LARGE_TYPE_GROWTH },
+  value: { maxFontSizeMultiplier: LARGE_TYPE_GROWTH },
 };
 
-export function Text({ variant = 'body', className, ...props }: TextProps): ReactElement {
+export function Text({ variant = 'plain', className, ...props }: TextProps): ReactElement {
   return (
     <NativeText className={cn(textStyle({ variant }), className)} {...VARIANT_PROPS[variant]} {...props} />
   );

@@ -1,11 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { toast } from 'sonner-native';
 
 export function hideToast(): void {
-  Toast.hide();
+  toast.dismiss();
 }
 
 export function showToast(message: string, type: 'info' | 'error' = 'info'): void {
-  Toast.show({ type, text1: message });
+  toast[type](message);
   AccessibilityInfo.announceForAccessibility(message);
 }

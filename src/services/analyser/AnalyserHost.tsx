@@ -1,7 +1,7 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { type SlottedPage, webViewSlot } from './webViewSlot';
+import { type SlottedPage, useOpenPages } from './webViewSlot';
 
 function AnalysisWebView({ source, onMessage, attach }: Omit<SlottedPage, 'id'>): ReactElement {
   const ownUrl = 'uri' in source ? source.uri : source.baseUrl;
@@ -27,7 +27,7 @@ function AnalysisWebView({ source, onMessage, attach }: Omit<SlottedPage, 'id'>)
 
 /** Mount once. It holds a WebView while an analysis runs: attached and 1×1, or the system would pause it. */
 export function AnalyserHost(): ReactElement {
-  const pages = useSyncExternalStore(webViewSlot.subscribe, webViewSlot.pages);
+  const pages = useOpenPages();
   return (
     <>
       {pages.map(({ id, ...page }) => (

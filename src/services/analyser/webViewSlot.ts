@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import type { PageMessage } from '@/analysis/protocol';
 import type { OpenPage } from './pageHost';
 
@@ -11,23 +12,9 @@ export interface SlottedPage {
   attach: (view: { postMessage(text: string): void } | null) => void;
 }
 
-let pages: SlottedPage[] = [];
+/** The open pages, which `AnalyserHost` renders. */
+export const useOpenPages = create<SlottedPage[]>(() => []);
 let nextId = 0;
-const listeners = new Set<() => void>();
-
-function publish(next: SlottedPage[]): void {
-  pages = next;
-  for (const listener of listeners) listener();
-}
-
-/** The open pages, as a store that `AnalyserHost` renders. */
-export const webViewSlot = {
-  pages: (): SlottedPage[] => pages,
-  subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
-};
 
 /** Mounts a fresh WebView. Closing unmounts it, which frees the decoder and every frame. */
 export function openWebView(source: PageSource, onMessage: SlottedPage['onMessage']): OpenPage {
@@ -40,9 +27,9 @@ export function openWebView(source: PageSource, onMessage: SlottedPage['onMessag
       view = attached;
     },
   };
-  publish([...pages, page]);
+  useOpenPages.setState((pages) => [...pages, page], true);
   return {
     send: (message) => view?.postMessage(JSON.stringify(message)),
-    close: () => publish(pages.filter((other) => other !== page)),
+    close: () => useOpenPages.setState((pages) => pages.filter((other) => other !== page), true),
   };
 }

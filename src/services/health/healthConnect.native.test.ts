@@ -1,4 +1,5 @@
-import { DateTime, Settings } from 'luxon';
+import { parseISO } from 'date-fns/parseISO';
+import { travelTo } from '../../../tests/support/timeZone';
 import { healthStore } from './store.android';
 
 // The library's own JavaScript runs. Its native module is replaced with replies as its Kotlin builds them.
@@ -24,7 +25,7 @@ const read = (recordType) => ({ accessType: 'read', recordType });
 const ALL = ['SleepSession', 'Steps', 'ActiveCaloriesBurned'].map(read);
 
 // Instant.toString() is UTC, with no fraction for a whole second.
-const instant = (local) => DateTime.fromISO(`2024-03-${local}`).toUTC().toISO({ suppressMilliseconds: true });
+const instant = (local) => parseISO(`2024-03-${local}`).toISOString().replace('.000', '');
 const stage = (from, to, stage) => ({ startTime: instant(from), endTime: instant(to), stage });
 const session = (from, to, stages = []) => ({
   startTime: instant(from),
@@ -43,8 +44,8 @@ const day = (date, result) => ({
 
 beforeEach(() => {
   jest.resetAllMocks();
-  Settings.defaultZone = 'America/New_York';
-  Settings.now = () => Date.parse('2024-03-14T16:00:00Z');
+  travelTo('America/New_York');
+  jest.useFakeTimers({ now: Date.parse('2024-03-14T16:00:00Z') });
   mockNative.getGrantedPermissions.mockImplementation(async () => {
     if (mockNative.initialize.mock.calls.length === 0) throw new Error('CLIENT_NOT_INITIALIZED');
     return ALL;
@@ -52,6 +53,7 @@ beforeEach(() => {
   mockNative.readRecords.mockResolvedValue({ records: [], pageToken: null });
   mockNative.aggregateGroupByPeriod.mockResolvedValue([]);
 });
+afterAll(() => travelTo());
 
 test.each([
   [1, false],

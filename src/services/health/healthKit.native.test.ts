@@ -1,5 +1,6 @@
 import * as library from '@kingstinct/react-native-healthkit';
-import { DateTime, Settings } from 'luxon';
+import { parseISO } from 'date-fns/parseISO';
+import { travelTo } from '../../../tests/support/timeZone';
 import { healthStore } from './store.ios';
 
 // The enums are the library's own. The calls are replaced with replies as its Swift builds them.
@@ -17,7 +18,7 @@ const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
 const STEPS = 'HKQuantityTypeIdentifierStepCount';
 const ENERGY = 'HKQuantityTypeIdentifierActiveEnergyBurned';
 
-const at = (local) => DateTime.fromISO(`2024-03-${local}`).toJSDate();
+const at = (local) => parseISO(`2024-03-${local}`);
 const sample = (from, to, value) => ({
   categoryType: SLEEP,
   uuid: from,
@@ -35,12 +36,13 @@ const day = (date, sumQuantity?) => ({
 
 beforeEach(() => {
   jest.resetAllMocks();
-  Settings.defaultZone = 'Asia/Tokyo';
-  Settings.now = () => Date.parse('2024-03-14T03:00:00Z');
+  travelTo('Asia/Tokyo');
+  jest.useFakeTimers({ now: Date.parse('2024-03-14T03:00:00Z') });
   healthKit.getRequestStatusForAuthorization.mockResolvedValue(2);
   healthKit.queryCategorySamples.mockResolvedValue([]);
   healthKit.queryStatisticsCollectionForQuantity.mockResolvedValue([]);
 });
+afterAll(() => travelTo());
 
 test('it asks to read three types, and to share none', async () => {
   await healthStore.requestAccess();

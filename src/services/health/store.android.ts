@@ -1,5 +1,4 @@
 import { openSettings, sendIntent } from 'expo-linking';
-import { Interval } from 'luxon';
 import { Platform } from 'react-native';
 import {
   aggregateGroupByPeriod,
@@ -15,6 +14,7 @@ import {
 } from 'react-native-health-connect';
 import { dayOf } from '@/lib/calendar';
 import { readingSpan, sleepByWakingDay, type DailyTotals, type HealthDays } from '@/lib/healthDays';
+import { periodBetween, without, type Period } from '@/lib/periods';
 import type { HealthReading, HealthStore } from './types';
 
 const RECORD_TYPES = ['SleepSession', 'Steps', 'ActiveCaloriesBurned'] as const;
@@ -35,22 +35,20 @@ function between(start: Date, end: Date): Times & { operator: 'between' } {
   return { operator: 'between', startTime: start.toISOString(), endTime: end.toISOString() };
 }
 
-function intervalOf({ startTime, endTime }: Times): Interval {
-  return Interval.fromDateTimes(new Date(startTime), new Date(endTime));
+function periodOf({ startTime, endTime }: Times): Period {
+  return periodBetween(startTime, endTime);
 }
 
 /** A session with no sleep stages counts whole, less any time that it marks as awake. */
-function timeAsleep(session: RecordResult<'SleepSession'>): Interval[] {
+function timeAsleep(session: RecordResult<'SleepSession'>): Period[] {
   const stages = session.stages?.filter(({ stage }) => stage !== Stage.UNKNOWN) ?? [];
   const asleep = stages.filter(({ stage }) => ASLEEP.includes(stage));
-  return asleep.length > 0
-    ? asleep.map(intervalOf)
-    : intervalOf(session).difference(...stages.map(intervalOf));
+  return asleep.length > 0 ? asleep.map(periodOf) : without(periodOf(session), stages.map(periodOf));
 }
 
 async function readSleep(firstDay: string): Promise<DailyTotals> {
   const { sleepStart, end } = readingSpan(firstDay);
-  const asleep: Interval[] = [];
+  const asleep: Period[] = [];
   let pageToken: string | undefined;
   do {
     const page = await readRecords('SleepSession', { timeRangeFilter: between(sleepStart, end), pageToken });

@@ -8,8 +8,9 @@ import {
   requestAuthorization,
 } from '@kingstinct/react-native-healthkit';
 import { openSettings } from 'expo-linking';
-import { DateTime, Interval } from 'luxon';
+import { dayAt } from '@/lib/calendar';
 import { measuresWithData, readingSpan, sleepByWakingDay, type DailyTotals } from '@/lib/healthDays';
+import { periodBetween } from '@/lib/periods';
 import type { HealthReading, HealthStore } from './types';
 
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
@@ -28,7 +29,7 @@ async function readSleep(firstDay: string): Promise<DailyTotals> {
   });
   const asleep = samples.filter((sample) => ASLEEP.includes(sample.value));
   return sleepByWakingDay(
-    asleep.map((sample) => Interval.fromDateTimes(sample.startDate, sample.endDate)),
+    asleep.map((sample) => periodBetween(sample.startDate, sample.endDate)),
     firstDay,
   );
 }
@@ -50,7 +51,7 @@ async function readTotals(
   );
   return Object.fromEntries(
     days.flatMap(({ startDate, sumQuantity }) =>
-      startDate && sumQuantity ? [[DateTime.fromJSDate(startDate).toISODate(), sumQuantity.quantity]] : [],
+      startDate && sumQuantity ? [[dayAt(startDate), sumQuantity.quantity]] : [],
     ),
   );
 }

@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { DateTime } from 'luxon';
+import { bornAgo } from '../../support/birthDate';
 import { button, dialogButton, openTab, setStandIn } from './app';
 
 export const homeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
 
 export function bornYearsAgo(years: number): string {
-  return DateTime.now().minus({ years, days: 7 }).toISODate();
+  return bornAgo(years);
 }
 
 export async function enterBirthDate(page: Page, birthDate: string) {

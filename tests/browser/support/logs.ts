@@ -2,11 +2,11 @@ import type { Locator, Page } from '@playwright/test';
 import { sql } from 'drizzle-orm';
 import { SQLiteAsyncDialect, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
-import { DateTime } from 'luxon';
+import { daysAfter, today } from '@/lib/calendar';
 import { button, openTab } from './app';
 import { runSql } from './results';
 
-export const daysAgo = (days: number) => DateTime.now().minus({ days }).toISODate();
+export const daysAgo = (days: number) => daysAfter(today(), -days);
 
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).and(page.locator('input, textarea, select'));

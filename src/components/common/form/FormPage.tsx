@@ -3,7 +3,8 @@ import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FOOTER_CLASSES, PAGE_CLASSES, Screen } from '../Screen';
+import { FootBar } from '../FootBar';
+import { PAGE_CLASSES, Screen } from '../Screen';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Text } from '../../ui/text';
 
@@ -39,13 +40,10 @@ export function FormPage<Values extends FieldValues, Output>({
           <View className={PAGE_CLASSES}>{children}</View>
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>
-          <View
-            className={FOOTER_CLASSES}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
+          <FootBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {problem && <Text variant="error">{problem}</Text>}
             <Button {...submit} />
-          </View>
+          </FootBar>
         </KeyboardStickyView>
       </Screen>
     </FormProvider>

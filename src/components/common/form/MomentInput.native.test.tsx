@@ -1,7 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { DateTime, Settings } from 'luxon';
 import { Platform } from 'react-native';
+import { dayAt, today } from '@/lib/calendar';
+import { speak } from '../../../../tests/support/locale';
+import { travelTo } from '../../../../tests/support/timeZone';
 import { MomentInput } from './MomentInput';
 
 /** Presses the field, and returns what the platform's picker was given. */
@@ -14,10 +16,11 @@ function openPicker(props) {
     : screen.UNSAFE_getByType(DateTimePicker).props;
 }
 
-beforeEach(() => {
-  Settings.defaultZone = 'America/Los_Angeles';
-  Settings.defaultLocale = 'ar-EG';
+beforeAll(() => {
+  travelTo('America/Los_Angeles');
+  speak('ar-EG');
 });
+afterAll(() => travelTo());
 
 test.each([
   ['date', '2024-05-09'],
@@ -31,7 +34,7 @@ test.each([
 test('a date picker opens on its value, and stops at today', () => {
   const picker = openPicker({ mode: 'date', value: '2024-05-09', onChange: jest.fn() });
   expect(picker.value).toEqual(new Date('2024-05-09T07:00:00Z'));
-  expect(DateTime.fromJSDate(picker.maximumDate).toISODate()).toBe(DateTime.now().toISODate());
+  expect(dayAt(picker.maximumDate)).toBe(today());
 });
 
 test('opening a blank field fills it on iOS, whose wheels have no OK button, and not on Android', () => {

@@ -1,19 +1,26 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { endOfToday } from 'date-fns/endOfToday';
+import { formatISO } from 'date-fns/formatISO';
+import { intlFormat } from 'date-fns/intlFormat';
+import { parseISO } from 'date-fns/parseISO';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
-import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { cn } from '@/lib/cn';
 import { clockOf, dayOf, EARLIEST_DAY } from '@/lib/calendar';
+import { CLOCK_PARTS, DATE_PARTS } from '@/lib/formatMoment';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import type { MomentInputProps } from './momentInputProps';
 
 const MODES = {
-  date: { icon: CalendarDays, prompt: 'Choose a date', held: dayOf, shown: DateTime.DATE_MED },
-  time: { icon: Clock, prompt: 'Choose a time', held: clockOf, shown: DateTime.TIME_SIMPLE },
+  date: { icon: CalendarDays, prompt: 'Choose a date', held: dayOf, shown: DATE_PARTS },
+  time: { icon: Clock, prompt: 'Choose a time', held: clockOf, shown: CLOCK_PARTS },
 };
+
+/** A time is shown on a day with no clock change, which could skip it. */
+const STEADY_DAY = '2025-01-15';
 
 /** Opens the platform's picker: a dialog on Android, and wheels under the button on iOS. */
 export function MomentInput({
@@ -27,17 +34,17 @@ export function MomentInput({
   const [wheelsOpen, setWheelsOpen] = useState(false);
   const { icon, prompt, held, shown } = MODES[mode];
   const start = value || startAt;
-  const moment = start ? DateTime.fromISO(start) : DateTime.now();
-  const text = value ? moment.toLocaleString(shown) : prompt;
+  const moment = start ? parseISO(mode === 'date' ? start : `${STEADY_DAY}T${start}`) : new Date();
+  const text = value ? intlFormat(moment, shown) : prompt;
 
-  const choose = (chosen: Date): void => onChange(held(DateTime.fromJSDate(chosen).toISO() ?? ''));
+  const choose = (chosen: Date): void => onChange(held(formatISO(chosen)));
   const picker = {
     mode,
-    value: moment.toJSDate(),
+    value: moment,
     onValueChange: (_event: unknown, chosen: Date) => choose(chosen),
     ...(mode === 'date' && {
-      minimumDate: DateTime.fromISO(EARLIEST_DAY).toJSDate(),
-      maximumDate: DateTime.now().endOf('day').toJSDate(),
+      minimumDate: parseISO(EARLIEST_DAY),
+      maximumDate: endOfToday(),
     }),
   };
   const open = (): void => {
@@ -55,12 +62,12 @@ export function MomentInput({
         aria-label={`${label}: ${text}`}
         onPress={open}
         className={cn(
-          'min-h-12 flex-row items-center gap-2 rounded-lg border px-3 py-2 active:bg-muted',
-          invalid ? 'border-destructive' : 'border-input',
+          'min-h-12 flex-row items-center gap-2 rounded-lg border bg-panel px-3 py-2 active:bg-control',
+          invalid ? 'border-danger' : 'border-edge',
         )}
       >
-        <Text className={cn('flex-1', !value && 'text-muted-foreground')}>{text}</Text>
-        <Icon as={icon} tone="muted-foreground" />
+        <Text className={cn('flex-1', !value && 'text-ink-faint')}>{text}</Text>
+        <Icon as={icon} tone="ink-faint" />
       </Pressable>
       {wheelsOpen && <DateTimePicker display="spinner" {...picker} />}
     </>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import { cn } from '@/lib/cn';
 import { today } from '@/lib/calendar';
 import type { MomentInputProps } from './momentInputProps';
@@ -14,10 +13,9 @@ export function MomentInput({ mode, label, value, invalid, onChange }: MomentInp
       value={value}
       max={mode === 'date' ? today() : undefined}
       onChange={(event) => onChange(event.target.value)}
-      style={{ colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light' }}
       className={cn(
-        'min-h-12 w-full min-w-0 rounded-lg border border-solid bg-background px-3 py-2 font-normal text-[16px] text-foreground',
-        invalid ? 'border-destructive' : 'border-input',
+        'min-h-12 w-full min-w-0 rounded-lg border border-solid bg-panel px-3 py-2 font-normal text-[16px] text-ink',
+        invalid ? 'border-danger' : 'border-edge',
       )}
     />
   );

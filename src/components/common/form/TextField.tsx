@@ -24,7 +24,7 @@ export function TextField({ name, label, help, ...input }: FieldProps & TextInpu
   );
 }
 
-/** Holds the text as it was typed. `parseDecimal` or `parseCount` reads it. */
+/** Holds the text as it was typed. `parseAmount` or `parseCount` reads it. */
 export function NumberField({ decimal, ...props }: FieldProps & { decimal?: boolean }): ReactElement {
   return <TextField inputMode={decimal ? 'decimal' : 'numeric'} autoComplete="off" {...props} />;
 }

@@ -54,9 +54,9 @@ export function SignUpStep<Values extends FieldValues, Answer>({
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percentDone}
-          className="h-1 flex-1 rounded-full bg-muted"
+          className="h-1 flex-1 rounded-full bg-control"
         >
-          <View className="h-1 rounded-full bg-primary" style={{ width: `${percentDone}%` }} />
+          <View className="h-1 rounded-full bg-lime" style={{ width: `${percentDone}%` }} />
         </View>
       </View>
       <FadingIn className="gap-4">

@@ -1,11 +1,11 @@
-import { DateTime, Settings } from 'luxon';
+import { bornAgo as born } from '../../../../tests/support/birthDate';
+import { travelTo } from '../../../../tests/support/timeZone';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { ServerRefusal } from '@/lib/accountSchemas';
 import { AccountPhone } from '../../../../tests/support/accountPhone';
 
 vi.mock('@react-native-async-storage/async-storage', () => ({ default: {} }));
 
-const born = (years: number) => DateTime.now().minus({ years, days: 7 }).toISODate();
 const guardian = {
   guardianName: 'Test Guardian',
   relationship: 'parent',
@@ -38,7 +38,7 @@ async function sharedPhone() {
 
 afterEach(() => {
   vi.useRealTimers();
-  Settings.defaultZone = 'system';
+  travelTo();
 });
 
 describe('sign-up', () => {
@@ -50,7 +50,7 @@ describe('sign-up', () => {
     ['America/Los_Angeles', '2027-06-15T06:59:59Z'],
     ['Pacific/Pago_Pago', '2027-06-15T10:59:59Z'],
   ])('turns 13 and 18 at midnight in %s', async (zone, lastMoment) => {
-    Settings.defaultZone = zone;
+    travelTo(zone);
     const stepFor = async (birthDate: string, laterMs: number) => {
       vi.setSystemTime(Date.parse(lastMoment) + laterMs);
       const phone = await newPhone();

@@ -18,8 +18,8 @@ import { useKeptClip } from '../hooks/useKeptClip';
 
 function NoClip({ message }: { message: string }): ReactElement {
   return (
-    <Card tinted className="flex-row items-center">
-      <Icon as={VideoOff} tone="muted-foreground" />
+    <Card className="flex-row items-center">
+      <Icon as={VideoOff} tone="ink-faint" />
       <Text variant="help" className="flex-1">
         {message}
       </Text>

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useUser } from '@/features/account/hooks/AccountContext';
 import { useClips } from '../hooks/ClipsContext';
-import { useLiveQuery } from '@/db/DatabaseContext';
+import { useKeptTotal } from '../hooks/useKeptTotal';
 import { formatBytes } from '@/lib/formatBytes';
 import { pluralise } from '@/lib/pluralise';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
@@ -14,12 +13,8 @@ export function KeptClipsRow(): ReactElement {
   const clips = useClips();
   const [asking, setAsking] = useState(false);
   const userId = useUser().id;
-  // Files can change without a write to the database, so coming back to the screen reads them again.
-  const total = useLiveQuery(
-    (_db, id, _focused) => clips.keptTotal(id).catch(() => null),
-    userId,
-    useIsFocused(),
-  );
+  const reading = useKeptTotal();
+  const total = reading.isError ? null : reading.data;
 
   const deleteClips = (): void => {
     setAsking(false);

@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { Database } from '@/db/database';
 import {
   forgetClips,
@@ -5,7 +6,6 @@ import {
   removeResult,
   type ResultScope,
 } from '../repositories/drillResultWrites';
-import type { Observable } from '@/lib/observable';
 import type { ClipFileSystem } from '@/services/clips/fileSystem';
 import { HeldClip, type StoreParts } from './heldClip';
 import { Ledger } from './ledger';
@@ -21,7 +21,7 @@ export interface KeptTotal {
  * row stops naming it, and a sweep removes all that is left. So a crash and a normal exit end the same way.
  */
 export class ClipStore {
-  readonly isStuck: Observable<boolean>;
+  readonly isStuck: Omit<StoreApi<boolean>, 'setState'>;
   private readonly parts: StoreParts;
 
   constructor(db: Database, files: ClipFileSystem) {

@@ -85,7 +85,7 @@ test('a launch empties the libraries’ caches, and excludes the database, befor
     return openTestDatabase();
   });
   expect(files()).toEqual([`${CACHE}/model.tflite`]);
-  expect(clips.isStuck.get()).toBe(false);
+  expect(clips.isStuck.getState()).toBe(false);
   expect(await clips.freeBytes()).toBe(5e9);
 });
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
 import { scrubDeletedRows, type Database } from '@/db/database';
 import { keptClipNames } from '../repositories/drillResultWrites';
-import { createObservable } from '@/lib/observable';
 import { SCRATCH_FOLDERS, type ClipFile, type ClipFileSystem } from '@/services/clips/fileSystem';
 import type { Ledger } from './ledger';
 import { sweepFolder } from './sweepFolder';
@@ -16,7 +16,7 @@ export type Cleanup = 'deleted' | 'stuck' | 'deferred';
 /** Makes the folders match the rule: a file stays only if a screen holds it or a saved result names it. */
 export class Sweeper {
   /** True from a failed delete until a sweep proves it gone. */
-  readonly isStuck = createObservable(false);
+  readonly isStuck = createStore<boolean>(() => false);
   private readonly turns = new Mutex();
 
   constructor(
@@ -34,7 +34,7 @@ export class Sweeper {
   sweep(): Promise<Cleanup> {
     return this.turns.runExclusive(async () => {
       const cleanup = await this.sweepEveryFolder();
-      if (cleanup !== 'deferred') this.isStuck.set(cleanup === 'stuck');
+      if (cleanup !== 'deferred') this.isStuck.setState(cleanup === 'stuck');
       return cleanup;
     });
   }

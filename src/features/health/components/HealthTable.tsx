@@ -1,4 +1,3 @@
-import { Duration } from 'luxon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/lib/cn';
@@ -18,7 +17,8 @@ interface Column {
 }
 
 const count = (total: number): string => Math.round(total).toLocaleString();
-const hours = (minutes: number): string => Duration.fromObject({ minutes }).toFormat("h'h 'mm'm'");
+const hours = (minutes: number): string =>
+  `${Math.floor(minutes / 60)}h ${String(minutes % 60).padStart(2, '0')}m`;
 
 const COLUMNS: Column[] = [
   { measure: 'loggedMin', title: 'Logged sleep', width: 1.3, shown: hours, spoken: formatMinutes },
@@ -43,10 +43,7 @@ function Row({ cells, widths, head, label }: RowProps): ReactElement {
       role="row"
       accessible={!head}
       aria-label={label}
-      className={cn(
-        'min-h-11 flex-row items-center gap-1 py-2',
-        head ? 'items-end' : 'border-t border-border',
-      )}
+      className={cn('min-h-11 flex-row items-center gap-1 py-2', head ? 'items-end' : 'border-t border-line')}
     >
       {cells.map((cell, index) => (
         <Text

@@ -1,13 +1,14 @@
 import fc from 'fast-check';
-import { DateTime, Interval } from 'luxon';
+import { periodBetween } from '@/lib/periods';
 import { afterEach, expect, test, vi } from 'vitest';
-import { inZone, sleep } from '../../../../tests/support/logEntries';
+import { sleep } from '../../../../tests/support/logEntries';
+import { inZone } from '../../../../tests/support/timeZone';
 import { firstShownDay, readingSpan, shownDays, sleepByWakingDay } from '@/lib/healthDays';
 import { loggedSleepByDay } from './loggedSleep';
 
 afterEach(() => vi.useRealTimers());
 
-const asleep = (...spans) => spans.map((span) => Interval.fromISO(span));
+const asleep = (...spans) => spans.map((span) => periodBetween(...span.split('/')));
 
 test('the tab shows 14 local days, and reads between local midnights across a clock change', () => {
   vi.setSystemTime('2024-03-15T02:00:00Z');
@@ -34,15 +35,16 @@ test('a night broken before midnight counts whole on the day of waking, and a na
 });
 
 test('however sources overlap or are ordered, each minute asleep counts once', () => {
-  const origin = DateTime.fromISO('2024-05-09');
+  const origin = Date.parse('2024-05-09T00:00');
   fc.assert(
     fc.property(fc.array(fc.tuple(fc.nat(4000), fc.nat(500))), (spans) => {
       const minutes = new Set(
         spans.flatMap(([start, length]) => Array.from({ length }, (_, i) => start + i)),
       );
-      const stretches = spans.map(([start, length]) =>
-        Interval.after(origin.plus({ minutes: start }), { minutes: length }),
-      );
+      const stretches = spans.map(([start, length]) => ({
+        start: origin + start * 60_000,
+        end: origin + (start + length) * 60_000,
+      }));
       const totals = Object.values(sleepByWakingDay(stretches, '2024-05-09'));
       expect(totals.reduce((sum, total) => sum + total, 0)).toBe(minutes.size);
       expect(totals).not.toContain(0);

@@ -1,8 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { useUser } from '@/features/account/hooks/AccountContext';
-import { useDatabase } from '@/db/DatabaseContext';
-import { showToast } from '@/lib/react/toast';
+import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { useRemoveEntry } from '../hooks/useEntries';
 import type { LogKind, StoredEntry } from './logKind';
 
 interface DeleteEntryDialogProps<Row extends StoredEntry, Entry> {
@@ -18,26 +16,15 @@ export function DeleteEntryDialog<Row extends StoredEntry, Entry>({
   onCancel,
   onDeleted,
 }: DeleteEntryDialogProps<Row, Entry>): ReactElement {
-  const db = useDatabase();
-  const userId = useUser().id;
-  const [busy, setBusy] = useState(false);
-
-  const remove = (): void => {
-    setBusy(true);
-    kind.queries.remove(db, userId, id).then(onDeleted, () => {
-      showToast(`The ${kind.noun} could not be deleted. Try again.`, 'error');
-      onCancel();
-    });
-  };
-
+  const removal = useRemoveEntry(kind);
   return (
     <ConfirmDialog
       open
       title={`Delete this ${kind.noun}?`}
       message={[kind.alsoDeleted, 'This cannot be undone.'].filter(Boolean).join(' ')}
       confirmLabel="Delete"
-      busy={busy}
-      onConfirm={remove}
+      busy={!removal.isIdle}
+      onConfirm={() => removal.mutateAsync(id).then(onDeleted, onCancel)}
       onCancel={onCancel}
     />
   );

@@ -10,12 +10,12 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import { z } from 'zod';
-import { useUser } from '@/features/account/hooks/AccountContext';
-import { useDatabase, useLiveQuery } from '@/db/DatabaseContext';
 import { FormPage } from '@/components/common/form/FormPage';
+import { WhenRead } from '@/components/common/WhenRead';
 import { Button } from '@/components/ui/button';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import type { LogKind, StoredEntry } from './logKind';
+import { useEntry, useSaveEntry } from '../hooks/useEntries';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
 interface EntryFormProps<Row extends StoredEntry, Entry, Values> {
@@ -41,8 +41,7 @@ function LoadedForm<Row extends StoredEntry, Entry, Values extends FieldValues>(
   afterDelete = StackActions.pop(),
   children,
 }: EntryFormProps<Row, Entry, Values> & { before?: Row }): ReactElement {
-  const db = useDatabase();
-  const userId = useUser().id;
+  const saving = useSaveEntry(kind, id);
   const schema = z
     .transform((values: Values) => toEntry(values, before))
     .pipe(rule as z.ZodType<Entry, Awaited<Entry>>);
@@ -65,7 +64,7 @@ function LoadedForm<Row extends StoredEntry, Entry, Values extends FieldValues>(
     if (sent.current) return;
     sent.current = true;
     try {
-      await kind.queries.save(db, userId, entry, id);
+      await saving.mutateAsync(entry);
       guard.leave(StackActions.pop());
     } catch (error) {
       sent.current = false;
@@ -108,9 +107,12 @@ function LoadedForm<Row extends StoredEntry, Entry, Values extends FieldValues>(
 
 function EditForm<Row extends StoredEntry, Entry, Values extends FieldValues>(
   props: EntryFormProps<Row, Entry, Values> & { id: number },
-): ReactElement | null {
-  const before = useLiveQuery(props.kind.queries.find, useUser().id, props.id);
-  return before ? <LoadedForm {...props} before={before} /> : null;
+): ReactElement {
+  return (
+    <WhenRead query={useEntry(props.kind, props.id)} padded>
+      {(before) => before && <LoadedForm {...props} before={before} />}
+    </WhenRead>
+  );
 }
 
 /** Adds, edits or deletes one entry. The children are its fields. */

@@ -1,12 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useUser } from '@/features/account/hooks/AccountContext';
-import { useLiveList } from '@/db/DatabaseContext';
 import { EmptyState } from '@/components/common/EmptyState';
-import { PagedList } from '@/components/common/PagedList';
-import { FOOTER_CLASSES } from '@/components/common/Screen';
+import { LongList } from '@/components/common/LongList';
+import { FootBar } from '@/components/common/FootBar';
 import { Button } from '@/components/ui/button';
+import { useEntries } from '../hooks/useEntries';
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import type { LogKind, StoredEntry } from './logKind';
 import { SwipeRow } from './SwipeRow';
@@ -27,18 +25,19 @@ export function EntryList<Row extends StoredEntry, Entry>({
   onOpen = onEdit,
 }: EntryListProps<Row, Entry>): ReactElement {
   const [doomedId, setDoomedId] = useState<number>();
-  const entries = useLiveList(kind.queries.list, useUser().id);
+  const entries = useEntries(kind);
   const addButton = <Button label={`Add ${kind.noun}`} icon={Plus} onPress={() => onEdit()} />;
   const closeDialog = (): void => setDoomedId(undefined);
 
   return (
     <>
-      <PagedList
+      <LongList
         list={entries}
         header={header}
         empty={<EmptyState {...kind.empty}>{addButton}</EmptyState>}
         renderRow={(entry) => (
           <SwipeRow
+            id={entry.id}
             onPress={() => onOpen(entry.id)}
             onEdit={() => onEdit(entry.id)}
             onDelete={() => setDoomedId(entry.id)}
@@ -47,7 +46,7 @@ export function EntryList<Row extends StoredEntry, Entry>({
           </SwipeRow>
         )}
       />
-      {Boolean(entries.rows?.length) && <View className={FOOTER_CLASSES}>{addButton}</View>}
+      {Boolean(entries.query.data?.length) && <FootBar>{addButton}</FootBar>}
       {doomedId !== undefined && (
         <DeleteEntryDialog kind={kind} id={doomedId} onCancel={closeDialog} onDeleted={closeDialog} />
       )}

@@ -1,12 +1,15 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { ListRow } from '@/components/common/ListRow';
+import { RowCard } from '@/components/common/RowCard';
 import { Button } from '@/components/ui/button';
 
 interface SwipeRowProps {
+  /** The list reuses a row for other entries, and each must start closed. */
+  id: number;
   onPress: () => void;
   onEdit: () => void;
   onDelete: () => void;
@@ -14,9 +17,10 @@ interface SwipeRowProps {
 }
 
 /** A row that slides left to show Edit and Delete. Without a swipe, both are on the screen that a tap opens. */
-export function SwipeRow({ onPress, onEdit, onDelete, children }: SwipeRowProps): ReactElement {
+export function SwipeRow({ id, onPress, onEdit, onDelete, children }: SwipeRowProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
-  const [revealed, setRevealed] = useState(false);
+  const [revealed, setRevealed] = useRecyclingState(false, [id]);
+  useLayoutEffect(() => swipeable.current?.reset(), [id]);
   const closeThen = (action: () => void): void => {
     swipeable.current?.close();
     action();
@@ -32,7 +36,7 @@ export function SwipeRow({ onPress, onEdit, onDelete, children }: SwipeRowProps)
             icon={Pencil}
             iconOnly
             variant="secondary"
-            className="flex-1 rounded-xl"
+            className="flex-1"
             onPress={() => closeThen(onEdit)}
           />
           <Button
@@ -40,7 +44,7 @@ export function SwipeRow({ onPress, onEdit, onDelete, children }: SwipeRowProps)
             icon={Trash}
             iconOnly
             variant="destructive"
-            className="flex-1 rounded-xl"
+            className="flex-1"
             onPress={() => closeThen(onDelete)}
           />
         </>
@@ -57,7 +61,7 @@ export function SwipeRow({ onPress, onEdit, onDelete, children }: SwipeRowProps)
       onSwipeableClose={() => setRevealed(false)}
     >
       {/* A browser follows a drag with a click, which must not open the entry. */}
-      <ListRow onPress={() => revealed || onPress()}>{children}</ListRow>
+      <RowCard onPress={() => revealed || onPress()}>{children}</RowCard>
     </Swipeable>
   );
 }

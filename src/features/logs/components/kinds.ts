@@ -13,6 +13,7 @@ import type { RehabEntry } from '../rules/rehab';
 import type { SleepEntry } from '../rules/sleep';
 
 export const GAMES: LogKind<GameLog, GameEntry> = {
+  key: 'game',
   noun: 'game',
   queries: gameQueries,
   Summary: GameSummary,
@@ -20,6 +21,7 @@ export const GAMES: LogKind<GameLog, GameEntry> = {
 };
 
 export const SLEEP: LogKind<SleepLog, SleepEntry> = {
+  key: 'sleep',
   noun: 'sleep',
   queries: sleepQueries,
   Summary: SleepSummary,
@@ -27,6 +29,7 @@ export const SLEEP: LogKind<SleepLog, SleepEntry> = {
 };
 
 export const INJURIES: LogKind<Injury, InjuryEntry> = {
+  key: 'injury',
   noun: 'injury',
   queries: injuryQueries,
   Summary: InjurySummary,
@@ -35,6 +38,7 @@ export const INJURIES: LogKind<Injury, InjuryEntry> = {
 };
 
 export const BODY: LogKind<BodyMeasurement, BodyEntry> = {
+  key: 'measurement',
   noun: 'measurement',
   queries: bodyQueries,
   Summary: BodySummary,
@@ -43,6 +47,7 @@ export const BODY: LogKind<BodyMeasurement, BodyEntry> = {
 
 export function rehabOf(injuryId: number): LogKind<RehabSession, RehabEntry> {
   return {
+    key: `rehab of ${injuryId}`,
     noun: 'rehab session',
     queries: rehabQueries(injuryId),
     Summary: RehabSummary,

@@ -7,6 +7,8 @@ export interface StoredEntry {
 
 /** What sets one kind of entry apart. The list, the form and deleting are the same for all. */
 export interface LogKind<Row extends StoredEntry, Entry> {
+  /** Tells this list from every other in the cache. */
+  key: string;
   /** Completes "Add …" and "Delete this …?". */
   noun: string;
   queries: EntryQueries<Row, Entry>;

@@ -1,10 +1,10 @@
-import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GAME_STATS, SIDE_LABELS, SPORT_LABELS, STATUS_LABELS } from '@/lib/logTerms';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
 import type { BodyMeasurement, GameLog, Injury, RehabSession, SleepLog } from '@/db/schema/logs';
-import { formatDay, formatMinutes } from '@/lib/calendar';
+import { clockOf, formatDay, formatMinutes } from '@/lib/calendar';
+import { formatClockText } from '@/lib/formatMoment';
 import { pluralise } from '@/lib/pluralise';
 import { formatQuantity } from '@/lib/units';
 import { SourceBadge } from '@/components/common/SourceBadge';
@@ -65,9 +65,7 @@ export function GameSummary({ entry }: { entry: GameLog }): ReactElement {
 }
 
 export function SleepSummary({ entry }: { entry: SleepLog }): ReactElement {
-  const [bedtime, wakeTime] = [entry.bedtime, entry.wakeTime].map((time) =>
-    DateTime.fromISO(time, { setZone: true }).toLocaleString(DateTime.TIME_SIMPLE),
-  );
+  const [bedtime, wakeTime] = [entry.bedtime, entry.wakeTime].map((time) => formatClockText(clockOf(time)));
   const napMin = entry.naps.reduce((total, nap) => total + nap.durationMin, 0);
   const naps = napMin > 0 && `${pluralise(entry.naps.length, 'nap')}, ${formatMinutes(napMin)}`;
   return (

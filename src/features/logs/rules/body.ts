@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { today } from '@/lib/calendar';
-import { parseDecimal } from '@/lib/parseNumber';
+import { parseAmount } from '@/lib/parseNumber';
 import { toShown, toStored, unitSymbol, type Quantity, type Units } from '@/lib/units';
 import { pastDay } from './fieldRules';
 
@@ -58,7 +58,7 @@ export function bodyValues(units: Units, body?: BodyEntry): BodyValues {
 export function readBody(values: BodyValues, units: Units, before?: BodyEntry): BodyEntry {
   // The form shows a rounded number. Unless that was changed, the stored one stands.
   const read = (typed: string, stored: number | undefined, quantity: Quantity): number => {
-    const shown = parseDecimal(typed);
+    const shown = parseAmount(typed);
     const unchanged = stored !== undefined && shown === Number(toText(stored, quantity, units));
     return unchanged ? stored : toStored(shown, quantity, units);
   };

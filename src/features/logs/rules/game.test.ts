@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { game, inZone, problems } from '../../../../tests/support/logEntries';
+import { game, problems } from '../../../../tests/support/logEntries';
+import { inZone } from '../../../../tests/support/timeZone';
 import { gameRule, gameValues, readGame } from './game';
 
 afterEach(() => vi.useRealTimers());

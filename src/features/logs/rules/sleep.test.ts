@@ -1,7 +1,8 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
-import { DateTime } from 'luxon';
 import { afterEach, expect, test, vi } from 'vitest';
-import { inZone, problems } from '../../../../tests/support/logEntries';
+import { problems } from '../../../../tests/support/logEntries';
+import { inZone } from '../../../../tests/support/timeZone';
 import { readSleep, sleepRule, sleepValues } from './sleep';
 
 afterEach(() => vi.useRealTimers());
@@ -22,17 +23,33 @@ const CLOCK_CHANGES = [
   ['Asia/Kathmandu', '2024-01-01'],
 ];
 
+const WALL_CLOCKS = new Map(
+  CLOCK_CHANGES.map(([timeZone]) => [
+    timeZone,
+    new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+  ]),
+);
+/** "2024-03-10 07:00". */
+const wallClock = (time, zone) => WALL_CLOCKS.get(zone).format(time);
+const happensTwice = (time, zone) =>
+  [-60, -30, 30, 60].some((shift) => wallClock(addMinutes(time, shift), zone) === wallClock(time, zone));
+
 /** A real night near a clock change, as two instants. A repeated clock time could mean either, so those are left out. */
 const anyNight = (minutes) =>
   fc
     .tuple(fc.constantFrom(...CLOCK_CHANGES), fc.integer({ min: -240, max: 1200 }), minutes)
     .map(([[zone, day], wakeMin, minutes]) => {
-      const wake = DateTime.fromISO(day, { zone }).plus({ minutes: wakeMin });
-      return { zone, wake, bed: wake.minus({ minutes }), minutes };
+      const wake = addMinutes(
+        inZone(zone, () => new Date(`${day}T00:00`)),
+        wakeMin,
+      );
+      return { zone, wake, bed: addMinutes(wake, -minutes), minutes };
     })
-    .filter(({ bed, wake }) => [bed, wake].every((time) => time.getPossibleOffsets().length === 1));
-const logNight = ({ zone, bed, wake }) =>
-  inZone(zone, () => typed(wake.toISODate(), bed.toFormat('HH:mm'), wake.toFormat('HH:mm')));
+    .filter(({ zone, bed, wake }) => !happensTwice(bed, zone) && !happensTwice(wake, zone));
+function logNight({ zone, bed, wake }) {
+  const [[, bedtime], [date, wakeTime]] = [bed, wake].map((time) => wallClock(time, zone).split(' '));
+  return inZone(zone, () => typed(date, bedtime, wakeTime));
+}
 
 test.each([
   ['2024-03-09', 480],
@@ -46,9 +63,12 @@ test('the clock times of any real night give back its instants and length', () =
   fc.assert(
     fc.property(anyNight(fc.integer({ min: 1, max: 960 })), (night) => {
       const { data } = logNight(night);
-      expect(Date.parse(data.bedtime)).toBe(night.bed.toMillis());
-      expect(Date.parse(data.wakeTime)).toBe(night.wake.toMillis());
-      expect(data).toMatchObject({ date: night.wake.toISODate(), durationMin: night.minutes });
+      expect(Date.parse(data.bedtime)).toBe(night.bed.getTime());
+      expect(Date.parse(data.wakeTime)).toBe(night.wake.getTime());
+      expect(data).toMatchObject({
+        date: wallClock(night.wake, night.zone).slice(0, 10),
+        durationMin: night.minutes,
+      });
     }),
     { seed: 4, numRuns: 500 },
   );

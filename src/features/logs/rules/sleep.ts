@@ -1,8 +1,12 @@
-import { DateTime, Interval } from 'luxon';
+import { addMinutes } from 'date-fns/addMinutes';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import type { Nap } from '@/lib/logTerms';
-import { clockOf, dayOf, today } from '@/lib/calendar';
+import { clockOf, dayOf, daysAfter, today } from '@/lib/calendar';
 import { parseCount } from '@/lib/parseNumber';
+import { overlap, periodBetween, type Period } from '@/lib/periods';
 import { isDay, pastDay, wholeNumber } from './fieldRules';
 
 const LONGEST_NIGHT_HOURS = 16;
@@ -19,14 +23,11 @@ export interface SleepEntry {
   naps: Nap[];
 }
 
-/** The night, then each nap. An interval is invalid where its times are missing or out of order. */
-export function sleepIntervals({ bedtime, wakeTime, naps }: SleepEntry): Interval[] {
+/** The night, then each nap. One covers no time where its times are missing or out of order. */
+export function sleepIntervals({ bedtime, wakeTime, naps }: SleepEntry): Period[] {
   return [
-    Interval.fromDateTimes(DateTime.fromISO(bedtime), DateTime.fromISO(wakeTime)),
-    ...naps.map(({ start, durationMin }) => {
-      const from = DateTime.fromISO(start);
-      return Interval.fromDateTimes(from, DateTime.fromMillis(from.toMillis() + durationMin * 60_000));
-    }),
+    periodBetween(bedtime, wakeTime),
+    ...naps.map(({ start, durationMin }) => periodBetween(start, addMinutes(start, durationMin))),
   ];
 }
 
@@ -40,7 +41,7 @@ function checkTimes(entry: SleepEntry, context: z.RefinementCtx): void {
   const refuse = (message: string, ...path: PropertyKey[]): void =>
     context.addIssue({ code: 'custom', message, path });
   const checkMoment = (time: string, ...path: PropertyKey[]): void => {
-    if (!DateTime.fromISO(time).isValid) refuse('Choose a time', ...path);
+    if (!isValid(parseISO(time))) refuse('Choose a time', ...path);
     else if (path[0] !== 'bedtime' && dayOf(time) !== entry.date)
       refuse('This time is on another date', ...path);
     else if (Date.parse(time) > Date.now()) refuse('This time is still in the future', ...path);
@@ -57,7 +58,7 @@ function checkTimes(entry: SleepEntry, context: z.RefinementCtx): void {
   const intervals = sleepIntervals(entry);
   entry.naps.forEach((nap, index) => {
     checkMoment(nap.start, 'naps', index, 'start');
-    if (intervals.slice(0, index + 1).some((earlier) => earlier.overlaps(intervals[index + 1]))) {
+    if (intervals.slice(0, index + 1).some((earlier) => overlap(earlier, intervals[index + 1]))) {
       refuse('This nap overlaps the night or another nap', 'naps', index, 'start');
     }
   });
@@ -99,15 +100,14 @@ export function sleepValues(sleep?: SleepEntry): SleepValues {
 }
 
 /** Blank unless both parts are there. A time that happens twice, as clocks go back, is the first of the two. */
-function localTime(day: string | null, clock: string): string {
-  if (!isDay(day) || !clock) return '';
-  const candidates = DateTime.fromISO(`${day}T${clock}`).getPossibleOffsets();
-  return DateTime.min(...candidates)?.toISO({ suppressMilliseconds: true }) ?? '';
+function localTime(day: string, clock: string): string {
+  const time = parseISO(`${day}T${clock}`);
+  return isDay(day) && clock && isValid(time) ? formatISO(time) : '';
 }
 
 export function readSleep(values: SleepValues, before?: SleepEntry): SleepEntry {
   const { date, bedtime, wakeTime } = values;
-  const bedDay = bedtime > wakeTime ? DateTime.fromISO(date).minus({ days: 1 }).toISODate() : date;
+  const bedDay = bedtime > wakeTime && isDay(date) ? daysAfter(date, -1) : date;
   const shown = sleepValues(before);
   // An edit made in another time zone must not move the times that it leaves alone.
   const sameDay = before && shown.date === date;

@@ -1,27 +1,49 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import type { DrillCode } from '@/lib/drills';
-import { useUnits } from '@/features/settings/hooks/UnitsContext';
-import { formatDrillValue, formatShare } from '@/lib/formatDrillValue';
+import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
+import { useUnits } from '@/features/settings/hooks/UnitsContext';
+import { cn } from '@/lib/cn';
+import type { DrillCode } from '@/lib/drills';
+import { formatDrillValue, formatMargin, formatShare } from '@/lib/formatDrillValue';
+import { isTrusted } from '../rules/bests';
+import { CONFIDENCE_LABELS } from '../rules/confidenceLabels';
+import type { Score } from '../rules/score';
 
 interface AttemptValueProps {
   drill: DrillCode;
-  attempt: { value: number; makes: number | null; attempts: number | null };
+  score: Score;
+  variant?: 'figure' | 'value';
   className?: string;
 }
 
-/** A saved value in a list, with the attempts beside a percentage. */
+/** A saved value, with its margin or the shots behind a percentage. `DoubtPill` goes beside it. */
 export function AttemptValue({
   drill,
-  attempt: { value, makes, attempts },
+  score,
+  variant = 'figure',
   className,
 }: AttemptValueProps): ReactElement {
+  const { units } = useUnits();
+  const { value, margin, makes, attempts } = score;
+  const shots = makes !== null && attempts !== null && `(${formatShare(makes, attempts)})`;
+  const beside = margin === null ? shots : formatMargin(drill, margin, units);
   return (
-    <Text variant="value" className={className}>
-      {formatDrillValue(drill, value, useUnits().units)}
-      {makes !== null && attempts !== null && (
-        <Text variant="help" className="tracking-normal">{` (${formatShare(makes, attempts)})`}</Text>
+    <Text variant={variant} className={cn(className, !isTrusted(score) && 'text-ink-faint')}>
+      {formatDrillValue(drill, value, units)}
+      {beside && (
+        // A nested text with no line height of its own, which would otherwise clip the larger one.
+        <Text variant="figure" className="text-[13px] tracking-normal text-ink-faint">
+          {` ${beside.replace(' ', '\u00a0')}`}
+        </Text>
       )}
     </Text>
+  );
+}
+
+/** Marks a low-confidence value. */
+export function DoubtPill({ score }: { score: Score }): ReactElement | null {
+  return isTrusted(score) ? null : (
+    <Pill variant="doubt" icon={TriangleAlert} label={CONFIDENCE_LABELS.low} />
   );
 }

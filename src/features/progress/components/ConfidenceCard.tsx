@@ -16,7 +16,7 @@ interface ConfidenceCardProps {
 
 export function ConfidenceCard({ confidence, weakest }: ConfidenceCardProps): ReactElement {
   return (
-    <Card tinted className="gap-1">
+    <Card className={cn('gap-1', confidence === 'low' && 'border-dashed border-ink-faint')}>
       <View className="flex-row items-center gap-2">
         <View className="flex-row items-end gap-0.5">
           {BAR_HEIGHTS.map((height, index) => (
@@ -25,7 +25,7 @@ export function ConfidenceCard({ confidence, weakest }: ConfidenceCardProps): Re
               className={cn(
                 'w-1 rounded-full',
                 height,
-                index < FILLED_BARS[confidence] ? 'bg-primary' : 'bg-primary/20',
+                index < FILLED_BARS[confidence] ? (confidence === 'low' ? 'bg-ink' : 'bg-lime') : 'bg-ink/20',
               )}
             />
           ))}
@@ -34,7 +34,7 @@ export function ConfidenceCard({ confidence, weakest }: ConfidenceCardProps): Re
           {CONFIDENCE_LABELS[confidence]}
         </Text>
       </View>
-      <Text className="text-sm">{weakest.finding}</Text>
+      <Text className="text-sm text-ink-soft">{weakest.finding}</Text>
       {weakest.advice && <Text variant="help">{weakest.advice}</Text>}
     </Card>
   );

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Confidence, DrillDetails } from '@/analysis/contract';
-import type { DrillCode } from '@/lib/drills';
-import { Badge } from '@/components/ui/badge';
+import { StatTile, StatTiles } from '@/components/common/StatTile';
 import { Card } from '@/components/ui/card';
-import { Separator } from '@/components/ui/separator';
+import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
+import { useUnits } from '@/features/settings/hooks/UnitsContext';
+import type { DrillCode } from '@/lib/drills';
+import { describeFindings, type FindingRow } from '../rules/describeFindings';
 import { ConfidenceCard } from './ConfidenceCard';
-import { describeFindings } from '../rules/describeFindings';
 import { ShotRun } from './ShotRun';
 
 interface FindingsProps {
@@ -16,30 +17,42 @@ interface FindingsProps {
   details: DrillDetails;
 }
 
-/** How far a result can be trusted, and what was found in its clip. */
-export function Findings({ drill, confidence, details }: FindingsProps): ReactElement {
-  const { heading, rows } = describeFindings(drill, details);
+function Row({ label, note, value, best }: FindingRow): ReactElement {
   return (
-    <View className="gap-4">
+    <View accessible className="flex-row flex-wrap items-center gap-x-2 border-t border-line pt-3">
+      <View className="grow">
+        <Text variant="label">{label}</Text>
+        {note && <Text variant="help">{note}</Text>}
+      </View>
+      {best && <Pill label="Counts" />}
+      <Text variant="figure">{value}</Text>
+    </View>
+  );
+}
+
+/** How far a result can be trusted, and its training numbers. */
+export function Findings({ drill, confidence, details }: FindingsProps): ReactElement {
+  const { tiles, heading, rows } = describeFindings(drill, details, useUnits().units);
+  const shots = 'shots' in details ? details.shots : [];
+  return (
+    <View className="gap-2">
       <ConfidenceCard confidence={confidence} weakest={details.weakest} />
-      <Card>
-        <Text variant="strong">{heading}</Text>
-        {rows.map(({ label, value, best }, index) => (
-          <View key={index} accessible className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="help" className="grow">
-              {label}
-            </Text>
-            {best && <Badge label="Best" />}
-            <Text variant="label">{value}</Text>
-          </View>
-        ))}
-        {'shots' in details && details.shots.length > 0 && (
-          <>
-            <Separator />
-            <ShotRun shots={details.shots} />
-          </>
-        )}
-      </Card>
+      {tiles.length > 0 && (
+        <StatTiles>
+          {tiles.map((tile) => (
+            <StatTile key={tile.label} {...tile} />
+          ))}
+        </StatTiles>
+      )}
+      {rows.length + shots.length > 0 && (
+        <Card>
+          <Text variant="overline">{heading}</Text>
+          {shots.length > 0 && <ShotRun shots={shots} />}
+          {rows.map((row) => (
+            <Row key={row.label} {...row} />
+          ))}
+        </Card>
+      )}
     </View>
   );
 }

@@ -1,77 +1,77 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
 import { useFont } from '@shopify/react-native-skia';
-import { ticks } from 'd3-array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CartesianChart, Line, Scatter } from 'victory-native';
-import { DRILLS, type DrillCode } from '@/lib/drills';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
-import { useThemeColors } from '@/lib/react/theme';
-import { formatDrillValue } from '@/lib/formatDrillValue';
-import { formatAxisTime } from '@/lib/formatMoment';
+import { formatDayBriefly, formatMonth } from '@/lib/calendar';
+import type { DrillCode } from '@/lib/drills';
+import { formatDrillValue, shownValue } from '@/lib/formatDrillValue';
+import { COLORS } from '@/lib/theme';
+import { axisDays, axisValues, placedByDay, type DayValue } from '../rules/dailyLine';
 import { paddedRange } from '../rules/paddedRange';
-import { toShown } from '@/lib/units';
-import { Text } from '@/components/ui/text';
+
+/** More dots than this would run together. */
+const MOST_DOTS = 32;
+/** As many dates as fit a small phone. */
+const MOST_DATES = 3;
+/** Past this, a date needs its year more than its day. */
+const YEAR_DAYS = 365;
 
 interface HistoryChartProps {
   drill: DrillCode;
-  /** Oldest first, and never empty. */
-  points: { at: number; value: number }[];
+  /** Never empty. */
+  line: DayValue[];
 }
 
-export function HistoryChart({ drill, points }: HistoryChartProps): ReactElement {
+export function HistoryChart({ drill, line }: HistoryChartProps): ReactElement {
   const { units } = useUnits();
-  const colors = useThemeColors();
-  const font = useFont(Inter_400Regular, 12);
-  const { unit } = DRILLS[drill];
-  const [first, last] = [points[0], points[points.length - 1]];
-  const data = points.map(({ at, value }) => ({
-    at,
-    value: unit === 'inches' ? toShown(value, 'length', units) : value,
+  const font = useFont(IBMPlexMono_500Medium, 11);
+  const data = placedByDay(line).map(({ place, value }) => ({
+    place,
+    value: shownValue(drill, value, units),
   }));
+  const days = data[data.length - 1].place;
+  const dates = new Map(axisDays(line, MOST_DATES).map(({ place, day }) => [place, day]));
+  const formatDate = days >= YEAR_DAYS ? formatMonth : formatDayBriefly;
   const range = paddedRange(data.map(({ value }) => value));
-  const isPossible = (tick: number): boolean =>
-    tick >= 0 && (unit !== 'count' || Number.isInteger(tick)) && (unit !== 'percent' || tick <= 100);
-  const dates = new Set([first, last].map(({ at }) => formatAxisTime(at, last.at - first.at)));
-  const [from, to] = [first, last].map(({ value }) => formatDrillValue(drill, value, units));
+  const [from, to] = [line[0], line[line.length - 1]].map(({ value }) =>
+    formatDrillValue(drill, value, units),
+  );
+  const axis = { font, labelColor: COLORS['ink-faint'], lineColor: COLORS.line, tickCount: 10 };
 
   return (
-    <View accessible role="img" aria-label={`Chart by date, from ${from} to ${to}`} className="gap-1">
-      <View className="pointer-events-none h-44">
-        <CartesianChart
-          data={data}
-          xKey="at"
-          yKeys={['value']}
-          domain={{ y: range, x: first === last ? [first.at - 1, first.at + 1] : undefined }}
-          domainPadding={{ left: 12, right: 12 }}
-          padding={{ top: 8, bottom: 8 }}
-          xAxis={{ lineWidth: 0 }}
-          yAxis={[
-            {
-              font,
-              tickValues: ticks(...range, 4).filter(isPossible),
-              tickCount: 10,
-              labelColor: colors['muted-foreground'],
-              lineColor: colors.border,
-              lineWidth: 1,
-            },
-          ]}
-        >
-          {({ points: plotted }) => (
-            <>
-              <Line points={plotted.value} color={colors.foreground} strokeWidth={2} strokeJoin="round" />
-              <Scatter points={plotted.value} color={colors.foreground} radius={3} />
-            </>
-          )}
-        </CartesianChart>
-      </View>
-      <View className={`flex-row flex-wrap pl-6 ${dates.size > 1 ? 'justify-between' : 'justify-center'}`}>
-        {[...dates].map((date) => (
-          <Text key={date} variant="help" className="text-xs">
-            {date}
-          </Text>
-        ))}
-      </View>
+    <View
+      accessible
+      role="img"
+      aria-label={`Chart by date, from ${from} to ${to}`}
+      className="pointer-events-none h-48"
+    >
+      <CartesianChart
+        data={data}
+        xKey="place"
+        yKeys={['value']}
+        domain={{ y: range, x: days > 0 ? [0, days] : [-1, 1] }}
+        // Room for half of the first and the last date.
+        domainPadding={{ left: 34, right: 34 }}
+        padding={{ top: 8, bottom: 4 }}
+        xAxis={{
+          ...axis,
+          lineWidth: 0,
+          labelOffset: 4,
+          tickValues: [...dates.keys()],
+          formatXLabel: (place) => formatDate(dates.get(place) ?? line[0].day),
+        }}
+        yAxis={[{ ...axis, lineWidth: 1, tickValues: axisValues(drill, range) }]}
+      >
+        {({ points }) => (
+          <>
+            <Line points={points.value} color={COLORS.lime} strokeWidth={2} strokeJoin="round" />
+            {line.length <= MOST_DOTS && <Scatter points={points.value} color={COLORS.lime} radius={2.5} />}
+            <Scatter points={points.value.slice(-1)} color={COLORS.lime} radius={4.5} />
+          </>
+        )}
+      </CartesianChart>
     </View>
   );
 }

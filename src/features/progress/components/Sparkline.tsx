@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CartesianChart, Line, Scatter } from 'victory-native';
-import { useThemeColors } from '@/lib/react/theme';
+import { COLORS } from '@/lib/theme';
 import { paddedRange } from '../rules/paddedRange';
 
-/** The shape of the last few results, oldest first, with a dot on the latest. */
+/** The shape of the last month's days, oldest first, with a dot on the latest. */
 export function Sparkline({ values }: { values: number[] }): ReactElement {
-  const color = useThemeColors().foreground;
-  // One result is a level line; alone, its dot would look like a speck.
+  // One day is a level line; alone, its dot would look like a speck.
   const line = values.length > 1 ? values : [values[0], values[0]];
   return (
-    <View aria-hidden className="pointer-events-none h-12 w-20">
+    <View aria-hidden className="pointer-events-none h-12 w-24">
       <CartesianChart
         data={line.map((value, order) => ({ order, value }))}
         xKey="order"
@@ -23,12 +22,12 @@ export function Sparkline({ values }: { values: number[] }): ReactElement {
           <>
             <Line
               points={points.value}
-              color={color}
+              color={COLORS.lime}
               strokeWidth={1.5}
               strokeJoin="round"
               strokeCap="round"
             />
-            <Scatter points={points.value.slice(-1)} color={color} radius={3} />
+            <Scatter points={points.value.slice(-1)} color={COLORS.lime} radius={3} />
           </>
         )}
       </CartesianChart>

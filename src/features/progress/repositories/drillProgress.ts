@@ -1,110 +1,100 @@
-import { and, asc, desc, eq, max, min, sql, type SQL } from 'drizzle-orm';
-import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
+import { and, asc, desc, eq, gte, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { drillResults, type DrillResult } from '@/db/schema/drillResults';
-
-const SPARKLINE_POINTS = 12;
-/** About as many points as a phone's width can tell apart. */
-export const CHART_POINTS = 40;
+import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
+import { bestOf, UNTRUSTED } from '../rules/bests';
+import { dailyLine, spanStart, type ChartSpan, type DayValue } from '../rules/dailyLine';
+import type { DatedScore } from '../rules/score';
 
 /** A result without its details, which for a long drill list every shot or touch. */
-export interface AttemptSummary extends Pick<DrillResult, 'id' | 'recordedAt' | 'value' | 'confidence'> {
-  /** Null unless the drill is shooting. */
-  makes: number | null;
-  attempts: number | null;
+export interface AttemptSummary extends DatedScore {
+  id: string;
+  hasClip: boolean;
 }
 
 export interface DrillProgress {
   drill: DrillCode;
-  /** Newest first, and never empty. */
-  recent: AttemptSummary[];
-  best: AttemptSummary;
+  latest: AttemptSummary;
+  best: AttemptSummary | null;
+  month: DayValue[];
 }
 
-export type ChartPoint = { at: number; value: number };
-
-const { id, recordedAt, value, confidence, details } = drillResults;
+const { id, recordedAt, value, confidence, details, clipName } = drillResults;
 const detail = (name: string): SQL<number | null> => sql`json_extract(${details}, ${`$.${name}`})`;
 const SUMMARY = {
   id,
   recordedAt,
   value,
   confidence,
+  hasClip: isNotNull(clipName).mapWith(Boolean),
+  margin: detail('margin'),
   makes: detail('makes'),
   attempts: sql<number | null>`coalesce(${detail('attempts')}, ${detail('makes')} + ${detail('misses')})`,
 };
 
-const ofDrill = (userId: string, drill: DrillCode): SQL | undefined =>
-  and(eq(drillResults.userId, userId), eq(drillResults.drillCode, drill));
+const ofDrill = (userId: string, drill: DrillCode, also?: SQL): SQL | undefined =>
+  and(eq(drillResults.userId, userId), eq(drillResults.drillCode, drill), also);
 
-const bestValue = (drill: DrillCode): SQL<number | null> =>
-  (DRILLS[drill].betterIs === 'higher' ? max : min)(value);
+function firstResults(
+  db: Database,
+  which: SQL | undefined,
+  order: SQL,
+  limit: number,
+): Promise<AttemptSummary[]> {
+  return db.select(SUMMARY).from(drillResults).where(which).orderBy(order).limit(limit);
+}
 
+/** Newest first. */
 export function listAttempts(
   db: Database,
   userId: string,
   drill: DrillCode,
   limit: number,
 ): Promise<AttemptSummary[]> {
-  return db
-    .select(SUMMARY)
-    .from(drillResults)
-    .where(ofDrill(userId, drill))
-    .orderBy(desc(recordedAt))
-    .limit(limit);
+  return firstResults(db, ofDrill(userId, drill), desc(recordedAt), limit);
 }
 
-/** Of equal results, the one that set the record. */
-export function findBest(
+/** Reads from the top value down until it has passed the best, so that the rules need no copy in SQL. */
+export async function findBest(
   db: Database,
   userId: string,
   drill: DrillCode,
-): Promise<AttemptSummary | undefined> {
-  const record = db
-    .select({ value: bestValue(drill) })
-    .from(drillResults)
-    .where(ofDrill(userId, drill));
-  return db
-    .select(SUMMARY)
-    .from(drillResults)
-    .where(and(ofDrill(userId, drill), eq(value, record)))
-    .orderBy(asc(recordedAt))
-    .limit(1)
-    .get();
+): Promise<AttemptSummary | null> {
+  const order = (DRILLS[drill].betterIs === 'higher' ? desc : asc)(value);
+  for (let limit = 8; ; limit *= 8) {
+    const top = await firstResults(db, ofDrill(userId, drill), order, limit);
+    const best = bestOf(drill, top) ?? null;
+    if (top.length < limit || (best && best.value !== top[limit - 1].value)) return best;
+  }
+}
+
+export async function readLine(
+  db: Database,
+  userId: string,
+  drill: DrillCode,
+  span: ChartSpan,
+): Promise<DayValue[]> {
+  const [latest] = await firstResults(
+    db,
+    ofDrill(userId, drill, ne(confidence, UNTRUSTED)),
+    desc(recordedAt),
+    1,
+  );
+  if (!latest) return [];
+  const inSpan = ofDrill(userId, drill, gte(recordedAt, spanStart(span, latest.recordedAt)));
+  return dailyLine(drill, await db.select(SUMMARY).from(drillResults).where(inSpan));
 }
 
 /** The drills that have a result, in the catalogue's order. */
 export async function listProgress(db: Database, userId: string): Promise<DrillProgress[]> {
   const progress: DrillProgress[] = [];
   for (const drill of DRILL_CODES) {
-    const recent = await listAttempts(db, userId, drill, SPARKLINE_POINTS);
-    const best = recent.length > 0 && (await findBest(db, userId, drill));
-    if (best) progress.push({ drill, recent, best });
+    const [latest] = await listAttempts(db, userId, drill, 1);
+    if (!latest) continue;
+    const best = await findBest(db, userId, drill);
+    progress.push({ drill, latest, best, month: await readLine(db, userId, drill, 'month') });
   }
   return progress;
-}
-
-/** The whole history, oldest first: it is cut into equal spans of time, and each gives its best result. */
-export async function listChartPoints(db: Database, userId: string, drill: DrillCode): Promise<ChartPoint[]> {
-  const at = sql<number>`${recordedAt}`;
-  const endTime = (order: typeof asc): Promise<{ at: number } | undefined> =>
-    db
-      .select({ at })
-      .from(drillResults)
-      .where(ofDrill(userId, drill))
-      .orderBy(order(recordedAt))
-      .limit(1)
-      .get();
-  const [first, last] = [await endTime(asc), await endTime(desc)];
-  if (!first || !last) return [];
-  const spanMs = Math.ceil((last.at - first.at + 1) / CHART_POINTS);
-  // Beside a lone min() or max(), SQLite takes a plain column from the row that won.
-  return db
-    .select({ at, value: sql<number>`${bestValue(drill)}` })
-    .from(drillResults)
-    .where(ofDrill(userId, drill))
-    .groupBy(sql`cast((${recordedAt} - ${first.at}) / ${spanMs} as integer)`)
-    .orderBy(recordedAt);
 }
 
 /** Null when the user has no such result. */

@@ -1,89 +1,144 @@
-import type { DrillFindings } from '@/analysis/contract';
-import type { DrillCode } from '@/lib/drills';
-import { formatShare } from '@/lib/formatDrillValue';
+import { mean, pairs, sum } from 'd3-array';
+import type { Dash, DrillFindings, Shuttle } from '@/analysis/contract';
+import { DRILLS, type DrillCode } from '@/lib/drills';
+import { formatDrillValue, formatShare } from '@/lib/formatDrillValue';
 import { formatClipTime } from '@/lib/formatMoment';
+import { jumpHeightIn } from '@/lib/jumpHeight';
 import { pluralise } from '@/lib/pluralise';
+import type { Units } from '@/lib/units';
+import { gainOver } from './bests';
 
-export interface FindingRow {
+export interface Figure {
   label: string;
   value: string;
-  /** Marks the jump or streak that gave the result, when there were several. */
+}
+
+export interface FindingRow extends Figure {
+  note?: string;
+  /** Marks the jump, run or streak that gave the result, when there were several. */
   best?: boolean;
 }
 
 export interface FindingsSummary {
+  tiles: Figure[];
   heading: string;
   rows: FindingRow[];
 }
 
+type Shooting = DrillFindings['free_throws' | 'shootaround'];
+
+const SHUTTLE_LEGS = ['First 5 yd', 'Across 10 yd', 'Last 5 yd'];
+
 const seconds = (value: number): string => `${value.toFixed(2)} s`;
-const moment = (label: string, atSec: number): FindingRow => ({ label, value: `at ${seconds(atSec)}` });
-const tally = (label: string, count: number): FindingRow => ({ label, value: String(count) });
-const unclearRows = (unclear: number): FindingRow[] => (unclear > 0 ? [tally('Unclear shots', unclear)] : []);
-const isBest = (scores: number[], index: number): boolean =>
-  scores.length > 1 && scores.indexOf(Math.max(...scores)) === index;
+const tally = (label: string, count: number): Figure => ({ label, value: String(count) });
+const capitalised = (word: string): string => word[0].toUpperCase() + word.slice(1);
+const sinceStart = ({ startSec }: Dash, atSec: number): number => Math.round((atSec - startSec) * 100) / 100;
 
-const DESCRIBERS: { [Code in DrillCode]: (found: DrillFindings[Code]) => FindingsSummary } = {
-  vertical_jump: ({ jumps }) => {
-    const flights = jumps.map((jump) => jump.landingSec - jump.takeoffSec);
-    return {
-      heading: `${pluralise(jumps.length, 'jump')} found`,
-      rows: jumps.map((jump, index) => ({
-        label: `Take-off at ${seconds(jump.takeoffSec)}`,
-        value: `${seconds(flights[index])} in the air`,
-        best: isBest(flights, index),
-      })),
-    };
-  },
-  dash_10m: ({ startSec, finishSec }) => ({
-    heading: 'Found in the clip',
-    rows: [moment('Start', startSec), moment('Finish', finishSec)],
-  }),
-  shuttle_5105: ({ startSec, turnsSec, finishSec }) => ({
-    heading: 'Found in the clip',
-    rows: [
-      moment('Start', startSec),
-      ...turnsSec.map((turnSec, index) => moment(`Turn ${index + 1}`, turnSec)),
-      moment('Finish', finishSec),
-    ],
-  }),
-  free_throws: ({ makes, attempts, unclear }) => ({
-    heading: `${pluralise(attempts, 'shot')} found`,
-    rows: [tally('Makes', makes), tally('Misses', attempts - makes), ...unclearRows(unclear)],
-  }),
-  shootaround: ({ makes, misses, threeMakes, threeAttempts, unclear }) => ({
-    heading: `${pluralise(makes + misses, 'shot')} found`,
-    rows: [
-      tally('Makes', makes),
-      tally('Misses', misses),
-      { label: '3-pointers', value: formatShare(threeMakes, threeAttempts) },
-      ...unclearRows(unclear),
-    ],
-  }),
-  freestyle_dribble: ({ eventsSec }) => ({
-    heading: `${pluralise(eventsSec.length, 'bounce')} found`,
-    rows: [
-      ...eventsSec.slice(0, 1).map((atSec) => ({ label: 'First', value: `at ${formatClipTime(atSec)}` })),
-      ...eventsSec.slice(-1).map((atSec) => ({ label: 'Last', value: `at ${formatClipTime(atSec)}` })),
-    ],
-  }),
-  juggles: ({ streaks }) => {
-    const lengths = streaks.map((streak) => streak.touches);
-    return {
-      heading: `${pluralise(streaks.length, 'streak')} found`,
-      rows: streaks.map((streak, index) => ({
-        label: `${formatClipTime(streak.startSec)} to ${formatClipTime(streak.endSec)}`,
-        value: pluralise(streak.touches, 'touch', 'touches'),
-        best: isBest(lengths, index),
-      })),
-    };
-  },
-};
+/** Each leg's time. They come from rounded moments, so that they add up to the run's time. */
+function splitsOf(run: Shuttle): number[] {
+  const moments = [run.startSec, ...run.turnsSec, run.finishSec].map((atSec) => sinceStart(run, atSec));
+  return pairs(moments, (from, to) => to - from);
+}
 
-/** What the analysis found and when, in words. */
-export function describeFindings<Code extends DrillCode>(
-  drill: Code,
-  found: DrillFindings[Code],
+/** The tries within one clip, in order, and their mean. */
+function describeTries(
+  drill: DrillCode,
+  units: Units,
+  noun: string,
+  tries: { value: number; note?: string }[],
 ): FindingsSummary {
-  return DESCRIBERS[drill](found);
+  const several = tries.length > 1;
+  const best = tries.findIndex((one) => tries.every(({ value }) => gainOver(drill, one.value, value) >= 0));
+  const average = mean(tries, ({ value }) => value) ?? 0;
+  const shown = DRILLS[drill].unit === 'count' ? average.toFixed(1) : formatDrillValue(drill, average, units);
+  return {
+    tiles: several ? [{ label: `Mean ${noun}`, value: shown }] : [],
+    heading: `${pluralise(tries.length, noun)} found`,
+    rows: tries.map(({ value, note }, index) => ({
+      label: `${capitalised(noun)} ${index + 1}`,
+      value: formatDrillValue(drill, value, units),
+      note,
+      best: several && index === best,
+    })),
+  };
+}
+
+function describeRuns(
+  drill: DrillCode,
+  units: Units,
+  best: Dash | Shuttle,
+  runs: (Dash | Shuttle)[],
+): FindingsSummary {
+  const tries = runs.map((run) => ({
+    value: sinceStart(run, run.finishSec),
+    note:
+      'turnsSec' in run && runs.length > 1
+        ? splitsOf(run)
+            .map((split) => split.toFixed(2))
+            .join(' + ')
+        : undefined,
+  }));
+  const summary = describeTries(drill, units, DRILLS[drill].repeat[0], tries);
+  const splits = 'turnsSec' in best ? splitsOf(best) : [];
+  const legs = splits.map((split, leg) => ({ label: SHUTTLE_LEGS[leg], value: seconds(split) }));
+  return { ...summary, tiles: [...legs, ...summary.tiles] };
+}
+
+function describeThrees(found: Shooting): Figure[] {
+  // The first release did not record whether there was a line, but only a line gives threes.
+  if (!('threeAttempts' in found) || !(found.lineMarked ?? found.threeAttempts > 0)) return [];
+  const { threeMakes, threeAttempts } = found;
+  return [
+    { label: '3-pointers', value: threeAttempts > 0 ? formatShare(threeMakes, threeAttempts) : 'None' },
+  ];
+}
+
+function describeShots(found: Shooting): FindingsSummary {
+  const misses = 'misses' in found ? found.misses : found.attempts - found.makes;
+  return {
+    tiles: [tally('Makes', found.makes), tally('Misses', misses), ...describeThrees(found)],
+    heading: `${pluralise(found.makes + misses, 'shot')} found`,
+    rows: found.unclear > 0 ? [tally('Unclear shots', found.unclear)] : [],
+  };
+}
+
+function describePace(drill: DrillCode, eventsSec: number[]): FindingsSummary {
+  const { repeat } = DRILLS[drill];
+  const spanSec = eventsSec[eventsSec.length - 1] - eventsSec[0];
+  const perMinute = Math.round(((eventsSec.length - 1) / spanSec) * 60);
+  const tiles = [
+    tally(`${capitalised(repeat[1])} a minute`, perMinute),
+    { label: 'Time', value: formatClipTime(spanSec) },
+  ];
+  return {
+    tiles: spanSec > 0 ? tiles : [],
+    heading: `${pluralise(eventsSec.length, ...repeat)} found`,
+    rows: [],
+  };
+}
+
+/** An attempt's training numbers. It goes by what was found, so a new drill of a known kind needs nothing here. */
+export function describeFindings(
+  drill: DrillCode,
+  found: DrillFindings[DrillCode],
+  units: Units,
+): FindingsSummary {
+  if ('jumps' in found) {
+    const flights = found.jumps.map(({ takeoffSec, landingSec }) => landingSec - takeoffSec);
+    const tries = flights.map((sec) => ({ value: jumpHeightIn(sec), note: `${seconds(sec)} in the air` }));
+    return describeTries(drill, units, DRILLS[drill].repeat[0], tries);
+  }
+  if ('finishSec' in found) return describeRuns(drill, units, found, found.runs ?? [found]);
+  if ('shots' in found) return describeShots(found);
+  if (!('streaks' in found)) return describePace(drill, found.eventsSec);
+  const tries = found.streaks.map(({ touches, startSec, endSec }) => ({
+    value: touches,
+    note: `over ${Math.max(1, Math.round(endSec - startSec))} s`,
+  }));
+  const summary = describeTries(drill, units, 'streak', tries);
+  const total = tally(
+    `All ${DRILLS[drill].repeat[1]}`,
+    sum(tries, ({ value }) => value),
+  );
+  return { ...summary, tiles: tries.length > 1 ? [total, ...summary.tiles] : [] };
 }

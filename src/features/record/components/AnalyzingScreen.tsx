@@ -6,7 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { DRILLS, type DrillCode } from '@/lib/drills';
-import { useThemeColors } from '@/lib/react/theme';
+import { COLORS } from '@/lib/theme';
 import type { Analysing } from '../flow/state';
 import { formatTimeLeft } from '../flow/timeLeft';
 
@@ -18,7 +18,6 @@ interface AnalyzingScreenProps {
 
 export function AnalyzingScreen({ drill, stage, onCancel }: AnalyzingScreenProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const colors = useThemeColors();
   const percent = Math.floor(stage.progress * 100);
   return (
     <Screen frame="bare" footer={<Button label="Cancel" variant="outline" onPress={onCancel} />}>
@@ -41,8 +40,8 @@ export function AnalyzingScreen({ drill, stage, onCancel }: AnalyzingScreenProps
             height={8}
             borderRadius={4}
             borderWidth={0}
-            color={colors.primary}
-            unfilledColor={colors.border}
+            color={COLORS.lime}
+            unfilledColor={COLORS.line}
           />
         </View>
         <View className="flex-row justify-between">

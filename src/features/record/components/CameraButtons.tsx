@@ -41,7 +41,7 @@ export function ShutterButton({ label, ...press }: PressProps & { label: string 
       {...press}
     >
       <View
-        className={cn('bg-red-600', label === 'Record' ? 'h-14 w-14 rounded-full' : 'h-7 w-7 rounded-md')}
+        className={cn('bg-recording', label === 'Record' ? 'h-14 w-14 rounded-full' : 'h-7 w-7 rounded-md')}
       />
     </Pressable>
   );

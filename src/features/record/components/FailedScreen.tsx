@@ -25,7 +25,7 @@ export function FailedScreen({ reason, onRetake, onBack }: FailedScreenProps): R
       }
     >
       <View className="grow justify-center gap-3">
-        <Icon as={VideoOff} size={40} tone="muted-foreground" />
+        <Icon as={VideoOff} size={40} tone="ink-faint" />
         <Text variant="title">Not measured</Text>
         <Text role="alert" className="text-lg">
           {reason}

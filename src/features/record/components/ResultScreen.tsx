@@ -9,7 +9,6 @@ import { DrillValue } from '@/features/progress/components/DrillValue';
 import { Findings } from '@/features/progress/components/Findings';
 import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
-import { Separator } from '@/components/ui/separator';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { DRILLS, type DrillCode } from '@/lib/drills';
@@ -25,7 +24,6 @@ function Decision({ stage: { keep, save }, send }: DecisionProps): ReactElement 
   const saving = save === 'saving';
   return (
     <>
-      <Separator />
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text className="font-medium">Keep clip</Text>

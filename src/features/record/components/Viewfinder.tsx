@@ -24,7 +24,7 @@ export function Viewfinder({ aspect, recording, overlay, children }: ViewfinderP
     >
       <PrivatePicture className="absolute" style={picture}>
         {children}
-        {recording && <View className="absolute inset-0 border-8 border-red-600" />}
+        {recording && <View className="absolute inset-0 border-8 border-recording" />}
       </PrivatePicture>
       {overlay(picture)}
     </View>

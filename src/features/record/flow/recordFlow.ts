@@ -1,6 +1,6 @@
 import type { Analyser, OpenAnalyser, Outcome } from '@/analysis/contract';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DrillCode } from '@/lib/drills';
-import { createObservable, type Observable } from '@/lib/observable';
 import { isDiskNearlyFull, type Allowance } from '@/lib/recordingAllowance';
 import type { Camera } from '@/services/camera/camera';
 import type { ClipStore } from '@/features/clips/store/clipStore';
@@ -53,8 +53,8 @@ const UNREADABLE: Outcome = {
 
 /** Runs the record machine's side effects, outside React, so that no render or unmount can skip one. */
 export class RecordFlow {
-  readonly state: Observable<RecordState>;
-  private readonly current: ReturnType<typeof createObservable<RecordState>>;
+  readonly state: Omit<StoreApi<RecordState>, 'setState'>;
+  private readonly current: StoreApi<RecordState>;
   private step = new AbortController();
   private attempt?: Attempt;
   /** Opened with the countdown, so that its models are ready by Stop, and closed with the attempt. */
@@ -64,17 +64,17 @@ export class RecordFlow {
     drill: DrillCode,
     private readonly ports: FlowPorts,
   ) {
-    this.state = this.current = createObservable(initialState(drill));
-    this.enter(this.state.get());
+    this.state = this.current = createStore(() => initialState(drill));
+    this.enter(this.state.getState());
   }
 
   readonly send = (action: RecordAction): void => this.apply(action);
 
   private apply(event: RecordEvent): void {
-    const before = this.state.get().stage;
-    const state = transition(this.state.get(), event);
+    const before = this.state.getState().stage;
+    const state = transition(this.state.getState(), event);
     const { stage } = state;
-    this.current.set(state);
+    this.current.setState(state, true);
     if (stage.step !== before.step) {
       this.step.abort();
       this.step = new AbortController();

@@ -48,9 +48,9 @@ export function useRecordFlow(drill: DrillCode): LiveFlow | undefined {
       openAnalyser,
       clock: systemClock,
       newId: randomUUID,
-      onEnding: (ending) => announce(ending, flow.state.get().stage),
+      onEnding: (ending) => announce(ending, flow.state.getState().stage),
     });
-    const publish = (): void => setLive({ ...flow.state.get(), send: flow.send, cameraRef });
+    const publish = (): void => setLive({ ...flow.state.getState(), send: flow.send, cameraRef });
     const unsubscribe = flow.state.subscribe(publish);
     const appState = AppState.addEventListener('change', (status) => {
       if (status === 'background') flow.send({ type: 'interrupted', by: 'backgrounded' });

@@ -91,14 +91,12 @@ export function withoutThreePointLine(draft: MarkDraft): MarkDraft {
 
 export function markName(drill: DrillCode, index: number): string {
   if (index >= PAIR) return `Line ${index - PAIR + 1}`;
-  if (drill === 'dash_10m') return ['Start', 'Finish'][index];
-  return `${drill === 'shuttle_5105' ? 'Cone' : 'Rim'} ${index + 1}`;
+  return DRILLS[drill].markers?.[index].name ?? `Rim ${index + 1}`;
 }
 
 function reviewMarkers(drill: DrillCode, points: Point[]): MarkReview {
-  const cones =
-    drill === 'dash_10m' ? ['the start cone', 'the finish cone'] : ['one outer cone', 'the other outer cone'];
-  if (points.length < PAIR) return { prompt: `Tap the foot of ${cones[points.length]}.` };
+  const next = DRILLS[drill].markers?.[points.length];
+  if (next) return { prompt: `Tap the foot of ${next.target}.` };
   if (widthOf(points) < MIN_SPAN_SHARE) {
     return { prompt: 'The markers are too close together. Film from the side, or move nearer.', wrong: true };
   }

@@ -37,7 +37,7 @@ function Key({
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="h-11 min-w-11 items-center justify-center rounded-lg bg-zinc-800/90 px-3 active:bg-black"
+      className="h-11 min-w-11 items-center justify-center rounded-lg bg-control/90 px-3 active:bg-black"
     >
       {Glyph ? (
         <Glyph aria-hidden color="white" size={20} />
@@ -82,7 +82,7 @@ export function MarkControls({
         <View
           className={cn(
             'min-h-11 justify-center rounded-lg px-3 py-0.5',
-            review.wrong ? 'bg-red-700' : 'bg-zinc-800/90',
+            review.wrong ? 'bg-recording' : 'bg-control/90',
           )}
         >
           <Text variant="label" aria-live="polite" className="text-white" maxFontSizeMultiplier={TEXT_GROWTH}>

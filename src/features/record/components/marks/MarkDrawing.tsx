@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import type { Point } from '@/analysis/contract';
 import type { DrillCode } from '@/lib/drills';
-import { FONTS } from '@/lib/react/theme';
+import { FONTS } from '@/lib/theme';
 import { markName, PAIR, toScreen, type PreviewSize } from '../../rules/markDraft';
 import { TAG, tagPlaces } from '../../rules/tagPlaces';
 

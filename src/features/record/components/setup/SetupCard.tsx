@@ -3,21 +3,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
-import { Badge } from '@/components/ui/badge';
+import { Pill } from '@/components/ui/pill';
 import { Card } from '@/components/ui/card';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
-import { guideFor } from './guides';
+import { roughDistance } from '@/lib/units';
 import { SetupDrawing } from './SetupDrawing';
 
 export function SetupCard({ drill }: { drill: DrillCode }): ReactElement {
-  const { steps, measures } = guideFor(drill, useUnits().units);
-  const { maxClipSec } = DRILLS[drill];
+  const { units } = useUnits();
+  const { maxClipSec, guide } = DRILLS[drill];
+  const steps = guide.steps((metres) => roughDistance(metres, units));
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="heading">Set up</Text>
-        <Badge
+        <Pill
           icon={Timer}
           label={`Up to ${maxClipSec < 60 ? `${maxClipSec} s` : `${maxClipSec / 60} min`}`}
         />
@@ -25,12 +26,12 @@ export function SetupCard({ drill }: { drill: DrillCode }): ReactElement {
       <SetupDrawing drill={drill} />
       {steps.map((step, index) => (
         <View key={step} accessible className="flex-row gap-2">
-          <Text className="min-w-4 font-semibold text-muted-foreground">{index + 1}</Text>
+          <Text className="min-w-4 font-mono text-lime">{index + 1}</Text>
           <Text className="flex-1">{step}</Text>
         </View>
       ))}
       <Separator />
-      <Text variant="help">{measures}</Text>
+      <Text variant="help">{guide.measures}</Text>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
-import { FONTS, useThemeColors } from '@/lib/react/theme';
+import { COLORS, FONTS } from '@/lib/theme';
 
 interface Place {
   x: number;
@@ -9,14 +9,7 @@ interface Place {
 
 /** Scenery and measuring lines, which stand back from the subject. */
 export function Faint({ d, dashed }: { d: string; dashed?: boolean }): ReactElement {
-  return (
-    <Path
-      d={d}
-      stroke={useThemeColors().input}
-      strokeWidth={1.25}
-      strokeDasharray={dashed ? '1 5' : undefined}
-    />
-  );
+  return <Path d={d} stroke={COLORS.edge} strokeWidth={1.25} strokeDasharray={dashed ? '1 5' : undefined} />;
 }
 
 export function Label({ x, y, children }: Place & { children: string }): ReactElement {
@@ -28,7 +21,7 @@ export function Label({ x, y, children }: Place & { children: string }): ReactEl
       fontFamily={FONTS.medium}
       fontSize={12}
       stroke="none"
-      fill={useThemeColors()['muted-foreground']}
+      fill={COLORS['ink-faint']}
     >
       {children}
     </SvgText>
@@ -37,28 +30,27 @@ export function Label({ x, y, children }: Place & { children: string }): ReactEl
 
 /** What the camera sees, as a tinted wedge. */
 export function FieldOfView({ d }: { d: string }): ReactElement {
-  return <Path d={d} stroke="none" fill={useThemeColors().muted} />;
+  return <Path d={d} stroke="none" fill={COLORS.control} />;
 }
 
 /** Centred on the place, and upright unless it is turned. */
 export function Phone({ x, y, turn = 0 }: Place & { turn?: number }): ReactElement {
-  const colors = useThemeColors();
   return (
     <G transform={`translate(${x} ${y}) rotate(${turn})`} stroke="none">
-      <Rect x={-8} y={-15} width={16} height={30} rx={4} fill={colors.foreground} />
-      <Circle cx={-2.5} cy={-9.5} r={2.25} fill={colors.background} />
+      <Rect x={-8} y={-15} width={16} height={30} rx={4} fill={COLORS.ink} />
+      <Circle cx={-2.5} cy={-9.5} r={2.25} fill={COLORS.page} />
     </G>
   );
 }
 
 export function Cone({ x, y }: Place): ReactElement {
-  return <Path d={`M${x - 7} ${y}h14m-11.5 0l4.5 -13l4.5 13z`} fill={useThemeColors().foreground} />;
+  return <Path d={`M${x - 7} ${y}h14m-11.5 0l4.5 -13l4.5 13z`} fill={COLORS.ink} />;
 }
 
 export function Athlete({ head, limbs }: { head: Place; limbs: string }): ReactElement {
   return (
     <>
-      <Circle cx={head.x} cy={head.y} r={8} stroke="none" fill={useThemeColors().foreground} />
+      <Circle cx={head.x} cy={head.y} r={8} stroke="none" fill={COLORS.ink} />
       <Path d={limbs} strokeWidth={5} />
     </>
   );
@@ -73,7 +65,7 @@ const SEAMS = {
 export function Ball({ x, y, kind }: Place & { kind: keyof typeof SEAMS }): ReactElement {
   return (
     <G transform={`translate(${x} ${y})`}>
-      <Circle r={8} strokeWidth={1.5} fill={useThemeColors().background} />
+      <Circle r={8} strokeWidth={1.5} fill={COLORS.page} />
       <Path d={SEAMS[kind]} strokeWidth={1} />
     </G>
   );

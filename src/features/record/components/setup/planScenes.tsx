@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
 import { Ball, Cone, Faint, FieldOfView, Label, Phone } from './drawingParts';
-import { roughDistance, STAND_BACK } from './guides';
+import { STAND_BACK } from '@/lib/drills';
+import { roughDistance } from '@/lib/units';
 
 /** From above: the phone stands back from the middle of a lane that ends in two cones. */
 function Lane(): ReactElement {

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
 import { Athlete, Ball, Faint, FieldOfView, Label, Phone } from './drawingParts';
-import { roughDistance, STAND_BACK } from './guides';
+import { STAND_BACK } from '@/lib/drills';
+import { roughDistance } from '@/lib/units';
 
 /** An upright phone on a box, looking at one athlete. */
 function CloseUp({ children }: { children: ReactNode }): ReactElement {

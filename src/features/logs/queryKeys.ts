@@ -1,0 +1,8 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+/** `kind` is a `LogKind`'s key. */
+export const logKeys = {
+  list: (userId: string, kind: string): QueryKey => ['logs', userId, kind, 'list'],
+  entry: (userId: string, kind: string, id: number): QueryKey => ['logs', userId, kind, id],
+  sleepSince: (userId: string, firstDay: string): QueryKey => ['logs', userId, 'sleep', 'since', firstDay],
+};
