@@ -4,6 +4,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { intlFormat } from 'date-fns/intlFormat';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
+import { DATE_PARTS } from './formatMoment';
 
 /** Anything earlier is a mistyped year. */
 export const EARLIEST_DAY = '1900-01-01';
@@ -34,13 +35,18 @@ export function clockOf(time: string): string {
 
 /** "Tue, Jan 5, 2027", in the device's language, from YYYY-MM-DD. */
 export function formatDay(day: string): string {
-  return intlFormat(parseISO(day), { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' });
+  return intlFormat(parseISO(day), { weekday: 'short', ...DATE_PARTS });
+}
+
+/** "Jan 5". */
+export function formatDayOfYear(day: string): string {
+  return intlFormat(parseISO(day), { month: 'short', day: 'numeric' });
 }
 
 /** "Jan 5", with the year if it is not this one. */
 export function formatDayBriefly(day: string): string {
   const date = parseISO(day);
-  return intlFormat(date, { month: 'short', day: 'numeric', ...(!isThisYear(date) && { year: 'numeric' }) });
+  return isThisYear(date) ? formatDayOfYear(day) : intlFormat(date, DATE_PARTS);
 }
 
 /** "Jan 2027". */

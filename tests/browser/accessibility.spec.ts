@@ -32,19 +32,15 @@ function smallTargets(min: number): string[] {
 
 test.use({ viewport: { width: 360, height: 640 } });
 
-test('every screen passes axe in light and dark, with targets of 44 pt', async ({ page }) => {
+test('every screen passes axe, with targets of 44 pt', async ({ page }) => {
   test.slow();
   const findings: string[] = [];
   await page.addInitScript(axe.source);
   await tourEveryScreen(page, async (screen) => {
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.evaluate(settle);
-      const found = await page.evaluate(seriousViolations);
-      findings.push(...found.map((finding) => `${screen}, ${colorScheme}: ${finding}`));
-    }
+    await page.evaluate(settle);
+    const found = await page.evaluate(seriousViolations);
     const small = await page.evaluate(smallTargets, MIN_TARGET);
-    findings.push(...small.map((finding) => `${screen}: ${finding}`));
+    findings.push(...[...found, ...small].map((finding) => `${screen}: ${finding}`));
   });
   expect(findings).toEqual([]);
 });

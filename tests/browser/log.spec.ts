@@ -148,7 +148,9 @@ test('onset and rehab dates stay in order, and deleting an injury returns to the
   await expect(shown(page, 'No injuries')).toBeVisible();
 });
 
-test('a long list draws only the rows nearby, and scrolls to its oldest', async ({ page }) => {
+test('a long list draws only the rows nearby, scrolls to its oldest, and keeps its place after an edit', async ({
+  page,
+}) => {
   await neverIdle(page);
   await page.reload();
   await openTab(page, 'Log');
@@ -165,5 +167,10 @@ test('a long list draws only the rows nearby, and scrolls to its oldest', async 
     await page.mouse.wheel(0, 2500);
     await expect(shown(page, 'Basketball vs Team 129')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 90_000 });
+  expect(await entries(page).count()).toBeLessThan(80);
+
+  await shown(page, 'Basketball vs Team 128').click();
+  await saveForm(page, { Opponent: 'Edited' });
+  await expect(shown(page, 'Basketball vs Edited')).toBeInViewport();
   expect(await entries(page).count()).toBeLessThan(80);
 });

@@ -89,3 +89,14 @@ jest.mock('expo-video', () => ({ useVideoPlayer: () => ({ play() {} }), VideoVie
 // Skia needs a graphics surface. The browser tests draw the charts.
 jest.mock('@shopify/react-native-skia', () => ({ useFont: () => null }));
 jest.mock('victory-native', () => ({ CartesianChart: () => null }));
+
+// FlashList 2.0.2's own jestSetup names an export that it no longer has. This is its other half.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(0),
+    measureItemLayout: sized(100),
+  };
+});

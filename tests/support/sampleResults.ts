@@ -1,4 +1,4 @@
-import type { DrillDetails, DrillFindings } from '@/analysis/contract';
+import type { Confidence, DrillDetails, DrillFindings } from '@/analysis/contract';
 import type { DrillCode } from '@/lib/drills';
 
 const times = (count: number, step: number) => Array.from({ length: count }, (_, index) => 4 + index * step);
@@ -53,7 +53,7 @@ export interface SampleResult {
   drillCode: DrillCode;
   value: number;
   recordedAt: Date;
-  confidence: 'medium';
+  confidence: Confidence;
   details: DrillDetails;
 }
 

@@ -18,7 +18,12 @@ export function AttemptScreen({ navigation, route }: ScreenProps<'Attempt'>): Re
             <>
               <AttemptHeading result={result} />
               <KeptClipCard result={result} />
-              <Findings drill={result.drillCode} confidence={result.confidence} details={result.details} />
+              <Findings
+                drill={result.drillCode}
+                value={result.value}
+                confidence={result.confidence}
+                details={result.details}
+              />
               <EstimateNotice />
               <DeleteAttemptButton result={result} onDeleted={() => navigation.goBack()} />
             </>

@@ -16,7 +16,7 @@ interface StatTileProps {
 }
 
 export function StatTile({ label, value, accent, onPress, children }: StatTileProps): ReactElement {
-  const classes = cn(CARD_CLASSES, 'min-w-[30%] max-w-full grow gap-1 p-3', accent && 'border-lime/40');
+  const classes = cn(CARD_CLASSES, 'min-w-[30%] max-w-full grow gap-1 py-3 pr-2', accent && 'border-lime/40');
   const content = (
     <>
       <Text variant="overline" className={cn(accent && 'text-lime')}>

@@ -6,7 +6,7 @@ import { cn } from '@/lib/cn';
 const textStyle = cva('font-normal text-ink', {
   variants: {
     variant: {
-      title: 'font-extrabold text-[28px] leading-[34px] tracking-[-0.6px]',
+      title: 'font-extrabold text-[28px] leading-[34px] tracking-[-0.4px]',
       heading: 'font-semibold text-lg leading-6 tracking-[-0.2px]',
       plain: 'text-base',
       strong: 'font-semibold text-base',
@@ -18,7 +18,7 @@ const textStyle = cva('font-normal text-ink', {
       /** A number in a row, a table or a tile. */
       figure: 'font-mono text-base',
       /** The one number that a screen or a card is about. */
-      value: 'font-extrabold text-[32px] leading-[38px] tracking-[-0.8px]',
+      value: 'font-extrabold text-[32px] leading-[38px] tracking-[-0.2px]',
     },
   },
 });

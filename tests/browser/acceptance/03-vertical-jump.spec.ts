@@ -53,6 +53,6 @@ footageTest(
     await expectNothingStored(page);
     await page.reload();
     await page.getByRole('button', { name: new RegExp(`Vertical jump.*${height} in`) }).click();
-    await expect(page.getByRole('button', { name: new RegExp(`${height} in`) })).toContainText('Verified');
+    await expect(page.getByRole('button', { name: new RegExp(`^${height} in`) })).toContainText('Verified');
   },
 );

@@ -13,6 +13,7 @@ import { ShotRun } from './ShotRun';
 
 interface FindingsProps {
   drill: DrillCode;
+  value: number;
   confidence: Confidence;
   details: DrillDetails;
 }
@@ -24,15 +25,15 @@ function Row({ label, note, value, best }: FindingRow): ReactElement {
         <Text variant="label">{label}</Text>
         {note && <Text variant="help">{note}</Text>}
       </View>
-      {best && <Pill label="Counts" />}
+      {best && <Pill label="Best" />}
       <Text variant="figure">{value}</Text>
     </View>
   );
 }
 
 /** How far a result can be trusted, and its training numbers. */
-export function Findings({ drill, confidence, details }: FindingsProps): ReactElement {
-  const { tiles, heading, rows } = describeFindings(drill, details, useUnits().units);
+export function Findings({ drill, value, confidence, details }: FindingsProps): ReactElement {
+  const { tiles, heading, rows } = describeFindings(drill, value, details, useUnits().units);
   const shots = 'shots' in details ? details.shots : [];
   return (
     <View className="gap-2">

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CartesianChart, Line, Scatter } from 'victory-native';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
-import { formatDayBriefly, formatMonth } from '@/lib/calendar';
+import { formatDayOfYear, formatMonth } from '@/lib/calendar';
 import type { DrillCode } from '@/lib/drills';
 import { formatDrillValue, shownValue } from '@/lib/formatDrillValue';
 import { COLORS } from '@/lib/theme';
@@ -33,7 +33,7 @@ export function HistoryChart({ drill, line }: HistoryChartProps): ReactElement {
   }));
   const days = data[data.length - 1].place;
   const dates = new Map(axisDays(line, MOST_DATES).map(({ place, day }) => [place, day]));
-  const formatDate = days >= YEAR_DAYS ? formatMonth : formatDayBriefly;
+  const formatDate = days >= YEAR_DAYS ? formatMonth : formatDayOfYear;
   const range = paddedRange(data.map(({ value }) => value));
   const [from, to] = [line[0], line[line.length - 1]].map(({ value }) =>
     formatDrillValue(drill, value, units),

@@ -1,4 +1,4 @@
-import { mean, pairs, sum } from 'd3-array';
+import { max, mean, pairs, sum } from 'd3-array';
 import type { Dash, DrillFindings, Shuttle } from '@/analysis/contract';
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { formatDrillValue, formatShare } from '@/lib/formatDrillValue';
@@ -47,18 +47,23 @@ function describeTries(
   noun: string,
   tries: { value: number; note?: string }[],
 ): FindingsSummary {
-  const several = tries.length > 1;
+  const heading = `${pluralise(tries.length, noun)} found`;
+  if (tries.length < 2) {
+    // Its value is the result, which is on screen already.
+    const rows = tries.flatMap(({ note }) => (note ? [{ label: capitalised(noun), value: note }] : []));
+    return { tiles: [], heading, rows };
+  }
   const best = tries.findIndex((one) => tries.every(({ value }) => gainOver(drill, one.value, value) >= 0));
   const average = mean(tries, ({ value }) => value) ?? 0;
   const shown = DRILLS[drill].unit === 'count' ? average.toFixed(1) : formatDrillValue(drill, average, units);
   return {
-    tiles: several ? [{ label: `Mean ${noun}`, value: shown }] : [],
-    heading: `${pluralise(tries.length, noun)} found`,
+    tiles: [{ label: `Mean ${noun}`, value: shown }],
+    heading,
     rows: tries.map(({ value, note }, index) => ({
       label: `${capitalised(noun)} ${index + 1}`,
       value: formatDrillValue(drill, value, units),
       note,
-      best: several && index === best,
+      best: index === best,
     })),
   };
 }
@@ -120,12 +125,17 @@ function describePace(drill: DrillCode, eventsSec: number[]): FindingsSummary {
 /** An attempt's training numbers. It goes by what was found, so a new drill of a known kind needs nothing here. */
 export function describeFindings(
   drill: DrillCode,
+  result: number,
   found: DrillFindings[DrillCode],
   units: Units,
 ): FindingsSummary {
   if ('jumps' in found) {
     const flights = found.jumps.map(({ takeoffSec, landingSec }) => landingSec - takeoffSec);
-    const tries = flights.map((sec) => ({ value: jumpHeightIn(sec), note: `${seconds(sec)} in the air` }));
+    const tries = flights.map((sec) => ({
+      // The stored times are rounded, and could put the best jump a tenth away from the result.
+      value: sec === max(flights) ? result : Math.min(result, jumpHeightIn(sec)),
+      note: `${seconds(sec)} in the air`,
+    }));
     return describeTries(drill, units, DRILLS[drill].repeat[0], tries);
   }
   if ('finishSec' in found) return describeRuns(drill, units, found, found.runs ?? [found]);

@@ -80,7 +80,7 @@ export function ResultScreen({ drill, stage, send, onBack, onRetake }: ResultScr
       {stage.stoppedForSpace && (
         <Text variant="error">The recording stopped early because the phone was running out of space.</Text>
       )}
-      <Findings drill={drill} confidence={confidence} details={details} />
+      <Findings drill={drill} value={value} confidence={confidence} details={details} />
       <PrivatePicture className="h-56 rounded-xl">
         <Still uri={stage.stillUri} />
       </PrivatePicture>
