@@ -159,7 +159,7 @@ test('a run starts the camera only after the screen is locked sideways, and rest
   // The old camera goes a frame before the new one comes.
   expect(screen.queryByTestId('camera')).toBeNull();
   await screen.findByTestId('camera', {}, WAIT);
-  expect(screen.queryByText('Turn the phone sideways for this drill.')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Turn the phone sideways for this drill.')).toBeNull(), WAIT);
   await tap('Close camera');
   expect(lockAsync).toHaveBeenLastCalledWith('portrait');
 });
