@@ -23,7 +23,7 @@ function Row({ label, note, value, best }: FindingRow): ReactElement {
     <View accessible className="flex-row flex-wrap items-center gap-x-2 border-t border-line pt-3">
       <View className="grow">
         <Text variant="label">{label}</Text>
-        {note && <Text variant="help">{note}</Text>}
+        {note ? <Text variant="help">{note}</Text> : null}
       </View>
       {best && <Pill label="Best" />}
       <Text variant="figure">{value}</Text>

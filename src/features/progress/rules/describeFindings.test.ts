@@ -51,9 +51,9 @@ test('the best jump is listed as the result, whatever its rounded times give', (
   expect(described('vertical_jump', { jumps })).toMatch(/Jump 2: 17.4 in, 0.60 s in the air \(best\)$/);
 });
 
-test('splits add up to the run’s time, though each would round down', () => {
-  expect(described('shuttle_5105', { startSec: 0, turnsSec: [1.404, 3.708], finishSec: 5.112 })).toBe(
-    'First 5 yd: 1.40 s; Across 10 yd: 2.31 s; Last 5 yd: 1.40 s; 1 run found',
+test('splits add up to the run’s time, which their own roundings would miss', () => {
+  expect(described('shuttle_5105', { startSec: 0, turnsSec: [1.404, 3.708], finishSec: 5.114 })).toBe(
+    'First 5 yd: 1.40 s; Across 10 yd: 2.31 s; Last 5 yd: 1.41 s; 1 run found',
   );
 });
 

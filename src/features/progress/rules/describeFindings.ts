@@ -1,4 +1,4 @@
-import { max, mean, pairs, sum } from 'd3-array';
+import { maxIndex, mean, pairs, sum } from 'd3-array';
 import type { Dash, DrillFindings, Shuttle } from '@/analysis/contract';
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { formatDrillValue, formatShare } from '@/lib/formatDrillValue';
@@ -6,7 +6,6 @@ import { formatClipTime } from '@/lib/formatMoment';
 import { jumpHeightIn } from '@/lib/jumpHeight';
 import { pluralise } from '@/lib/pluralise';
 import type { Units } from '@/lib/units';
-import { gainOver } from './bests';
 
 export interface Figure {
   label: string;
@@ -25,6 +24,14 @@ export interface FindingsSummary {
   rows: FindingRow[];
 }
 
+/** A jump, run or streak. The best takes the result's own value, which its rounded times could miss by a digit. */
+interface Try {
+  value: number;
+  note: string;
+  best: boolean;
+}
+
+type Running = DrillFindings['dash_10m' | 'shuttle_5105'];
 type Shooting = DrillFindings['free_throws' | 'shootaround'];
 
 const SHUTTLE_LEGS = ['First 5 yd', 'Across 10 yd', 'Last 5 yd'];
@@ -35,57 +42,47 @@ const capitalised = (word: string): string => word[0].toUpperCase() + word.slice
 const sinceStart = ({ startSec }: Dash, atSec: number): number => Math.round((atSec - startSec) * 100) / 100;
 
 /** Each leg's time. They come from rounded moments, so that they add up to the run's time. */
-function splitsOf(run: Shuttle): number[] {
-  const moments = [run.startSec, ...run.turnsSec, run.finishSec].map((atSec) => sinceStart(run, atSec));
+function splitsOf(run: Dash | Shuttle, timeSec: number): number[] {
+  if (!('turnsSec' in run)) return [];
+  const moments = [0, ...run.turnsSec.map((atSec) => sinceStart(run, atSec)), timeSec];
   return pairs(moments, (from, to) => to - from);
 }
 
 /** The tries within one clip, in order, and their mean. */
-function describeTries(
-  drill: DrillCode,
-  units: Units,
-  noun: string,
-  tries: { value: number; note?: string }[],
-): FindingsSummary {
+function describeTries(drill: DrillCode, units: Units, noun: string, tries: Try[]): FindingsSummary {
   const heading = `${pluralise(tries.length, noun)} found`;
   if (tries.length < 2) {
     // Its value is the result, which is on screen already.
     const rows = tries.flatMap(({ note }) => (note ? [{ label: capitalised(noun), value: note }] : []));
     return { tiles: [], heading, rows };
   }
-  const best = tries.findIndex((one) => tries.every(({ value }) => gainOver(drill, one.value, value) >= 0));
   const average = mean(tries, ({ value }) => value) ?? 0;
   const shown = DRILLS[drill].unit === 'count' ? average.toFixed(1) : formatDrillValue(drill, average, units);
   return {
     tiles: [{ label: `Mean ${noun}`, value: shown }],
     heading,
-    rows: tries.map(({ value, note }, index) => ({
+    rows: tries.map(({ value, note, best }, index) => ({
       label: `${capitalised(noun)} ${index + 1}`,
       value: formatDrillValue(drill, value, units),
       note,
-      best: index === best,
+      best,
     })),
   };
 }
 
-function describeRuns(
-  drill: DrillCode,
-  units: Units,
-  best: Dash | Shuttle,
-  runs: (Dash | Shuttle)[],
-): FindingsSummary {
-  const tries = runs.map((run) => ({
-    value: sinceStart(run, run.finishSec),
-    note:
-      'turnsSec' in run && runs.length > 1
-        ? splitsOf(run)
-            .map((split) => split.toFixed(2))
-            .join(' + ')
-        : undefined,
-  }));
+function describeRuns(drill: DrillCode, units: Units, result: number, found: Running): FindingsSummary {
+  const runs: (Dash | Shuttle)[] = found.runs ?? [found];
+  const tries = runs.map((run) => {
+    const best = run.finishSec === found.finishSec;
+    const value = best ? result : sinceStart(run, run.finishSec);
+    const splits = runs.length > 1 ? splitsOf(run, value) : [];
+    return { value, best, note: splits.map((split) => split.toFixed(2)).join(' + ') };
+  });
   const summary = describeTries(drill, units, DRILLS[drill].repeat[0], tries);
-  const splits = 'turnsSec' in best ? splitsOf(best) : [];
-  const legs = splits.map((split, leg) => ({ label: SHUTTLE_LEGS[leg], value: seconds(split) }));
+  const legs = splitsOf(found, result).map((split, leg) => ({
+    label: SHUTTLE_LEGS[leg],
+    value: seconds(split),
+  }));
   return { ...summary, tiles: [...legs, ...summary.tiles] };
 }
 
@@ -131,17 +128,20 @@ export function describeFindings(
 ): FindingsSummary {
   if ('jumps' in found) {
     const flights = found.jumps.map(({ takeoffSec, landingSec }) => landingSec - takeoffSec);
-    const tries = flights.map((sec) => ({
-      // The stored times are rounded, and could put the best jump a tenth away from the result.
-      value: sec === max(flights) ? result : Math.min(result, jumpHeightIn(sec)),
+    const best = maxIndex(flights);
+    const tries = flights.map((sec, index) => ({
+      value: index === best ? result : Math.min(result, jumpHeightIn(sec)),
       note: `${seconds(sec)} in the air`,
+      best: index === best,
     }));
     return describeTries(drill, units, DRILLS[drill].repeat[0], tries);
   }
-  if ('finishSec' in found) return describeRuns(drill, units, found, found.runs ?? [found]);
+  if ('finishSec' in found) return describeRuns(drill, units, result, found);
   if ('shots' in found) return describeShots(found);
   if (!('streaks' in found)) return describePace(drill, found.eventsSec);
-  const tries = found.streaks.map(({ touches, startSec, endSec }) => ({
+  const longest = maxIndex(found.streaks, ({ touches }) => touches);
+  const tries = found.streaks.map(({ touches, startSec, endSec }, index) => ({
+    best: index === longest,
     value: touches,
     note: `over ${Math.max(1, Math.round(endSec - startSec))} s`,
   }));
