@@ -170,7 +170,7 @@ test('a long list draws only the rows nearby, scrolls to its oldest, and keeps i
   expect(await entries(page).count()).toBeLessThan(80);
 
   await shown(page, 'Basketball vs Team 128').click();
-  await saveForm(page, { Opponent: 'Edited' });
+  await saveForm(page, { 'Opponent (optional)': 'Edited' });
   await expect(shown(page, 'Basketball vs Edited')).toBeInViewport();
   expect(await entries(page).count()).toBeLessThan(80);
 });

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PausedWhileHidden } from './PausedWhileHidden';
 import { WhenRead } from './WhenRead';
 
 interface LongListProps<Row> {
@@ -22,23 +23,26 @@ export function LongList<Row extends { id: string | number }>({
   renderRow,
 }: LongListProps<Row>): ReactElement {
   return (
-    <WhenRead query={list.query} padded>
-      {(rows) => (
-        <FlashList
-          data={rows}
-          keyExtractor={({ id }) => String(id)}
-          renderItem={({ item, index }) => (
-            <View className={`${COLUMN} pb-2`}>{renderRow(item, rows[index - 1])}</View>
-          )}
-          onEndReached={list.readMore}
-          onEndReachedThreshold={1}
-          // Otherwise a new first row would arrive out of sight, above the top.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingTop: 16, paddingBottom: 8 }}
-          ListHeaderComponent={header && <View className={`${COLUMN} pb-3`}>{header}</View>}
-          ListEmptyComponent={<View className={COLUMN}>{empty}</View>}
-        />
-      )}
-    </WhenRead>
+    <PausedWhileHidden>
+      {' '}
+      <WhenRead query={list.query} padded>
+        {(rows) => (
+          <FlashList
+            data={rows}
+            keyExtractor={({ id }) => String(id)}
+            renderItem={({ item, index }) => (
+              <View className={`${COLUMN} pb-2`}>{renderRow(item, rows[index - 1])}</View>
+            )}
+            onEndReached={list.readMore}
+            onEndReachedThreshold={1}
+            // Otherwise a new first row would arrive out of sight, above the top.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingTop: 16, paddingBottom: 8 }}
+            ListHeaderComponent={header && <View className={`${COLUMN} pb-3`}>{header}</View>}
+            ListEmptyComponent={<View className={COLUMN}>{empty}</View>}
+          />
+        )}
+      </WhenRead>
+    </PausedWhileHidden>
   );
 }
