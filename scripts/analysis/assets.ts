@@ -2,6 +2,7 @@ import { mkdirSync, readdirSync, renameSync, statSync, writeFileSync } from 'nod
 import { join } from 'node:path';
 import type { AssetKey } from '@/analysis/models/runtime';
 import { ASSET_MAKERS } from '../models';
+import { pinned } from '../models/pinned';
 import { PROJECT_ROOT } from '../packageFile';
 import { buildPage } from './buildPage';
 
@@ -39,7 +40,8 @@ async function refresh(
 export async function prepareAnalysisAssets(): Promise<void> {
   mkdirSync(FOLDER, { recursive: true });
   const modelsChangedAt = lastChangeIn('scripts/models');
-  for (const key of ASSET_KEYS) await refresh(assetPath(key), modelsChangedAt, ASSET_MAKERS[key]);
+  for (const key of ASSET_KEYS)
+    await refresh(assetPath(key), modelsChangedAt, () => pinned(key, ASSET_MAKERS[key]()));
   const pageChangedAt = lastChangeIn('src/analysis', 'src/lib', 'scripts/analysis');
   await refresh(PAGE_PATH, pageChangedAt, buildPage);
 }
