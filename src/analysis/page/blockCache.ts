@@ -2,33 +2,58 @@ import { Mutex } from 'async-mutex';
 import type { ByteSource } from '../frames/openClip';
 import { RANGE_BYTES } from '../protocol';
 
-/** A packet can straddle two blocks, and the container's index lives in a third. */
-const BLOCKS_KEPT = 4;
+/** Over iOS's bridge a block takes about as long to arrive as the one before takes to decode. */
+const BLOCKS_AHEAD = 2;
+/** A packet can straddle two blocks, and its key frame and the container's index live in others. */
+const BLOCKS_KEPT = BLOCKS_AHEAD + 4;
+
+interface Block {
+  bytes: Uint8Array;
+  filled: Promise<void>;
+  wasUsed: boolean;
+}
 
 /**
- * Reads a file in whole ranges, so that a host answers one message per MiB and not one per frame. Ranges are
- * copied into the same few blocks: one that was kept would outlive the quick collections, and pile up.
+ * Reads a file in whole ranges, ahead of need, so that a host answers one message per MiB and the decoder seldom
+ * waits for it. Ranges are copied into the same few blocks: one that was kept would outlive the quick
+ * collections, and pile up.
  */
 export function inBlocks({ size, read }: ByteSource): ByteSource {
-  const blocks = new Map<number, Uint8Array>();
+  /** Least recently needed first. */
+  const blocks = new Map<number, Block>();
   const turns = new Mutex();
 
-  function spareBlock(): Uint8Array {
-    if (blocks.size < BLOCKS_KEPT) return new Uint8Array(RANGE_BYTES);
+  function takeSpare(): Block | undefined {
+    if (blocks.size < BLOCKS_KEPT) return undefined;
     const [[leastRecent, block]] = blocks;
     blocks.delete(leastRecent);
     return block;
   }
 
-  async function blockAt(start: number): Promise<Uint8Array> {
-    let block = blocks.get(start);
-    if (!block) {
-      block = spareBlock();
-      block.set(await read(start, Math.min(size, start + RANGE_BYTES)));
-    }
+  function fetchBlock(start: number): Block {
+    const spare = takeSpare();
+    const bytes = spare?.bytes ?? new Uint8Array(RANGE_BYTES);
+    // The spare's own range may still be on its way, and must not land on top of this one.
+    const arrivals = Promise.all([read(start, Math.min(size, start + RANGE_BYTES)), spare?.filled]);
+    return { bytes, filled: arrivals.then(([range]) => bytes.set(range)), wasUsed: false };
+  }
+
+  function need(start: number): Block {
+    const block = blocks.get(start) ?? fetchBlock(start);
     blocks.delete(start);
     blocks.set(start, block);
     return block;
+  }
+
+  async function blockAt(start: number): Promise<Uint8Array> {
+    const block = need(start);
+    // Only on first use, so that going back to a key frame does not fetch what followed it again.
+    for (let ahead = 1; !block.wasUsed && ahead <= BLOCKS_AHEAD; ahead++) {
+      if (start + ahead * RANGE_BYTES < size) need(start + ahead * RANGE_BYTES);
+    }
+    block.wasUsed = true;
+    await block.filled;
+    return block.bytes;
   }
 
   async function gather(start: number, end: number): Promise<Uint8Array> {
