@@ -1,4 +1,5 @@
-import { build, type BuildOptions, transform } from 'esbuild';
+import { readFileSync } from 'node:fs';
+import { build, type BuildOptions, type Plugin, transform } from 'esbuild';
 import { LITERT_BUILD } from '../models';
 import { packageFile, PROJECT_ROOT } from '../packageFile';
 
@@ -14,10 +15,22 @@ const CONTENT_POLICY = [
 /** Expo 57's oldest iOS, and the first Android WebView whose decoder has the `dequeue` event. */
 const TARGET = ['safari16.4', 'chrome106'];
 
-async function bundle(entry: string, options: BuildOptions): Promise<string> {
+const assembleWat: Plugin = {
+  name: 'wat',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /\.wat$/ }, async ({ path }) => {
+      const wabt = await (await import('wabt')).default();
+      const { buffer } = wabt.parseWat(path, readFileSync(path, 'utf8'), { simd: true }).toBinary({});
+      return { contents: buffer, loader: 'binary' };
+    }),
+};
+
+/** One of src/analysis's modules, with all that it imports, as a script. */
+export async function bundle(entry: string, options: BuildOptions = {}): Promise<string> {
   const { outputFiles } = await build({
     absWorkingDir: PROJECT_ROOT,
-    entryPoints: [`src/analysis/page/${entry}`],
+    entryPoints: [`src/analysis/${entry}`],
+    plugins: [assembleWat],
     bundle: true,
     minifySyntax: true,
     minifyWhitespace: true,
@@ -32,10 +45,10 @@ async function bundle(entry: string, options: BuildOptions): Promise<string> {
 export async function buildPage(): Promise<string> {
   const glue = await transform(packageFile(`${LITERT_BUILD}.js`), { minify: true, target: TARGET });
   const define = {
-    DECODING_WORKER: JSON.stringify(await bundle('decodingWorker.ts', {})),
-    MEASURING_WORKER: JSON.stringify(await bundle('measuringWorker.ts', {})),
-    MODEL_WORKER: JSON.stringify(await bundle('modelWorker.ts', { banner: { js: glue.code } })),
+    DECODING_WORKER: JSON.stringify(await bundle('page/decodingWorker.ts')),
+    MEASURING_WORKER: JSON.stringify(await bundle('page/measuringWorker.ts')),
+    MODEL_WORKER: JSON.stringify(await bundle('page/modelWorker.ts', { banner: { js: glue.code } })),
   };
-  const script = await bundle('main.ts', { define });
+  const script = await bundle('page/main.ts', { define });
   return `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}"><script>${script}</script>`;
 }

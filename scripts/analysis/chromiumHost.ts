@@ -19,9 +19,9 @@ export interface LocalHost extends PageHost {
 /** The origin that the page is given on iOS. Nothing is served there. */
 const PHONE_ORIGIN = 'https://localhost/';
 
-/** Under this, the decoding library redraws each frame as RGB, as it does on a phone. */
+/** Under this, the page reads each frame back as RGB, as it must on a phone. */
 export const ANDROID_USER_AGENT =
-  '--user-agent=Mozilla/5.0 (Linux; Android 14; wv) AppleWebKit/537.36 Chrome/130.0.0.0 Mobile Safari/537.36';
+  'Mozilla/5.0 (Linux; Android 14; wv) AppleWebKit/537.36 Chrome/130.0.0.0 Mobile Safari/537.36';
 export const READ_FILES = '--allow-file-access-from-files';
 
 export const launchChromium = (extraArgs = [READ_FILES]): Promise<HeadlessChromium> =>

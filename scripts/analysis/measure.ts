@@ -1,6 +1,7 @@
 import { accessSync, constants, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Outcome } from '@/analysis/contract';
+import { CANNOT_DECODE, OTHER_CONTAINER } from '@/analysis/frames/codecName';
 import { DRILLS } from '@/lib/drills';
 import { prepareAnalysisAssets } from './assets';
 import { chromiumHost, launchChromium, runTask } from './chromiumHost';
@@ -28,6 +29,16 @@ function progressPrinter(): (fraction: number) => void {
   };
 }
 
+/** Keeps each frame's own time, which ffmpeg would otherwise round to a constant rate. */
+const CONVERSION_ADVICE =
+  'Convert it first: ffmpeg -i CLIP -an -c:v libx264 -crf 18 -pix_fmt yuv420p -fps_mode passthrough -enc_time_base 1/90000 converted.mp4';
+
+function withAdvice(outcome: Outcome): Outcome {
+  if (outcome.status !== 'failed') return outcome;
+  const isConvertible = [CANNOT_DECODE, OTHER_CONTAINER].some((cause) => outcome.reason.startsWith(cause));
+  return isConvertible ? { ...outcome, reason: `${outcome.reason} ${CONVERSION_ADVICE}` } : outcome;
+}
+
 async function measure({ clipPath, request }: MeasureCall): Promise<Outcome> {
   // npm runs scripts from the project's root, and keeps the caller's folder here.
   const path = resolve(process.env.INIT_CWD ?? '', clipPath);
@@ -53,7 +64,7 @@ function describe(outcome: Outcome, { request }: MeasureCall): string {
 
 async function main(): Promise<number> {
   const call = parseMeasureCall(process.argv.slice(2));
-  const outcome = await measure(call);
+  const outcome = withAdvice(await measure(call));
   console.log(call.json ? JSON.stringify(outcome) : describe(outcome, call));
   return EXIT[outcome.status];
 }

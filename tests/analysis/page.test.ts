@@ -195,7 +195,7 @@ describe('bad input', () => {
     [
       'an undecodable format',
       'unreadable',
-      /cannot decode/,
+      /cannot decode.*\(MPEG-4 Part 2\)/,
       () => clips.make('old.mp4', '-f lavfi -i color=gray:64x64:d=1 -c:v mpeg4'),
     ],
     ['21 minutes', 'too_long', /20 minutes/, () => clips.make('long.mp4', blank('64x64:r=1:d=1260'))],
@@ -232,6 +232,23 @@ describe('npm run measure', () => {
       1,
       { status: 'failed', code: expect.not.stringMatching('unreadable'), reason: expect.any(String) },
     ]);
+  });
+
+  it('says how to convert what it cannot decode, and that keeps every frame’s time', async () => {
+    const uneven =
+      '-f lavfi -i color=gray:64x64:r=60:d=1 -vf select=lt(mod(n\\,7)\\,3) -fps_mode vfr -c:v mpeg4';
+    const { stdout } = measure(
+      clips.make('mpeg4.mp4', uneven),
+      '--drill',
+      'free_throws',
+      '--rim=.4,.2,.5,.2',
+    );
+    const [, args] = /MPEG-4 Part 2.*ffmpeg -i CLIP (.*) converted.mp4/.exec(stdout);
+    const converted = clips.make('converted.mp4', `-i @mpeg4.mp4 ${args}`);
+    expect(await runTask(chromiumHost(browser, converted), { probe: 'decode' })).toMatchObject({
+      frames: 27,
+      lastFrameSec: expect.closeTo(58 / 60, 4),
+    });
   });
 
   it('calls a missing file unreadable', () => {

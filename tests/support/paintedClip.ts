@@ -1,7 +1,7 @@
 import type { Point } from '@/analysis/contract';
 import { YuvPicture } from '@/analysis/frames/picture';
 import type { Box, Clip, Picture, Size } from '@/analysis/frames/types';
-import { packedI420, rgbToI420 } from '@/analysis/frames/yuvLayout';
+import { packedI420, type YuvChannels } from '@/analysis/frames/yuvLayout';
 import { clamp } from '@/analysis/maths/geometry';
 
 export type Colour = readonly [red: number, green: number, blue: number];
@@ -59,7 +59,7 @@ export class Canvas {
 
   picture(): Picture {
     const bytes = new Uint8Array(packedI420(this.size).byteLength);
-    const channels = rgbToI420(this.pixels, 'rgb', this.size, bytes);
+    const channels = rgbToI420(this.pixels, this.size, bytes);
     return new YuvPicture({ ...this.size, ...channels, bytes, fullRange: true });
   }
 }
@@ -90,4 +90,22 @@ export function paintedClip({ width, height, times, background, paint }: Paintin
       }
     },
   };
+}
+
+/** Writes RGBX pixels as full-range BT.709 I420. */
+function rgbToI420(pixels: Uint8Array, size: Size, out: Uint8Array): YuvChannels {
+  const { channels } = packedI420(size);
+  const { u, v } = channels;
+  const { width, height } = size;
+  for (let i = 0, at = 0; i < width * height; i++, at += 4) {
+    out[i] = (54 * pixels[at] + 183 * pixels[at + 1] + 19 * pixels[at + 2] + 128) >> 8;
+  }
+  for (let row = 0, i = 0; row < u.height; row++) {
+    for (let column = 0; column < u.width; column++, i++) {
+      const pixel = 2 * (row * width + column);
+      out[u.offset + i] = 128 + ((137 * (pixels[4 * pixel + 2] - out[pixel])) >> 8);
+      out[v.offset + i] = 128 + ((161 * (pixels[4 * pixel] - out[pixel])) >> 8);
+    }
+  }
+  return channels;
 }

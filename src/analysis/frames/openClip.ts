@@ -6,14 +6,20 @@ import {
   MATROSKA,
   MP4,
   QTFF,
+  registerDecoder,
   UnsupportedInputFormatError,
   VideoSampleSink,
   WEBM,
 } from 'mediabunny';
 import { Refusal } from '../refusal';
+import { AndroidDecoder, wantFrames } from './androidDecoder';
+import { CANNOT_DECODE, codecName, OTHER_CONTAINER } from './codecName';
+import { type PacedPass, pacer } from './pacing';
 import type { YuvPicture } from './picture';
 import { type FrameMemory, pictureReader } from './pictureReader';
 import type { Clip, Frame, Size } from './types';
+
+registerDecoder(AndroidDecoder);
 
 export interface ByteSource {
   size: number;
@@ -81,22 +87,26 @@ async function frameTimes(track: InputVideoTrack): Promise<number[]> {
 
 async function* decode(
   track: InputVideoTrack,
-  clip: Size & Pick<Clip, 'times'>,
+  clip: Size & Pick<Clip, 'times'> & { pace: (times: number[]) => PacedPass },
   indices: readonly number[],
   memory: FrameMemory,
 ): AsyncGenerator<Frame & { picture: YuvPicture }> {
   const readPicture = pictureReader(clip, memory);
-  const samples = new VideoSampleSink(track).samplesAtTimestamps(indices.map((index) => clip.times[index]));
+  const times = indices.map((index) => clip.times[index]);
+  const pass = clip.pace(times);
+  const stopWanting = wantFrames(times);
+  const samples = new VideoSampleSink(track).samplesAtTimestamps(pass.times);
   try {
     for (const index of indices) {
       const timeSec = clip.times[index];
-      const { value: sample } = await samples.next().catch(() => Promise.reject(damagedFrames()));
+      const { value: sample } = await pass.take(samples.next()).catch(() => Promise.reject(damagedFrames()));
       // Chromium stamps frames by their order, so one that it drops shows as a late mismatch.
       if (!sample || Math.abs(sample.timestamp - timeSec) > SAME_TIME_SEC) throw damagedFrames();
       const picture = await readPicture(sample).finally(() => sample.close());
       yield { index, timeSec, picture };
     }
   } finally {
+    stopWanting();
     await samples.return();
   }
 }
@@ -107,10 +117,10 @@ async function inspect(source: ByteSource): Promise<DecodedClip> {
   if (size.width * size.height > MAX_PIXELS) throw new Refusal('too_large', 'The video is larger than 4K.');
   const times = await frameTimes(track);
   if (!(await track.canDecode())) {
-    const codec = (await track.getCodec()) ?? 'unknown';
-    throw unreadable(`This device cannot decode the video’s format (${codec.toUpperCase()}).`);
+    throw unreadable(`${CANNOT_DECODE} (${await codecName(track)}).`);
   }
-  return { ...size, times, frames: (...pass) => decode(track, { ...size, times }, ...pass) };
+  const clip = { ...size, times, pace: pacer() };
+  return { ...size, times, frames: (...pass) => decode(track, clip, ...pass) };
 }
 
 /** Opens an MP4, MOV or WebM file, or refuses it with the cause before decoding anything. */
@@ -120,6 +130,6 @@ export async function openClip(source: ByteSource): Promise<DecodedClip> {
   } catch (error) {
     if (error instanceof Refusal) throw error;
     const isOtherFormat = error instanceof UnsupportedInputFormatError;
-    throw isOtherFormat ? unreadable('The file is not an MP4, MOV or WebM video.') : cutShort();
+    throw isOtherFormat ? unreadable(OTHER_CONTAINER) : cutShort();
   }
 }

@@ -4,7 +4,7 @@ import { Canvas } from '../../../tests/support/paintedClip';
 import { upright } from './channel';
 import { YuvPicture } from './picture';
 import { frameIndices, wholeFrame } from './select';
-import { rgbToI420, yuvChannels } from './yuvLayout';
+import { yuvChannels } from './yuvLayout';
 
 describe('turning a channel upright', () => {
   const stored = { width: 3, height: 2, offset: 0, xStep: 1, yStep: 3 };
@@ -50,15 +50,14 @@ describe('a picture', () => {
     );
   });
 
-  it('gives back the painted colour, from RGB or BGR pixels', () => {
+  it('gives back the painted colour', () => {
     const level = fc.integer({ min: 0, max: 255 });
     fc.assert(
-      fc.property(fc.tuple(level, level, level), fc.constantFrom('rgb', 'bgr'), (colour, order) => {
-        const pixel = [...(order === 'rgb' ? colour : [...colour].reverse()), 255];
+      fc.property(fc.tuple(level, level, level), (colour) => {
         const tiny = { width: 2, height: 2 };
-        const bytes = new Uint8Array(6);
-        const channels = rgbToI420(Uint8Array.from([pixel, pixel, pixel, pixel].flat()), order, tiny, bytes);
-        const picture = new YuvPicture({ ...tiny, ...channels, bytes, fullRange: true });
+        const canvas = new Canvas(tiny);
+        canvas.fill(() => colour);
+        const picture = canvas.picture();
         const found = picture.rgb(wholeFrame(tiny), { width: 1, height: 1 });
         colour.forEach((want, i) => expect(Math.abs(found[i] * 255 - want)).toBeLessThan(4));
       }),

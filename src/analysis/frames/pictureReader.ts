@@ -1,9 +1,9 @@
 import type { VideoSample } from 'mediabunny';
 import { upright } from './channel';
-import { bytesFrom } from './memory';
 import { YuvPicture } from './picture';
+import { RgbConverter } from './rgbConverter';
 import type { Size } from './types';
-import { packedI420, rgbToI420, yuvChannels, type YuvChannels } from './yuvLayout';
+import { packedI420, yuvChannels, type YuvChannels } from './yuvLayout';
 
 /** Gives the memory for the next frame, and holds the decoder back until there is some. */
 export type FrameMemory = (byteLength: number) => Promise<Uint8Array>;
@@ -19,7 +19,7 @@ export function pictureReader(
   { width, height }: Size,
   memory: FrameMemory,
 ): (sample: VideoSample) => Promise<YuvPicture> {
-  let pixels: Uint8Array | undefined;
+  let converter: RgbConverter | undefined;
 
   async function readYuv(sample: VideoSample): Promise<StoredFrame> {
     const bytes = await memory(sample.allocationSize());
@@ -27,14 +27,16 @@ export function pictureReader(
     return { bytes, channels, fullRange: sample.colorSpace.fullRange === true };
   }
 
-  // Android's decoder hands over RGB, and the browser converts the rarer formats (10-bit, 4:4:4) to it.
+  // Android's WebView before 127 hands over RGB, and the browser converts the rarer formats (10-bit, 4:4:4) to it.
   async function readRgb(sample: VideoSample): Promise<StoredFrame> {
     const order = sample.format?.startsWith('BGR') ? 'bgr' : 'rgb';
     const options: VideoFrameCopyToOptions = /^(RGB|BGR)/.test(sample.format ?? '') ? {} : { format: 'RGBX' };
-    pixels = bytesFrom(pixels, sample.allocationSize(options));
-    await sample.copyTo(pixels, options);
-    const bytes = await memory(packedI420(sample.visibleRect).byteLength);
-    return { bytes, channels: rgbToI420(pixels, order, sample.visibleRect, bytes), fullRange: true };
+    if (!converter?.fits(sample.visibleRect)) converter = new RgbConverter(sample.visibleRect);
+    await sample.copyTo(converter.pixels, options);
+    const { channels, byteLength } = packedI420(sample.visibleRect);
+    const bytes = await memory(byteLength);
+    bytes.set(converter.toI420(order));
+    return { bytes, channels, fullRange: false };
   }
 
   return async (sample) => {

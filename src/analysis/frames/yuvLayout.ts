@@ -35,28 +35,3 @@ export function packedI420(size: Size): { channels: YuvChannels; byteLength: num
   ]);
   return { channels, byteLength: lumaBytes + 2 * chromaBytes };
 }
-
-/** Writes packed four-byte pixels as full-range BT.709 I420. */
-export function rgbToI420(
-  pixels: Uint8Array,
-  order: 'rgb' | 'bgr',
-  size: Size,
-  out: Uint8Array,
-): YuvChannels {
-  const { channels } = packedI420(size);
-  const { u, v } = channels;
-  const { width, height } = size;
-  const redAt = order === 'rgb' ? 0 : 2;
-  const blueAt = 2 - redAt;
-  for (let i = 0, at = 0; i < width * height; i++, at += 4) {
-    out[i] = (54 * pixels[at + redAt] + 183 * pixels[at + 1] + 19 * pixels[at + blueAt] + 128) >> 8;
-  }
-  for (let row = 0, i = 0; row < u.height; row++) {
-    for (let column = 0; column < u.width; column++, i++) {
-      const pixel = 2 * (row * width + column);
-      out[u.offset + i] = 128 + ((137 * (pixels[4 * pixel + blueAt] - out[pixel])) >> 8);
-      out[v.offset + i] = 128 + ((161 * (pixels[4 * pixel + redAt] - out[pixel])) >> 8);
-    }
-  }
-  return channels;
-}
