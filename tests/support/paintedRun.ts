@@ -1,23 +1,19 @@
 // A course seen through an exact pinhole camera, with jointed figures and a stand-in for the pose model.
+import { extent, least } from 'd3-array';
 import type { Point } from '@/analysis/contract';
 import type { DrillContext } from '@/analysis/drills/types';
+import { cutOut, YuvPicture } from '@/analysis/frames/picture';
+import { sizeWithin, wholeFrame } from '@/analysis/frames/select';
 import type { Box, Clip, Picture } from '@/analysis/frames/types';
-import { centreOf, clamp, distance, lerp } from '@/analysis/maths/geometry';
+import { packedI420 } from '@/analysis/frames/yuvLayout';
+import { centreOf, clamp, distance, lerp, plus, shifted, times } from '@/analysis/maths/geometry';
 import { JOINT } from '@/analysis/models/joints';
-import type { People } from '@/analysis/models/types';
-import { type Canvas, type Colour, paintedClip, steadyTimes } from './paintedClip';
-import type { Motion } from './runMotion';
+import { peopleFrom } from '@/analysis/models/people';
+import type { Model } from '@/analysis/models/types';
+import { Canvas, type Colour, steadyTimes } from './paintedClip';
+import { type Figure, landmarksOf, type Spot, type Stroke, strokesOf } from './runFigure';
 
-type Spot = [alongM: number, upM: number, behindM: number];
-
-export interface Figure {
-  motion: Motion;
-  behindM?: number;
-  heightM?: number;
-  shirt?: Colour;
-  /** When set, the figure waits in a three-point stance and rises from this moment. */
-  crouchedUntilSec?: number;
-}
+export type { Figure };
 
 export interface RunScene {
   figures: Figure[];
@@ -25,7 +21,16 @@ export interface RunScene {
   times?: number[];
   /** Where the cones stand; the first and last are tapped. */
   conesM?: number[];
+  cone?: Partial<typeof CONE>;
+  /** The colour of a floor with white lanes, in place of turf. */
+  track?: Colour;
+  /** Tape across the course in place of the cones, or nothing at all. */
   taped?: boolean;
+  bare?: boolean;
+  /** A cone that marks no line. */
+  strayConeM?: number;
+  /** Where the two taps aim, if not at the first and last cones. */
+  tappedM?: [number, number];
   /** Pixels by which each tap misses. */
   tapError?: Point;
   camera?: Partial<typeof CAMERA>;
@@ -36,12 +41,17 @@ export interface RunScene {
   slide?: (timeSec: number) => Point;
   /** The time shown by the frame with a given timestamp. */
   shownSec?: (timeSec: number) => number;
+  /** The picture has a sixth of its detail. */
+  blurred?: (timeSec: number) => boolean;
   poseFails?: (timeSec: number) => boolean;
 }
 
 const SIZE = { width: 640, height: 360 };
 /** `mirror` is -1 for a course that runs right to left. Angles are degrees. */
 const CAMERA = { offsetM: 0, upM: 1.1, backM: 9.5, fov: 68, yaw: 0, tilt: 1, roll: 0, mirror: 1 };
+
+const WHITE: Colour = [240, 240, 240];
+const CONE = { widthM: 0.2, heightM: 0.3, colour: [250, 110, 20] as Colour };
 
 const turn = (a: number, b: number, degrees: number) => {
   const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
@@ -51,7 +61,7 @@ const turn = (a: number, b: number, degrees: number) => {
 /** From -1 to 1, the same for the same numbers. */
 const scatter = (a: number, b: number) => (Math.sin(a * 12.9898 + b * 78.233) * 43758.5453) % 1;
 
-function lensOf(scene: RunScene, middleM: number) {
+export function lensOf(scene: Pick<RunScene, 'camera'>, middleM: number) {
   const { offsetM, upM, backM, fov, yaw, tilt, roll, mirror } = { ...CAMERA, ...scene.camera };
   const focal = SIZE.width / 2 / Math.tan((fov * Math.PI) / 360);
   return ([along, up, behind]: Spot) => {
@@ -62,192 +72,204 @@ function lensOf(scene: RunScene, middleM: number) {
   };
 }
 
-function skeletonOf({ motion, behindM = 0.35, heightM = 1.7, crouchedUntilSec }: Figure, timeSec: number) {
-  const chestM = motion(timeSec);
-  const speed = (motion(timeSec) - motion(timeSec - 0.1)) / 0.1;
-  const effort = clamp(Math.abs(speed) / 3, 0, 1);
-  const crouch =
-    crouchedUntilSec === undefined ? 0 : 1 - clamp((timeSec - crouchedUntilSec) / 0.6, 0, 1) ** 2;
-  const lean = lerp(0.25 * effort * Math.sign(speed), 1.4, crouch);
-  const at = (ahead: number, up: number): Spot => [chestM + ahead * heightM, up * heightM, behindM];
-  const hipsUp = lerp(0.52, 0.42, crouch);
-  const spine = (share: number) =>
-    at(0.29 * (share - 0.75) * Math.sin(lean), hipsUp + 0.29 * share * Math.cos(lean));
-  const hipsAhead = -0.2175 * Math.sin(lean);
-  const sides = [0, Math.PI].map((offset) => {
-    const phase = (2 * Math.PI * chestM) / 2.8 + offset;
-    const stride = lerp(0.08 * Math.cos(offset), 0.22 * Math.sin(phase), effort);
-    const lift = 0.15 * effort * Math.max(0, Math.cos(phase));
-    return {
-      knee: at(hipsAhead + stride / 2 + 0.05 * effort + 0.15 * crouch, 0.28 + lift / 2),
-      ankle: at(hipsAhead + stride, 0.05 + lift),
-      toe: at(hipsAhead + stride + 0.05, 0.025 + lift),
-      hand: at(-stride, lerp(0.5 + 0.12 * effort, 0.03, crouch)),
-    };
-  });
-  return { hips: spine(0), shoulders: spine(1), head: spine(1.42), sides, heightM };
-}
-
 type Lens = ReturnType<typeof lensOf>;
 
-function paintFigure(
-  canvas: Canvas,
-  lens: Lens,
-  figure: Figure,
-  timeSec: number,
-  ground?: RunScene['ground'],
-) {
-  const { hips, shoulders, head, sides, heightM } = skeletonOf(figure, timeSec);
-  const skin: Colour = [190, 140, 110];
-  const shorts: Colour = [30, 30, 40];
-  const limbs: [Spot, Spot, number, Colour][] = [
-    [hips, shoulders, 0.075, figure.shirt ?? [40, 70, 200]],
-    [head, head, 0.06, skin],
-    ...sides.flatMap(({ knee, ankle, toe, hand }): typeof limbs => [
-      [hips, knee, 0.045, shorts],
-      [knee, ankle, 0.03, skin],
-      [ankle, toe, 0.025, shorts],
-      [shoulders, hand, 0.022, skin],
-    ]),
-  ];
-  const draw = (move: (spot: Spot) => Spot, tint: (colour: Colour) => Colour) => {
-    for (const [from, to, radius, colour] of limbs) {
-      const [a, b] = [lens(move(from)), lens(move(to))];
-      canvas.capsule(a, b, radius * heightM * a.pixelsPerM, tint(colour));
-    }
-  };
-  if (ground === 'shadows')
-    draw(
-      ([along, up, behind]) => [along + 1.6 * up, 0, behind + 1.2 * up],
-      () => [45, 50, 45],
-    );
-  if (ground === 'reflections') {
-    draw(
-      ([along, up, behind]) => [along, -up, behind],
-      ([r, g, b]) => [55 + r / 2, 62 + g / 2, 52 + b / 2],
-    );
-  }
-  draw(
-    (spot) => spot,
-    (colour) => colour,
-  );
-}
-
-function paintScenery(canvas: Canvas, lens: Lens) {
-  const [left, right] = [lens([-5, 0, 8]), lens([15, 0, 8])];
+function textured([red, green, blue]: Colour, grainAt: (x: number, y: number) => number): Uint8Array {
+  const canvas = new Canvas(SIZE);
   canvas.fill((x, y) => {
-    const grain = 8 * scatter(x >> 2, y >> 1);
-    if (y > lerp(left.y, right.y, (x - left.x) / (right.x - left.x)))
-      return [110 + grain, 125 + grain, 105 + grain];
-    const brick = 30 * scatter(Math.floor(x / 14), Math.floor(y / 9));
-    return [165 + brick, 155 + brick, 145 + brick];
+    const grain = grainAt(x, y);
+    return [red + grain, green + grain, blue + grain];
   });
+  return canvas.pixels;
 }
 
-function paintCone(canvas: Canvas, lens: Lens, alongM: number) {
-  const [foot, tip] = [lens([alongM, 0, 0]), lens([alongM, 0.3, 0])];
-  const half = 0.1 * foot.pixelsPerM;
-  const bottom = lens([alongM, 0, -0.1]).y;
+const WALL = textured([165, 155, 145], (x, y) => 30 * scatter(Math.floor(x / 14), Math.floor(y / 9)));
+const TURF = textured([110, 125, 105], (x, y) => 8 * scatter(x >> 2, y >> 1));
+
+function sceneryThrough(lens: Lens): Canvas {
+  const [left, right] = [lens([-5, 0, 8]), lens([15, 0, 8])];
+  const canvas = new Canvas(SIZE);
+  canvas.pixels.set(WALL);
+  const [pixels, turf] = [canvas.pixels, TURF].map(({ buffer }) => new Uint32Array(buffer));
+  for (let x = 0; x < SIZE.width; x++) {
+    const top = Math.max(0, Math.ceil(lerp(left.y, right.y, (x - left.x) / (right.x - left.x))));
+    for (let at = top * SIZE.width + x; at < pixels.length; at += SIZE.width) pixels[at] = turf[at];
+  }
+  return canvas;
+}
+
+function paintCone(canvas: Canvas, lens: Lens, alongM: number, { widthM, heightM, colour }: typeof CONE) {
+  const [foot, tip] = [lens([alongM, 0, 0]), lens([alongM, heightM, 0])];
+  const half = (widthM / 2) * foot.pixelsPerM;
+  const bottom = lens([alongM, 0, -widthM / 2]).y;
   canvas.cover(
     { x: foot.x - 2 * half, y: tip.y, width: 4 * half, height: bottom - tip.y },
-    [250, 110, 20],
+    colour,
     (x, y) => {
       const share = (y - tip.y) / (foot.y - tip.y);
-      return Math.min(half * share - Math.abs(x - lerp(tip.x, foot.x, share)), bottom - y) + 0.5;
+      const halfHere = half * lerp(0.2, 1, Math.min(1, share));
+      return Math.min(halfHere - Math.abs(x - lerp(tip.x, foot.x, share)), bottom - y, y - tip.y) + 0.5;
     },
   );
 }
 
-function expose({ pixels }: Canvas, gain: number, noise: number, timeSec: number) {
+function paintStroke(canvas: Canvas, lens: Lens, { from, to, radiusM, colour }: Stroke) {
+  canvas.capsule(lens(from), lens(to), radiusM * lens(from).pixelsPerM, colour);
+}
+
+/** The even-sided box of the frame that some strokes touch. */
+function boxAround(strokes: Stroke[], lens: Lens): Box {
+  const ends = strokes.flatMap(({ from, to }) => [lens(from), lens(to)]);
+  const reach = 0.16 * ends[0].pixelsPerM + 2;
+  const [[x, right], [y, bottom]] = (['x', 'y'] as const).map((axis) => {
+    const [low, high] = extent(ends, (end) => end[axis]) as number[];
+    const side = axis === 'x' ? SIZE.width : SIZE.height;
+    return [low - reach, high + reach].map((edge) => 2 * Math.round(clamp(edge, 0, side) / 2));
+  });
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+const frameOf = (canvas: Canvas) => (canvas.picture() as YuvPicture).frame;
+
+/** Paints only the parts of the frame that hold a figure, which is what keeps these tests quick. */
+function painterOf(scene: RunScene, lens: Lens, conesM: number[]): (timeSec: number) => Uint8Array {
+  const scenery = sceneryThrough(lens);
+  if (scene.track) {
+    const lane = (behindM: number, radiusM: number, colour: Colour) =>
+      paintStroke(scenery, lens, { from: [-6, 0, behindM], to: [16, 0, behindM], radiusM, colour });
+    lane(0, 0.55, scene.track);
+    for (const behindM of [-1.1, 0.1, 1.3]) lane(behindM, 0.005, WHITE);
+  }
+  for (const alongM of scene.taped ? conesM : [])
+    paintStroke(scenery, lens, {
+      from: [alongM, 0, -1],
+      to: [alongM, 0, 1.2],
+      radiusM: 0.015,
+      colour: WHITE,
+    });
+  const paintCones = (canvas: Canvas, through: Lens) => {
+    for (const alongM of [...(scene.taped || scene.bare ? [] : conesM), scene.strayConeM ?? []].flat())
+      paintCone(canvas, through, alongM, { ...CONE, ...scene.cone });
+  };
+  const withCones = new Canvas(SIZE);
+  withCones.pixels.set(scenery.pixels);
+  paintCones(withCones, lens);
+  const empty = frameOf(withCones);
+  const farthestFirst = [...scene.figures].sort((a, b) => (b.behindM ?? 0.35) - (a.behindM ?? 0.35));
+
+  return (timeSec) => {
+    const bytes = empty.bytes.slice();
+    const figures = farthestFirst.map((figure) => strokesOf(figure, timeSec, scene.ground));
+    for (const box of figures.map((strokes) => boxAround(strokes, lens))) {
+      const patch = new Canvas({ width: box.width, height: box.height });
+      for (let row = 0; row < box.height; row++) {
+        const from = 4 * ((box.y + row) * SIZE.width + box.x);
+        patch.pixels.set(scenery.pixels.subarray(from, from + 4 * box.width), 4 * row * box.width);
+      }
+      const through: Lens = (spot) => ({ ...lens(spot), ...plus(lens(spot), times(box, -1)) });
+      const isBehind = ({ from }: Stroke) => from[2] > 0;
+      for (const stroke of figures.flat().filter(isBehind)) paintStroke(patch, through, stroke);
+      paintCones(patch, through);
+      for (const stroke of figures.flat().filter((each) => !isBehind(each)))
+        paintStroke(patch, through, stroke);
+      const painted = frameOf(patch);
+      for (const [name, scale] of [
+        ['y', 1],
+        ['u', 2],
+        ['v', 2],
+      ] as const) {
+        const [from, to] = [painted[name], empty[name]];
+        for (let row = 0; row < from.height; row++) {
+          const line = painted.bytes.subarray(from.offset + row * from.width).subarray(0, from.width);
+          bytes.set(line, to.offset + (box.y / scale + row) * to.width + box.x / scale);
+        }
+      }
+    }
+    return bytes;
+  };
+}
+
+function expose(bytes: Uint8Array, gain: number, noise: number, timeSec: number) {
+  const levels = new Uint8ClampedArray(bytes.buffer);
   let seed = Math.round(timeSec * 1000) + 1;
-  for (let i = 0; i < pixels.length; i++) {
+  for (let i = 0; i < levels.length; i++) {
     seed = (Math.imul(seed, 1664525) + 1013904223) | 0;
-    pixels[i] = clamp(pixels[i] * gain + (noise * seed) / 2 ** 31, 0, 255);
+    const grey = i < SIZE.width * SIZE.height ? 0 : 128;
+    levels[i] = grey + (levels[i] - grey) * gain + (0.7 * noise * seed) / 2 ** 31;
   }
 }
 
-function slid(picture: Picture, by: Point): Picture {
-  const back = (box: Box) => ({ ...box, x: box.x - by.x, y: box.y - by.y });
-  return Object.assign(Object.create(picture), {
-    luma: (box, size) => picture.luma(back(box), size),
-    chroma: (box, size) => picture.chroma(back(box), size),
-  });
+/** A picture that tells of each crop that a model is given, in the frame's own pixels. */
+function telling(seen: Picture, onCrop: (crop: Box) => void, shift: Point = { x: 0, y: 0 }): Picture {
+  const picture: Picture = {
+    ...SIZE,
+    luma: (...asked) => seen.luma(...asked),
+    chroma: (...asked) => seen.chroma(...asked),
+    rgb(crop, size) {
+      onCrop(shifted(crop, shift));
+      return seen.rgb(crop, size);
+    },
+    // Each painted picture has a buffer of its own, so it serves as its own copy.
+    copy: () => picture,
+    corrected: (correction) => telling(seen.corrected(correction), onCrop, correction.shift),
+  };
+  return picture;
 }
 
-/** Reports the figure nearest the middle of the crop, a little noisily, as the model would. */
-function peopleIn(scene: RunScene, lens: Lens, timeOf: (picture: Picture) => number): People {
-  return {
-    find: async () => [],
-    async pose(picture, crop) {
-      const timeSec = timeOf(picture);
-      const by = scene.slide?.(timeSec) ?? { x: 0, y: 0 };
-      const gapTo = ({ hips }) => distance(lens(hips), centreOf(crop));
-      const [body] = scene.figures
-        .map((figure) => skeletonOf(figure, timeSec))
-        .sort((a, b) => gapTo(a) - gapTo(b));
-      if (!body || gapTo(body) > crop.width / 3 || scene.poseFails?.(timeSec)) {
-        return { presence: 0, landmarks: [], nextCrop: crop };
-      }
-      const spots: Spot[] = Array(33).fill(body.head);
-      (['left', 'right'] as const).forEach((side, i) => {
-        const { knee, ankle, toe } = body.sides[i];
-        const joints = {
-          Shoulder: body.shoulders,
-          Hip: body.hips,
-          Knee: knee,
-          Ankle: ankle,
-          Heel: ankle,
-          Toe: toe,
-        };
-        for (const [name, spot] of Object.entries(joints)) spots[JOINT[side + name]] = spot;
-      });
-      const landmarks = spots.map(lens).map(({ x, y }, joint) => ({
-        x: x + by.x + 0.7 * scatter(joint, timeSec),
-        y: y + by.y + 0.7 * scatter(timeSec, joint),
-        visibility: 1,
-      }));
-      return { presence: 1, landmarks, nextCrop: crop };
-    },
-  };
+const NO_HEAT = new Float32Array(64 * 64 * 39).fill(-20);
+
+/** The pose model's outputs for the figure nearest the middle of the crop, a little noisily. */
+function poseOutputs(scene: RunScene, lens: Lens, timeSec: number, crop: Box): Float32Array[] {
+  const gapTo = (landmarks: Point[]) => distance(landmarks[JOINT.leftHip], centreOf(crop));
+  const nearest = least(
+    scene.figures.map((figure) => landmarksOf(figure, timeSec).map(lens)),
+    gapTo,
+  );
+  const isSeen = nearest && gapTo(nearest) <= crop.width / 3 && !scene.poseFails?.(timeSec);
+  const values = new Float32Array(39 * 5);
+  nearest?.forEach(({ x, y }, joint) => {
+    const noisy = [x + 0.7 * scatter(joint, timeSec) - crop.x, y + 0.7 * scatter(timeSec, joint) - crop.y];
+    values.set([...noisy.map((pixels) => (256 * pixels) / crop.width), 0, 9], 5 * joint);
+  });
+  return [values, Float32Array.of(isSeen ? 1 : 0), NO_HEAT];
 }
 
 export function paintedRun(scene: RunScene): DrillContext {
-  const { figures, conesM = [0, 10], tapError = { x: 0, y: 0 }, shownSec = (timeSec) => timeSec } = scene;
+  const { conesM = [0, 10], tapError = { x: 0, y: 0 }, shownSec = (timeSec) => timeSec } = scene;
   const ends = [conesM[0], conesM[conesM.length - 1]];
   const lens = lensOf(scene, (ends[0] + ends[1]) / 2);
-  const painted = paintedClip({
+  const paint = painterOf(scene, lens, conesM);
+  let outputs: Float32Array[] = [];
+
+  function pictureAt(timeSec: number): Picture {
+    const bytes = paint(shownSec(timeSec));
+    if (scene.exposure || scene.noise)
+      expose(bytes, scene.exposure?.(timeSec) ?? 1, scene.noise ?? 0, shownSec(timeSec));
+    let picture = new YuvPicture({ ...SIZE, ...packedI420(SIZE).channels, bytes, fullRange: true });
+    for (const side of scene.blurred?.(timeSec) ? [320, 160, 106, 640] : [])
+      picture = cutOut(picture, wholeFrame(picture), sizeWithin(SIZE, side));
+    const back = times(scene.slide?.(timeSec) ?? { x: 0, y: 0 }, -1);
+    if (back.x || back.y) picture = cutOut(picture, shifted(wholeFrame(SIZE), back), SIZE);
+    return telling(picture, (crop) => {
+      outputs = poseOutputs(scene, lens, shownSec(timeSec), shifted(crop, back));
+    });
+  }
+
+  const clip: Clip = {
     ...SIZE,
     times: scene.times ?? steadyTimes(scene.durationSec ?? 4, 30),
-    background: (canvas) => paintScenery(canvas, lens),
-    paint(canvas, timeSec) {
-      const farthestFirst = [...figures].sort((a, b) => (b.behindM ?? 0) - (a.behindM ?? 0));
-      for (const figure of farthestFirst) paintFigure(canvas, lens, figure, shownSec(timeSec), scene.ground);
-      if (!scene.taped) for (const alongM of conesM) paintCone(canvas, lens, alongM);
-      if (scene.exposure || scene.noise)
-        expose(canvas, scene.exposure?.(timeSec) ?? 1, scene.noise ?? 0, timeSec);
-    },
-  });
-  const shown = new WeakMap<Picture, number>();
-  const clip: Clip = {
-    ...painted,
     async *frames(indices) {
-      for await (const frame of painted.frames(indices)) {
-        const picture = scene.slide ? slid(frame.picture, scene.slide(frame.timeSec)) : frame.picture;
-        // Each painted picture has a buffer of its own, so it serves as its own copy.
-        picture.copy = () => picture;
-        shown.set(picture, shownSec(frame.timeSec));
-        yield { ...frame, picture };
-      }
+      for (const index of indices)
+        yield { index, timeSec: clip.times[index], picture: pictureAt(clip.times[index]) };
     },
   };
-  const [first, second] = ends
-    .map((alongM) => lens([alongM, 0, 0]))
-    .map(({ x, y }) => ({ x: x + tapError.x, y: y + tapError.y }));
+  const [first, second] = (scene.tappedM ?? ends).map((alongM) => plus(lens([alongM, 0, 0]), tapError));
+  const loadModel = async (): Promise<Model> => async () => outputs;
   return {
     clip,
     marks: { markers: [first, second] },
-    people: peopleIn(scene, lens, (picture) => shown.get(picture) ?? 0),
-    loadModel: async () => () => Promise.reject(new Error('Painted runs have no models')),
+    people: peopleFrom(loadModel),
+    loadModel,
     onProgress: () => undefined,
   };
 }

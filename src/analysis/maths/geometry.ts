@@ -28,6 +28,12 @@ export const shifted = (box: Box, by: Point): Box => ({
 export const holds = (box: Box, { x, y }: Point): boolean =>
   x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 
+export function distanceToSegment(point: Point, [from, to]: readonly [Point, Point]): number {
+  const [x, y, across, down] = [point.x - from.x, point.y - from.y, to.x - from.x, to.y - from.y];
+  const share = clamp((x * across + y * down) / (across ** 2 + down ** 2) || 0, 0, 1);
+  return Math.sqrt((x - share * across) ** 2 + (y - share * down) ** 2);
+}
+
 export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
 export const centreOf = (box: Box): Point => ({ x: box.x + box.width / 2, y: box.y + box.height / 2 });

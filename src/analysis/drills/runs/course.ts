@@ -1,3 +1,4 @@
+import { extent } from 'd3-array';
 import { MAX_SLANT_RAD, MIN_SPAN_SHARE } from '@/lib/markerLimits';
 import type { Point } from '../../contract';
 import type { Box, Size } from '../../frames/types';
@@ -6,36 +7,33 @@ import { refusal } from './refusals';
 
 /** Phones' main cameras see 63 to 73 degrees along the long side of a video. */
 const FIELD_OF_VIEW_RAD = (68 * Math.PI) / 180;
-/** Waist height, as the setup card asks. It scales only the small correction for running beside the cones. */
-const CAMERA_HEIGHT_M = 1.15;
 
+/** A place on the upright plane through the cones. Anything off that plane has the place that it lines up with. */
 export interface Place {
   /** From the first marker towards the second. */
   alongM: number;
   upM: number;
-  /** Beyond the cones' line, as seen from the phone. */
-  behindM?: number;
 }
 
-/** A pinhole camera that faces the course squarely, with its roll, tilt and distance taken from the markers. */
+/** The two things that the markers do not show. */
+export interface Sightline {
+  /** How far beyond the cones the athlete runs, as seen from the phone. */
+  behindM: number;
+  phoneUpM: number;
+}
+
 export interface Course {
   markers: [Point, Point];
   lengthM: number;
-  /** On the cones' line. */
   pixelsPerM: number;
   /** 1 when the second marker is to the right of the first, otherwise -1. */
   direction: number;
-  /** Where a pixel lies, given how far behind the cones' line it is. */
-  placeOf(point: Point, behindM?: number): Place;
-  /** How far behind the cones' line a pixel on the ground is. */
-  behindOf(ground: Point): number;
+  placeOf(pixel: Point): Place;
   pixelOf(place: Place): Point;
-  /** The upright box that holds the rectangle between two places. */
+  /** The upright box, inside the frame, that holds the rectangle between two places. */
   boxOf(from: Place, to: Place): Box;
-}
-
-function turn([a, b]: readonly [number, number], angle: number): [number, number] {
-  return [a * Math.cos(angle) - b * Math.sin(angle), a * Math.sin(angle) + b * Math.cos(angle)];
+  /** Where a spot in the athlete's lane seems to be, through a pinhole camera that faces the course squarely. */
+  seenAt(spot: Place, sightline: Sightline): Place;
 }
 
 export function courseBetween([first, second]: [Point, Point], lengthM: number, frame: Size): Course {
@@ -44,55 +42,40 @@ export function courseBetween([first, second]: [Point, Point], lengthM: number, 
   const roll = Math.atan((second.y - first.y) / (second.x - first.x));
   if (Math.abs(roll) > MAX_SLANT_RAD) throw refusal('not_side_on');
 
-  const focal = longSide / 2 / Math.tan(FIELD_OF_VIEW_RAD / 2);
   const pixelsPerM = distance(first, second) / lengthM;
   const direction = Math.sign(second.x - first.x);
-  const levelled = ({ x, y }: Point): [number, number] =>
-    turn([(x - frame.width / 2) / focal, (y - frame.height / 2) / focal], -roll);
-  const lineSlope = levelled(first)[1];
-  const rangeM = (focal / pixelsPerM) * Math.hypot(1, lineSlope);
-  const tilt = Math.asin(clamp(CAMERA_HEIGHT_M / rangeM, 0, 1)) - Math.atan(lineSlope);
-  const lineDepthM = Math.sqrt(rangeM ** 2 - CAMERA_HEIGHT_M ** 2);
-
-  /** Metres sideways and down for each metre straight out from the phone. */
-  function rayOf(point: Point): { side: number; down: number } {
-    const [x, y] = levelled(point);
-    const [out, down] = turn([1, y], tilt);
-    return { side: x / out, down: down / out };
-  }
-  const firstSideM = rayOf(first).side * lineDepthM;
-
-  function pixelOf({ alongM, upM, behindM = 0 }: Place): Point {
-    const [out, down] = turn([lineDepthM + behindM, CAMERA_HEIGHT_M - upM], -tilt);
-    const [x, y] = turn([(firstSideM + direction * alongM) / out, down / out], roll);
-    return { x: frame.width / 2 + focal * x, y: frame.height / 2 + focal * y };
-  }
+  const [cos, sin] = [Math.cos(roll), Math.sin(roll)];
+  const placeOf = ({ x, y }: Point): Place => ({
+    alongM: (direction * ((x - first.x) * cos + (y - first.y) * sin)) / pixelsPerM,
+    upM: ((x - first.x) * sin - (y - first.y) * cos) / pixelsPerM,
+  });
+  const pixelOf = ({ alongM, upM }: Place): Point => ({
+    x: first.x + pixelsPerM * (direction * alongM * cos + upM * sin),
+    y: first.y + pixelsPerM * (direction * alongM * sin - upM * cos),
+  });
+  const aim = placeOf({ x: frame.width / 2, y: frame.height / 2 });
+  const rangeM = longSide / 2 / Math.tan(FIELD_OF_VIEW_RAD / 2) / pixelsPerM;
 
   return {
     markers: [first, second],
     lengthM,
     pixelsPerM,
     direction,
+    placeOf,
     pixelOf,
-    placeOf(point, behindM = 0) {
-      const { side, down } = rayOf(point);
-      const depthM = lineDepthM + behindM;
-      return {
-        alongM: direction * (side * depthM - firstSideM),
-        upM: CAMERA_HEIGHT_M - down * depthM,
-        behindM,
-      };
-    },
-    behindOf: (ground) => CAMERA_HEIGHT_M / Math.max(0, rayOf(ground).down) - lineDepthM,
     boxOf(from, to) {
       const corners = [from, to, { ...from, upM: to.upM }, { ...to, upM: from.upM }].map(pixelOf);
-      const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
-      const [x, y] = [Math.max(0, Math.min(...xs)), Math.max(0, Math.min(...ys))];
-      const [right, bottom] = [
-        Math.min(frame.width, Math.max(...xs)),
-        Math.min(frame.height, Math.max(...ys)),
-      ];
+      const [x = 0, right = 0] = extent(corners, (corner) => clamp(corner.x, 0, frame.width));
+      const [y = 0, bottom = 0] = extent(corners, (corner) => clamp(corner.y, 0, frame.height));
       return { x, y, width: right - x, height: bottom - y };
+    },
+    seenAt({ alongM, upM }, { behindM, phoneUpM }) {
+      const dip = Math.asin(phoneUpM / Math.hypot(rangeM, aim.upM)) - Math.atan(aim.upM / rangeM);
+      const shrink = rangeM / (rangeM + behindM * Math.cos(dip) - upM * Math.sin(dip));
+      return {
+        alongM: aim.alongM + shrink * (alongM - aim.alongM),
+        upM: aim.upM + shrink * (upM * Math.cos(dip) + behindM * Math.sin(dip) - aim.upM),
+      };
     },
   };
 }

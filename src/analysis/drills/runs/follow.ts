@@ -1,7 +1,6 @@
 import type { Point } from '../../contract';
-import type { Size } from '../../frames/types';
 import { peakOffset } from '../../tracking/match';
-import type { View } from './view';
+import type { View } from '../../vision/view';
 
 /** A cell this unlike its original has been covered or has changed shape, and counts no further. */
 const MAX_SQUARED_LEVELS = 60 ** 2;
@@ -10,12 +9,12 @@ const LOST_SHARE = 0.5;
 const MAX_CLIMB_STEPS = 12;
 
 /** Any set of cells in one view. Leaving the scenery out keeps it from holding a slow start back. */
-interface Patch extends Size {
+interface Patch {
   view: View;
   cells: Point[];
 }
 
-export interface Subject extends Size {
+export interface Subject {
   /** The subject's cells in a view, given how far it has moved. */
   cellsIn(view: View, shift: Point): Point[];
   /** After this many cells of travel its shape has changed, and it is cut out afresh. */
@@ -29,8 +28,8 @@ export interface Followed {
 }
 
 function mismatch(
-  { view: [y0, u0, v0], cells, width, height }: Patch,
-  [y, u, v]: View,
+  { view: { y: y0, u: u0, v: v0 }, cells }: Patch,
+  { y, u, v, width, height }: View,
   shift: Point,
 ): number {
   let total = 0;
@@ -73,8 +72,8 @@ function findPatch(patch: Patch, view: View, guess: Point): Followed {
 }
 
 /** Where a subject is in each of a sequence of views, in cells from where it is in the first. */
-export function follow({ width, height, cellsIn, recutAfter }: Subject, views: View[]): Followed[] {
-  const cutFrom = (view: View, shift: Point): Patch => ({ width, height, view, cells: cellsIn(view, shift) });
+export function follow({ cellsIn, recutAfter }: Subject, views: View[]): Followed[] {
+  const cutFrom = (view: View, shift: Point): Patch => ({ view, cells: cellsIn(view, shift) });
   const none = { x: 0, y: 0 };
   let [patch, cutAt, guess] = [cutFrom(views[0], none), none, none];
   return views.map((view) => {

@@ -1,7 +1,8 @@
-import { bisector, greatest, pairs, sum } from 'd3-array';
-import { clamp, lerp } from '../../maths/geometry';
+import { greatest, sum } from 'd3-array';
+import { lerp } from '../../maths/geometry';
+import { ALL_TIME, during, type Span, valueAt } from '../../maths/series';
 import { type Mover, solidityOf } from './movers';
-import { type Path, UNBROKEN_SEC } from './paths';
+import type { Path } from './paths';
 
 /** A stretch of one person's path in one direction. */
 export interface Leg {
@@ -10,8 +11,6 @@ export interface Leg {
   to: Mover;
   /** 1 towards the second marker, -1 towards the first. */
   direction: number;
-  /** Whether the person was in view, not yet on their way, before it. */
-  fromRest: boolean;
 }
 
 /** Over sway, and under the slowest walk. */
@@ -20,43 +19,21 @@ const MOVING_MPS = 0.5;
 const SPEED_SPAN_SEC = 0.15;
 /** Shorter than this is a step or a shuffle. */
 const MIN_LEG_M = 1.2;
-/** Leaves and flicker can be chained into a path too, but not one of solid sightings that follow closely. */
+/** Leaves and flicker can be chained into a path too, but not one with a body in this share of the looks. */
 const MIN_SEEN_SHARE = 0.4;
 
-/** An outline that is leaving the frame's edge, or fading in, seems still for less time than this. */
-const MIN_REST_SEC = 0.1;
-
-const byTime = bisector((mover: Mover) => mover.timeSec);
-
-export function alongAt(path: Path, timeSec: number): number {
-  const index = clamp(byTime.left(path, timeSec), 1, path.length - 1);
-  const [before, after] = [path[index - 1], path[index]];
-  const share = (timeSec - before.timeSec) / (after.timeSec - before.timeSec);
-  return lerp(before.alongM, after.alongM, clamp(share, 0, 1));
-}
+const alongAt = (path: Path, timeSec: number): number => valueAt(path, timeSec, ({ alongM }) => alongM);
 
 export const speedAt = (path: Path, timeSec: number): number =>
   (alongAt(path, timeSec + SPEED_SPAN_SEC) - alongAt(path, timeSec - SPEED_SPAN_SEC)) / (2 * SPEED_SPAN_SEC);
 
-export const between = (path: Path, fromSec: number, toSec: number): Mover[] =>
-  path.filter(({ timeSec }) => timeSec >= fromSec && timeSec <= toSec);
+export const spanOfLeg = ({ from, to }: Leg): Span => ({ fromSec: from.timeSec, toSec: to.timeSec });
 
-const lengthOf = ({ from, to }: Leg): number => Math.abs(to.alongM - from.alongM);
+export const moversOn = (leg: Leg): Mover[] => during(leg.path, spanOfLeg(leg));
 
 /** Large for a sprint that was seen all the way; small for a walk, a false start or a chain of specks. */
-export const effortOf = ({ path, from, to }: Leg): number =>
-  sum(
-    between(path, from.timeSec, to.timeSec),
-    (mover) => solidityOf(mover) * speedAt(path, mover.timeSec) ** 2,
-  );
-
-/** The share of a leg's time in which something of a body's size was in view. */
-function seenShareOf({ path, from, to }: Leg): number {
-  const seen = pairs(between(path, from.timeSec, to.timeSec), (before, mover) =>
-    mover.timeSec - before.timeSec < UNBROKEN_SEC ? solidityOf(mover) * (mover.timeSec - before.timeSec) : 0,
-  );
-  return sum(seen) / (to.timeSec - from.timeSec);
-}
+export const effortOf = (leg: Leg, span = ALL_TIME): number =>
+  sum(during(moversOn(leg), span), (mover) => solidityOf(mover) * speedAt(leg.path, mover.timeSec) ** 2);
 
 export function legsOf(path: Path): Leg[] {
   const legs: Leg[] = [];
@@ -65,26 +42,23 @@ export function legsOf(path: Path): Leg[] {
     const speedMps = speedAt(path, mover.timeSec);
     const direction = Math.abs(speedMps) < MOVING_MPS ? 0 : Math.sign(speedMps);
     if (direction !== 0 && direction !== heading) {
-      const from = path[Math.max(0, index - 1)];
-      legs.push({
-        path,
-        from,
-        to: mover,
-        direction,
-        fromRest: mover.timeSec - path[0].timeSec >= MIN_REST_SEC,
-      });
+      legs.push({ path, from: path[Math.max(0, index - 1)], to: mover, direction });
     } else if (heading !== 0) {
       legs[legs.length - 1].to = mover;
     }
     heading = direction;
   });
-  return legs.filter((leg) => lengthOf(leg) >= MIN_LEG_M && seenShareOf(leg) >= MIN_SEEN_SHARE);
+  return legs.filter(
+    (leg) =>
+      Math.abs(leg.to.alongM - leg.from.alongM) >= MIN_LEG_M &&
+      sum(moversOn(leg), solidityOf) >= MIN_SEEN_SHARE * (leg.to.look - leg.from.look + 1),
+  );
 }
 
 /** When a leg first passes a place, between sightings. Undefined if it stops short. */
-export function passingSec({ path, from, to, direction }: Leg, alongM: number): number | undefined {
-  const seen = between(path, from.timeSec, to.timeSec);
-  const index = seen.findIndex((mover) => direction * (mover.alongM - alongM) >= 0);
+export function passingSec(leg: Leg, alongM: number): number | undefined {
+  const seen = moversOn(leg);
+  const index = seen.findIndex((mover) => leg.direction * (mover.alongM - alongM) >= 0);
   if (index < 1) return undefined;
   const [before, after] = [seen[index - 1], seen[index]];
   return lerp(before.timeSec, after.timeSec, (alongM - before.alongM) / (after.alongM - before.alongM));
@@ -93,6 +67,6 @@ export function passingSec({ path, from, to, direction }: Leg, alongM: number): 
 /** The furthest sighting between one leg and the next. */
 export const turnBetween = ({ path, to, direction }: Leg, next: Leg): Mover =>
   greatest(
-    between(path, to.timeSec - SPEED_SPAN_SEC, next.from.timeSec + SPEED_SPAN_SEC),
+    during(path, { fromSec: to.timeSec - SPEED_SPAN_SEC, toSec: next.from.timeSec + SPEED_SPAN_SEC }),
     ({ alongM }) => direction * alongM,
   ) ?? to;

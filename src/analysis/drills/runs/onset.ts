@@ -1,7 +1,7 @@
 import { extent, mean, range, sum } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
-
-import { clamp, lerp } from '../../maths/geometry';
+import { lerp } from '../../maths/geometry';
+import { during } from '../../maths/series';
 
 export interface Travel {
   timeSec: number;
@@ -30,14 +30,11 @@ const BENDING_SHARE = 0.15;
 const MIN_NOISE_HEIGHTS = 0.001;
 /** The pace at which a push first shows above the noise, which turns noise into time. */
 const EARLY_PACE = 0.15;
-/** The first centimetres sharpen the whole push's start, but a lean in them must not move it far. */
-const MAX_REFINEMENT_SEC = 0.025;
+/** The first centimetres sharpen the whole push's start. When they differ by more than this, they were a lean. */
+const LEAN_SEC = 0.025;
 /** The push is fitted until it stands this many times above the noise. */
 const CLEAR_NOISES = 30;
 const SEARCH_STEP_SEC = 0.002;
-
-const during = (travel: Travel[], fromSec: number, toSec: number): Travel[] =>
-  travel.filter(({ timeSec }) => timeSec >= fromSec && timeSec <= toSec);
 
 /** Distance under a unit push that fades as speed builds. */
 function pushAfter(elapsedSec: number): number {
@@ -68,13 +65,16 @@ function fitPush(travel: Travel[], errorOf: (sample: Travel) => number): number 
 }
 
 function paceAt(travel: Travel[], { timeSec, ahead }: Travel): number {
-  const [before] = during(travel, timeSec - PACE_OVER_SEC, timeSec);
+  const [before] = during(travel, { fromSec: timeSec - PACE_OVER_SEC, toSec: timeSec });
   return (ahead - before.ahead) / PACE_OVER_SEC;
 }
 
 function heldStill(travel: Travel[], startSec: number): boolean {
-  return during(travel, startSec - HOLD.endsWithinSec, startSec).some(({ timeSec }) => {
-    const [low = 0, high = 0] = extent(during(travel, timeSec - HOLD.forSec, timeSec), ({ ahead }) => ahead);
+  return during(travel, { fromSec: startSec - HOLD.endsWithinSec, toSec: startSec }).some(({ timeSec }) => {
+    const [low = 0, high = 0] = extent(
+      during(travel, { fromSec: timeSec - HOLD.forSec, toSec: timeSec }),
+      ({ ahead }) => ahead,
+    );
     return timeSec - HOLD.forSec >= travel[0].timeSec && high - low <= HOLD.heights;
   });
 }
@@ -97,24 +97,30 @@ function noiseOf(travel: Travel[]): number {
  * late, so the push is fitted and projected back. Undefined when the athlete was not still before it.
  */
 export function onsetOf(travel: Travel[], setSec: number): Onset | undefined {
-  const launch = during(travel, setSec, Infinity).find((sample) => paceAt(travel, sample) >= RUN_PACE);
+  const launch = during(travel, { fromSec: setSec, toSec: Infinity }).find(
+    (sample) => paceAt(travel, sample) >= RUN_PACE,
+  );
   if (!launch) return undefined;
   const rest =
-    during(travel, -Infinity, launch.timeSec).findLast((sample) => paceAt(travel, sample) < REST_PACE) ??
-    launch;
-  const noise = noiseOf(during(travel, -Infinity, rest.timeSec));
-  const clear = during(travel, launch.timeSec, Infinity).find(
+    during(travel, { fromSec: -Infinity, toSec: launch.timeSec }).findLast(
+      (sample) => paceAt(travel, sample) < REST_PACE,
+    ) ?? launch;
+  const noise = noiseOf(during(travel, { fromSec: -Infinity, toSec: rest.timeSec }));
+  const clear = during(travel, { fromSec: launch.timeSec, toSec: Infinity }).find(
     ({ ahead }) => ahead - rest.ahead > CLEAR_NOISES * noise,
   );
   const endSec = clear?.timeSec ?? Infinity;
-  const roughSec = fitPush(during(travel, rest.timeSec - PACE_OVER_SEC - DRIFT_SEC / 2, endSec), () => 1);
+  const roughSec = fitPush(
+    during(travel, { fromSec: rest.timeSec - PACE_OVER_SEC - DRIFT_SEC / 2, toSec: endSec }),
+    () => 1,
+  );
   if (!heldStill(travel, roughSec)) return undefined;
 
-  const earlySec = fitPush(during(travel, roughSec - DRIFT_SEC, endSec), ({ ahead }) =>
+  const earlySec = fitPush(during(travel, { fromSec: roughSec - DRIFT_SEC, toSec: endSec }), ({ ahead }) =>
     Math.hypot(noise, BENDING_SHARE * (ahead - rest.ahead)),
   );
   return {
-    startSec: clamp(earlySec, roughSec - MAX_REFINEMENT_SEC, roughSec + MAX_REFINEMENT_SEC),
+    startSec: roughSec + (earlySec - roughSec) / (1 + ((earlySec - roughSec) / LEAN_SEC) ** 2),
     doubtSec: Math.hypot(earlySec - roughSec, noise / EARLY_PACE),
   };
 }

@@ -30,6 +30,8 @@ describe('a shuttle is timed to 0.03 s, with both turns', () => {
       'with no middle cone and a turned phone',
       run({ conesM: [0, SHUTTLE_M], camera: { yaw: 7, backM: 10.5 } }),
     ],
+    ['from the floor', run({ camera: { upM: 0.12, tilt: -4 } })],
+    ['after the phone is nudged', run({ slide: (t) => ({ x: t > 5.2 ? 24 : 0, y: 0 }) })],
     ['from a little off the middle line', alone(shuttle({ fromM: MIDDLE_M - 0.25 }))],
     ['well behind the cones', run({ figures: [{ ...athlete, behindM: 1.3 }] })],
     [
@@ -52,6 +54,18 @@ describe('a shuttle is timed to 0.03 s, with both turns', () => {
       expect(Math.abs(details.turnsSec[i] - startSec - afterSec)).toBeLessThan(0.2),
     );
   });
+});
+
+it('lists two shuttles, and gives the faster', async () => {
+  const again = (t: number) => shuttle({ startSec: 11, side: -1 })(1.1 * t);
+  const motion: Motion = (t) => (t < 9.5 ? shuttle()(t) + through([7.5, 0], [9.3, -3.5])(t) : again(t));
+  const { value, details } = await timeShuttle(paintedRun(alone(motion, { durationSec: 15 })));
+  expect(details.runs?.map(({ startSec }) => startSec)).toEqual([
+    expect.closeTo(1, 1),
+    expect.closeTo(10, 1),
+  ]);
+  expect(details.runs?.map(({ turnsSec }) => turnsSec.length)).toEqual([2, 2]);
+  expect(Math.abs(value - (crossingSec(motion, MIDDLE_M, 13.5) - 10))).toBeLessThanOrEqual(0.03);
 });
 
 describe('a shuttle is refused', () => {

@@ -1,103 +1,99 @@
-import { bisectCenter } from 'd3-array';
-import type { Point } from '../../contract';
-import { frameIndices } from '../../frames/select';
+import { bisectCenter, bisectLeft } from 'd3-array';
 import type { Picture } from '../../frames/types';
-import type { DrillContext } from '../types';
-import { bodyIn, cropAround } from './body';
-import type { Course } from './course';
-import { between, type Leg, passingSec } from './legs';
+import { during } from '../../maths/series';
+import { type Body, bodyIn } from '../../vision/athlete/body';
+import { backgroundOf } from '../../vision/background';
+import { gridOver, viewOf } from '../../vision/view';
+import { wasHidden } from './cones';
+import { cropOver } from './finish';
+import type { ConePass } from './lane';
+import { type Leg, passingSec } from './legs';
 import { type Onset, onsetOf } from './onset';
-import { type Look, trunkTravel } from './trunk';
-import { type Grid, gridOver, readView } from './view';
+import type { RunScene } from './scene';
+import { hasRival, type StartLook, trunkTravel } from './trunk';
 
-const START_HZ = 60;
 /** Fine enough to see a few millimetres of travel, once a whole trunk is averaged. */
 const CELLS_PER_HEIGHT = 96;
-/** In body heights: the view's reach behind and ahead of the set position, and its top. */
-const VIEW_REACH = 0.65;
-const VIEW_TOP = 1.2;
-/** In body heights: how far travel is followed, and how far on the trunk's place is empty. */
+/** In body heights: the view's reach behind and ahead of the set position, under the ground, and overhead. */
+const VIEW = { reach: 0.65, bottom: -0.05, top: 1.2 };
+/** In body heights: how far travel is followed, and how far on the athlete has left the view. */
 const FOLLOWED = 0.3;
-const CLEAR = 0.75;
+const CLEAR = 0.8;
+/** The empty view is what these moments after that mostly show. A stroller is somewhere else in each. */
+const EMPTY_AFTER_SEC = [0, 0.3, 0.6];
 /** The survey's start is rough, so frames are read from this long before it. */
 const LEAD_IN_SEC = 1.1;
 /** The athlete is picked out this long before it; earlier still if a passer-by was in the way. */
 const SET_BEFORE_SEC = [0.15, 0.5, 0.9];
-
 /** This long into a push, a body is still in its set shape. */
 const LATE_PICK_SEC = 0.25;
 
 export interface Start {
   /** Undefined when the athlete was not seen to be still. */
   onset?: Onset;
-  /** Where the hips were when set. */
-  hips: Point;
-  /** Whether the pose model saw a person there. If not, the outline stood in. */
-  posed: boolean;
-}
-
-/** Every frame around a leg's start, and last, one in which the athlete has left. */
-function framesAround(times: readonly number[], leg: Leg, heightM: number): number[] {
-  const [followedSec, clearSec] = [FOLLOWED, CLEAR].map(
-    (heights) => passingSec(leg, leg.from.alongM + leg.direction * heights * heightM) ?? leg.to.timeSec,
-  );
-  const fromSec = leg.from.timeSec - LEAD_IN_SEC;
-  const emptyIndex = times.findIndex((timeSec) => timeSec >= clearSec);
-  const watched = frameIndices({ times }, { fromSec, toSec: followedSec, maxHz: START_HZ });
-  return [...watched.filter((index) => index < emptyIndex), emptyIndex];
-}
-
-function startGrid(course: Course, alongM: number, heightM: number): Grid {
-  const box = course.boxOf(
-    { alongM: alongM - VIEW_REACH * heightM, upM: 0 },
-    { alongM: alongM + VIEW_REACH * heightM, upM: VIEW_TOP * heightM },
-  );
-  return gridOver(box, course.pixelsPerM, CELLS_PER_HEIGHT / heightM);
+  /** When set. Undefined when the pose model saw nobody there. */
+  body?: Body;
+  /** Someone else was set beside the athlete, and left too. */
+  rival?: boolean;
+  pass?: ConePass;
 }
 
 /** Looks closely at the start of a leg, by a runner of a given height. */
-export async function findStart(
-  { clip, people, onProgress }: DrillContext,
-  course: Course,
+export async function watchStart(
+  { context: { clip, loadModel }, watch, lines: { course, cones } }: RunScene,
   leg: Leg,
-  heightM: number,
+  standingM: number,
 ): Promise<Start> {
   const { alongM, topM, timeSec: roughSec } = leg.from;
-  const indices = framesAround(clip.times, leg, heightM);
-  const watchedSec = indices.slice(0, -1).map((index) => clip.times[index]);
+  const [followedSec, clearSec] = [FOLLOWED, CLEAR].map(
+    (heights) => passingSec(leg, alongM + leg.direction * heights * standingM) ?? leg.to.timeSec,
+  );
+  const frames = watch.log.withoutRepeats(watch.log.frames);
+  const timesIn = (fromSec: number, toSec: number): number[] =>
+    during(frames, { fromSec, toSec }).map(({ timeSec }) => timeSec);
+  const [watchedSec, laterSec] = [timesIn(roughSec - LEAD_IN_SEC, clearSec), timesIn(clearSec, Infinity)];
+  const emptySec = EMPTY_AFTER_SEC.map((afterSec) => laterSec[bisectCenter(laterSec, clearSec + afterSec)]);
   const setAts = SET_BEFORE_SEC.map((beforeSec) => bisectCenter(watchedSec, roughSec - beforeSec));
-  const grid = startGrid(course, alongM, heightM);
+  const grid = gridOver(
+    course.boxOf(
+      { alongM: alongM - VIEW.reach * standingM, upM: VIEW.bottom * standingM },
+      { alongM: alongM + VIEW.reach * standingM, upM: VIEW.top * standingM },
+    ),
+    (standingM * course.pixelsPerM) / CELLS_PER_HEIGHT,
+  );
 
-  const looks: Look[] = [];
+  const all: StartLook[] = [];
   const setPictures: [at: number, Picture][] = [];
-  for await (const { timeSec, picture } of clip.frames(indices)) {
-    if (setAts.includes(looks.length)) setPictures.unshift([looks.length, picture.copy()]);
-    looks.push({ timeSec, view: readView(picture, grid) });
-    onProgress(looks.length / indices.length);
+  const indices = [...new Set([...watchedSec, ...emptySec])].map((timeSec) =>
+    bisectLeft(clip.times, timeSec),
+  );
+  for await (const { timeSec, picture } of watch.revisit(indices)) {
+    if (setAts.includes(all.length)) setPictures.unshift([all.length, picture.copy()]);
+    all.push({ timeSec, view: viewOf(picture, grid) });
   }
-  const [{ view: empty }] = looks.splice(-1);
+  const empty = backgroundOf(all.filter(({ timeSec }) => emptySec.includes(timeSec)).map(({ view }) => view));
+  const looks = all.filter(({ timeSec }) => timeSec <= followedSec);
 
-  const crop = cropAround(course, alongM, between(leg.path, roughSec - SET_BEFORE_SEC[0], roughSec));
-  const outline = {
-    head: course.pixelOf({ alongM, upM: topM }),
-    hips: course.pixelOf({ alongM, upM: topM / 2 }),
+  const cone = cones.find(
+    ({ foot }) => Math.abs(course.placeOf(foot).alongM - alongM) < VIEW.reach * standingM,
+  );
+  const passing = during(all, { fromSec: roughSec, toSec: clearSec }).map(({ view }) => view);
+  let start: Start = {
+    pass: cone && { heightM: cone.heightM, hidden: wasHidden(cone, course, empty, passing) },
   };
-  let start: Omit<Start, 'posed'> = { hips: outline.hips };
-  let posed = false;
   for (const [setAt, picture] of setPictures) {
-    const body = await bodyIn(people, picture, crop);
-    posed ||= body !== undefined;
-    const { head, hips } = body ?? outline;
-    const spine: [Point, Point] = [grid.toCell(head), grid.toCell(hips)];
-    const travel = trunkTravel({ grid, cellsPerHeight: CELLS_PER_HEIGHT, looks, setAt, spine, empty });
-    const forwards = leg.direction * course.direction;
-    const onset = onsetOf(
-      travel.map(({ timeSec, ahead }) => ({ timeSec, ahead: forwards * ahead })),
-      watchedSec[setAts[0]],
-    );
-    if (onset) start = { onset, hips };
+    const body = await bodyIn(loadModel, picture, cropOver(course, alongM, topM, standingM), 'poseFull');
+    const { head, hips } = body ?? {
+      head: course.pixelOf({ alongM, upM: topM }),
+      hips: course.pixelOf({ alongM, upM: topM / 2 }),
+    };
+    const seen = { cellsPerHeight: CELLS_PER_HEIGHT, looks, setAt, empty };
+    const travel = trunkTravel(seen, [head, hips], leg.direction * course.direction);
+    const onset = onsetOf(travel, watchedSec[setAts[0]]);
+    if (onset || !start.onset)
+      start = { ...start, onset, body: body ?? start.body, rival: body && hasRival(seen, body) };
     // A pick made well after the start was not of the set position, so an earlier one is better.
     if (onset && onset.startSec > watchedSec[setAt] - LATE_PICK_SEC) break;
   }
-  return { ...start, posed };
+  return start;
 }

@@ -1,141 +1,141 @@
-import { max } from 'd3-array';
+import { max, mean, median, min } from 'd3-array';
+import type { Shuttle } from '../../contract';
 import type { Evidence } from '../../evidence';
-
 import { clamp, roundTo } from '../../maths/geometry';
-import type { DrillContext } from '../types';
-import { HUMAN_HEIGHT_M } from './body';
-import { evidenceFrom } from './confidence';
+import { type Span, spanAround } from '../../maths/series';
+import { type Body, HUMAN_HEIGHT_M } from '../../vision/athlete/body';
+import { refusalOfTrouble } from '../../vision/watch/troubles';
+import { type Attempt, turnGapOf } from './attempts';
+import { evidenceOfDoubts, marginOf } from './confidence';
 import type { Course } from './course';
-import { type Crossing, crossingOf, runnerOf, watchFinish } from './finish';
-import { type Leg, passingSec } from './legs';
-import { type Lines, linesIn } from './lines';
-
-import { stageOf } from './progress';
+import { type Finish, watchFinish } from './finish';
+import { type Clue, type Estimate, laneFrom } from './lane';
+import { moversOn } from './legs';
 import { refusal } from './refusals';
-import { type Attempt, MAX_TURN_GAP_M, type RunRules } from './rules';
-import { findStart } from './start';
-import { driftDuring, driftSinceMarking } from './steadiness';
-import type { Survey } from './survey';
+import { MAX_TURN_GAP_M, startLineM } from './rules';
+import type { RunScene } from './scene';
+import { watchStart } from './start';
 
-export interface TimedRun {
+export interface TimedRun extends Shuttle {
   timeSec: number;
-  startSec: number;
-  turnsSec: number[];
-  finishSec: number;
-  evidence: [Evidence, ...Evidence[]];
+  margin: number;
+  evidence: Evidence[];
 }
 
-export interface Scene {
-  context: DrillContext;
-  rules: RunRules;
-  /** As tapped. The survey's places are on this course. */
-  course: Course;
-  survey: Survey;
-}
+/** The top of a runner's outline, as a share of their standing height. */
+const RUNNING_TOP = 0.92;
+/** How well the pose model places a sole above the cones' line, from a cone's own foot. */
+const SOLE_ERROR_M = { set: 0.025, running: 0.03 };
+/** A phone that turns moves the picture's edges further than its middle, by this share, and steadying leaves that in. */
+const UNSTEADIED_SHARE = 0.25;
+/** The hold and the push decide the start, and about a step to each side of the line decides the finish. */
+const DECISIVE_SEC = 0.25;
 
-/** A view that slides by this much moves a sprinter's finish by 0.03 s. */
-const MAX_CAMERA_SHIFT_M = 0.2;
-/** The finish's share of the time that a close look takes. */
-const FINISH_SHARE = 0.6;
-/** Set for a dash, the hips are between these distances behind the line. */
-const SET_HIPS_M = { min: 0.2, max: 0.8 };
+export const decisiveSpans = ({ fromSec, toSec }: Span): Span[] =>
+  [fromSec, toSec].map((timeSec) => spanAround(timeSec, DECISIVE_SEC));
 
-/** A drift of the view in metres of the course. Refuses one that is too large to time through. */
-export function checkedShiftM({ context, course }: Scene, driftShare: number): number {
-  const shiftM = (driftShare * context.clip.width) / course.pixelsPerM;
-  if (shiftM > MAX_CAMERA_SHIFT_M) throw refusal('camera_moved');
-  return shiftM;
-}
-
-/** One frame from halfway down the first leg, where the runner is clear of every cone. */
-async function linesMidLeg({ context: { clip }, rules, course }: Scene, leg: Leg): Promise<Lines> {
-  const midSec = passingSec(leg, (leg.from.alongM + leg.to.alongM) / 2) ?? leg.to.timeSec;
-  const index = clip.times.findIndex((timeSec) => timeSec >= midSec);
-  for await (const { picture } of clip.frames([index])) return linesIn(picture, course, rules);
-  return { course, onCones: false };
-}
-
-/** With no pose at the finish, the outline's crossing stands in, at low confidence. */
-function outlineCrossing(leg: Leg, lineM: number): Crossing {
-  const atSec = passingSec(leg, lineM);
-  if (atSec === undefined) throw refusal('finish_not_reached');
-  return { atSec, doubtSec: Infinity };
-}
-
-/** How far short of its line the trunk was at the shorter turn, allowing for running beside the cones. */
-function turnGapOf(
-  { rules, course: tapped }: Scene,
-  { course }: Lines,
-  attempt: Attempt,
-  behindM: number,
-): number {
-  const gapsM = attempt.turns.map(({ alongM, topM }, i) => {
-    const reachedM = course.placeOf(tapped.pixelOf({ alongM, upM: topM / 2 }), behindM).alongM;
-    return attempt.legs[i].direction > 0 ? rules.lengthM - reachedM : reachedM;
-  });
-  return max(gapsM) ?? 0;
-}
-
-/** How far from a fair set position the hips were. */
-function offMarkOf({ turns, startM }: RunRules, { finishM }: Lines, hipsM: number): number {
-  if (turns > 0) return Math.abs(hipsM - (finishM ?? startM));
-  return Math.abs(startM - hipsM - clamp(startM - hipsM, SET_HIPS_M.min, SET_HIPS_M.max));
-}
-
-/** Looks closely at one attempt's two ends, and times it or says why not. */
-export async function timeAttempt(scene: Scene, attempt: Attempt): Promise<TimedRun> {
-  const { context, rules, survey } = scene;
-  const { legs, outcome } = attempt;
-  const [first, last] = [legs[0], legs[legs.length - 1]];
-  const endSec = 'fault' in outcome ? last.to.timeSec : outcome.finishSec;
-  const runShiftM = checkedShiftM(scene, driftDuring(survey.thumbnails, first.from.timeSec, endSec));
-  const lines = await linesMidLeg(scene, first);
-  const markShiftM = lines.onCones
-    ? 0
-    : checkedShiftM(scene, driftSinceMarking(survey.thumbnails, first.from.timeSec));
-  if ('fault' in outcome) throw refusal(outcome.fault);
-
-  const sightings = await watchFinish(
-    stageOf(context, 0, FINISH_SHARE),
-    scene.course,
-    last,
-    outcome.finishSec,
+/** The ground seems higher the further it lies beyond the cones. Both feet are on it when set, and one in each step. */
+function soleClues(course: Course, slackM: number, set: Body | undefined, { bodies }: Finish): Clue[] {
+  const upOf = (body: Body): number => course.placeOf(body.sole).upM;
+  const riseOf = ({ legs, sole }: Body): number => {
+    const lowest = legs.map(({ heel, toe }) => Math.max(heel.y, toe.y));
+    return course.placeOf({ ...sole, y: sole.y - (max(lowest) ?? 0) + (mean(lowest) ?? 0) }).upM;
+  };
+  const soles: [number | undefined, number][] = [
+    [set && riseOf(set), SOLE_ERROR_M.set],
+    [min(bodies, upOf), SOLE_ERROR_M.running],
+  ];
+  const spot = { alongM: 0, upM: 0 };
+  return soles.flatMap(([seenM, errorM]) =>
+    seenM === undefined ? [] : { axis: 'upM', spot, seenM, errorM: Math.hypot(errorM, slackM / 4) },
   );
-  const runner = runnerOf(lines, sightings);
-  const { heightM = HUMAN_HEIGHT_M.typical, behindM = 0, seemsBehindM = 0 } = runner ?? {};
-  const { onset, hips, posed } = await findStart(
-    stageOf(context, FINISH_SHARE, 1),
-    scene.course,
-    first,
-    heightM,
-  );
-  if (!runner && !posed) throw refusal('no_athlete');
+}
 
-  if (!onset) throw refusal('no_still_start');
-  const turnGapM = turnGapOf(scene, lines, attempt, behindM);
+/** Looks closely at one attempt's two ends, and times it or throws the reason why not. */
+export async function timeAttempt(scene: RunScene, attempt: Attempt): Promise<TimedRun> {
+  const { context, watch, rules, lines, linesSec } = scene;
+  const { course } = lines;
+  const [first, last] = [attempt.legs[0], attempt.legs[rules.turns]];
+  const [startSpan, finishSpan] = decisiveSpans(attempt);
+  const standingM = (median(moversOn(last), ({ topM }) => topM) ?? 0) / RUNNING_TOP;
+  const { onset, body: set, rival, pass } = await watchStart(scene, first, standingM);
+  const finish = await watchFinish(scene, last, attempt.toSec, standingM);
+  const heightPx = median([set, ...(finish?.bodies ?? [])], (body) => body?.height);
+  if (!heightPx) throw watch.log.blame(refusal('no_athlete'), [startSpan, finishSpan]);
+  if (!onset) throw watch.log.blame(refusal(rival ? 'not_alone' : 'no_still_start'), [startSpan]);
+  // A start is a matter of millimetres, so none can be carried across a stall.
+  if (watch.log.troubles(spanAround(onset.startSec, DECISIVE_SEC)).some(({ kind }) => kind === 'stalled'))
+    throw refusalOfTrouble('stalled');
+  if (!finish) throw watch.log.blame(refusal('finish_not_reached'), [finishSpan]);
+
+  const hips = set ? course.placeOf(set.hips) : course.placeOf(first.from.centre);
+  const fairSet = {
+    alongM: (lines.middleM ?? startLineM(rules, first.direction)) + first.direction * rules.set.aheadM,
+    upM: hips.upM,
+  };
+  const setClue: Clue = { axis: 'alongM', spot: fairSet, seenM: hips.alongM, errorM: rules.set.spreadM };
+  const soles = soleClues(course, lines.slackM, set, finish);
+  const lane = laneFrom(course, [setClue, ...soles], pass);
+  // A head start must not pass for a distant lane, so it is judged by the feet alone.
+  const fairM = laneFrom(course, soles, pass)((sightline) => course.seenAt(fairSet, sightline).alongM).mean;
+  const seenAlong = (alongM: number, upM: number): Estimate =>
+    lane((sightline) => course.seenAt({ alongM, upM }, sightline).alongM);
+
+  const turnUpM = (mean(attempt.turns, ({ topM }) => topM) ?? 0) / 2;
+  const ends = [0, rules.lengthM].map((alongM) => seenAlong(alongM, turnUpM).mean);
+  const turnGapM = turnGapOf(attempt, ends);
   if (turnGapM > MAX_TURN_GAP_M) throw refusal('short_turn');
 
   // With no cone on a shuttle's middle line, the athlete who straddles it shows where it is.
-  const hipsM = lines.course.placeOf(hips, behindM).alongM;
-  const lineM = lines.finishM ?? hipsM;
-  const finish = crossingOf(lines.course, sightings, { lineM, behindM }) ?? outlineCrossing(last, lineM);
-  if (finish.atSec > (context.clip.times.at(-1) ?? 0)) throw refusal('finish_not_reached');
-  const timeSec = finish.atSec - onset.startSec;
-  if (timeSec < rules.humanSec.min || timeSec > rules.humanSec.max) throw refusal('implausible_time');
+  const line =
+    rules.turns > 0 && lines.middleM === undefined
+      ? { mean: hips.alongM, deviation: 0 }
+      : seenAlong(lines.middleM ?? startLineM(rules, -last.direction), finish.chestUpM);
+  const { atSec, doubtSec, speedMps } = finish.passing(line.mean);
+  const lastSeenSec = Math.min(last.to.timeSec + DECISIVE_SEC, context.clip.times.at(-1) ?? 0);
+  if (!(atSec <= lastSeenSec)) throw watch.log.blame(refusal('finish_not_reached'), [finishSpan]);
+  const timeSec = atSec - onset.startSec;
+  if (timeSec < rules.humanSec.min || timeSec > rules.humanSec.max)
+    throw watch.log.blame(refusal('implausible_time'), [startSpan, finishSpan]);
+
+  const sinceLines = { fromSec: Math.min(linesSec, onset.startSec), toSec: Math.max(linesSec, atSec) };
+  const errors = {
+    start: onset.doubtSec,
+    finish: doubtSec,
+    lane: line.deviation / speedMps,
+    line: lines.slackM / speedMps,
+    phone: (UNSTEADIED_SHARE * watch.log.travelDuring(sinceLines)) / course.pixelsPerM / speedMps,
+  };
+  const { margin, evidence } = marginOf(errors);
+  const heightM = heightPx / course.pixelsPerM;
+  const [atStart, atFinish] = decisiveSpans({ fromSec: onset.startSec, toSec: atSec });
   return {
-    timeSec: roundTo(timeSec, 2),
+    timeSec,
+    margin,
     startSec: roundTo(onset.startSec, 3),
     turnsSec: attempt.turns.map((turn) => roundTo(turn.timeSec, 3)),
-    finishSec: roundTo(finish.atSec, 3),
-    evidence: evidenceFrom({
-      scale: Math.abs(heightM / clamp(heightM, HUMAN_HEIGHT_M.min, HUMAN_HEIGHT_M.max) - 1),
-      eliteBySec: rules.eliteSec - timeSec,
-      cameraShiftM: Math.max(runShiftM, markShiftM),
-      offMarkM: offMarkOf(rules, lines, hipsM),
-      turnGapM,
-      startSec: onset.doubtSec,
-      finishSec: finish.doubtSec,
-      offLineM: rules.turns === 0 ? Math.abs(seemsBehindM) : 0,
-    }),
+    finishSec: roundTo(atSec, 3),
+    evidence: [
+      // A finish is fitted across its trouble, and the margin carries that.
+      ...watch.log.evidenceAt([atStart], { shaken: 'medium', dark: 'medium' }),
+      ...watch.log.evidenceAt([atFinish], {
+        stalled: 'medium',
+        shaken: 'medium',
+        unfocused: 'medium',
+        dark: 'medium',
+      }),
+      ...evidenceOfDoubts({
+        unmarked: lines.footing === 'nothing' || lines.missedCone,
+        coneless: lines.footing === 'paint',
+        rival,
+        scale: Math.abs(heightM / clamp(heightM, HUMAN_HEIGHT_M.min, HUMAN_HEIGHT_M.max) - 1),
+        eliteBySec: rules.eliteSec - timeSec,
+        offMarkM: Math.abs(hips.alongM - fairM) - rules.set.spreadM,
+        turnGapM,
+        offLineM: rules.turns === 0 && Math.abs(lane(({ behindM }) => behindM).mean),
+        unposed: finish.bodies.length === 0,
+      }),
+      ...evidence,
+    ],
   };
 }

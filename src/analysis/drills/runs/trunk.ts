@@ -1,119 +1,121 @@
-import { deviation, median, pairs, range } from 'd3-array';
+import { deviation, pairs } from 'd3-array';
 import type { Point } from '../../contract';
-import type { Plane } from '../../frames/types';
-import { clamp, distance, lerp } from '../../maths/geometry';
-import { cameraShiftFrom } from '../../tracking/cameraShift';
-import { changeBetween, withoutRepeats } from '../../tracking/repeats';
-import { follow, type Subject } from './follow';
+import type { Size } from '../../frames/types';
+import { distanceToSegment } from '../../maths/geometry';
+import { JOINT } from '../../models/joints';
+import type { Body } from '../../vision/athlete/body';
+import type { Background } from '../../vision/background';
+import { toCell, type View } from '../../vision/view';
+import { figuresIn } from './figures';
+import { follow, type Followed, type Subject } from './follow';
 import type { Travel } from './onset';
-import { type Grid, unlikeness, type View } from './view';
 
 /** In body heights: half the width of the head and trunk with some margin, and the travel that bends them. */
 const TRUNK_RADIUS = 0.13;
 const RECUT_AFTER = 0.025;
-/** A cell holds the athlete when it differs from the empty scene by these levels, and these times the usual noise. */
-const ATHLETE_DIFFERENCE = { levels: 24, noises: 2.5 };
 /** With less than this share of its cells in view, the trunk is out of frame or hidden. */
 const MIN_SEEN_SHARE = 0.4;
-/** How far the scenery is looked for from frame to frame, in body heights, and the share of it that must agree. */
-const TREMOR_REACH = 0.03;
-const MIN_AGREEMENT = 0.2;
+/** A fifth of a head and trunk, in square body heights: more than loose clothes or a misplaced arm. */
+const RIVAL_AREA = 0.012;
+/** A step in brightness that noise does not make. */
+const EDGE_LEVELS = 16;
 
-export interface Look {
+export interface StartLook {
   timeSec: number;
   view: View;
 }
 
 /** The frames around a start. */
 export interface StartFrames {
-  grid: Grid;
   cellsPerHeight: number;
-  looks: Look[];
-  /** The look just before the start, and the ends of the athlete's spine in it, in cells. */
+  looks: StartLook[];
+  /** The look just before the start. */
   setAt: number;
-  spine: [Point, Point];
   /** The same place once the athlete has left. */
-  empty: View;
+  empty: Background;
 }
 
-const brightnessOf = ({ width, height }: Grid, [data]: View): Plane => ({ width, height, data });
+type Bone = [Point, Point];
 
-function distanceToSegment(point: Point, [from, to]: [Point, Point]): number {
-  const along = (point.x - from.x) * (to.x - from.x) + (point.y - from.y) * (to.y - from.y);
-  const share = clamp(along / distance(from, to) ** 2, 0, 1);
-  return distance(point, { x: lerp(from.x, to.x, share), y: lerp(from.y, to.y, share) });
-}
-
-/** The head and trunk: cells near the spine that are unlike the empty scene. */
-function trunkIn({
-  grid: { width, height },
-  cellsPerHeight,
-  looks,
-  setAt,
-  spine,
-  empty,
-}: StartFrames): Subject {
-  const noise =
-    median(range(0, width * height, 5), (cell) => unlikeness(looks[setAt].view, empty, cell)) ?? 0;
-  const threshold = Math.max(ATHLETE_DIFFERENCE.levels, ATHLETE_DIFFERENCE.noises * noise);
-  function cellsIn(view: View, shift: Point): Point[] {
-    const cells: Point[] = [];
-    for (let cell = 0; cell < width * height; cell++) {
-      if (unlikeness(view, empty, cell) < threshold) continue;
-      const [x, y] = [cell % width, Math.floor(cell / width)];
-      const whenSet = { x: x + 0.5 - shift.x, y: y + 0.5 - shift.y };
-      if (distanceToSegment(whenSet, spine) < TRUNK_RADIUS * cellsPerHeight) cells.push({ x, y });
-    }
-    return cells;
+/** The cells of a view that pass a test. */
+function cellsWhere(
+  { width, height }: Size,
+  holds: (cell: number, x: number, y: number) => boolean,
+): Point[] {
+  const cells: Point[] = [];
+  for (let y = 0, cell = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, cell++) if (holds(cell, x, y)) cells.push({ x, y });
   }
-  return { width, height, cellsIn, recutAfter: RECUT_AFTER * cellsPerHeight };
+  return cells;
 }
 
-/** How far the scenery slid sideways in each look, in cells. */
-function tremorIn({ grid, cellsPerHeight, looks, empty }: StartFrames): number[] {
-  const shiftIn = cameraShiftFrom(brightnessOf(grid, empty));
-  const reach = Math.round(TREMOR_REACH * cellsPerHeight);
-  const shifts: number[] = [];
-  for (let i = looks.length - 1, around = { x: 0, y: 0 }; i >= 0; i--) {
-    const { shift, agreement } = shiftIn(brightnessOf(grid, looks[i].view), {
-      reach: { x: reach, y: reach },
-      around,
-    });
-    if (agreement >= MIN_AGREEMENT) around = shift;
-    shifts.unshift(around.x);
-  }
-  return shifts;
-}
-
-/** Takes out a trembling phone's share of the shifts, unless that adds more noise to the hold than it removes. */
-function steadied(shifts: number[], frames: StartFrames): number[] {
-  const jitterOf = (some: number[]): number =>
-    deviation(pairs(some.slice(0, frames.setAt), (before, after) => after - before)) ?? 0;
-  const corrected = tremorIn(frames).map((tremor, i) => shifts[i] - tremor);
-  return jitterOf(corrected) < jitterOf(shifts) ? corrected : shifts;
-}
-
-/** The trunk's travel to the right, in body heights, from as far back as it can be followed. */
-export function trunkTravel(frames: StartFrames): Travel[] {
-  const { grid, cellsPerHeight, looks, setAt } = frames;
+/** A subject's place in every look, followed both ways from the set one. */
+function placesOf(subject: Subject, { looks, setAt }: StartFrames): Followed[] {
   const views = looks.map(({ view }) => view);
-  const trunk = trunkIn(frames);
-  const before = follow(trunk, views.slice(0, setAt + 1).reverse())
-    .reverse()
-    .slice(0, -1);
-  const places = [...before, ...follow(trunk, views.slice(setAt))];
-  const sizes = places.map(({ shift }, i) => trunk.cellsIn(views[i], shift).length);
+  const before = follow(subject, views.slice(0, setAt + 1).reverse()).reverse();
+  return [...before.slice(0, -1), ...follow(subject, views.slice(setAt))];
+}
+
+/** Steadying holds the whole picture, but a phone that rolls still moves its edges. The scenery at hand shows that. */
+function againstScenery(shifts: number[], frames: StartFrames, spine: Bone): number[] {
+  const { cellsPerHeight, looks, setAt, empty } = frames;
+  const { y: levels } = looks[setAt].view;
+  const edges = cellsWhere(
+    empty,
+    (cell, x, y) =>
+      y % 2 === 0 &&
+      [levels, empty.y].every((each) => Math.abs(each[cell + 1] - each[cell - 1]) > EDGE_LEVELS) &&
+      distanceToSegment({ x, y }, spine) > 2 * TRUNK_RADIUS * cellsPerHeight,
+  );
+  const scenery = placesOf({ cellsIn: () => edges, recutAfter: Infinity }, frames);
+  const relative = shifts.map((shift, i) => shift - scenery[i].shift.x);
+  const jitterOf = (some: number[]): number =>
+    deviation(pairs(some.slice(0, setAt), (before, after) => after - before)) ?? 0;
+  return jitterOf(relative) < jitterOf(shifts) ? relative : shifts;
+}
+
+/** The travel of the head and trunk in body heights, from as far back as it can be followed. `forwards` is 1 to the right. */
+export function trunkTravel(frames: StartFrames, [head, hips]: Bone, forwards: number): Travel[] {
+  const { cellsPerHeight, looks, setAt, empty } = frames;
+  const spine: Bone = [toCell(empty, head), toCell(empty, hips)];
+  function cellsIn(view: View, shift: Point): Point[] {
+    const { data } = figuresIn(view, empty);
+    return cellsWhere(
+      view,
+      (cell, x, y) =>
+        data[cell] > 0 &&
+        distanceToSegment({ x: x + 0.5 - shift.x, y: y + 0.5 - shift.y }, spine) <
+          TRUNK_RADIUS * cellsPerHeight,
+    );
+  }
+  const places = placesOf({ cellsIn, recutAfter: RECUT_AFTER * cellsPerHeight }, frames);
+  const sizes = places.map(({ shift }, i) => cellsIn(looks[i].view, shift).length);
   const minSize = MIN_SEEN_SHARE * Math.max(...sizes.slice(setAt));
   const lastLost = places.findLastIndex(({ found }, i) => i <= setAt && !(found && sizes[i] > minSize));
-
-  const shifts = steadied(
+  return againstScenery(
     places.map(({ shift }) => shift.x),
     frames,
+    spine,
+  )
+    .map((shift, i) => ({ timeSec: looks[i].timeSec, ahead: (forwards * shift) / cellsPerHeight }))
+    .slice(lastLost + 1);
+}
+
+/** Whether somebody else's upper body waited beside the athlete's. A passer-by does not wait, and a spectator stays. */
+export function hasRival({ cellsPerHeight, looks, setAt, empty }: StartFrames, body: Body): boolean {
+  const { head, shoulders, hips, landmarks } = body;
+  const hands = [landmarks[JOINT.leftWrist], landmarks[JOINT.rightWrist]];
+  const bones = [head, hips, ...hands].map((end): Bone => [toCell(empty, shoulders), toCell(empty, end)]);
+  const [earlier, set] = [0, setAt].map((at) => figuresIn(looks[at].view, empty).data.slice());
+  // Only solid cells count, which the slipped edges of the scenery are not.
+  const around = [-2, 2, -2 * empty.width, 2 * empty.width];
+  const others = cellsWhere(
+    empty,
+    (cell, x, y) =>
+      earlier[cell] > 0 &&
+      around.every((step) => set[cell + step] > 0) &&
+      y < toCell(empty, hips).y &&
+      bones.every((bone) => distanceToSegment({ x, y }, bone) > TRUNK_RADIUS * cellsPerHeight),
   );
-  const travel = shifts.map((shift, i) => ({
-    timeSec: looks[i].timeSec,
-    ahead: shift / cellsPerHeight,
-    change: changeBetween(brightnessOf(grid, views[Math.max(0, i - 1)]), brightnessOf(grid, views[i])),
-  }));
-  return withoutRepeats(travel.slice(lastLost + 1));
+  return others.length > RIVAL_AREA * cellsPerHeight ** 2;
 }
