@@ -11,6 +11,7 @@ export interface Figure {
   behindM?: number;
   heightM?: number;
   shirt?: Colour;
+  trousers?: Colour;
   /** When set, the figure waits in a three-point stance and rises from this moment. */
   crouchedUntilSec?: number;
 }
@@ -77,8 +78,8 @@ export function strokesOf(figure: Figure, timeSec: number, ground?: keyof typeof
     stroke(hips, shoulders, 0.075, figure.shirt ?? [40, 70, 200]),
     stroke(head, head, 0.06, skin),
     ...sides.flatMap(({ knee, ankle, toe, hand }) => [
-      stroke(hips, knee, 0.045, shorts),
-      stroke(knee, ankle, 0.03, skin),
+      stroke(hips, knee, 0.045, figure.trousers ?? shorts),
+      stroke(knee, ankle, 0.03, figure.trousers ?? skin),
       stroke(ankle, toe, 0.025, shorts),
       stroke(shoulders, hand, 0.022, skin),
     ]),

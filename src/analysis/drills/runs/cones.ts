@@ -9,6 +9,9 @@ const HEIGHT_M = { min: 0.035, max: 0.55 };
 const WIDTH_M = { min: 0.07, max: 0.45 };
 /** A triangle fills half of its box. A slanting line fills far less. */
 const MIN_FILL = 0.35;
+/** The middle of a triangle is two thirds of the way down, and of a trouser leg half. A flat cone is too low to tell. */
+const MIN_TAPER = 0.53;
+const FLAT_M = 0.15;
 /** Cones are made to stand out: by this many levels of colour, which grass, boards and brick do not. */
 const MIN_CONTRAST = 22;
 /** Brightness varies more than colour does on any ground. Darkness counts for nothing: that is shadows and shoes. */
@@ -75,6 +78,7 @@ function coneOf(cells: number[], ground: View, cellM: number): Cone[] {
     within(width * cellM, WIDTH_M) &&
     within(height * cellM, HEIGHT_M) &&
     cells.length >= MIN_FILL * width * height &&
+    (height * cellM < FLAT_M || (mean(cells, rowOf) ?? 0) + 0.5 - top > MIN_TAPER * height) &&
     top > 0;
   if (!isCone) return [];
   const foot = { x: (mean(cells, columnOf) ?? 0) + 0.5, y: bottom + 1 - BASE_DEPTH * width };

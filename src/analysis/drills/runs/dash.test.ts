@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { byDepth } from '../../../../tests/support/depth';
 import { steadyTimes } from '../../../../tests/support/paintedClip';
 import { type Figure, paintedRun, type RunScene } from '../../../../tests/support/paintedRun';
 import {
@@ -25,6 +26,8 @@ const passer = (motion: Motion, more: Partial<Figure> = {}): Figure => ({
   ...more,
 });
 
+const friend = (startSec: number, topMps: number, behindM = 1.6) =>
+  passer(sprint({ startSec, topMps }), { behindM });
 const FLOOR = { upM: 0.12, tilt: -4 };
 const knockAt = (atSec: number, pixels: number) => (t: number) => ({ x: t > atSec ? pixels : 0, y: 0 });
 const stalledAt = (fromSec: number, forSec: number) =>
@@ -40,13 +43,25 @@ async function errorOf(scene: RunScene, startSec = 1) {
 
 describe('a dash is timed to 0.03 s, above low confidence', () => {
   const cases: [string, RunScene, number?][] = [
-    ['from left to right', dash({})],
-    ['from right to left', dash({ camera: { mirror: -1 } })],
     ['from the second marker to the first', dash({ tappedM: [10, 0] })],
     ['with taps a finger’s width off the cones', dash({ tappedM: [0.45, 9.55] })],
     ['from the floor', dash({ camera: FLOOR })],
     ['from the floor, in front of the cones', { figures: [{ ...athlete, behindM: -0.4 }], camera: FLOOR }],
     ['as a coach hides the finish', dash({ figures: [athlete, passer(() => 9.2, { behindM: -1 })] })],
+    ['from a three-point stance', { figures: [{ ...athlete, crouchedUntilSec: 1 }] }],
+    ['a metre behind the cones', { figures: [{ ...athlete, behindM: 1 }] }],
+    [
+      'with a trembling phone',
+      dash({ slide: (t) => ({ x: 1.2 * Math.sin(9 * t), y: 0.8 * Math.sin(13 * t) }) }),
+    ],
+    [
+      'as someone walks behind the start, the same way',
+      dash({ figures: [athlete, passer(steady(-2.7, 1.3))] }),
+    ],
+  ];
+  const moreCases: typeof cases = [
+    ['from left to right', dash({})],
+    ['from right to left', dash({ camera: { mirror: -1 } })],
     [
       'after the phone slips',
       alone(sprint({ startSec: 2.5 }), { durationSec: 5.2, slide: knockAt(1, 22) }),
@@ -57,8 +72,6 @@ describe('a dash is timed to 0.03 s, above low confidence', () => {
       'by a slow, small athlete',
       { figures: [{ motion: sprint({ topMps: 4 }), heightM: 1.4 }], durationSec: 5 },
     ],
-    ['from a three-point stance', { figures: [{ ...athlete, crouchedUntilSec: 1 }] }],
-    ['a metre behind the cones', { figures: [{ ...athlete, behindM: 1 }] }],
     ['in front of the cones', { figures: [{ ...athlete, behindM: -0.6 }] }],
     ['with a crooked, off-centre phone', dash({ camera: { offsetM: 1, yaw: -6, roll: 4, tilt: -8 } })],
     ['with a long lens', dash({ camera: { fov: 45, backM: 16 } })],
@@ -72,10 +85,6 @@ describe('a dash is timed to 0.03 s, above low confidence', () => {
     ['as the exposure hunts', dash({ exposure: (t) => 0.95 + 0.25 * Math.sin(4 * t) })],
     ['in noisy dusk', dash({ exposure: () => 0.25, noise: 8 })],
     ['in a shirt the colour of the wall', { figures: [{ ...athlete, shirt: [165, 155, 145] }] }],
-    [
-      'with a trembling phone',
-      dash({ slide: (t) => ({ x: 1.2 * Math.sin(9 * t), y: 0.8 * Math.sin(13 * t) }) }),
-    ],
     ['after swaying forwards', alone(plus(sprint(), sway(0.03, 0.7, 2)))],
     ['after swaying backwards', alone(plus(sprint(), sway(0.03, 0.7, 5)))],
     [
@@ -101,10 +110,6 @@ describe('a dash is timed to 0.03 s, above low confidence', () => {
     [
       'with doubled frames',
       dash({ times: steadyTimes(4, 60), shownSec: (t) => Math.floor(t * 30 + 0.01) / 30 }),
-    ],
-    [
-      'as someone walks behind the start, the same way',
-      dash({ figures: [athlete, passer(steady(-2.7, 1.3))] }),
     ],
     [
       'as someone walks behind the start, the other way',
@@ -149,7 +154,7 @@ describe('a dash is timed to 0.03 s, above low confidence', () => {
       dash({ durationSec: 5, slide: (t) => ({ x: 90 * Math.max(0, t - 3.8), y: 0 }) }),
     ],
   ];
-  it.each(cases)('%s', async (_, scene, startSec) => {
+  it.each(byDepth(cases, [...cases, ...moreCases]))('%s', async (_, scene, startSec) => {
     const { error, confidence, details } = await errorOf(scene, startSec);
     expect(error).toBeLessThanOrEqual(Math.min(0.03, details.margin! + 0.005));
     expect(confidence).not.toBe('low');
@@ -158,20 +163,22 @@ describe('a dash is timed to 0.03 s, above low confidence', () => {
 
 describe('a dash with weaker evidence is still near, and says why', () => {
   const cases: [string, RunScene, RegExp][] = [
-    ['no pose at the finish', dash({ poseFails: (t) => t > 2 }), /hard to see at the finish/],
     ['a head start', alone(sprint({ fromM: 0.35 })), /away from the line/],
+    ['a knock during the run', dash({ slide: knockAt(2, 32) }), /phone moved/],
+    ['taped lines', dash({ taped: true }), /no cone/],
+    ['frames that freeze at the finish', dash({ shownSec: frozenAt(2.95, 0.3) }), /camera stalled/],
+    ['focus lost at the finish', dash({ blurred: (t) => Math.abs(t - 3.1) < 0.4 }), /lost focus/],
+  ];
+  const moreCases: typeof cases = [
+    ['no pose at the finish', dash({ poseFails: (t) => t > 2 }), /hard to see at the finish/],
     [
       'cones 7 m apart',
       alone(sprint({ topMps: 6 }), { conesM: [0, 7], camera: { backM: 7 } }),
       /gap between the markers/,
     ],
-    ['a knock during the run', dash({ slide: knockAt(2, 32) }), /phone moved/],
-    ['taped lines', dash({ taped: true }), /no cone/],
-    ['frames that freeze at the finish', dash({ shownSec: frozenAt(2.95, 0.3) }), /camera stalled/],
-    ['focus lost at the finish', dash({ blurred: (t) => Math.abs(t - 3.1) < 0.4 }), /lost focus/],
     ['focus lost at the start', dash({ blurred: (t) => Math.abs(t - 1) < 0.4 }), /lost focus/],
   ];
-  it.each(cases)('%s', async (_, scene, finding) => {
+  it.each(byDepth(cases, [...cases, ...moreCases]))('%s', async (_, scene, finding) => {
     const { error, confidence, details } = await errorOf(scene);
     expect(error).toBeLessThanOrEqual(Math.min(0.06, details.margin! + 0.005));
     expect(confidence).not.toBe('high');
@@ -182,17 +189,23 @@ describe('a dash with weaker evidence is still near, and says why', () => {
 describe('a dash is refused', () => {
   const cases: [string, string, RunScene][] = [
     ['no_athlete', 'an empty course', { figures: [], noise: 10 }],
-    ['no_athlete', 'something that is not a person', dash({ poseFails: () => true })],
-    ['not_at_start', 'a start 2 m down the course', alone(sprint({ fromM: 2 }))],
     ['marker_off_cone', 'a marker over a metre short of its cone', dash({ tappedM: [0, 8.8] })],
     ['camera_stalled', 'frames that freeze at the start', dash({ shownSec: frozenAt(0.9, 0.3) })],
     ['camera_stalled', 'frames that are missing at the start', dash({ times: stalledAt(0.9, 0.3) })],
+    ['no_still_start', 'a flying start', alone(steady(-8, 6))],
+    ['finish_not_reached', 'a stop 1 m short', alone(through([1, -0.2], [3.6, 9]), { durationSec: 5 })],
+    ['not_alone', 'a race with a faster friend', dash({ figures: [athlete, friend(0.9, 8.4)] })],
+    ['not_side_on', 'a course that slants across the picture', dash({ camera: { roll: 25 } })],
+    ['markers_too_close', 'a distant course', dash({ camera: { backM: 45 } })],
+  ];
+  const moreCases: typeof cases = [
+    ['no_athlete', 'something that is not a person', dash({ poseFails: () => true })],
+    ['not_at_start', 'a start 2 m down the course', alone(sprint({ fromM: 2 }))],
     [
       'camera_stalled',
       'a stall in which the runner leaves the picture',
       dash({ times: stalledAt(2.8, 0.8) }),
     ],
-    ['no_still_start', 'a flying start', alone(steady(-8, 6))],
     [
       'no_still_start',
       'a flying start from just out of frame',
@@ -204,7 +217,6 @@ describe('a dash is refused', () => {
       alone(plus(sprint({ startSec: 2, topMps: 6 }), steady(-2.4, 1.2)), { durationSec: 5 }),
     ],
     ['no_still_start', 'a run under way as the clip opens', alone(sprint({ startSec: -0.1 }))],
-    ['finish_not_reached', 'a stop 1 m short', alone(through([1, -0.2], [3.6, 9]), { durationSec: 5 })],
     ['finish_not_reached', 'a clip that ends before the line', dash({ durationSec: 3.1 })],
     ['finish_not_reached', 'an athlete who never sets off', alone(plus(() => -0.2, sway(0.03, 0.5)))],
     ['camera_moved', 'a knock that turns the phone from the finish', dash({ slide: knockAt(0.3, 110) })],
@@ -215,28 +227,25 @@ describe('a dash is refused', () => {
     ],
     ['implausible_time', 'faster than anyone', alone(sprint({ topMps: 12, buildSec: 0.45 }))],
     ['implausible_time', 'a walk', alone(sprint({ topMps: 1.6, buildSec: 0.3 }), { durationSec: 8.5 })],
-    ['not_side_on', 'a course that slants across the picture', dash({ camera: { roll: 25 } })],
-    ['markers_too_close', 'a distant course', dash({ camera: { backM: 45 } })],
   ];
-  it.each(cases)('as %s for %s', async (code, _, scene) => {
+  it.each(byDepth(cases, [...cases, ...moreCases]))('as %s for %s', async (code, _, scene) => {
     await expect(timeDash(paintedRun(scene))).rejects.toMatchObject({ code });
   });
 });
 
 describe('a dash has no confidence', () => {
-  const friend = (startSec: number, topMps: number, behindM = 1.6) =>
-    passer(sprint({ startSec, topMps }), { behindM });
   const cases: [string, RunScene, RegExp][] = [
     ['with nothing at its markers', dash({ bare: true }), /No cone or line/],
+    ['beside a friend who keeps level', dash({ figures: [athlete, friend(1.05, 7.9)] }), /ran beside you/],
+  ];
+  const moreCases: typeof cases = [
     [
       'with a marker on tape and a cone further on',
       dash({ taped: true, strayConeM: 11.2 }),
       /No cone or line/,
     ],
-    ['beside a faster friend', dash({ figures: [athlete, friend(0.9, 8.4)] }), /ran beside you/],
-    ['beside a friend who keeps level', dash({ figures: [athlete, friend(1.05, 7.9)] }), /ran beside you/],
   ];
-  it.each(cases)('%s', async (_, scene, finding) => {
+  it.each(byDepth(cases, [...cases, ...moreCases]))('%s', async (_, scene, finding) => {
     const { confidence, details } = await errorOf(scene);
     expect(confidence).toBe('low');
     expect(details.weakest.finding).toMatch(finding);

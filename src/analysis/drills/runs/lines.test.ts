@@ -49,7 +49,7 @@ it('finds cones of any colour and size, on any ground, from a finger’s slip aw
       .tuple(fc.constantFrom(...CONES), fc.constantFrom(...SIZES))
       .map(([colour, size]) => ({ colour, ...size })),
     tappedM: fc.tuple(between(-0.5, 0.5), between(9.5, 10.5)),
-    tapError: fc.record({ x: fc.constant(0), y: between(-10, 5) }),
+    tapError: fc.record({ x: fc.constant(0), y: between(-15, 15) }),
     camera: fc.record({ upM: between(0.1, 1.5), roll: between(-4, 4), mirror: fc.constantFrom(1, -1) }),
   });
   await fc.assert(
@@ -60,6 +60,13 @@ it('finds cones of any colour and size, on any ground, from a finger’s slip aw
     }),
     { seed: 4, numRuns: byDepth(25, 200) },
   );
+});
+
+it('does not take a coach’s bright trousers for the cone', async () => {
+  const figures = [{ motion: () => 9.9, behindM: -0.8, trousers: [230, 30, 30] as const }];
+  const { footing, offM } = await linesIn({ figures, tappedM: [0, 10.2] });
+  expect(footing).toBe('cone');
+  expect(offM).toBeLessThan(0.04);
 });
 
 it('finds a pair of white cones', async () => {

@@ -8,7 +8,9 @@ import { type Course, courseBetween } from './course';
 import type { RunRules } from './rules';
 
 /** How far a finger lands from a cone's foot: to either side, on its tip, or under it. */
-export const SLIP_M = { along: 0.6, above: 0.45, below: 0.2 };
+const SLIP_M = { along: 0.6, up: 0.4 };
+/** Further than this above or below the marks, a line or a cone is no part of the course. */
+const ON_COURSE_M = 0.2;
 /** With less colour than this, in levels, a cone is white: so are shoes and litter. */
 const MIN_VIVIDNESS = 15;
 /** A white cone is believed only as one of a pair, and when it is taller than a scrap of paint looks. */
@@ -20,7 +22,7 @@ const MIN_PAINT_SLANT_RAD = 0.14;
 /** In levels of brightness, along four fifths of that length. Video keeps too little colour for a thin line. */
 const MIN_PAINT_CONTRAST = 15;
 /** How far from the true line a mark may be left, by what was found at it. */
-const SLACK_M = { cone: 0.015, paint: 0.2, nothing: 0.5 };
+const SLACK_M = { cone: 0.015, paint: 0.15, nothing: 0.5 };
 
 /** What the less certain mark rests on. */
 export type Footing = keyof typeof SLACK_M;
@@ -41,7 +43,7 @@ export interface Lines {
 /** The place nearest to a mark on a painted or taped line, which leans towards the middle of the picture. */
 function paintNear(mark: Point, inwards: number, ground: View, pixelsPerM: number): Point | undefined {
   const slants = range(MIN_PAINT_SLANT_RAD, Math.PI / 2, MIN_PAINT_SLANT_RAD / 3);
-  const offsetsM = range(-SLIP_M.below, SLIP_M.below, ground.step / pixelsPerM / 2);
+  const offsetsM = range(-ON_COURSE_M, ON_COURSE_M, ground.step / pixelsPerM / 2);
   const candidates = cross(slants, offsetsM, (slant, offsetM) => {
     const [cos, sin] = [Math.cos(slant), Math.sin(slant)];
     const pixelAt = (alongM: number, asideM: number): Point => ({
@@ -65,11 +67,11 @@ function paintNear(mark: Point, inwards: number, ground: View, pixelsPerM: numbe
 
 /** The largest and most vivid cone within a slip of a place, with nearer ones preferred. */
 function coneNear(alongM: number, cones: Cone[], course: Course): Cone | undefined {
-  const slipOf = ({ foot }: Cone): number => (course.placeOf(foot).alongM - alongM) / SLIP_M.along;
-  const inReach = cones.filter((cone) => {
-    const { upM } = course.placeOf(cone.foot);
-    return Math.abs(slipOf(cone)) <= 1 && upM <= SLIP_M.below && -upM <= SLIP_M.above;
-  });
+  function slipOf({ foot }: Cone): number {
+    const place = course.placeOf(foot);
+    return Math.max(Math.abs(place.alongM - alongM) / SLIP_M.along, Math.abs(place.upM) / SLIP_M.up);
+  }
+  const inReach = cones.filter((cone) => slipOf(cone) <= 1);
   return greatest(inReach, (cone) => (cone.vividness * cone.areaM2) / (1 + (2 * slipOf(cone)) ** 2));
 }
 
@@ -100,12 +102,12 @@ export function linesOn(ground: View, marked: Course, rules: RunRules, frame: Si
   // Cones come in sets, so one of another size is partly hidden, or is something else.
   const unlikeM = one && other ? Math.hypot(one.widthM - other.widthM, one.heightM - other.heightM) : 0;
   const isStray = (cone: Cone): boolean =>
-    Math.abs(course.placeOf(cone.foot).upM) <= SLIP_M.below &&
+    Math.abs(course.placeOf(cone.foot).upM) <= ON_COURSE_M &&
     cones.every(({ foot }) => distance(foot, cone.foot) > SLIP_M.along * course.pixelsPerM);
   return {
     course,
     footing,
-    slackM: SLACK_M[footing] + unlikeM / 2,
+    slackM: Math.hypot(SLACK_M[footing], unlikeM),
     cones,
     middleM: middle && course.placeOf(middle.foot).alongM,
     missedCone: !(one && other) && vivid.some(isStray),

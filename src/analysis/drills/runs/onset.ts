@@ -1,7 +1,6 @@
 import { extent, mean, range, sum } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
-import { lerp } from '../../maths/geometry';
-import { during } from '../../maths/series';
+import { during, valueAt } from '../../maths/series';
 
 export interface Travel {
   timeSec: number;
@@ -34,7 +33,7 @@ const EARLY_PACE = 0.15;
 const LEAN_SEC = 0.025;
 /** The push is fitted until it stands this many times above the noise. */
 const CLEAR_NOISES = 30;
-const SEARCH_STEP_SEC = 0.002;
+const SEARCH_STEP_SEC = 0.004;
 
 /** Distance under a unit push that fades as speed builds. */
 function pushAfter(elapsedSec: number): number {
@@ -83,11 +82,7 @@ function heldStill(travel: Travel[], startSec: number): boolean {
 function noiseOf(travel: Travel[]): number {
   const squares = travel.slice(2).map((after, i) => {
     const [before, { timeSec, ahead }] = [travel[i], travel[i + 1]];
-    return (
-      (ahead -
-        lerp(before.ahead, after.ahead, (timeSec - before.timeSec) / (after.timeSec - before.timeSec))) **
-      2
-    );
+    return (ahead - valueAt([before, after], timeSec, (sample) => sample.ahead)) ** 2;
   });
   return Math.max(MIN_NOISE_HEIGHTS, Math.sqrt((mean(squares) ?? 0) / 1.5));
 }
@@ -97,26 +92,19 @@ function noiseOf(travel: Travel[]): number {
  * late, so the push is fitted and projected back. Undefined when the athlete was not still before it.
  */
 export function onsetOf(travel: Travel[], setSec: number): Onset | undefined {
-  const launch = during(travel, { fromSec: setSec, toSec: Infinity }).find(
-    (sample) => paceAt(travel, sample) >= RUN_PACE,
-  );
+  const launch = travel.find((sample) => sample.timeSec >= setSec && paceAt(travel, sample) >= RUN_PACE);
   if (!launch) return undefined;
-  const rest =
-    during(travel, { fromSec: -Infinity, toSec: launch.timeSec }).findLast(
-      (sample) => paceAt(travel, sample) < REST_PACE,
-    ) ?? launch;
-  const noise = noiseOf(during(travel, { fromSec: -Infinity, toSec: rest.timeSec }));
-  const clear = during(travel, { fromSec: launch.timeSec, toSec: Infinity }).find(
-    ({ ahead }) => ahead - rest.ahead > CLEAR_NOISES * noise,
-  );
-  const endSec = clear?.timeSec ?? Infinity;
-  const roughSec = fitPush(
-    during(travel, { fromSec: rest.timeSec - PACE_OVER_SEC - DRIFT_SEC / 2, toSec: endSec }),
-    () => 1,
-  );
+  const upTo = (sample: Travel): Travel[] => travel.slice(0, travel.indexOf(sample) + 1);
+  const rest = upTo(launch).findLast((sample) => paceAt(travel, sample) < REST_PACE) ?? launch;
+  const noise = noiseOf(upTo(rest));
+  const isClear = ({ timeSec, ahead }: Travel): boolean =>
+    timeSec >= launch.timeSec && ahead - rest.ahead > CLEAR_NOISES * noise;
+  const toSec = travel.find(isClear)?.timeSec ?? Infinity;
+  const fromSec = rest.timeSec - PACE_OVER_SEC - DRIFT_SEC / 2;
+  const roughSec = fitPush(during(travel, { fromSec, toSec }), () => 1);
   if (!heldStill(travel, roughSec)) return undefined;
 
-  const earlySec = fitPush(during(travel, { fromSec: roughSec - DRIFT_SEC, toSec: endSec }), ({ ahead }) =>
+  const earlySec = fitPush(during(travel, { fromSec: roughSec - DRIFT_SEC, toSec }), ({ ahead }) =>
     Math.hypot(noise, BENDING_SHARE * (ahead - rest.ahead)),
   );
   return {

@@ -7,7 +7,7 @@ const REASONS = {
   not_at_start: 'You were not at the start line when you set off. Start right at the line.',
   no_still_start: 'No still start was seen. Hold still at the line for a second, then go.',
   finish_not_reached: 'You were not seen crossing the finish. Run all the way through the line.',
-  not_alone: 'Someone set off beside you, and your start could not be told from theirs. Run alone.',
+  not_alone: 'Someone ran beside you, and your run could not be told from theirs. Run one at a time.',
   short_turn: 'You turned before the line. Reach both outer lines before you turn.',
   marker_off_cone: 'A marker is not on its cone. Move each marker to the foot of its cone.',
   implausible_time:

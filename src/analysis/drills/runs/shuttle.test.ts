@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { byDepth } from '../../../../tests/support/depth';
 import { type Figure, paintedRun, type RunScene } from '../../../../tests/support/paintedRun';
 import {
   crossingSec,
@@ -24,14 +25,16 @@ const passing = (motion: Motion) => run({ figures: [athlete, { motion, behindM: 
 
 describe('a shuttle is timed to 0.03 s, with both turns', () => {
   const cases: [string, RunScene, number?][] = [
-    ['to the right first', run({})],
     ['to the left first', alone(shuttle({ side: -1 }))],
+    ['after the phone is nudged', run({ slide: (t) => ({ x: t > 5.2 ? 24 : 0, y: 0 }) })],
+  ];
+  const moreCases: typeof cases = [
+    ['to the right first', run({})],
     [
       'with no middle cone and a turned phone',
       run({ conesM: [0, SHUTTLE_M], camera: { yaw: 7, backM: 10.5 } }),
     ],
     ['from the floor', run({ camera: { upM: 0.12, tilt: -4 } })],
-    ['after the phone is nudged', run({ slide: (t) => ({ x: t > 5.2 ? 24 : 0, y: 0 }) })],
     ['from a little off the middle line', alone(shuttle({ fromM: MIDDLE_M - 0.25 }))],
     ['well behind the cones', run({ figures: [{ ...athlete, behindM: 1.3 }] })],
     [
@@ -44,7 +47,7 @@ describe('a shuttle is timed to 0.03 s, with both turns', () => {
     ['as someone walks behind the finish', passing(steady(MIDDLE_M - 7.2, 1.2))],
     ['with someone standing behind the middle', passing(() => MIDDLE_M + 0.3)],
   ];
-  it.each(cases)('%s', async (_, scene, startSec = 1) => {
+  it.each(byDepth(cases, [...cases, ...moreCases]))('%s', async (_, scene, startSec = 1) => {
     const { value, confidence, details } = await timeShuttle(paintedRun(scene));
     const finishSec = crossingSec(scene.figures[0].motion, MIDDLE_M, startSec + 3.8);
     expect(Math.abs(value - (finishSec - startSec))).toBeLessThanOrEqual(0.03);
@@ -71,6 +74,8 @@ it('lists two shuttles, and gives the faster', async () => {
 describe('a shuttle is refused', () => {
   const cases: [string, string, RunScene][] = [
     ['short_turn', 'a short first turn', alone(shuttle({ gapsM: [1.6, 0.6] }))],
+  ];
+  const moreCases: typeof cases = [
     ['short_turn', 'a short second turn', alone(shuttle({ gapsM: [0.6, 2.5] }))],
     [
       'short_turn',
@@ -90,7 +95,7 @@ describe('a shuttle is refused', () => {
       alone((t) => shuttle({ startSec: 1.5 })(1.5 * t), { durationSec: 5 }),
     ],
   ];
-  it.each(cases)('as %s for %s', async (code, _, scene) => {
+  it.each(byDepth(cases, [...cases, ...moreCases]))('as %s for %s', async (code, _, scene) => {
     await expect(timeShuttle(paintedRun(scene))).rejects.toMatchObject({ code });
   });
 });

@@ -16,7 +16,7 @@ const SURVEY_HZ = 10;
 const RUN_OFF_M = 3;
 const STRIP = { fromM: 0.3, toM: 3.2, cellsPerM: 16 };
 /** The ground holds a cone under any fair mark, and shows a flat one three cells high. */
-const GROUND = { fromM: -0.5, toM: 0.8, cellsPerM: 64 };
+const GROUND = { fromM: -0.5, toM: 0.9, cellsPerM: 64 };
 /**
  * The background is what the next three seconds mostly show. Looking ahead keeps an athlete visible for the last
  * second of any wait, however long, and leaves no ghost of them on the line.

@@ -51,8 +51,8 @@ function soleClues(course: Course, slackM: number, set: Body | undefined, { bodi
   );
 }
 
-/** Looks closely at one attempt's two ends, and times it or throws the reason why not. */
-export async function timeAttempt(scene: RunScene, attempt: Attempt): Promise<TimedRun> {
+/** Looks closely at one attempt's two ends, and times it or throws the reason why not. `raced` is the survey's sight of a rival. */
+export async function timeAttempt(scene: RunScene, attempt: Attempt, raced: boolean): Promise<TimedRun> {
   const { context, watch, rules, lines, linesSec } = scene;
   const { course } = lines;
   const [first, last] = [attempt.legs[0], attempt.legs[rules.turns]];
@@ -62,7 +62,8 @@ export async function timeAttempt(scene: RunScene, attempt: Attempt): Promise<Ti
   const finish = await watchFinish(scene, last, attempt.toSec, standingM);
   const heightPx = median([set, ...(finish?.bodies ?? [])], (body) => body?.height);
   if (!heightPx) throw watch.log.blame(refusal('no_athlete'), [startSpan, finishSpan]);
-  if (!onset) throw watch.log.blame(refusal(rival ? 'not_alone' : 'no_still_start'), [startSpan]);
+  if (rival && (raced || !onset)) throw watch.log.blame(refusal('not_alone'), [startSpan]);
+  if (!onset) throw watch.log.blame(refusal('no_still_start'), [startSpan]);
   // A start is a matter of millimetres, so none can be carried across a stall.
   if (watch.log.troubles(spanAround(onset.startSec, DECISIVE_SEC)).some(({ kind }) => kind === 'stalled'))
     throw refusalOfTrouble('stalled');
@@ -127,7 +128,7 @@ export async function timeAttempt(scene: RunScene, attempt: Attempt): Promise<Ti
       ...evidenceOfDoubts({
         unmarked: lines.footing === 'nothing' || lines.missedCone,
         coneless: lines.footing === 'paint',
-        rival,
+        rival: rival || raced,
         scale: Math.abs(heightM / clamp(heightM, HUMAN_HEIGHT_M.min, HUMAN_HEIGHT_M.max) - 1),
         eliteBySec: rules.eliteSec - timeSec,
         offMarkM: Math.abs(hips.alongM - fairM) - rules.set.spreadM,

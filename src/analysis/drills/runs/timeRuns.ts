@@ -98,12 +98,10 @@ export async function timeRuns(context: DrillContext, rules: RunRules): Promise<
   let closeLooks = 0;
   for (const attempt of attemptsOn(rules, people, clip.times[0])) {
     if (isTimed(attempt) || (!attempt.fault && ++closeLooks > MAX_CLOSE_LOOKS)) continue;
-    const outcome = faultOf(scene, attempt) ?? (await timeAttempt(scene, attempt).catch(caught));
+    const outcome =
+      faultOf(scene, attempt) ?? (await timeAttempt(scene, attempt, wasRaced(attempt, people)).catch(caught));
     if (outcome instanceof Refusal) failures.push({ attempt, reason: outcome });
-    else {
-      outcome.evidence.unshift(...evidenceOfDoubts({ rival: wasRaced(attempt, people) }));
-      runs.push(outcome);
-    }
+    else runs.push(outcome);
     onProgress(1 - (1 - SURVEY_SHARE) / (1 + closeLooks));
   }
 
