@@ -26,6 +26,7 @@ export class BallScript {
   /** Controlled bounces, or touches. */
   readonly eventsSec: number[] = [];
   readonly streaks: number[] = [];
+  readonly handTapsSec: number[] = [];
   nowSec = 0;
   private place: BallPlace = { x: 0.2, y: HOLDING_HEIGHT };
   /** How high the next flight goes, when the ball is already on its way. */
@@ -126,6 +127,21 @@ export class BallScript {
     }
     this.streaks.push(touches);
     return this;
+  }
+
+  /** Touches at one height, each sending the ball this much higher. */
+  keepUp(touches: number, y: number, lift: number) {
+    for (let touch = 0; touch < touches; touch++) {
+      this.fly(Math.max(y, this.place.y) + lift, { x: y > 1 ? 0 : this.between(-0.2, 0.2), y }, 'feet');
+      this.eventsSec.push(this.nowSec);
+    }
+    return this;
+  }
+
+  /** Bats the ball up with one hand, at chest height. */
+  tapByHand() {
+    this.fly(1.6, { x: 0.3, y: 1.2 }, 'feet').handTapsSec.push(this.nowSec);
+    return this.kickTo(1.5);
   }
 
   /** Sends the ball this high before the next `juggle`. */

@@ -143,7 +143,7 @@ export function ballDrillPainting(
   script: BallScript,
   sport: Sport,
   size: Size,
-  { watcherShare = 0.4 } = {},
+  { watcherShare = 0.4, otherBall }: { watcherShare?: number; otherBall?: BallScript } = {},
 ): Painting {
   const look = LOOKS[sport];
   const horizonY = 0.55 * size.height;
@@ -173,6 +173,7 @@ export function ballDrillPainting(
       if (move.behind) paintBall(pen, script, sport, timeSec);
       paintPerson(pen, look.shirt, postureAt(script, sport, timeSec));
       if (!move.behind) paintBall(pen, script, sport, timeSec);
+      if (otherBall) paintBall(pen, otherBall, sport, timeSec);
     },
   };
 }

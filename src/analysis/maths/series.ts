@@ -1,5 +1,5 @@
 // Helpers for samples in time. Each takes them in ascending order.
-import { bisector, median, pairs } from 'd3-array';
+import { bisector, median, pairs, range } from 'd3-array';
 import { clamp, lerp } from './geometry';
 
 export interface Timed {
@@ -74,3 +74,9 @@ export const spanOf = (samples: readonly Timed[]): Span => ({
 /** The median time from one moment to the next. */
 export const usualGapSec = (timesSec: readonly number[]): number | undefined =>
   median(pairs(timesSec, (before, after) => after - before));
+
+/** At most this many of a list, spread through it. */
+export const evenlyChosen = <Item>(items: readonly Item[], most: number): Item[] =>
+  items.length <= most
+    ? [...items]
+    : range(most).map((i) => items[Math.floor(((i + 0.5) * items.length) / most)]);

@@ -7,6 +7,8 @@ export const JOINT = {
   rightShoulder: 12,
   leftWrist: 15,
   rightWrist: 16,
+  leftIndex: 19,
+  rightIndex: 20,
   leftHip: 23,
   rightHip: 24,
   leftKnee: 25,

@@ -1,5 +1,6 @@
 import { clamp } from '../../maths/geometry';
-import { GRAVITY, type Moment, unbrokenRuns } from './trace';
+import { splitWhere } from '../../maths/series';
+import { GRAVITY, type Moment } from './trace';
 
 export interface Bounce {
   timeSec: number;
@@ -120,7 +121,7 @@ function areHalvesOfOne(down: Bounce, up: Bounce): boolean {
 
 /** Every time that the ball meets the floor. */
 export function floorBounces(trace: Moment[]): Bounce[] {
-  const runs = unbrokenRuns(trace, MAX_GAP_SEC);
+  const runs = splitWhere(trace, (a, b) => b.timeSec - a.timeSec > MAX_GAP_SEC);
   const hiddenSec = (before?: Moment[], after?: Moment[]): number =>
     before && after ? after[0].timeSec - before[before.length - 1].timeSec : 0;
   const found = runs.flatMap((run, at) =>

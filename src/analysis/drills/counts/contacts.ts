@@ -1,19 +1,20 @@
-import { least, pairs, range } from 'd3-array';
+import { median, pairs, sum } from 'd3-array';
+import { clamp } from '../../maths/geometry';
+import { during, lengthOf, sharedSec, type Span } from '../../maths/series';
 import { type Arc, arcsOf } from './flights';
-import { GRAVITY, type Moment, momentsBetween } from './trace';
+import { GRAVITY, type Moment } from './trace';
 
-/** What ends one flight of the ball. */
-export interface Contact {
-  /** It flew up again; a hand pushed it down; it was caught or came to rest; or it was not seen again in time. */
-  kind: 'rebound' | 'push' | 'stop' | 'lost';
-  timeSec: number;
-  /** As in `Moment`. */
-  height: number;
-  rise: number;
-  aside: number;
-  /** In ball widths a second: down before it, and up after it. */
+/** What comes between two flights of the ball. Its span runs from the end of one to the start of the next. */
+export interface Contact extends Span, Omit<Moment, 'odds'> {
+  /** It flew up again; it was caught, pushed down or came to rest; or no one rebound explains what went unseen. */
+  kind: 'rebound' | 'hold' | 'loss';
+  /** In ball widths a second: down before a rebound, and up after it. */
   fall: number;
   lift: number;
+  /** How long it was seen held or at rest. */
+  heldSec: number;
+  /** How many more flights would fit in the time that it went unseen, low enough to play. */
+  room: number;
 }
 
 /** Anything briefer is the contact itself, or a glitch. */
@@ -21,70 +22,130 @@ const MIN_FLIGHT_SEC = 0.09;
 /** Hands that dip to toss the ball can pass for a flight this brief and this slow (ball widths a second). */
 const TOSS_DIP = { maxSec: 0.15, maxSpeed: 6 };
 /** A foot or thigh carries the ball for less than this; longer is a catch or a stall. */
-const MAX_CARRY_SEC = 0.25;
-/** Only one contact fits in a gap this short. */
-const MAX_HIDDEN_SEC = 0.45;
-/** A kick to about 8 m stays out of the picture this long. */
-const MAX_OVERHEAD_SEC = 2.5;
+export const MAX_CARRY_SEC = 0.25;
 /** In ball widths a second: the change of speed from the gentlest keep-up is twice this. */
-const MIN_KICK = 5;
+export const MIN_KICK = 5;
 /** In ball widths a second. A ball that leaves more slowly was brushed, not kept up. */
 const MIN_LIFT = 2;
-/** In ball widths a second. A dribbling hand adds more than this, and a shaking camera less. */
-const MIN_PUSH = 7;
 /** In ball widths. A ball seen to turn this far above where two flights would meet was in the hands. */
 const MAX_CUSHION = 0.5;
 /** The share of gravity by which a fit may be off, which adds up over a gap. */
-const GRAVITY_ERROR = 0.3;
+const GRAVITY_ERROR = 0.25;
+/** The frame nearest a contact may have been given to either flight. */
+const FRAME_SEC = 0.04;
+/** In ball widths: no ground looks this far below the soles. */
+const UNDERGROUND = -1.2;
+/** A keep-up to the knee, for a clip with too few to tell. */
+const USUAL_FLIGHT_SEC = 0.5;
 
-const startOf = ({ moments }: Arc): Moment => moments[0];
-const endOf = ({ moments }: Arc): Moment => moments[moments.length - 1];
-const lengthSec = (arc: Arc): number => endOf(arc).timeSec - startOf(arc).timeSec;
+/** A flight carried on past one of its ends, under the gravity that the clip's flights show. */
+class Onward {
+  readonly rise: number;
+  readonly speed: number;
 
-const ending = (kind: Contact['kind'], last: Moment): Contact => ({ ...last, kind, fall: 0, lift: 0 });
-
-const isTossDip = (arc: Arc): boolean =>
-  lengthSec(arc) < TOSS_DIP.maxSec && -arc.speedAt(endOf(arc).timeSec) < TOSS_DIP.maxSpeed;
-
-/** Undefined when the two arcs are one flight. */
-function contactBetween(before: Arc, after: Arc, between: Moment[]): Contact | undefined {
-  const [from, to] = [endOf(before), startOf(after)];
-  const gapSec = to.timeSec - from.timeSec;
-  const [down, up] = [-before.speedAt(from.timeSec), after.speedAt(to.timeSec)];
-  const kick = up + down + GRAVITY * gapSec;
-  const isOneFlight = kick < MIN_KICK + GRAVITY_ERROR * GRAVITY * gapSec;
-  if (gapSec > MAX_HIDDEN_SEC) {
-    const wentOverhead = isOneFlight && down < 0 && up < 0 && gapSec <= MAX_OVERHEAD_SEC;
-    return wentOverhead ? undefined : ending('lost', from);
+  constructor(
+    arc: Arc,
+    readonly timeSec: number,
+    private readonly gravity: number,
+  ) {
+    [this.rise, this.speed] = [arc.riseAt(timeSec), arc.speedAt(timeSec)];
   }
-  if (kick < -MIN_PUSH - GRAVITY_ERROR * GRAVITY * gapSec) return ending('push', from);
-  if (isOneFlight) return undefined;
-  // The frame nearest the contact may have been given to either arc.
-  const timesSec = range(from.timeSec - 0.03, to.timeSec + 0.03, 0.005);
-  const timeSec =
-    least(timesSec, (time) => Math.abs(before.riseAt(time) - after.riseAt(time))) ?? from.timeSec;
-  const [fall, lift] = [-before.speedAt(timeSec), after.speedAt(timeSec)];
-  if (lift < MIN_LIFT) return undefined;
-  const rise = before.riseAt(timeSec);
-  const isCarried = between.length > 2 && between.every((moment) => moment.rise > rise + MAX_CUSHION);
-  if (isCarried) return ending('stop', from);
-  const height = from.height + rise - from.rise;
-  return { kind: 'rebound', timeSec, height, rise, aside: from.aside, fall, lift };
+
+  speedAt = (timeSec: number): number => this.speed - this.gravity * (timeSec - this.timeSec);
+
+  riseAt = (timeSec: number): number =>
+    this.rise + ((this.speed + this.speedAt(timeSec)) / 2) * (timeSec - this.timeSec);
+
+  /** When it falls to a level (`way` is 1), or rose from it. */
+  passes(level: number, way: 1 | -1): number {
+    const speed = Math.sqrt(Math.max(0, this.speed ** 2 + 2 * this.gravity * (this.rise - level)));
+    return this.timeSec + (this.speed + way * speed) / this.gravity;
+  }
 }
 
-/** How each flight of the ball ends. A flight's start from a hand or the ground, such as a flick-up, is no contact. */
-export function contactsOf(trace: Moment[], endSec: number): Contact[] {
-  const arcs = arcsOf(trace).filter(
-    (arc) => lengthSec(arc) >= (arc.isFlight ? MIN_FLIGHT_SEC : MAX_CARRY_SEC),
-  );
-  const contacts = pairs(arcs).flatMap(([before, after], index) => {
-    if (!before.isFlight || (!arcs[index - 1]?.isFlight && isTossDip(before))) return [];
-    const [last, next] = [endOf(before), startOf(after)];
-    const between = momentsBetween(trace, last.timeSec, next.timeSec).slice(1, -1);
-    if (after.isFlight) return contactBetween(before, after, between) ?? [];
-    return next.timeSec - last.timeSec > MAX_HIDDEN_SEC ? ending('lost', last) : ending('stop', next);
+interface Rhythm {
+  gravity: number;
+  flightSec: number;
+}
+
+/** Undefined when the two are one flight. Either is missing at an end of the clip. */
+function contactBetween(
+  before: Arc | undefined,
+  after: Arc | undefined,
+  gap: Span & { holds: Arc[]; seen: Moment[] },
+  { gravity, flightSec }: Rhythm,
+): Contact | undefined {
+  const { fromSec, toSec, holds, seen } = gap;
+  const last = before?.moments.at(-1) ?? (after as Arc).moments[0];
+  const [down, up] = [
+    before && new Onward(before, fromSec, gravity),
+    after && new Onward(after, toSec, gravity),
+  ];
+  // The far ends of the two flights show how high the ball is being played.
+  const level = Math.min(before?.moments[0].rise ?? Infinity, after?.moments.at(-1)?.rise ?? Infinity);
+  const low = {
+    fromSec: Math.max(fromSec, down?.passes(level, 1) ?? fromSec),
+    toSec: Math.min(toSec, up?.passes(level, -1) ?? toSec),
+  };
+  const heldSec = sum(holds, lengthOf);
+  // Between two sights of a held ball, it was held.
+  const held = { fromSec: holds.at(0)?.fromSec ?? 0, toSec: holds.at(-1)?.toSec ?? 0 };
+  const lowSec = lengthOf(low) - (heldSec < MAX_CARRY_SEC ? 0 : Math.max(0, sharedSec(low, held)));
+  const common = {
+    ...last,
+    fromSec,
+    toSec,
+    heldSec,
+    fall: 0,
+    lift: 0,
+    room: Math.max(0, lowSec / flightSec),
+  };
+  if (heldSec >= MAX_CARRY_SEC) return { ...common, ...holds[0].moments[0], kind: 'hold' };
+  if (!down || !up) return lowSec > MIN_FLIGHT_SEC ? { ...common, kind: 'loss' } : undefined;
+
+  const kick = up.speedAt(fromSec) - down.speed;
+  const slack = GRAVITY_ERROR * gravity * lengthOf(gap);
+  const isBrief = lengthOf(gap) < MAX_CARRY_SEC;
+  if (kick < -MIN_KICK - slack) return { ...common, kind: isBrief ? 'hold' : 'loss' };
+  if (kick < MIN_KICK + slack && common.room === 0) return undefined;
+  if (kick < MIN_KICK && isBrief) return undefined;
+  // Under one gravity, the two flights close on each other at a steady speed.
+  const meetSec = fromSec + (down.rise - up.riseAt(fromSec)) / kick;
+  const timeSec = clamp(meetSec, fromSec - FRAME_SEC, toSec + FRAME_SEC);
+  const rise = (timeSec - fromSec < toSec - timeSec ? down : up).riseAt(timeSec);
+  const height = last.height + rise - last.rise;
+  if (!isBrief && (height < UNDERGROUND || Math.abs(meetSec - timeSec) > MIN_FLIGHT_SEC))
+    return { ...common, kind: 'loss' };
+  if (seen.length > 2 && seen.every((one) => one.rise > rise + MAX_CUSHION))
+    return { ...common, kind: 'hold' };
+  const [fall, lift] = [-down.speedAt(timeSec), up.speedAt(timeSec)];
+  return lift < MIN_LIFT ? undefined : { ...common, kind: 'rebound', timeSec, height, rise, fall, lift };
+}
+
+/** What comes between the ball's flights. A flight's start from a hand or the ground, such as a flick-up, is no rebound. */
+export function contactsOf(trace: Moment[], clip: Span): Contact[] {
+  const arcs = arcsOf(trace).filter((arc) => lengthOf(arc) >= MIN_FLIGHT_SEC);
+  const isTossDip = (arc: Arc, i: number): boolean =>
+    arcs[i - 1]?.isFlight === false &&
+    lengthOf(arc) < TOSS_DIP.maxSec &&
+    -arc.speedAt(arc.toSec) < TOSS_DIP.maxSpeed;
+  const flights = arcs.filter((arc, i) => arc.isFlight && !isTossDip(arc, i));
+  if (flights.length === 0) return [];
+  const holds = arcs.filter(({ isFlight }) => !isFlight).map((arc) => ({ ...arc, timeSec: arc.fromSec }));
+  const whole = flights.filter((arc) => lengthOf(arc) > MAX_CARRY_SEC);
+  const rhythm = {
+    gravity: median(whole, ({ gravity }) => gravity) ?? GRAVITY,
+    flightSec: median(whole, (arc) => lengthOf(arc) + FRAME_SEC) ?? USUAL_FLIGHT_SEC,
+  };
+  return pairs([undefined, ...flights, undefined]).flatMap(([before, after]) => {
+    const gap = { fromSec: before?.toSec ?? clip.fromSec, toSec: after?.fromSec ?? clip.toSec };
+    return (
+      contactBetween(
+        before,
+        after,
+        { ...gap, holds: during(holds, gap), seen: during(trace, gap).slice(1, -1) },
+        rhythm,
+      ) ?? []
+    );
   });
-  const final = arcs.at(-1);
-  const vanishes = final?.isFlight && endSec - endOf(final).timeSec > MAX_OVERHEAD_SEC;
-  return vanishes ? [...contacts, ending('lost', endOf(final))] : contacts;
 }

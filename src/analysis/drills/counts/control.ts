@@ -1,7 +1,8 @@
 import { max, mean, pairs } from 'd3-array';
 import { lerp } from '../../maths/geometry';
+import { during } from '../../maths/series';
 import type { Bounce } from './bounces';
-import { GRAVITY, type Moment, momentsBetween } from './trace';
+import { GRAVITY, type Moment } from './trace';
 
 /** From one bounce to the next. */
 interface Hop {
@@ -28,13 +29,16 @@ const PEAK_WITHIN_SEC = 0.6;
 
 /** How far the ball fell to a bounce. */
 const dropTo = (trace: Moment[], { timeSec, rise }: Bounce): number =>
-  max(momentsBetween(trace, timeSec - PEAK_WITHIN_SEC, timeSec), (moment) => moment.rise - rise) ?? 0;
+  max(
+    during(trace, { fromSec: timeSec - PEAK_WITHIN_SEC, toSec: timeSec }),
+    (moment) => moment.rise - rise,
+  ) ?? 0;
 
 function hopBetween(trace: Moment[], from: Bounce, to: Bounce | undefined): Hop {
   const lengthSec = (to?.timeSec ?? Infinity) - from.timeSec;
   const lands = to && lengthSec < 3 * PEAK_WITHIN_SEC;
   const endSec = lands ? to.timeSec : from.timeSec + PEAK_WITHIN_SEC;
-  const moments = momentsBetween(trace, from.timeSec, endSec);
+  const moments = during(trace, { fromSec: from.timeSec, toSec: endSec });
   const shareOf = ({ timeSec }: Moment): number => (timeSec - from.timeSec) / lengthSec;
   const above = (moment: Moment): number => moment.rise - lerp(from.rise, (to ?? from).rise, shareOf(moment));
   const seenPeak = max(moments, above) ?? 0;

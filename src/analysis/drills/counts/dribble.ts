@@ -1,68 +1,106 @@
-import { bisectLeft, median, pairs, sum } from 'd3-array';
+import { pairs, sum } from 'd3-array';
 import type { Measurement } from '../../contract';
-import { type Evidence, measured } from '../../evidence';
+import { doubtAbout, type Evidence, measured } from '../../evidence';
 import { roundTo } from '../../maths/geometry';
+import { during, lengthOf, type Span, usualGapSec } from '../../maths/series';
 import { Refusal } from '../../refusal';
-import { floorBounces } from './bounces';
+import { type Bounce, floorBounces } from './bounces';
+import { contactsOf } from './contacts';
 import { underControl } from './control';
-import type { Play } from './followBall';
-import { evidenceOf, filmingEvidence, gradeOf } from './quality';
+import { nothingFound, type Play } from './followBall';
+import { MIN_DRILL, refuseOtherDrill, shareByHand } from './hands';
+import { COUNT_ERROR, filmingEvidence, wordsForLoss } from './quality';
+import { judged } from './streaks';
 
-/** The ball is hidden for less than this behind the back, with no bounce missed. */
-const USUAL_HIDING_SEC = 0.4;
+/** A ball that is unseen for less than this cannot have gone to the floor and back. */
+const MIN_HIDING_SEC = 0.2;
 /** A loss this near a dribble happened in play, and not while walking to the phone. */
 const IN_PLAY_SEC = 0.8;
 /** A longer loss is more likely a break than unseen dribbling, but either way it is a doubt. */
 const MAX_DOUBT_SEC = 10;
 /** An easy dribble, for a clip with too few to tell. */
 const USUAL_SPACING_SEC = 0.6;
-/** Bounces that may have been missed, as a share of those counted. */
-const MISSED = { high: 0.03, medium: 0.12 };
+/** A dribbler's quickest bounce takes this share of the usual time. */
+const QUICKEST = 0.75;
 /** The share of bounces seen from one side only. */
-const HALF_SEEN = { high: 0.15, medium: 0.4 };
-/** With fewer, a stray bounce or a slip of the tracker is most of the result. */
-const MIN_SURE_COUNT = 3;
+const HALF_SEEN = { high: 0.15, medium: 0.5 };
 
-function lossEvidence({ trace, startSec, endSec }: Play, eventsSec: number[]): Evidence {
-  const seenSec = [startSec, ...trace.map(({ timeSec }) => timeSec), endSec];
-  const lostSec = sum(pairs(seenSec), ([from, to]) => {
-    const isInPlay = eventsSec[bisectLeft(eventsSec, from - IN_PLAY_SEC)] <= to + IN_PLAY_SEC;
-    return isInPlay && to - from > USUAL_HIDING_SEC ? Math.min(to - from, MAX_DOUBT_SEC) : 0;
+/** The stretches between dribbles in which the ball went unseen, with how many more could have come in each. */
+function lossesIn(play: Play, eventsSec: number[]): (Span & { missed: number })[] {
+  const spacingSec = usualGapSec(eventsSec) ?? USUAL_SPACING_SEC;
+  const sure = play.trace.filter(({ odds }) => odds > 0);
+  const between = pairs([play.fromSec, ...eventsSec, play.toSec], (fromSec, toSec) => ({ fromSec, toSec }));
+  return between.flatMap((span, index) => {
+    const [isFirst, isLast] = [index === 0, index === between.length - 1];
+    const seenSec = [span.fromSec, ...during(sure, span).map(({ timeSec }) => timeSec), span.toSec];
+    const gaps = pairs(seenSec, (fromSec, toSec) => ({ fromSec, toSec })).filter(
+      (gap) =>
+        lengthOf(gap) > MIN_HIDING_SEC &&
+        !(isFirst && span.toSec - gap.toSec > IN_PLAY_SEC) &&
+        !(isLast && gap.fromSec - span.fromSec > IN_PLAY_SEC),
+    );
+    const room = Math.floor(lengthOf(span) / (QUICKEST * spacingSec)) - (isFirst || isLast ? 0 : 1);
+    const missed = Math.min(room, Math.ceil(Math.min(sum(gaps, lengthOf), MAX_DOUBT_SEC) / spacingSec));
+    return missed > 0 ? [{ ...span, missed }] : [];
   });
-  const spacingSec = median(pairs(eventsSec, (a, b) => b - a)) ?? USUAL_SPACING_SEC;
-  const confidence = gradeOf(lostSec / spacingSec / eventsSec.length / 2, MISSED);
-  return evidenceOf(
-    confidence,
-    confidence === 'high'
-      ? 'The ball was followed from bounce to bounce.'
-      : `The ball was out of sight for ${lostSec.toFixed(1)} s, and nothing was counted then.`,
-    'Face the camera, and keep the ball in the picture.',
-  );
 }
 
-export function countDribbles(play: Play): Measurement<'freestyle_dribble'> {
-  const dribbles = underControl(floorBounces(play.trace), play.trace);
-  if (dribbles.length === 0) {
-    throw new Refusal('no_dribbles', 'No dribbles were found. Keep the ball and the floor in the picture.');
+/** Throws if the ball was kept up with no hand on it, or if there were two. Otherwise says how far either is in doubt. */
+async function drillEvidence(play: Play, dribbles: Bounce[]): Promise<Evidence[]> {
+  const others = floorBounces(play.otherTrace).filter(({ seen }) => seen).length;
+  if (others >= Math.max(MIN_DRILL, dribbles.length / 3)) {
+    throw new Refusal(
+      'two_balls',
+      'Two balls were being bounced, and only one can be counted. Dribble one ball at a time.',
+    );
   }
+  await refuseOtherDrill('freestyle_dribble', play, dribbles, judged(contactsOf(play.trace, play), play));
+  const byHand = await shareByHand(play, dribbles);
+  return [
+    ...doubtAbout(others < MIN_DRILL ? 0 : others / dribbles.length, COUNT_ERROR, {
+      finding: 'A second ball was bouncing near you.',
+      advice: 'Dribble one ball, away from other players.',
+    }),
+    ...doubtAbout(
+      1 - (byHand ?? 1),
+      { high: 1 / 2, medium: 3 / 4 },
+      {
+        finding: 'Your hand was seldom seen on the ball.',
+        advice: 'Face the camera, in good light.',
+      },
+    ),
+  ];
+}
+
+export async function countDribbles(play: Play): Promise<Measurement<'freestyle_dribble'>> {
+  const dribbles = underControl(floorBounces(play.trace), play.trace);
+  const ofDrill = await drillEvidence(play, dribbles);
+  const count = dribbles.length;
+  if (count === 0)
+    throw nothingFound(
+      play,
+      'no_dribbles',
+      'No dribbles were found. Keep the ball and the floor in the picture.',
+    );
   const eventsSec = dribbles.map(({ timeSec }) => roundTo(timeSec, 3));
-  const halfSeen = dribbles.filter(({ seen }) => !seen).length;
-  return measured<'freestyle_dribble'>(
-    dribbles.length,
-    { eventsSec, highlightSec: eventsSec[eventsSec.length >> 1] },
-    [
-      lossEvidence(play, eventsSec),
-      evidenceOf(
-        gradeOf(halfSeen / dribbles.length, HALF_SEEN),
-        'Some bounces were partly hidden behind you.',
-        'Face the camera, so that it sees the ball meet the floor.',
-      ),
-      ...filmingEvidence(play, eventsSec),
-      evidenceOf(
-        dribbles.length < MIN_SURE_COUNT ? 'low' : 'high',
-        'Only a bounce or two was found.',
-        'Dribble for longer, with the ball and the floor in the picture.',
-      ),
-    ],
-  );
+  const losses = lossesIn(play, eventsSec);
+  return measured<'freestyle_dribble'>(count, { eventsSec, highlightSec: eventsSec[count >> 1] }, [
+    { confidence: 'high', finding: 'The ball was followed from bounce to bounce.' },
+    ...doubtAbout(sum(losses, ({ missed }) => missed) / count, COUNT_ERROR, wordsForLoss(play, losses)),
+    ...filmingEvidence(play, eventsSec),
+    ...ofDrill,
+    ...doubtAbout(dribbles.filter(({ seen }) => !seen).length / count, HALF_SEEN, {
+      finding: 'Some bounces were partly hidden behind you.',
+      advice: 'Face the camera, so that it sees the ball meet the floor.',
+    }),
+    // With fewer, a stray bounce or a slip of the tracker is most of the result.
+    ...doubtAbout(
+      MIN_DRILL - count,
+      { high: 0, medium: 0 },
+      {
+        finding: 'Only a bounce or two was found.',
+        advice: 'Dribble for longer, with the ball and the floor in the picture.',
+      },
+    ),
+  ]);
 }

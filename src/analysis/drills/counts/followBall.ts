@@ -1,47 +1,86 @@
+import { frameIndices } from '../../frames/select';
+import { lengthOf, type Span } from '../../maths/series';
 import { Refusal } from '../../refusal';
+import { outlineOf, type Stance } from '../../vision/athlete/track';
+import { Watch } from '../../vision/watch';
+import type { PictureLog } from '../../vision/watch/pictureLog';
+import { refusalOfTrouble } from '../../vision/watch/troubles';
 import type { DrillContext } from '../types';
-import { type Stance, withSteadyHeight } from './athlete';
-import { trackBall } from './ball/trackBall';
-import { survey } from './survey';
+import { BallTracker, STRETCH_SEC } from './ball/tracker';
+import { type ReachFinder, reachFinder } from './reach';
+import { Scout } from './scout';
 import { type Moment, traceOf } from './trace';
 
 /** What both drills are counted from. */
-export interface Play {
+export interface Play extends Span {
   trace: Moment[];
-  stances: Stance[];
+  /** Of any second ball that was in play. */
+  otherTrace: Moment[];
+  stances: readonly Stance[];
   /** Of the frame, in upright pixels. */
   frameHeight: number;
-  startSec: number;
-  endSec: number;
+  log: Pick<PictureLog, 'troubles' | 'evidenceAt'>;
+  reachAt: ReachFinder;
 }
 
-/** Of the time that the two passes take. */
-const SURVEY_SHARE = 0.5;
-/** One sighting may be anything round. */
-const MIN_SIGHTINGS = 2;
+/** Six frames a bounce at the fastest dribbling. */
+const TRACKING_HZ = 30;
+/** A trouble that fills less of the clip is not why nothing was found in it. */
+const BLAMED_SHARE = 0.25;
+
+/** A refusal for finding nothing, unless the picture is the true cause. */
+export function nothingFound(play: Pick<Play, 'log' | keyof Span>, code: string, reason: string): Refusal {
+  const trouble = play.log.troubles().find((one) => lengthOf(one) >= BLAMED_SHARE * lengthOf(play));
+  return trouble ? refusalOfTrouble(trouble.kind) : new Refusal(code, reason);
+}
 
 export async function followBall(context: DrillContext): Promise<Play> {
-  const { clip, onProgress } = context;
-  const surveyed = await survey({ ...context, onProgress: (done) => onProgress(SURVEY_SHARE * done) });
-  if (surveyed.stances.length === 0) {
-    throw new Refusal(
+  const { clip, loadModel, onProgress } = context;
+  const watch = new Watch(clip, onProgress);
+  const { log } = watch;
+  const scout = new Scout(loadModel);
+  let tracker = new BallTracker(log);
+  for await (const frame of watch.frames(TRACKING_HZ)) {
+    const seen = await scout.visit(frame, tracker);
+    const { stance } = scout;
+    if (!stance) continue;
+    if (scout.sinceSec === frame.timeSec) {
+      // The seconds so far were spent searching, or watching someone else.
+      tracker = new BallTracker(log);
+      const missed = { fromSec: frame.timeSec - STRETCH_SEC, toSec: frame.timeSec, maxHz: TRACKING_HZ };
+      for await (const { timeSec, picture } of watch.revisit(frameIndices(clip, missed).slice(0, -1))) {
+        tracker.add(timeSec, picture, stance);
+      }
+    }
+    watch.focus = { ...outlineOf(stance), x: stance.x - stance.height / 2, width: stance.height };
+    tracker.add(frame.timeSec, frame.picture, stance, seen);
+  }
+  tracker.settle();
+  await scout.finishPose();
+
+  const { stances } = scout;
+  const watched = { log, fromSec: clip.times[0], toSec: clip.times[clip.times.length - 1] };
+  if (stances.length === 0) {
+    throw nothingFound(
+      watched,
       'no_athlete',
       'No athlete was found. Stand where the camera sees you from head to feet.',
     );
   }
-  const stances = withSteadyHeight(surveyed.stances);
-  const tracking = {
-    ...context,
-    onProgress: (done: number) => onProgress(SURVEY_SHARE + (1 - SURVEY_SHARE) * done),
-  };
-  const fixes =
-    surveyed.sightings.length < MIN_SIGHTINGS ? [] : await trackBall(tracking, stances, surveyed.sightings);
+  const [fixes, otherFixes] = [tracker.fixes, tracker.otherFixes].map((some) => log.withoutRepeats(some));
   if (fixes.length === 0) {
-    throw new Refusal(
+    throw nothingFound(
+      watched,
       'no_ball',
       'No ball was found. Move closer, in good light, and keep the ball in the picture.',
     );
   }
-  const [startSec, endSec] = [clip.times[0], clip.times[clip.times.length - 1]];
-  return { trace: traceOf(fixes, stances), stances, frameHeight: clip.height, startSec, endSec };
+  return {
+    ...watched,
+    trace: traceOf(fixes, stances),
+    otherTrace: traceOf(otherFixes, stances),
+    stances,
+    frameHeight: clip.height,
+    reachAt: reachFinder(context, watch, stances, fixes),
+  };
 }

@@ -1,93 +1,95 @@
-import { greatest } from 'd3-array';
+import { greatest, sort, sum } from 'd3-array';
 import type { Measurement } from '../../contract';
-import { type Evidence, measured } from '../../evidence';
+import { doubtAbout, type Evidence, measured } from '../../evidence';
 import { roundTo } from '../../maths/geometry';
-import { Refusal } from '../../refusal';
+import { nearestInTime, splitWhere } from '../../maths/series';
+import { floorBounces } from './bounces';
 import { contactsOf } from './contacts';
-import type { Play } from './followBall';
-import { evidenceOf, filmingEvidence, gradeOf } from './quality';
-import { type JudgedContact, judgeSurfaces } from './surfaces';
+import { underControl } from './control';
+import { nothingFound, type Play } from './followBall';
+import { refuseOtherDrill, TOUCHING } from './hands';
+import { COUNT_ERROR, filmingEvidence, wordsForLoss } from './quality';
+import { AGAINST, judged, type JudgedContact, swingOf, touchesSec } from './streaks';
 
-/** How far the count would move if every close call went the other way, as a share of the count. */
-const SWING = { high: 0.03, medium: 0.2 };
-/** In log odds: 3 to 2, and about 3 to 1. */
-const MARGIN = { tossUp: 0.4, clear: 1 };
+/** In ball widths: no lower ball is above anyone's hips. */
+const LOWEST_HAND = 3;
+/** Each costs a run of the pose model. */
+const MOST_HAND_CHECKS = 16;
+/** In ball widths above the hips: a foot or a thigh plays the ball lower, often beside a hanging hand. */
+const ABOVE_THIGHS = 0.7;
 
-const secondsOf = ({ timeSec }: JudgedContact): number => roundTo(timeSec, 3);
-const isTouch = ({ surface }: JudgedContact): boolean => surface === 'body';
+/** Log odds against an account under which it is likely, and under which it is possible. */
+const LIKELY = 0.8;
+const POSSIBLE = 2;
 
-/** The runs of contacts that pass a test. */
-function streaksOf(
-  contacts: JudgedContact[],
-  keepsGoing: (contact: JudgedContact) => boolean,
-): JudgedContact[][] {
-  const streaks: JudgedContact[][] = [[]];
-  for (const contact of contacts) {
-    if (keepsGoing(contact)) streaks[streaks.length - 1].push(contact);
-    else streaks.push([]);
-  }
-  return streaks.filter((streak) => streak.length > 0);
+const inMs = (timeSec: number): number => roundTo(timeSec, 3);
+const countOf = (streak: JudgedContact[]): number => sum(streak, ({ touches }) => touches);
+
+const streaksOf = (contacts: JudgedContact[]): JudgedContact[][] =>
+  splitWhere(contacts, (before, after) => before.ends || after.ends).filter((streak) => countOf(streak) > 0);
+
+/** A tap with a hand is a catch. The highest touches of the longest streaks are looked at. */
+async function withoutHands(contacts: JudgedContact[], play: Play): Promise<JudgedContact[]> {
+  const suspects = sort(streaksOf(contacts), (streak) => -countOf(streak))
+    .flatMap((streak) => sort(streak, ({ height }) => -height))
+    .filter(({ kind, height }) => kind === 'rebound' && height > LOWEST_HAND)
+    .slice(0, MOST_HAND_CHECKS);
+  const reaches = await play.reachAt(suspects.map(({ timeSec }) => timeSec));
+  return contacts.map((contact) => {
+    const reach = suspects.includes(contact) ? nearestInTime(reaches, contact.timeSec) : undefined;
+    if (!reach || reach.under > TOUCHING || reach.aboveHips < ABOVE_THIGHS) return contact;
+    // One camera cannot see whether the hand or the chest behind it was nearer.
+    const against = AGAINST.slight;
+    return { ...contact, touches: 0, ends: true, doubts: [{ touches: 1, ends: false, against }] };
+  });
 }
 
-const longest = (streaks: JudgedContact[][]): JudgedContact[] =>
-  greatest(streaks, ({ length }) => length) ?? [];
-
-/** How far the longest streak would move if the contacts that pass a test had gone the other way. */
-function swingOf(
-  contacts: JudgedContact[],
-  count: number,
-  isInDoubt: (contact: JudgedContact) => boolean,
-): number {
-  const most = longest(streaksOf(contacts, (contact) => isTouch(contact) || isInDoubt(contact))).length;
-  const fewest = longest(streaksOf(contacts, (contact) => isTouch(contact) && !isInDoubt(contact))).length;
-  return Math.max(most - count, count - fewest) / count;
-}
-
-function lossEvidence(contacts: JudgedContact[], best: JudgedContact[]): Evidence {
-  const count = best.length;
-  const swing = swingOf(contacts, count, ({ kind }) => kind === 'lost');
-  // Unseen touches may have followed, though a ball that is kicked away usually just falls.
-  const isCutShort = contacts[contacts.indexOf(best[count - 1]) + 1]?.kind === 'lost';
-  const confidence = gradeOf(Math.max(swing, isCutShort ? SWING.medium : 0), SWING);
-  return evidenceOf(
-    confidence,
-    confidence === 'high'
-      ? 'The ball was followed from touch to touch.'
-      : 'The ball went out of sight, which ended a streak.',
-    'Face the camera, and leave room above your head.',
+/** High confidence allows no account that is even possible to move the count, and medium no likely one to move it far. */
+function streakEvidence(contacts: JudgedContact[], count: number, play: Play): Evidence[] {
+  const swing = swingOf(contacts, LIKELY) / count;
+  const odds = swing > COUNT_ERROR.medium ? LIKELY : POSSIBLE;
+  const isUnseen = ({ kind, fromSec, toSec }: JudgedContact): boolean =>
+    kind === 'loss' || toSec - fromSec > 0.2;
+  const wereAllSeen = contacts.map((one) => (isUnseen(one) ? { ...one, doubts: [] } : one));
+  const words =
+    swingOf(wereAllSeen, odds) < swingOf(contacts, odds)
+      ? wordsForLoss(play, contacts.filter(isUnseen))
+      : {
+          finding: 'A touch was hard to tell from a bounce or a catch.',
+          advice: 'Keep the phone still and low, about knee high.',
+        };
+  return doubtAbout(
+    Math.max(swing, Math.min(swingOf(contacts, POSSIBLE) / count, COUNT_ERROR.medium)),
+    COUNT_ERROR,
+    words,
   );
 }
 
-function closeCallEvidence(contacts: JudgedContact[], count: number): Evidence {
-  const swingWithin = (odds: number): number => swingOf(contacts, count, ({ margin }) => margin < odds);
-  const isTossUp = swingWithin(MARGIN.tossUp) > SWING.medium;
-  return evidenceOf(
-    isTossUp ? 'low' : swingWithin(MARGIN.clear) > SWING.high ? 'medium' : 'high',
-    'A touch was hard to tell from a bounce or a catch.',
-    'Keep the phone still and low, about knee high.',
-  );
-}
-
-export function countJuggles(play: Play): Measurement<'juggles'> {
-  const contacts = judgeSurfaces(contactsOf(play.trace, play.endSec));
-  const streaks = streaksOf(contacts, isTouch);
-  const best = longest(streaks);
-  if (best.length === 0) {
-    throw new Refusal('no_juggles', 'No keep-ups were found. Keep the ball and your feet in the picture.');
-  }
+export async function countJuggles(play: Play): Promise<Measurement<'juggles'>> {
+  const byPath = judged(contactsOf(play.trace, play), play);
+  await refuseOtherDrill('juggles', play, underControl(floorBounces(play.trace), play.trace), byPath);
+  const contacts = await withoutHands(byPath, play);
+  const streaks = streaksOf(contacts).map((streak) => streak.flatMap(touchesSec).map(inMs));
+  const best = greatest(streaks, ({ length }) => length);
+  if (!best)
+    throw nothingFound(
+      play,
+      'no_juggles',
+      'No keep-ups were found. Keep the ball and your feet in the picture.',
+    );
   const findings = {
-    eventsSec: contacts.filter(isTouch).map(secondsOf),
-    groundSec: contacts.filter(({ surface }) => surface === 'ground').map(secondsOf),
-    streaks: streaks.map((streak) => ({
-      touches: streak.length,
-      startSec: secondsOf(streak[0]),
-      endSec: secondsOf(streak[streak.length - 1]),
+    eventsSec: streaks.flat(),
+    groundSec: contacts.filter(({ isGround }) => isGround).map(({ timeSec }) => inMs(timeSec)),
+    streaks: streaks.map((some) => ({
+      touches: some.length,
+      startSec: some[0],
+      endSec: some[some.length - 1],
     })),
-    highlightSec: secondsOf(best[best.length >> 1]),
+    highlightSec: best[best.length >> 1],
   };
   return measured<'juggles'>(best.length, findings, [
-    lossEvidence(contacts, best),
-    closeCallEvidence(contacts, best.length),
-    ...filmingEvidence(play, best.map(secondsOf)),
+    { confidence: 'high', finding: 'The ball was followed from touch to touch.' },
+    ...streakEvidence(contacts, best.length, play),
+    ...filmingEvidence(play, best),
   ]);
 }

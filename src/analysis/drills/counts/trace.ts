@@ -1,19 +1,24 @@
-import { bisector } from 'd3-array';
+import { median } from 'd3-array';
 import type { Point } from '../../contract';
-import { type Stance, stanceAt } from './athlete';
+import { during, spanAround, valueAt } from '../../maths/series';
+import type { Stance } from '../../vision/athlete/track';
 
 /** In ball widths a second squared, for a ball 23 cm wide: between a football and a basketball. */
 export const GRAVITY = 9.81 / 0.23;
+
+/** Bending shortens the athlete for less than this each way, and walking off for longer. */
+const SIZING_SEC = 4;
 
 /** The ball in one frame, in upright pixels. */
 export interface BallFix extends Point {
   timeSec: number;
   width: number;
+  /** Log odds, from its looks alone, that it is the ball. */
+  odds: number;
 }
 
 /** The ball at one moment. Lengths are in ball widths, and up is positive. */
-export interface Moment {
-  timeSec: number;
+export interface Moment extends Pick<BallFix, 'timeSec' | 'odds'> {
   /** Of the ball's underside above the athlete's soles. As good as the pose, so good to about half a width. */
   height: number;
   /** From an arbitrary zero. Smooth, because it owes nothing to the pose. */
@@ -22,33 +27,23 @@ export interface Moment {
   aside: number;
 }
 
-export function traceOf(fixes: BallFix[], stances: Stance[]): Moment[] {
+export function traceOf(fixes: readonly BallFix[], stances: readonly Stance[]): Moment[] {
+  // The ball is sized by the athlete, whose height in any one pose is rough.
+  const steady = stances.map(({ timeSec }) => ({
+    timeSec,
+    width: median(during(fixes, spanAround(timeSec, SIZING_SEC)), ({ width }) => width) ?? fixes[0]?.width,
+  }));
   let rise = 0;
-  return fixes.flatMap(({ timeSec, x, y, width }, index) => {
+  return fixes.map(({ timeSec, x, y, odds }, index) => {
+    const width = valueAt(steady, timeSec, (one) => one.width);
     rise += ((fixes[index - 1]?.y ?? y) - y) / width;
-    const stance = stanceAt(stances, timeSec);
-    if (!stance) return [];
+    const height = (valueAt(stances, timeSec, ({ floorY }) => floorY) - y) / width - 0.5;
     return {
       timeSec,
+      odds,
       rise,
-      height: (stance.floorY - y) / width - 0.5,
-      aside: Math.abs(x - stance.x) / width,
+      height,
+      aside: Math.abs(x - valueAt(stances, timeSec, (one) => one.x)) / width,
     };
   });
-}
-
-const byTime = bisector((moment: Moment) => moment.timeSec);
-
-/** Both ends included. */
-export const momentsBetween = (trace: Moment[], fromSec: number, toSec: number): Moment[] =>
-  trace.slice(byTime.left(trace, fromSec), byTime.right(trace, toSec));
-
-/** Splits a trace wherever the ball goes unseen for longer than this. */
-export function unbrokenRuns<One extends { timeSec: number }>(trace: One[], maxGapSec: number): One[][] {
-  const runs: One[][] = [];
-  trace.forEach((moment, index) => {
-    if (index === 0 || moment.timeSec - trace[index - 1].timeSec > maxGapSec) runs.push([]);
-    runs[runs.length - 1].push(moment);
-  });
-  return runs;
 }

@@ -1,10 +1,11 @@
-import { median, range, sum, transpose } from 'd3-array';
+import { median, range, sort, sum, transpose } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
 import { distance, sigmoid } from '../../../maths/geometry';
-import { ballColours, type DiscInView, type Palette } from './colours';
-import { discsIn, type Scene } from './discs';
-import { shapeOf, toneOf } from './traits';
-import type { Disc, View } from './view';
+import type { Disc } from '../../../vision/discs';
+import { ballColours, type ColourTable, type Example } from './colours';
+import type { Glimpse } from './glimpses';
+import { discsIn } from './search';
+import { shapeOf, type Tinted, toneOf } from './traits';
 
 /** Log odds for each of `shapeOf`'s traits, the tone's distance from the ball's, and a constant. A clip's own examples adjust them. */
 const USUAL_WEIGHTS = [2, 5, -3, -1.5, 8, -1.5, -4.5];
@@ -13,17 +14,25 @@ const WEIGHT_SLACK = 2;
 const FITTING_ROUNDS = 4;
 /** Light and blur alone move each part of `toneOf` by this many levels. */
 const MIN_TONE_SPREAD = [12, 3.5, 3.5, 6];
+/** Five spreads from the usual tone: a shoe, a face or another ball. */
+const MAX_STRANGENESS = 2;
+/** In log odds. Where there is a second ball, what looks this nearly like the first is no counter-example. */
+const TWIN_ODDS = 2;
 
-export interface RatedDisc extends Disc {
+export interface RatedDisc {
+  disc: Disc;
   /** Log odds that it is the ball. */
   odds: number;
 }
 
-/** What has been learned of this clip's ball. */
-export interface Appearance {
-  sceneOf(view: View): Scene;
-  /** The places in a scene that might be the ball. */
-  rate(scene: Scene): RatedDisc[];
+/** What has been learned of this clip's ball: it gives the places in a glimpse that might be it. Its size is in body heights. */
+export type Appearance = (glimpse: Glimpse, size: number) => RatedDisc[];
+
+interface Lesson {
+  colours: ColourTable;
+  ballTraits: number[][];
+  /** For each ball, the other discs in its glimpse. */
+  others: (Example & { traits: number[] })[][];
 }
 
 const dot = (a: number[], b: number[]): number => a.reduce((total, value, i) => total + value * b[i], 0);
@@ -59,37 +68,53 @@ function strangenessAmong(tones: number[][]): (tone: number[]) => number {
   return (tone) => Math.log1p(sum(range(tone.length), (i) => ((tone[i] - usual[i]) / spread[i]) ** 2) / 4);
 }
 
-/** Learns from groups of known balls, each group counting equally, and from whatever else their views hold. */
-export function learnAppearance(palette: Palette, groups: DiscInView[][], radius: number): Appearance {
+const toneIn = ({ glimpse, disc }: Example): number[] => toneOf(glimpse, disc);
+
+/** Those that are like the surer half in tone. */
+export function agreeing<One extends Example & { score: number }>(sightings: One[]): One[] {
+  const surest = sort(sightings, ({ score }) => -score).slice(0, (sightings.length >> 1) + 1);
+  const strangeness = strangenessAmong(surest.map(toneIn));
+  return sightings.filter((one) => one === surest[0] || strangeness(toneIn(one)) <= MAX_STRANGENESS);
+}
+
+/** Learns from groups of known balls, and from whatever else their glimpses hold. */
+export function learnAppearance(groups: Example[][], size: number, hasTwin: boolean): Appearance {
   const balls = groups.flat();
-  const scenesBy =
-    (colours: Uint8Array) =>
-    (view: View): Scene => ({ view, palette, colours });
-  const othersIn = (scene: Scene, ball: Disc): Disc[] =>
-    discsIn(scene, radius).filter((disc) => distance(disc, ball) > 1.2 * radius);
-
-  const roughSceneOf = scenesBy(ballColours(palette, groups, []));
-  const lookAlikes = balls.flatMap(({ view, disc }) =>
-    othersIn(roughSceneOf(view), disc)
-      .slice(0, 2)
-      .map((other) => ({ view, disc: other })),
-  );
-  const sceneOf = scenesBy(ballColours(palette, groups, lookAlikes));
-
-  const examples = balls.map(({ view, disc }) => ({ scene: sceneOf(view), disc }));
-  const strangeness = strangenessAmong(examples.map(({ scene, disc }) => toneOf(scene, disc)));
-  const traitsOf = (scene: Scene, disc: Disc): number[] => [
-    ...shapeOf(scene, disc),
-    strangeness(toneOf(scene, disc)),
+  const strangeness = strangenessAmong(balls.map(toneIn));
+  const traitsOf = (tinted: Tinted, disc: Disc): number[] => [
+    ...shapeOf(tinted, disc),
+    strangeness(toneOf(tinted.glimpse, disc)),
     1,
   ];
-  const weights = fitWeights(
-    examples.map(({ scene, disc }) => traitsOf(scene, disc)),
-    examples.flatMap(({ scene, disc }) => othersIn(scene, disc).map((other) => traitsOf(scene, other))),
+
+  const lessonWith = (lookAlikes: Example[]): Lesson => {
+    const colours = ballColours(groups, lookAlikes);
+    const ballTraits = balls.map(({ glimpse, disc }) => traitsOf({ glimpse, colours }, disc));
+    const twinOdds = (median(ballTraits, (traits) => dot(USUAL_WEIGHTS, traits)) ?? 0) - TWIN_ODDS;
+    const others = balls.map(({ glimpse, disc: ball }) =>
+      discsIn({ glimpse, colours }, size)
+        .filter((disc) => distance(disc, ball) > 0.6 * ball.width)
+        .map((disc) => ({ glimpse, disc, traits: traitsOf({ glimpse, colours }, disc) }))
+        .filter(({ traits }) => !hasTwin || dot(USUAL_WEIGHTS, traits) < twinOdds),
+    );
+    return { colours, ballTraits, others };
+  };
+  const { colours, ballTraits, others } = lessonWith(
+    lessonWith([]).others.flatMap((some) => some.slice(0, 2)),
   );
-  return {
-    sceneOf,
-    rate: (scene) =>
-      discsIn(scene, radius).map((disc) => ({ ...disc, odds: dot(weights, traitsOf(scene, disc)) })),
+  const weights = fitWeights(
+    ballTraits,
+    others.flat().map(({ traits }) => traits),
+  );
+  return (glimpse) => {
+    const tinted = { glimpse, colours };
+    return discsIn(tinted, size).map((disc) => ({ disc, odds: dot(weights, traitsOf(tinted, disc)) }));
   };
 }
+
+/** Before its colours are known, a ball is anything round that moves. */
+export const UNKNOWN_BALL: Appearance = (glimpse, size) =>
+  discsIn({ glimpse }, size).map((disc) => ({
+    disc,
+    odds: dot(USUAL_WEIGHTS, [...shapeOf({ glimpse }, disc), 0, 1]),
+  }));

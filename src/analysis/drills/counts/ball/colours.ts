@@ -1,106 +1,99 @@
-import { mean } from 'd3-array';
 import { clamp } from '../../../maths/geometry';
-import { type Disc, pixelsIn, type View } from './view';
+import type { Disc } from '../../../vision/discs';
+import { cellAt, type View } from '../../../vision/view';
+import type { Glimpse } from './glimpses';
 
 const BINS = { y: 16, u: 32, v: 32 };
-const CELLS = BINS.y * BINS.u * BINS.v;
-/** Only the middle of a disc is surely ball. */
-const CORE = 0.85;
-/** Dim clips are stretched towards this mean brightness, so that their colours fill as many bins. */
-const USUAL_BRIGHTNESS = 120;
-const MAX_GAIN = 3;
+const ALL_BINS = BINS.y * BINS.u * BINS.v;
+/** Real colours lie within this many levels of grey. */
+const CHROMA_REACH = 80;
+/** In ball widths: only the middle of a disc is surely ball. */
+const CORE_REACH = 0.42;
 /** A colour must be this many times commoner on the ball than around it to be an even bet. */
 const EVEN_ODDS = 3;
-/** Shared by the whole table, so that a colour seen nowhere is not taken for the ball. */
-const UNSEEN_SHARE = 0.5 / CELLS;
+/** Things that were taken for the ball count as this share of a whole view. */
+const LOOK_ALIKE_SHARE = 0.15;
+/** The background counts for this much of what moves: enough to find a ball that is held still. */
+const STILL_WEIGHT = 0.35;
 
-/** Sorts a clip's colours into the cells of a table. */
-export interface Palette {
-  gain: number;
-  y: Uint16Array;
-  u: Uint16Array;
-  v: Uint16Array;
-}
-
-export interface DiscInView {
-  view: View;
+/** A disc in the cells of a glimpse's view. */
+export interface Example {
+  glimpse: Glimpse;
   disc: Disc;
 }
 
-export function paletteFor(views: View[]): Palette {
-  const brightness = mean(views, (view) => mean(view.y)) ?? USUAL_BRIGHTNESS;
-  const gain = clamp(USUAL_BRIGHTNESS / brightness, 1, MAX_GAIN);
-  const axis = (bins: number, stride: number, shareOf: (level: number) => number): Uint16Array =>
-    Uint16Array.from(
-      { length: 256 },
-      (_, level) => stride * clamp(Math.floor(bins * shareOf(level)), 0, bins - 1),
-    );
-  // Real colours lie within about 80 levels of grey.
-  const chromaShare = (level: number): number => 0.5 + (gain * (level - 128)) / 160;
-  return {
-    gain,
-    y: axis(BINS.y, BINS.u * BINS.v, (level) => Math.sqrt((gain * level) / 256 / Math.min(gain, 1.5))),
-    u: axis(BINS.u, BINS.v, chromaShare),
-    v: axis(BINS.v, 1, chromaShare),
-  };
+/** For each bin, from 0 to 255: how much its colour says ball rather than scenery, athlete or look-alike. */
+export type ColourTable = Uint8Array;
+
+const axis = (bins: number, stride: number, shareOf: (level: number) => number): Uint16Array =>
+  Uint16Array.from(
+    { length: 256 },
+    (_, level) => stride * clamp(Math.floor(bins * shareOf(level)), 0, bins - 1),
+  );
+const chromaShare = (level: number): number => 0.5 + (level - 128) / (2 * CHROMA_REACH);
+const Y_BINS = axis(BINS.y, BINS.u * BINS.v, (level) => Math.sqrt(level / 256));
+const U_BINS = axis(BINS.u, BINS.v, chromaShare);
+const V_BINS = axis(BINS.v, 1, chromaShare);
+
+export const binOf = ({ y, u, v }: View, cell: number): number =>
+  Y_BINS[y[cell]] + U_BINS[u[cell]] + V_BINS[v[cell]];
+
+/** At a place in the cells of the glimpse's view. */
+export function binAt({ view, coarse }: Glimpse, x: number, y: number): number {
+  const cell = cellAt(coarse, x / 2, y / 2);
+  return Y_BINS[view.data[cellAt(view, x, y)]] + U_BINS[coarse.u[cell]] + V_BINS[coarse.v[cell]];
 }
 
-export const cellOf = (palette: Palette, { y, u, v }: View, pixel: number): number =>
-  palette.y[y[pixel]] + palette.u[u[pixel]] + palette.v[v[pixel]];
+/** From `STILL_WEIGHT` to 1, for a cell of a glimpse's `motion`. */
+export const weightOfMotion = (motion: number): number => STILL_WEIGHT + ((1 - STILL_WEIGHT) / 255) * motion;
 
-/** Spreads each cell to its neighbours, since light and blur shift a colour a little. */
+/** Spreads each bin to its neighbours, since light and blur shift a colour a little. */
 function blurred(table: Float32Array): Float32Array {
   return [1, BINS.v, BINS.u * BINS.v].reduce((source, stride) => {
-    const spread = new Float32Array(CELLS);
-    for (let cell = 0; cell < CELLS; cell++) {
-      const share = source[cell] / 4;
+    const spread = new Float32Array(ALL_BINS);
+    for (let bin = 0; bin < ALL_BINS; bin++) {
+      const share = source[bin] / 4;
       if (share === 0) continue;
-      spread[cell] += 2 * share;
-      if (cell >= stride) spread[cell - stride] += share;
-      if (cell + stride < CELLS) spread[cell + stride] += share;
+      spread[bin] += 2 * share;
+      if (bin >= stride) spread[bin - stride] += share;
+      if (bin + stride < ALL_BINS) spread[bin + stride] += share;
     }
     return spread;
   }, table);
 }
 
-function addDiscs(table: Float32Array, palette: Palette, discs: DiscInView[], weight: number): void {
-  for (const { view, disc } of discs) {
-    const pixels = pixelsIn(view, { ...disc, radius: CORE * disc.radius });
-    for (const pixel of pixels) table[cellOf(palette, view, pixel)] += weight / pixels.length / discs.length;
+function addDiscs(table: Float32Array, examples: Example[], weight: number): void {
+  for (const { glimpse, disc } of examples) {
+    const reach = CORE_REACH * disc.width;
+    const share = weight / (Math.PI * reach ** 2) / examples.length;
+    for (let down = 0.5 - reach; down < reach; down++) {
+      const half = Math.sqrt(reach ** 2 - down ** 2);
+      for (let across = 0.5 - half; across < half; across++) {
+        table[binAt(glimpse, disc.x + across, disc.y + down)] += share;
+      }
+    }
   }
 }
 
-/** The share of a disc in each cell. */
-export function coloursOf(palette: Palette, disc: DiscInView): Float32Array {
-  const table = new Float32Array(CELLS);
-  addDiscs(table, palette, [disc], 1);
-  return blurred(table);
-}
-
-/** From 0 for no colour in common to 1 for the same colours (the Bhattacharyya coefficient). */
-export function likeness(a: Float32Array, b: Float32Array): number {
-  let total = 0;
-  for (let cell = 0; cell < CELLS; cell++) if (a[cell] > 0) total += Math.sqrt(a[cell] * b[cell]);
-  return total;
-}
-
-/** For each cell, from 0 to 255: how much its colour says ball rather than scenery, athlete or look-alike. */
-export function ballColours(palette: Palette, balls: DiscInView[][], lookAlikes: DiscInView[]): Uint8Array {
-  const [ball, other] = [new Float32Array(CELLS), new Float32Array(CELLS)];
-  const groups = balls.filter((group) => group.length > 0);
-  for (const group of groups) addDiscs(ball, palette, group, 1 / groups.length);
-  addDiscs(other, palette, lookAlikes, 0.15);
-  const scenes = groups.flat();
+/** Each group of balls counts equally. */
+export function ballColours(groups: Example[][], lookAlikes: Example[]): ColourTable {
+  const [ball, other] = [new Float32Array(ALL_BINS), new Float32Array(ALL_BINS)];
+  for (const group of groups) addDiscs(ball, group, 1 / groups.length);
+  addDiscs(other, lookAlikes, LOOK_ALIKE_SHARE);
+  const examples = groups.flat();
   // A prime stride samples every part of a view, whatever its width.
-  const stride = 23;
-  for (const { view } of scenes) {
-    const weight = stride / view.y.length / scenes.length;
-    for (let pixel = 0; pixel < view.y.length; pixel += stride) other[cellOf(palette, view, pixel)] += weight;
+  const stride = 7;
+  for (const { coarse, motion } of examples.map(({ glimpse }) => glimpse)) {
+    const share = stride / coarse.y.length / examples.length;
+    for (let cell = 0; cell < coarse.y.length; cell += stride) {
+      other[binOf(coarse, cell)] += share * weightOfMotion(motion[cell]);
+    }
   }
   const [onBall, around] = [blurred(ball), blurred(other)];
-  const table = new Uint8Array(CELLS);
-  for (let cell = 0; cell < CELLS; cell++) {
-    table[cell] = (255 * onBall[cell]) / (onBall[cell] + EVEN_ODDS * (around[cell] + UNSEEN_SHARE));
+  const table = new Uint8Array(ALL_BINS);
+  for (let bin = 0; bin < ALL_BINS; bin++) {
+    // Half a view, spread over the whole table, keeps a colour seen nowhere from being taken for the ball's.
+    table[bin] = (255 * onBall[bin]) / (onBall[bin] + EVEN_ODDS * (around[bin] + 0.5 / ALL_BINS));
   }
   return table;
 }

@@ -1,23 +1,24 @@
 import { range } from 'd3-array';
 import { describe, expect, it } from 'vitest';
-import { bestPath } from './path';
+import { ballPath } from './path';
 
 const at = (frame: number, x: number, y: number, reward: number) => ({
   timeSec: frame / 30,
   x,
   y,
   width: 20,
+  odds: reward,
   reward,
 });
 const ballIn = (frame: number) => at(frame, 100, 200 - 60 * Math.abs(Math.sin(frame / 5)), 3);
 
-describe('bestPath', () => {
+describe('ballPath', () => {
   it('stays with the ball when something far off looks better for a frame', () => {
     const frames = range(40).map((frame) => [
       ballIn(frame),
       ...(frame % 7 === 3 ? [at(frame, 220, 40, 6)] : []),
     ]);
-    expect(bestPath(frames)).toEqual(range(40).map(ballIn));
+    expect(ballPath(frames)).toEqual(range(40).map(ballIn));
   });
 
   it('leaves a gap while the ball is hidden, and finds it again however long that was', () => {
@@ -26,10 +27,18 @@ describe('bestPath', () => {
       at(frame, 160, 210, -0.5),
       ...(seen.includes(frame) ? [ballIn(frame)] : []),
     ]);
-    expect(bestPath(frames)).toEqual(seen.map(ballIn));
+    expect(ballPath(frames)).toEqual(seen.map(ballIn));
+  });
+
+  it('prefers a faint flying ball to a plain spare, which alone is no path', () => {
+    const spareIn = (frame: number) => at(frame, 220, 200, 5);
+    expect(ballPath(range(60).map((frame) => [spareIn(frame), ballIn(frame)]))).toEqual(
+      range(60).map(ballIn),
+    );
+    expect(ballPath(range(60).map((frame) => [spareIn(frame)]))).toEqual([]);
   });
 
   it('is empty when nothing looks like a ball', () => {
-    expect(bestPath(range(30).map((frame) => [at(frame, 160, 210, -0.5)]))).toEqual([]);
+    expect(ballPath(range(30).map((frame) => [at(frame, 160, 210, -0.5)]))).toEqual([]);
   });
 });

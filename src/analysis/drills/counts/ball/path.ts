@@ -1,24 +1,25 @@
-import type { Point } from '../../../contract';
+import { quantile } from 'd3-array';
+import { distance } from '../../../maths/geometry';
+import { nearestInTime, splitWhere } from '../../../maths/series';
+import { bestPath } from '../../../vision/bestPath';
 import type { BallFix } from '../trace';
 
-/** A place that might be the ball, in upright pixels. */
+/** A place that might be the ball. */
 export interface Candidate extends BallFix {
-  /** What the path gains by passing through it; a frame left out gains nothing. */
+  /** What the path gains by passing through it. */
   reward: number;
 }
 
-interface Step<One> {
-  candidate: One;
-  total: number;
-  previous?: Step<One>;
-  /** In ball widths a second; unknown at the start of a stretch. */
-  velocity?: Point;
-}
-
+/** A ball in play has left its place after this long. */
+export const MOVE_SEC = 0.13;
+/** In ball widths a second. Heads, shoes and spare balls are mostly slower. */
+export const PLAYING_SPEED = 3;
+/** However like the ball a slow thing looks, it earns no more: enough to follow a held ball, and less than a faint flying one. */
+const SLOW_REWARD = 1;
 /** A ball hidden for longer than this is looked for afresh. */
 const MAX_HIDDEN_SEC = 0.4;
 /** About two clear frames' worth, so that a stray match does not start a stretch. */
-const FRESH_START_COST = 7;
+const FRESH_START_COST = 9;
 /** In ball widths a second: a hard dribble, about 6 m/s. */
 const BRISK_SPEED = 25;
 /** In ball widths: how well a candidate's centre is known. */
@@ -28,48 +29,63 @@ const USUAL_ACCELERATION = 120;
 /** A bounce or a touch breaks the prediction at no more than this cost. */
 const REBOUND_COST = 2;
 
-function follow<One extends Candidate>(previous: Step<One>, candidate: One): Step<One> {
-  const { candidate: from, velocity } = previous;
-  const elapsedSec = candidate.timeSec - from.timeSec;
-  const dx = (candidate.x - from.x) / candidate.width;
-  const dy = (candidate.y - from.y) / candidate.width;
+function stepCost(from: BallFix, to: BallFix, before: BallFix = from): number {
+  const elapsedSec = to.timeSec - from.timeSec;
+  const dx = (to.x - from.x) / to.width;
+  const dy = (to.y - from.y) / to.width;
+  const lastX = (from.x - before.x) / to.width;
+  const lastY = (from.y - before.y) / to.width;
   // A hidden ball seldom keeps going one way for long, so its reach grows ever more slowly.
   const reach = PLACING_ERROR + (BRISK_SPEED * elapsedSec) / (1 + 6 * elapsedSec);
-  const leeway = PLACING_ERROR + (USUAL_ACCELERATION * elapsedSec ** 2) / 2;
-  const miss = velocity
-    ? ((dx - velocity.x * elapsedSec) ** 2 + (dy - velocity.y * elapsedSec) ** 2) / leeway ** 2 / 2
-    : REBOUND_COST / 2;
-  const cost =
-    (dx * dx + dy * dy) / reach ** 2 / 2 + Math.min(REBOUND_COST, miss + Math.log(leeway / PLACING_ERROR));
-  return {
-    candidate,
-    previous,
-    total: previous.total + candidate.reward - cost,
-    velocity: { x: dx / elapsedSec, y: dy / elapsedSec },
-  };
+  const cost = (dx * dx + dy * dy) / (2 * reach * reach);
+  if (before === from) return cost + REBOUND_COST / 2;
+  const onward = elapsedSec / (from.timeSec - before.timeSec);
+  const leeway = PLACING_ERROR + (USUAL_ACCELERATION * elapsedSec * elapsedSec) / 2;
+  const miss = ((dx - lastX * onward) ** 2 + (dy - lastY * onward) ** 2) / (2 * leeway * leeway);
+  return (
+    cost +
+    (miss > REBOUND_COST ? REBOUND_COST : Math.min(REBOUND_COST, miss + Math.log(leeway / PLACING_ERROR)))
+  );
 }
 
-/** The most rewarding way through each frame's candidates that a ball could take, with gaps where it is hidden. */
-export function bestPath<One extends Candidate>(frames: One[][]): One[] {
-  let recent: Step<One>[] = [];
-  let best: Step<One> | undefined;
-  for (const candidates of frames) {
-    const timeSec = candidates.at(0)?.timeSec ?? -Infinity;
-    recent = recent.filter(({ candidate }) => timeSec - candidate.timeSec <= MAX_HIDDEN_SEC);
-    const steps = candidates.map((candidate) => {
-      const total = candidate.reward + (best ? best.total - FRESH_START_COST : 0);
-      let step: Step<One> = { candidate, previous: best, total };
-      for (const previous of recent) {
-        if (previous.total + candidate.reward <= step.total) continue;
-        const next = follow(previous, candidate);
-        if (next.total > step.total) step = next;
-      }
-      return step;
-    });
-    for (const step of steps) if (step.total > (best?.total ?? 0)) best = step;
-    recent.push(...steps);
+/** Those that have hardly moved for two moments running, which is longer than the top of a flight lasts. */
+function slowAmong(frames: BallFix[][]): Set<BallFix> {
+  const timed = frames.flatMap((fixes) => (fixes.length > 0 ? { timeSec: fixes[0].timeSec, fixes } : []));
+  const slow = new Set<BallFix>();
+  const stayed = new Set<BallFix>();
+  for (const { timeSec, fixes } of timed) {
+    const earlier = nearestInTime(timed, timeSec - MOVE_SEC)?.fixes ?? [];
+    for (const fix of fixes) {
+      const was = earlier.find(
+        (one) => distance(one, fix) < PLAYING_SPEED * (timeSec - one.timeSec) * fix.width,
+      );
+      if (was) stayed.add(fix);
+      if (was && stayed.has(was)) slow.add(fix).add(was);
+    }
   }
-  const path: One[] = [];
-  for (let step = best; step; step = step.previous) path.push(step.candidate);
-  return path.reverse();
+  return slow;
+}
+
+function breaks(from: BallFix, to: BallFix): boolean {
+  const elapsedSec = to.timeSec - from.timeSec;
+  return elapsedSec > MOVE_SEC || distance(from, to) / to.width > 3 * BRISK_SPEED * elapsedSec;
+}
+
+/**
+ * The most rewarding way through each frame's candidates that a ball could take, with gaps where it is hidden.
+ * `last` is where it was before these frames.
+ */
+export function ballPath<One extends Candidate>(frames: One[][], last?: BallFix): One[] {
+  const slow = slowAmong(frames);
+  const rewardOf = (one: One): number => (slow.has(one) ? Math.min(one.reward, SLOW_REWARD) : one.reward);
+  const rules = { maxGapSec: MAX_HIDDEN_SEC, restartCost: FRESH_START_COST, rewardOf, stepCost };
+  const kept: One[] = [];
+  // While the ball is away the path settles for something else, which seldom looks right for long or goes anywhere.
+  for (const run of splitWhere(bestPath<One>(frames, rules), breaks)) {
+    const isNear = (fix?: BallFix): boolean => !!fix && distance(fix, run[0]) < fix.width;
+    const lingers = run[run.length - 1].timeSec - run[0].timeSec > MOVE_SEC && run.every(isNear);
+    const isElsewhere = lingers && !isNear(kept.at(-1) ?? last);
+    if (!isElsewhere && (quantile(run, 0.7, ({ odds }) => odds) ?? 0) > 0) kept.push(...run);
+  }
+  return kept;
 }

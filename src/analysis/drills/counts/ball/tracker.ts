@@ -1,0 +1,122 @@
+import { greatest } from 'd3-array';
+import type { Picture } from '../../../frames/types';
+import { distance } from '../../../maths/geometry';
+import { nearestInTime } from '../../../maths/series';
+import type { Detection } from '../../../models/objects';
+import type { Stance } from '../../../vision/athlete/track';
+import type { PictureLog } from '../../../vision/watch/pictureLog';
+import type { BallFix } from '../trace';
+import { type Glimpse, Glimpses } from './glimpses';
+import { EXAMPLES, Lessons, type Spot } from './lessons';
+import { ballPath, MOVE_SEC } from './path';
+
+/** The path is settled this often. Frames are kept for twice as long, while the ball is still unknown. */
+export const STRETCH_SEC = 4;
+/** The ball's looks are learned again this often, as the light and its place change. */
+const LESSON_SEC = 15;
+/** A stretch in which the ball is found less than this is searched again, with what it has taught. */
+const MIN_FOUND_SHARE = 0.85;
+/** A reward that only the ball in play earns. */
+const PLAIN_REWARD = 4;
+
+const fixOf = ({ timeSec, x, y, width, odds }: Spot): BallFix => ({ timeSec, x, y, width, odds });
+
+/** Learns the ball from the first seconds that show it, catches up with them, and follows it through every frame. */
+export class BallTracker {
+  readonly fixes: BallFix[] = [];
+  /** Of any other ball that is in play at the same time. */
+  readonly otherFixes: BallFix[] = [];
+  /** The ball in the latest frame, where that is plain without waiting for the path. */
+  latest: BallFix | undefined;
+  /** Whether the ball was found in most of the last stretch. */
+  isFollowing = false;
+  private readonly glimpses = new Glimpses(2 * STRETCH_SEC + 1);
+  private readonly lessons = new Lessons();
+  private learnedSec: number | undefined;
+  private settledSec: number | undefined;
+  private stretch: { timeSec: number; glimpse: Glimpse; spots: Spot[] }[] = [];
+
+  constructor(private readonly log: PictureLog) {}
+
+  get knowsBall(): boolean {
+    return this.learnedSec !== undefined;
+  }
+
+  /** `seen` is what the detector took for balls in this frame. */
+  add(timeSec: number, picture: Picture, stance: Omit<Stance, 'timeSec'>, seen: Detection[] = []): void {
+    const glimpse = this.glimpses.add(timeSec, picture, stance);
+    if (this.knowsBall) {
+      this.glimpses.findMotion(glimpse);
+      const spots = this.spotsIn(glimpse);
+      this.stretch.push({ timeSec, glimpse, spots });
+      this.latest = greatest(
+        spots.filter(({ reward }) => reward > PLAIN_REWARD),
+        ({ reward }) => reward,
+      );
+    }
+    if (seen.length > 0) this.lessons.sight(glimpse, seen);
+    const isReady = this.knowsBall || this.lessons.sightings.length >= EXAMPLES.enough;
+    if (timeSec - (this.settledSec ??= timeSec) >= (isReady ? 1 : 2) * STRETCH_SEC) this.settle();
+  }
+
+  /** Finds the path through the frames since it was last called. */
+  settle(): void {
+    const { lessons, knowsBall } = this;
+    const nowSec = (this.settledSec = this.glimpses.kept.at(-1)?.timeSec ?? 0);
+    if (!knowsBall && !this.learnFromHistory()) return;
+    let path = knowsBall ? this.path() : this.searchAgain();
+    const isRough = !knowsBall || path.length < MIN_FOUND_SHARE * this.stretch.length;
+    if (isRough || nowSec - (this.learnedSec ?? 0) >= LESSON_SEC) {
+      const hasNews = lessons.follow(path);
+      this.learnedSec = nowSec;
+      if (hasNews) lessons.learn();
+      if (hasNews && isRough) path = this.searchAgain();
+    }
+    this.isFollowing = path.length > this.stretch.length / 2;
+    this.fixes.push(...path.map(fixOf));
+    if (lessons.hasTwin) this.otherFixes.push(...this.pathBeside(path).map(fixOf));
+    this.stretch = [];
+  }
+
+  /** False if nothing so far shows a ball. */
+  private learnFromHistory(): boolean {
+    const { glimpses, lessons } = this;
+    for (const glimpse of [...glimpses.kept, ...lessons.sightings.map((one) => one.glimpse)])
+      glimpses.findMotion(glimpse);
+    this.stretch = glimpses.kept.map((glimpse) => ({ timeSec: glimpse.timeSec, glimpse, spots: [] }));
+    if (lessons.sightings.length < EXAMPLES.enough) lessons.sightFlights(this.searchAgain());
+    if (lessons.sightings.length < EXAMPLES.fewest) return false;
+    lessons.learn();
+    return true;
+  }
+
+  private path(): Spot[] {
+    this.stretch = this.log.withoutRepeats(this.stretch);
+    return ballPath(
+      this.stretch.map(({ spots }) => spots),
+      this.fixes.at(-1),
+    );
+  }
+
+  private searchAgain(): Spot[] {
+    for (const frame of this.stretch) frame.spots = this.spotsIn(frame.glimpse);
+    return this.path();
+  }
+
+  private spotsIn(glimpse: Glimpse): Spot[] {
+    const { kept } = this.glimpses;
+    const way = glimpse.timeSec - MOVE_SEC < kept[0].timeSec ? 1 : -1;
+    return this.lessons.spotsIn(glimpse, nearestInTime(kept, glimpse.timeSec + way * MOVE_SEC) ?? glimpse);
+  }
+
+  private pathBeside(path: Spot[]): Spot[] {
+    return ballPath(
+      this.stretch.map(({ timeSec, spots }) => {
+        const ball = nearestInTime(path, timeSec);
+        return spots.filter(
+          (spot) => ball?.timeSec === timeSec && spot.odds > 0 && distance(spot, ball) > spot.width,
+        );
+      }),
+    );
+  }
+}

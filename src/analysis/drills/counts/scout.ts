@@ -1,0 +1,177 @@
+import { least, median, sort } from 'd3-array';
+import type { Point } from '../../contract';
+import type { Box, Frame, Picture } from '../../frames/types';
+import { centreOf, clamp, distance, squareAround } from '../../maths/geometry';
+import { type Detection, findObjects, type Objects } from '../../models/objects';
+import type { ModelLoader } from '../../models/types';
+import { type Body, cropAround } from '../../vision/athlete/body';
+import { isPerson, peopleIn } from '../../vision/athlete/find';
+import { AthleteFollower } from '../../vision/athlete/follow';
+import { outlineOf, type Stance } from '../../vision/athlete/track';
+import { EXAMPLES } from './ball/lessons';
+import type { BallTracker } from './ball/tracker';
+
+/** Which crop shows the detector a ball best differs by scene, so looks take these in turn: body heights wide, and up from the floor. */
+const BALL_CROPS = [
+  { side: 1.3, centre: 0.45 },
+  { side: 0.8, centre: 0.3 },
+  { side: 1.8, centre: 0.5 },
+  { side: 0.9, centre: 0.95 },
+];
+/** Ball widths in body heights, from a football by a tall adult to a basketball held near the lens by a child. */
+const BALL_SIZE = { min: 0.085, max: 0.26 };
+/** In body heights. A box on a foot that is any larger is a ball in front of it. */
+const MAX_SHOE_SIZE = 0.115;
+/** Looks for the ball come thick and fast at first, and seldom once it is followed. */
+const LOOK_GAP_SEC = { eager: 0.19, hunting: 1, lost: 2, following: 15 };
+const EAGER_LOOKS = 36;
+/** After this many looks without a ball in play, the athlete may be someone else. */
+const LOOKS_PER_PERSON = 5;
+/** Once the ball shows where the athlete goes, the pose is needed only for the floor and the scale. */
+const POSE_GAP_SEC = 1.4;
+/** The frames go on while the model works. Its answer is taken after a set time, so that a busy device gives the same result. */
+const POSE_WAIT_SEC = 0.6;
+/** In body heights: a ball in play stays within this of the hips, so one that goes further takes the athlete along. */
+const LEASH = 0.4;
+
+/** Off the floor by half its width. A ball on the floor may be a spare, so it says nothing about who is playing. */
+const isInPlay = (ball: Box, floorY: number): boolean => ball.y + 1.5 * ball.height < floorY;
+
+function isPartOf({ head, legs, height }: Body, ball: Box): boolean {
+  const size = Math.min(ball.width, ball.height);
+  const covers = (point: Point): boolean => distance(point, centreOf(ball)) < size / 2;
+  return (
+    covers(head) ||
+    (size < MAX_SHOE_SIZE * height && legs.some(({ heel, toe }) => covers(heel) || covers(toe)))
+  );
+}
+
+/** Follows whoever has the ball, and shows it to the tracker, running the models as seldom as it can. */
+export class Scout {
+  /** Where the athlete is taken to be now. */
+  stance: Stance | undefined;
+  /** When it first saw the one that it follows, or turned to them before the ball was known. */
+  get sinceSec(): number | undefined {
+    return this.stances[0]?.timeSec;
+  }
+  private follower: AthleteFollower;
+  private pending?: Promise<Body | undefined>;
+  private posed?: Picture;
+  private readonly lastSec = { pose: -Infinity, look: -Infinity };
+  private readonly tally = { looks: 0, inPlay: 0, misses: 0, withOther: 0, searches: 0 };
+
+  constructor(private readonly loadModel: ModelLoader) {
+    this.follower = new AthleteFollower(loadModel, 'poseLite');
+  }
+
+  get stances(): readonly Stance[] {
+    return this.follower.stances;
+  }
+
+  /** Returns the balls that this frame showed, if it was looked at: the one in play first. */
+  async visit(frame: Frame, tracker: BallTracker): Promise<Detection[]> {
+    const { timeSec } = frame;
+    if (timeSec >= this.lastSec.pose + POSE_WAIT_SEC) await this.finishPose();
+    if (this.stance && tracker.latest) this.dragAfter(this.stance, tracker.latest);
+    if (tracker.knowsBall && timeSec >= this.lastSec.pose + POSE_GAP_SEC) {
+      this.posed = frame.picture.copy(this.posed);
+      this.startPose({ ...frame, picture: this.posed });
+    }
+    const body = !tracker.knowsBall && timeSec >= this.follower.dueSec ? await this.poseIn(frame) : undefined;
+    const lookIsDue = timeSec >= this.lastSec.look + this.lookGapSec(tracker);
+    const isInView = this.stance?.timeSec === this.lastSec.pose;
+    return this.stance && isInView && lookIsDue ? this.look(frame, this.stance, tracker, body) : [];
+  }
+
+  /** Waits for the pose that is being worked out, if there is one. */
+  async finishPose(): Promise<Body | undefined> {
+    const body = await this.pending;
+    this.pending = undefined;
+    // Bending shortens the limbs in one picture.
+    const recent = this.stances.slice(-5);
+    if (body)
+      this.stance = { ...recent[recent.length - 1], height: median(recent, ({ height }) => height) ?? 0 };
+    return body;
+  }
+
+  private startPose(frame: Frame): void {
+    const { follower, stance } = this;
+    if (stance && stance.x !== (this.stances.at(-1) ?? stance).x) follower.moveTo(outlineOf(stance));
+    this.lastSec.pose = frame.timeSec;
+    this.pending = follower.look(frame);
+  }
+
+  private dragAfter(stance: Stance, ball: Point): void {
+    const x = clamp(stance.x, ball.x - LEASH * stance.height, ball.x + LEASH * stance.height);
+    this.stance = { ...stance, x };
+  }
+
+  private lookGapSec({ knowsBall, isFollowing }: BallTracker): number {
+    const { looks, inPlay, withOther } = this.tally;
+    if (withOther > 0 || (looks < EAGER_LOOKS && inPlay < EXAMPLES.enough)) return LOOK_GAP_SEC.eager;
+    return LOOK_GAP_SEC[isFollowing ? 'following' : knowsBall ? 'lost' : 'hunting'];
+  }
+
+  private poseIn(frame: Frame): Promise<Body | undefined> {
+    this.startPose(frame);
+    return this.finishPose();
+  }
+
+  private async detect({ picture }: Frame, crop: Box): Promise<Objects> {
+    return findObjects(await this.loadModel('objectDetector'), picture, crop);
+  }
+
+  private async look(frame: Frame, stance: Stance, tracker: BallTracker, posed?: Body): Promise<Detection[]> {
+    const { tally } = this;
+    const { x, floorY, height } = stance;
+    this.lastSec.look = frame.timeSec;
+    const { side, centre } = BALL_CROPS[tally.looks++ % BALL_CROPS.length];
+    const { people, balls } = await this.detect(
+      frame,
+      squareAround({ x, y: floorY - centre * height }, side * height),
+    );
+    const sized = balls.filter((one) => {
+      const size = Math.min(one.width, one.height) / height;
+      return size >= BALL_SIZE.min && size <= BALL_SIZE.max;
+    });
+    const body = posed ?? (sized.length > 0 ? await this.poseIn(frame) : undefined);
+    const plausible = sized.filter((one) => body && !isPartOf(body, one));
+    const seen = sort(plausible, (one) => !isInPlay(one, floorY));
+    const inPlay = seen.find((one) => isInPlay(one, floorY));
+    tally.inPlay += inPlay ? 1 : 0;
+    tally.misses = inPlay || tracker.isFollowing ? 0 : tally.misses + 1;
+    const isStuck = tally.misses % LOOKS_PER_PERSON === LOOKS_PER_PERSON - 1;
+    const other = inPlay
+      ? this.holderOf(inPlay, people.filter(isPerson), stance)
+      : isStuck && (await this.otherPlayer(frame, stance));
+    if (!other) return seen;
+    if (!tracker.knowsBall) {
+      this.follower = new AthleteFollower(this.loadModel, 'poseLite');
+      tally.inPlay = 0;
+    }
+    this.stance = undefined;
+    this.follower.moveTo(other);
+    await this.poseIn(frame);
+    return inPlay ? seen : [];
+  }
+
+  /** A neighbour who is nearer the ball twice running: once may be a stray touch. */
+  private holderOf(ball: Box, people: Detection[], stance: Stance): Box | undefined {
+    const nearestTo = (x: number): Box | undefined =>
+      least(people, (one) => Math.abs(centreOf(one).x - x) + Math.abs(one.height - stance.height) / 2);
+    const holder = nearestTo(centreOf(ball).x);
+    const isOther = holder !== nearestTo(stance.x);
+    this.tally.withOther = isOther ? (this.tally.withOther + 1) % 2 : 0;
+    return isOther && this.tally.withOther === 0 ? holder : undefined;
+  }
+
+  /** Looks around one other person, taking them in turn, for a ball in play. */
+  private async otherPlayer(frame: Frame, stance: Stance): Promise<Box | undefined> {
+    const people = await peopleIn(this.loadModel, frame.picture);
+    const others = people.filter((one) => Math.abs(centreOf(one).x - stance.x) > one.width / 2);
+    const other = others.at(this.tally.searches++ % others.length);
+    if (!other) return undefined;
+    const { balls } = await this.detect(frame, cropAround(other));
+    return balls.some((ball) => isInPlay(ball, other.y + other.height)) ? other : undefined;
+  }
+}
