@@ -1,6 +1,7 @@
 import { loadStyles } from './phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 import { Dimensions, Keyboard, Platform } from 'react-native';
@@ -128,8 +129,11 @@ test('a minor goes through consent to every tab and log form', async () => {
   const closeKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
   await tapText('Delete all my data');
   expect(closeKeyboard).toHaveBeenCalledTimes(1);
+  const cache = screen.UNSAFE_getByType(QueryClientProvider).props.client.getQueryCache();
+  expect(cache.getAll()).not.toEqual([]);
   await tap('Delete everything');
   expect(await labelled('Sign in')).toBeOnTheScreen();
+  expect(cache.getAll()).toEqual([]);
 });
 
 test('a dash is marked, filmed, retaken, saved with its clip, and found in History', async () => {

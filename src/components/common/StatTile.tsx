@@ -10,13 +10,20 @@ interface StatTileProps {
   value: ReactNode;
   /** Marks the tile that matters most. */
   accent?: boolean;
+  /** Makes it one of two equal columns. Otherwise its width follows its text. */
+  half?: boolean;
   onPress?: () => void;
   /** Goes under the value. */
   children?: ReactNode;
 }
 
-export function StatTile({ label, value, accent, onPress, children }: StatTileProps): ReactElement {
-  const classes = cn(CARD_CLASSES, 'min-w-[30%] max-w-full grow gap-1 py-3 pr-2', accent && 'border-lime/40');
+export function StatTile({ label, value, accent, half, onPress, children }: StatTileProps): ReactElement {
+  const classes = cn(
+    CARD_CLASSES,
+    'min-w-[30%] max-w-full grow gap-1 py-3 pr-2',
+    half && 'basis-[45%]',
+    accent && 'border-lime/40',
+  );
   const content = (
     <>
       <Text variant="overline" className={cn(accent && 'text-lime')}>

@@ -32,7 +32,7 @@ export function AttemptValue({
     <Text variant={variant} className={cn(className, !isTrusted(score) && 'text-ink-faint')}>
       {formatDrillValue(drill, value, units)}
       {beside && (
-        // A nested text with no line height of its own, which would otherwise clip the larger one.
+        // It has no line height of its own, which would clip the larger text around it.
         <Text variant="figure" className="text-[13px] tracking-normal text-ink-faint">
           {` ${beside.replace(' ', '\u00a0')}`}
         </Text>

@@ -41,7 +41,7 @@ export function Findings({ drill, value, confidence, details }: FindingsProps): 
       {tiles.length > 0 && (
         <StatTiles>
           {tiles.map((tile) => (
-            <StatTile key={tile.label} {...tile} />
+            <StatTile key={tile.label} half={tiles.length % 2 === 0} {...tile} />
           ))}
         </StatTiles>
       )}

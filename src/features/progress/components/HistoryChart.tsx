@@ -8,8 +8,7 @@ import { formatDayOfYear, formatMonth } from '@/lib/calendar';
 import type { DrillCode } from '@/lib/drills';
 import { formatDrillValue, shownValue } from '@/lib/formatDrillValue';
 import { COLORS } from '@/lib/theme';
-import { axisDays, axisValues, placedByDay, type DayValue } from '../rules/dailyLine';
-import { paddedRange } from '../rules/paddedRange';
+import { axisDays, placedByDay, valueAxis, type DayValue } from '../rules/dailyLine';
 
 /** More dots than this would run together. */
 const MOST_DOTS = 32;
@@ -34,7 +33,10 @@ export function HistoryChart({ drill, line }: HistoryChartProps): ReactElement {
   const days = data[data.length - 1].place;
   const dates = new Map(axisDays(line, MOST_DATES).map(({ place, day }) => [place, day]));
   const formatDate = days >= YEAR_DAYS ? formatMonth : formatDayOfYear;
-  const range = paddedRange(data.map(({ value }) => value));
+  const { range, ticks } = valueAxis(
+    drill,
+    data.map(({ value }) => value),
+  );
   const [from, to] = [line[0], line[line.length - 1]].map(({ value }) =>
     formatDrillValue(drill, value, units),
   );
@@ -62,7 +64,7 @@ export function HistoryChart({ drill, line }: HistoryChartProps): ReactElement {
           tickValues: [...dates.keys()],
           formatXLabel: (place) => formatDate(dates.get(place) ?? line[0].day),
         }}
-        yAxis={[{ ...axis, lineWidth: 1, tickValues: axisValues(drill, range) }]}
+        yAxis={[{ ...axis, lineWidth: 1, tickValues: ticks }]}
       >
         {({ points }) => (
           <>

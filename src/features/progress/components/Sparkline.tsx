@@ -9,7 +9,7 @@ export function Sparkline({ values }: { values: number[] }): ReactElement {
   // One day is a level line; alone, its dot would look like a speck.
   const line = values.length > 1 ? values : [values[0], values[0]];
   return (
-    <View aria-hidden className="pointer-events-none h-12 w-24">
+    <View aria-hidden className="pointer-events-none h-12 max-w-28 grow basis-12">
       <CartesianChart
         data={line.map((value, order) => ({ order, value }))}
         xKey="order"

@@ -27,17 +27,17 @@ export function Standing({ drill, latest, onOpen }: StandingProps): ReactElement
       <WhenRead query={useBest(drill)}>
         {(best) =>
           best ? (
-            <StatTile accent label="Personal best" value={valueOf(best)} onPress={() => onOpen(best.id)}>
+            <StatTile half accent label="Personal best" value={valueOf(best)} onPress={() => onOpen(best.id)}>
               <Text variant="help">{formatDayBriefly(dayAt(best.recordedAt))}</Text>
             </StatTile>
           ) : (
-            <StatTile label="Personal best" value="None yet">
+            <StatTile half label="Personal best" value="None yet">
               <Text variant="help">{whatSetsABest(drill)}</Text>
             </StatTile>
           )
         }
       </WhenRead>
-      <StatTile label="Latest" value={valueOf(latest)} onPress={() => onOpen(latest.id)}>
+      <StatTile half label="Latest" value={valueOf(latest)} onPress={() => onOpen(latest.id)}>
         <Text variant="help">{formatDaysAgo(dayAt(latest.recordedAt), today)}</Text>
         <DoubtPill score={latest} />
       </StatTile>

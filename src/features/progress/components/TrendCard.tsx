@@ -9,7 +9,6 @@ import { useUnits } from '@/features/settings/hooks/UnitsContext';
 import { formatDayBriefly } from '@/lib/calendar';
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { formatGap } from '@/lib/formatDrillValue';
-import { unitSymbol } from '@/lib/units';
 import { useDailyLine } from '../hooks/useProgress';
 import { gainOver } from '../rules/bests';
 import { CHART_SPANS, type ChartSpan, type DayValue } from '../rules/dailyLine';
@@ -24,10 +23,10 @@ function Trend({ drill, line }: { drill: DrillCode; line: DayValue[] }): ReactEl
   const gain = gainOver(drill, last.value, first.value);
   const dates = [...new Set([first.day, last.day])].map(formatDayBriefly).join(' to ');
   const drawn = {
-    inches: `Best of each day (${unitSymbol('length', units)})`,
-    seconds: 'Best of each day (s)',
-    count: `Best of each day (${repeat[1]})`,
-    percent: 'All shots of each day (%)',
+    inches: `Each day’s best, in ${units === 'metric' ? 'cm' : 'inches'}`,
+    seconds: 'Each day’s best, in seconds',
+    count: `Each day’s best, in ${repeat[1]}`,
+    percent: 'Percent made of each day’s shots',
   }[unit];
   return (
     <>
@@ -42,7 +41,7 @@ function Trend({ drill, line }: { drill: DrillCode; line: DayValue[] }): ReactEl
       </View>
       <HistoryChart drill={drill} line={line} />
       <Text variant="help" className="text-center text-xs">
-        {`${drawn}, without low-confidence results.${betterIs === 'lower' ? ' Lower is better.' : ''}`}
+        {`${drawn}.${betterIs === 'lower' ? ' Lower is better.' : ''}\nLow-confidence results are left out.`}
       </Text>
     </>
   );
@@ -61,7 +60,7 @@ export function TrendCard({ drill }: { drill: DrillCode }): ReactElement {
   }
   // Its least height keeps the list below from jumping when the line arrives.
   return (
-    <Card className="min-h-[346px] p-3">
+    <Card className="min-h-[362px] p-3">
       <Segments
         role="tab"
         label="Span of the chart"

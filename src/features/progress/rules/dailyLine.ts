@@ -8,6 +8,7 @@ import { dayAt, daysAfter } from '@/lib/calendar';
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { shootingPercent } from '@/lib/shootingPercent';
 import { gainOver, isTrusted } from './bests';
+import { paddedRange } from './paddedRange';
 import type { DatedScore } from './score';
 
 export const CHART_SPANS = ['month', 'quarter', 'all'] as const;
@@ -56,10 +57,13 @@ export function axisDays(line: DayValue[], most: number): { day: string; place: 
   });
 }
 
-/** Round values in a range, less any that the drill cannot give. */
-export function axisValues(drill: DrillCode, [low, high]: [number, number]): number[] {
+/** The value axis: a range with room around the values, and round ticks that the drill can give. */
+export function valueAxis(drill: DrillCode, values: number[]): { range: [number, number]; ticks: number[] } {
   const { unit } = DRILLS[drill];
-  return ticks(Math.max(low, 0), unit === 'percent' ? Math.min(high, 100) : high, 4).filter(
-    (tick) => unit !== 'count' || Number.isInteger(tick),
-  );
+  const [low, padded] = paddedRange(values);
+  // Just enough room above 100% for a dot.
+  const high = unit === 'percent' ? Math.min(padded, 101) : padded;
+  const isPossible = (tick: number): boolean =>
+    tick >= 0 && (unit !== 'count' || Number.isInteger(tick)) && (unit !== 'percent' || tick <= 100);
+  return { range: [low, high], ticks: ticks(low, high, 4).filter(isPossible) };
 }
