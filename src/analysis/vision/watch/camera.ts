@@ -10,7 +10,7 @@ import { cornersIn, type Landmark, landmarksIn, matchLandmark } from './landmark
 /** Samples along the frame's longer side, and parts to a side, for placing the view finely. */
 const FINE = { samples: 512, parts: 6 };
 /** The same for searches, with their reach in samples: as far as a shake goes in one frame, and a third of the frame. */
-const NEAR = { samples: 128, parts: 4, reach: 3 };
+const NEAR = { samples: 128, parts: 4, reach: 4 };
 const FAR = { samples: 80, parts: 3, reach: 24 };
 const MIN_SCORE = 0.7;
 /** In samples: matches this close tell of one movement. */
@@ -191,7 +191,11 @@ export class CameraFollower {
     const plane = coarsely(picture, shifted(this.frame, guess.shift), step);
     const witnesses = patches.flatMap((patch) => {
       const { shift, score } = matchPatch(chart.plane, patch, plane, { reach: { x: reach, y: reach } });
-      return score >= MIN_SCORE ? [{ place: times(centreOf(patch), step), miss: times(shift, step) }] : [];
+      // The best place at the search's edge is only the nearest to a better one beyond it.
+      const isPeak = Math.max(Math.abs(shift.x), Math.abs(shift.y)) !== reach;
+      return score >= MIN_SCORE && isPeak
+        ? [{ place: times(centreOf(patch), step), miss: times(shift, step) }]
+        : [];
     });
     const scenery = this.sceneryAmong(witnesses, step);
     if (scenery.length === 0) return undefined;

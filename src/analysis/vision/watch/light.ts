@@ -1,4 +1,4 @@
-import { quantile, quickselect } from 'd3-array';
+import { mean, quantile, quickselect } from 'd3-array';
 import { wholeFrame } from '../../frames/select';
 import type { Box, Picture, Plane, Size } from '../../frames/types';
 import { clamp } from '../../maths/geometry';
@@ -68,6 +68,7 @@ export class LightMeter {
   private readonly colours: Uint8Array;
   /** A blank scene has no tile to recognise, so all of them tell its exposure. */
   private readonly patterned: boolean;
+  private readonly firstGains: { gain: number; colourGain: number };
 
   constructor(
     first: Picture,
@@ -77,6 +78,7 @@ export class LightMeter {
     const step = Math.max(first.width, first.height) / TILES;
     const [width, height] = [first.width, first.height].map((side) => Math.max(1, Math.round(side / step)));
     this.size = { width, height };
+    this.firstGains = { gain, colourGain };
     this.frame = wholeFrame(first);
     const data = new Uint8Array(width * height * TILE_AREA);
     this.thumbnail = { width: width * TILE_SIDE, height: height * TILE_SIDE, data };
@@ -135,6 +137,12 @@ export class LightMeter {
     return all > 0 ? hidden / all : 1;
   }
 
+  /** The share of the scenery's patterns that the latest picture does not have in their places. */
+  get strangeShare(): number {
+    const patterns = this.patterned ? this.tiles.filter((_, i) => this.known[i].spread > PATTERNED) : [];
+    return mean(patterns, ({ likeness }) => Number(likeness < LIKENESS.other)) ?? 0;
+  }
+
   /** Lets time pass with a clear view, in which lasting changes become the scenery. */
   settle(elapsedSec: number): void {
     this.known.forEach((tile, index) => {
@@ -155,14 +163,17 @@ export class LightMeter {
     return gains.length >= MIN_TILES ? middleOf(gains) : this.gain;
   }
 
+  /** Colour either follows a change of exposure or stays as it was, and noise must not take it past either. */
   private measureColourGain(): number {
-    let [wanted, seen] = [FAINT_COLOUR * this.gain, FAINT_COLOUR];
+    const following = this.firstGains.colourGain * (this.gain / this.firstGains.gain);
+    let [wanted, seen] = [FAINT_COLOUR * following, FAINT_COLOUR];
     this.known.forEach(({ u, v, hidden }, i) => {
       if (hidden) return;
       wanted += (u * u + v * v) / this.known.length;
       seen += (u * this.tiles[i].u + v * this.tiles[i].v) / this.known.length;
     });
-    return clamp(wanted / seen, this.gain / 2, 2 * this.gain);
+    const staying = this.firstGains.colourGain;
+    return clamp(wanted / seen, Math.min(staying, following), Math.max(staying, following));
   }
 
   private cornerOf(index: number): number {

@@ -9,6 +9,8 @@ export const LOOK_AHEAD_SEC = 0.15;
 const REPEAT_SHARE = 0.15;
 /** A far athlete who sets off changes the picture by more than this. */
 const MOVEMENT = 0.01;
+/** A codec that catches up with a slow drift makes smaller leaps than this, and a lost start a larger one. */
+const LEAP_CHANGE = 0.04;
 /** A picture that rests for longer than this was at rest. */
 const LONGEST_FREEZE_SEC = 1;
 /**
@@ -50,5 +52,5 @@ export function markRepeatsBefore(frames: FrameHealth[], index: number): void {
   const leap = frame.change / changeBeyond(frames, index, 1);
   if (stoppedDead && (isBrief || leap >= LEAP.afterDeadStop))
     resting.forEach((each) => (each.repeated = true));
-  else frame.leaps = !isBrief && leap >= LEAP.afterRest;
+  else frame.leaps = !isBrief && leap >= LEAP.afterRest && frame.change >= LEAP_CHANGE;
 }

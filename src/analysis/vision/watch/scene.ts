@@ -64,7 +64,7 @@ export class Scene {
     const watched = focus ? shifted(focus, this.origin) : frame;
     light.read(picture, shifted(frame, now));
     const hiddenShare = light.hiddenShareOf(watched);
-    const lost = !found && light.hiddenShareOf(frame) >= LOST_SHARE;
+    const lost = !found && Math.max(light.hiddenShareOf(frame), light.strangeShare) >= LOST_SHARE;
     const shift = plus(this.origin, camera.shiftAt(centreOf(watched)));
     const { gain, colourGain, thumbnail } = light;
     const reading = {

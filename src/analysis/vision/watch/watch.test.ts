@@ -136,6 +136,11 @@ describe('the camera', () => {
     expect(log.troubles()).toMatchObject([{ kind: 'moved', fromSec: near(2.83) }]);
   });
 
+  it('has moved when it is knocked further than it can be followed', async () => {
+    const { log } = await watched({ sec: 3.2, shift: (t) => ({ x: t < 2.7 ? 80 : -80, y: 0 }) });
+    expect(log.troubles()).toMatchObject([{ kind: 'moved', fromSec: near(2.7) }]);
+  });
+
   it('gives a stretch again as it was corrected', async () => {
     const { watch, corners } = await watched({
       sec: 0.5,
