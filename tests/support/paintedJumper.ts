@@ -1,6 +1,6 @@
 // A side-on mannequin, lifelike enough for the real models, whose every contact time is known exactly.
 import type { Point } from '@/analysis/contract';
-import { GRAVITY } from '@/analysis/drills/jump/scale';
+import { GRAVITY } from '@/analysis/drills/jump/gravity';
 import { clamp, lerp } from '@/analysis/maths/geometry';
 import { type Canvas, type Colour, paintedClip, steadyTimes } from './paintedClip';
 
@@ -63,6 +63,13 @@ export interface Figure {
   height?: number;
   /** Where a point one pixel above the floor casts its hard shadow. */
   sun?: Point;
+  shoe?: Colour;
+}
+
+export interface Light {
+  gain: (timeSec: number) => number;
+  /** The most that noise adds to a level or takes from it. */
+  noise?: number;
 }
 
 const SKIN: Colour = [214, 160, 128];
@@ -71,7 +78,7 @@ const SHADOW: Colour = [78, 76, 78];
 type Limb = [from: Point, to: Point, radius: number, colour: Colour];
 
 /** In body heights, with y upward. */
-function limbsOf({ hips, toes, point }: Posture): Limb[] {
+function limbsOf({ hips, toes, point }: Posture, shoe: Colour): Limb[] {
   const from = (start: Point, length: number, angle: number) => ({
     x: start.x + length * Math.sin(angle),
     y: start.y + length * Math.cos(angle),
@@ -87,10 +94,9 @@ function limbsOf({ hips, toes, point }: Posture): Limb[] {
   const elbow = from(shoulder, 0.17, 2.6);
   const hand = from(elbow, 0.18, 1.6);
   const face = (x: number, y: number) => ({ x: head.x + x, y: head.y + y });
-  const [shorts, shirt, shoe, hair]: Colour[] = [
+  const [shorts, shirt, hair]: Colour[] = [
     [40, 56, 110],
     [196, 44, 40],
-    [34, 32, 36],
     [48, 32, 22],
   ];
   const leg: Limb[] = [
@@ -120,9 +126,9 @@ function limbsOf({ hips, toes, point }: Posture): Limb[] {
 }
 
 function paintFigure(canvas: Canvas, figure: Figure, timeSec: number): void {
-  const { move, x = 180, floorY = 560, height = 320, sun } = figure;
+  const { move, x = 180, floorY = 560, height = 320, sun, shoe = [34, 32, 36] } = figure;
   const posture = move(timeSec);
-  const limbs = limbsOf(posture);
+  const limbs = limbsOf(posture, shoe);
   const upright = (p: Point) => ({ x: x + p.x * height, y: floorY - p.y * height });
   if (sun) {
     const cast = (p: Point) => ({
@@ -134,7 +140,15 @@ function paintFigure(canvas: Canvas, figure: Figure, timeSec: number): void {
   for (const [a, b, radius, colour] of limbs) canvas.capsule(upright(a), upright(b), radius * height, colour);
 }
 
-export function jumpClip(figures: Figure[], times = steadyTimes(2.6, 30)) {
+function expose({ pixels }: Canvas, { gain, noise = 0 }: Light, timeSec: number): void {
+  const share = gain(timeSec);
+  let seed = Math.round(1000 * timeSec);
+  const random = () => (seed = (Math.imul(seed, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+  for (let at = 0; at < pixels.length; at++)
+    pixels[at] = clamp(share * pixels[at] + noise * (2 * random() - 1), 0, 255);
+}
+
+export function jumpClip(figures: Figure[], times = steadyTimes(2.6, 30), light?: Light) {
   return paintedClip({
     width: 360,
     height: 640,
@@ -144,6 +158,9 @@ export function jumpClip(figures: Figure[], times = steadyTimes(2.6, 30)) {
         const joint = y % 40 < 2 || (x + 40 * Math.floor(y / 40)) % 80 < 2;
         return y > 380 ? FLOOR : joint ? [170, 176, 180] : [208, 214, 216];
       }),
-    paint: (canvas, timeSec) => figures.forEach((figure) => paintFigure(canvas, figure, timeSec)),
+    paint: (canvas, timeSec) => {
+      for (const figure of figures) paintFigure(canvas, figure, timeSec);
+      if (light) expose(canvas, light, timeSec);
+    },
   });
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { range } from 'd3-array';
 import { expect, it } from 'vitest';
-import { findArcs } from './arcs';
-import { GRAVITY } from './scale';
+import { ArcFinder } from './arcs';
+import { GRAVITY } from './gravity';
 
 const FRAME = { width: 108, height: 192 };
 const STEP_SEC = 1 / 15;
@@ -17,6 +17,14 @@ const motionOf = (bodyHeight: number, speedAt: (sec: number) => number) => ({
     return { timeSec, durationSec: STEP_SEC, movers };
   }),
 });
+
+/** Gives the finder the motion one step at a time, as a clip does. */
+function findArcs({ blockSide, steps }, frame) {
+  const motion = { blockSide, steps: [] as typeof steps };
+  const finder = new ArcFinder(motion, frame);
+  const arcs = steps.flatMap((step) => (motion.steps.push(step), finder.until(step.timeSec - 0.7)));
+  return [...arcs, ...finder.until(Infinity)];
+}
 
 it('finds one arc, at the apex, for any jump by an athlete of any usable size', () => {
   fc.assert(

@@ -1,7 +1,8 @@
-import { extent, greatest, median, range, sum } from 'd3-array';
+import { extent, greatest, maxIndex, median, range, sum } from 'd3-array';
 import type { Size } from '../../frames/types';
+import { during, spanAround } from '../../maths/series';
 import type { Motion, MotionStep, Mover } from './motion';
-import { GRAVITY } from './scale';
+import { GRAVITY } from './gravity';
 
 /** Something that rose and fell as if under gravity. It may yet prove to be an arm swing or a squat. */
 export interface Arc {
@@ -19,6 +20,7 @@ export interface Arc {
 interface Guess {
   apexSec: number;
   bodyHeight: number;
+  votes: number;
 }
 
 /** Athletes from a tenth of the frame's height to half as tall again as it, in steps of 12%. */
@@ -51,35 +53,38 @@ const MAX_SWEEP = 2;
 /** A slow arc that is over sooner is the bob of a walk. A longer one may be a jump in slow motion. */
 export const MIN_SLOW_RISE_SEC = 0.3;
 
+/** Whether a block's speed is the one expected of the body, where the scan resolves speeds this finely. */
+const follows = (upSpeed: number, expected: number, resolution: number): boolean =>
+  Math.abs(expected) >= MIN_TELLING_SPEED * resolution &&
+  Math.abs(upSpeed - expected) <= Math.max(resolution, SPEED_TOLERANCE * Math.abs(expected));
+
+const resolutionOf = ({ durationSec }: MotionStep, blockSide: number): number =>
+  (SPEED_RESOLUTION * blockSide) / durationSec;
+
 function followers(step: MotionStep, { apexSec, bodyHeight }: Guess, blockSide: number): Mover[] {
   const expected = GRAVITY * bodyHeight * (apexSec - step.timeSec);
-  const resolution = (SPEED_RESOLUTION * blockSide) / step.durationSec;
-  const tolerance = Math.max(resolution, SPEED_TOLERANCE * Math.abs(expected));
-  if (Math.abs(expected) < MIN_TELLING_SPEED * resolution) return [];
-  return step.movers.filter(({ upSpeed }) => Math.abs(upSpeed - expected) <= tolerance);
-}
-
-/** An arc needs both halves, so the weaker one counts. */
-function votesFor(guess: Guess, steps: MotionStep[], blockSide: number): number {
-  const votes = { rising: 0, falling: 0 };
-  for (const step of steps) {
-    votes[step.timeSec < guess.apexSec ? 'rising' : 'falling'] += followers(step, guess, blockSide).length;
-  }
-  return Math.min(votes.rising, votes.falling) + Math.max(votes.rising, votes.falling) / 4;
+  return step.movers.filter(({ upSpeed }) => follows(upSpeed, expected, resolutionOf(step, blockSide)));
 }
 
 const around = (steps: MotionStep[], atSec: number, withinSec: number): MotionStep[] =>
-  steps.filter(({ timeSec }) => Math.abs(timeSec - atSec) <= withinSec);
+  during(steps, spanAround(atSec, withinSec));
 
-function bestGuessAt(apexSec: number, { steps, blockSide }: Motion, frame: Size): Guess & { votes: number } {
-  const core = around(steps, apexSec, CORE_SEC);
-  let best = { apexSec, bodyHeight: 0, votes: 0 };
-  for (const share of BODY_SHARES) {
-    const guess = { apexSec, bodyHeight: share * frame.height };
-    const votes = votesFor(guess, core, blockSide);
-    if (votes > best.votes) best = { ...guess, votes };
+/** The size of athlete whose fall the most blocks follow. An arc needs both halves, so the weaker one counts. */
+function bestGuessAt(apexSec: number, { steps, blockSide }: Motion, frame: Size): Guess {
+  const [rising, falling] = [BODY_SHARES.map(() => 0), BODY_SHARES.map(() => 0)];
+  for (const step of around(steps, apexSec, CORE_SEC)) {
+    const fullSpeed = GRAVITY * frame.height * (apexSec - step.timeSec);
+    const [tally, resolution] = [fullSpeed > 0 ? rising : falling, resolutionOf(step, blockSide)];
+    for (const { upSpeed } of step.movers) {
+      for (let size = 0; upSpeed * fullSpeed > 0 && size < tally.length; size++) {
+        if (follows(upSpeed, BODY_SHARES[size] * fullSpeed, resolution)) tally[size]++;
+      }
+    }
   }
-  return best;
+  const votes = rising.map((up, size) => Math.min(up, falling[size]) + Math.max(up, falling[size]) / 4);
+  const best = maxIndex(votes);
+  const hasBoth = Math.min(rising[best], falling[best]) >= MIN_VOTES_EACH_WAY;
+  return { apexSec, bodyHeight: BODY_SHARES[best] * frame.height, votes: hasBoth ? votes[best] : 0 };
 }
 
 function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
@@ -89,7 +94,7 @@ function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
     movers.filter((mover) => Math.abs(mover.x - x) <= reach);
   const all = around(steps, apexSec, CORE_SEC).flatMap((step) => followers(step, guess, blockSide));
   const crowd = greatest(
-    all.map(({ x }) => near(all, x)),
+    [...new Set(all.map(({ x }) => x))].map((x) => near(all, x)),
     (movers) => movers.length,
   );
   const x = median(crowd ?? [], (mover) => mover.x) ?? 0;
@@ -118,18 +123,39 @@ function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
 }
 
 /** Finds where upward speed falls steadily through zero, as it does for every body in free flight. */
-export function findArcs(motion: Motion, frame: Size): Arc[] {
-  const [firstSec = 0, lastSec = 0] = extent(motion.steps, ({ timeSec }) => timeSec);
-  const guesses = range(firstSec, lastSec, APEX_STEP_SEC)
-    .map((apexSec) => bestGuessAt(apexSec, motion, frame))
-    .filter(({ votes }) => votes >= MIN_VOTES_EACH_WAY)
-    .sort((a, b) => b.votes - a.votes);
+export class ArcFinder {
+  /** One for each moment that has been weighed and not yet decided, in order. */
+  private readonly guesses: Guess[] = [];
+  private nextSec?: number;
+  private lastApexSec = -Infinity;
 
-  const arcs: Arc[] = [];
-  for (const guess of guesses) {
-    if (arcs.some(({ apexSec }) => Math.abs(apexSec - guess.apexSec) < MIN_APART_SEC)) continue;
-    const arc = arcFrom(guess, motion);
-    if (arc) arcs.push(arc);
+  constructor(
+    private readonly motion: Motion,
+    private readonly frame: Size,
+  ) {}
+
+  /** The arcs not yet given whose apex is before this time. The motion must reach `MAX_RISE_SEC` past it, or have ended. */
+  until(untilSec: number): Arc[] {
+    const { motion, guesses } = this;
+    const lastSec = Math.min(untilSec + MIN_APART_SEC, motion.steps.at(-1)?.timeSec ?? -Infinity);
+    this.nextSec ??= motion.steps.at(0)?.timeSec;
+    for (; this.nextSec !== undefined && this.nextSec <= lastSec; this.nextSec += APEX_STEP_SEC) {
+      const guess = bestGuessAt(this.nextSec, motion, this.frame);
+      if (guess.votes > 0) guesses.push(guess);
+    }
+    const due = guesses.splice(0, guesses.findLastIndex(({ apexSec }) => apexSec <= untilSec) + 1);
+    return due.flatMap((guess, i) => {
+      const arc = guess.apexSec - this.lastApexSec >= MIN_APART_SEC && arcFrom(guess, motion);
+      const isBetter = (later: Guess): boolean =>
+        later.votes > guess.votes &&
+        later.apexSec - guess.apexSec < MIN_APART_SEC &&
+        !!arcFrom(later, motion);
+      if (!arc || [...due.slice(i), ...guesses].some(isBetter)) return [];
+      this.lastApexSec = arc.apexSec;
+      return [arc];
+    });
   }
-  return arcs.sort((a, b) => a.apexSec - b.apexSec);
 }
+
+/** Slow motion understates the height that gravity gives, and plain clothes the height swept. */
+export const likelyHeight = (arc: Arc): number => Math.max(arc.bodyHeight, 0.8 * (arc.bottom - arc.top));

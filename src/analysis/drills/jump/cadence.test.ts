@@ -2,7 +2,7 @@ import { deviation, range } from 'd3-array';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { datingOf } from './cadence';
-import { dropIn } from './scale';
+import { dropIn } from './gravity';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 

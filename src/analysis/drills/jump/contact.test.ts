@@ -2,9 +2,8 @@ import fc from 'fast-check';
 import { range } from 'd3-array';
 import { expect, it } from 'vitest';
 import { fitContact } from './contact';
-import { dropIn } from './scale';
+import { dropIn } from './gravity';
 
-const NOISE = 0.005;
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 
 const liftsOf = (contactSec: number, fps: number, phase: number) =>
@@ -23,7 +22,7 @@ const falls = fc.record({
 it('finds the contact to 2 ms at any frame rate and phase, from a rough guess', () => {
   fc.assert(
     fc.property(falls, ({ contactSec, fps, phase, roughBySec }) => {
-      const contact = fitContact(liftsOf(contactSec, fps, phase), contactSec + roughBySec, NOISE);
+      const contact = fitContact(liftsOf(contactSec, fps, phase), contactSec + roughBySec);
       expect(Math.abs(contact!.fromApexSec - contactSec)).toBeLessThan(0.002);
     }),
     { seed: 1 },
@@ -33,10 +32,21 @@ it('finds the contact to 2 ms at any frame rate and phase, from a rough guess', 
 it('is not pulled away by one wrong frame', () => {
   const lifts = liftsOf(0.25, 60, 0.4);
   lifts[11].lift = 0;
-  expect(Math.abs(fitContact(lifts, 0.25, NOISE)!.fromApexSec - 0.25)).toBeLessThan(0.004);
+  expect(Math.abs(fitContact(lifts, 0.25)!.fromApexSec - 0.25)).toBeLessThan(0.004);
 });
 
 it('finds no contact for a foot that never leaves the floor', () => {
   const lifts = range(0, 0.4, 1 / 30).map((fromApexSec) => ({ fromApexSec, lift: 0 }));
-  expect(fitContact(lifts, 0.25, NOISE)).toBeUndefined();
+  expect(fitContact(lifts, 0.25)).toBeUndefined();
+});
+
+it('finds the floor’s level, and is less sure of the time across a gap in the frames', () => {
+  const lifts = liftsOf(0.25, 30, 0.4).map((one) => ({ ...one, lift: one.lift - 0.03 }));
+  const whole = fitContact(lifts, 0.25)!;
+  const gapped = fitContact(
+    lifts.filter(({ fromApexSec }) => Math.abs(fromApexSec - 0.23) > 0.06),
+    0.25,
+  )!;
+  expect(whole.floor).toBeCloseTo(-0.03, 3);
+  expect(gapped.errorSec).toBeGreaterThan(2 * whole.errorSec);
 });

@@ -1,7 +1,7 @@
-import { range } from 'd3-array';
-import { GRAVITY } from './scale';
+import { least, median, range, sum } from 'd3-array';
+import { GRAVITY } from './gravity';
 
-/** A foot's height above its floor, in body heights, at a time measured outward from the apex. */
+/** A sole's height above some level, in body heights, at a time measured outward from the apex. */
 export interface Lift {
   fromApexSec: number;
   lift: number;
@@ -9,54 +9,77 @@ export interface Lift {
 
 export interface Contact {
   fromApexSec: number;
-  /** How far the lifts stray from the fitted path, in units of their expected error. About 1 is normal. */
+  /** One standard deviation of that time, as far as the lifts show. */
+  errorSec: number;
+  /** The lift of the planted sole. */
+  floor: number;
+  /** How far the lifts stray from the fitted path, in units of their expected error. A clear foot gives under 0.5. */
   misfit: number;
 }
 
-const STEP_SEC = 0.001;
-const COARSE_STEP_SEC = 0.008;
+/** In body heights: the error of a sharp sole's edge. */
+const LIFT_NOISE = 0.003;
+/** The path is only roughly a parabola, so the error grows with the lift. */
+const ERROR_PER_LIFT = 0.08;
 /** Beyond this, bending knees take the foot off the path that it left the floor on. */
 const NEAR_SEC = 0.12;
+/** A flat foot's near edge is lower in the picture than the tip that it leaves from, so the floor is read this near the contact. */
+const TIPTOE_SEC = 0.07;
 /** Knees and ankles make the foot faster or slower than the body, typically by this factor's logarithm. */
-const SPEED_SPREAD = 0.3;
+const SPEED_SPREAD = 0.25;
 /** The foot's speed at the floor, over the speed that gravity gives the body there: from a half to double. */
-const SPEED_SHARES = range(-20, 21).map((step) => Math.exp(step / 25));
-/** The path is only roughly a parabola, so the error grows with the lift. */
-const ERROR_PER_LIFT = 0.1;
+const LOG_SPEED_SHARES = range(-0.7, 0.71, 0.07);
 
-/** Grows like a square for small errors and slowly for large ones, so that one bad frame cannot decide. */
-const penalty = (errors: number): number => 2 * Math.log(1 + errors ** 2 / 2);
+/** A few lifts can fit more closely than this by chance. */
+const MIN_MISFIT = 0.45;
 
-/** The best of some guesses at the contact time, each tried at every speed. */
-function bestFit(lifts: Lift[], guessesSec: number[], noise: number): Contact | undefined {
-  let best: Contact | undefined;
-  for (const fromApexSec of guessesSec) {
-    for (const speedShare of SPEED_SHARES) {
-      let cost = (Math.log(speedShare) / SPEED_SPREAD) ** 2;
-      for (const sample of lifts) {
-        const airSec = Math.max(0, fromApexSec - sample.fromApexSec);
-        const expected = speedShare * GRAVITY * airSec * (fromApexSec - airSec / 2);
-        cost += penalty((sample.lift - expected) / (noise + ERROR_PER_LIFT * sample.lift));
-      }
-      const misfit = Math.sqrt(cost / lifts.length);
-      if (!best || misfit < best.misfit) best = { fromApexSec, misfit };
+/**
+ * Twice the negative log-likelihood of a contact at this time, at the speed that suits it best. Each lift adds
+ * about its squared error while that is small, and little more when large, so that one bad frame cannot decide.
+ */
+function costOf(lifts: Lift[], contactSec: number, floor: number): number {
+  let best = Infinity;
+  for (const logShare of LOG_SPEED_SHARES) {
+    const gravity = Math.exp(logShare) * GRAVITY;
+    let odds = 1;
+    for (const { fromApexSec, lift } of lifts) {
+      const airSec = Math.max(0, contactSec - fromApexSec);
+      const expected = gravity * airSec * (contactSec - airSec / 2);
+      const errors = (lift - floor - expected) / (LIFT_NOISE + ERROR_PER_LIFT * Math.abs(lift - floor));
+      odds *= 1 + (errors * errors) / 2;
     }
+    best = Math.min(best, (logShare / SPEED_SPREAD) ** 2 + 2 * Math.log(odds));
   }
   return best;
 }
 
+function search(lifts: Lift[], centreSec: number, reachSec: number, plantedSec: number): Contact | undefined {
+  const outside = lifts.filter(({ fromApexSec }) => fromApexSec > centreSec);
+  const planted = outside.filter(({ fromApexSec }, i) => i < 2 || fromApexSec < centreSec + plantedSec);
+  const floor = median(planted, ({ lift }) => lift);
+  const near = lifts.filter(
+    ({ fromApexSec }) => Math.abs(fromApexSec - centreSec) <= NEAR_SEC + reachSec / 2,
+  );
+  if (floor === undefined || !near.some(({ lift }) => lift - floor > 3 * LIFT_NOISE)) return undefined;
+  const guesses = range(-reachSec, reachSec, reachSec / 16).map((offsetSec) => ({
+    sec: centreSec + offsetSec,
+    cost: costOf(near, centreSec + offsetSec, floor),
+  }));
+  const best = least(guesses, ({ cost }) => cost) ?? guesses[0];
+  const misfit = Math.sqrt(best.cost / near.length);
+  const weightOf = ({ cost }: { cost: number }): number =>
+    Math.exp((best.cost - cost) / 2 / Math.max(MIN_MISFIT, misfit) ** 2);
+  const meanOf = (value: (sec: number) => number): number =>
+    sum(guesses, (guess) => weightOf(guess) * value(guess.sec)) / sum(guesses, weightOf);
+  const fromApexSec = meanOf((sec) => sec);
+  return { fromApexSec, errorSec: Math.sqrt(meanOf((sec) => (sec - fromApexSec) ** 2)), floor, misfit };
+}
+
 /**
  * When the foot met the floor, between frames: the corner of a path that is level while the foot is down
- * and falls under gravity while it is up. `noise` is the error of one lift, in body heights.
+ * and falls under gravity while it is up. The lifts run outward from the apex.
  */
-export function fitContact(lifts: Lift[], roughSec: number, noise: number): Contact | undefined {
-  function search(centreSec: number, reachSec: number, stepSec: number): Contact | undefined {
-    const near = lifts.filter(
-      ({ fromApexSec }) => Math.abs(fromApexSec - centreSec) <= NEAR_SEC + reachSec / 2,
-    );
-    if (!near.some(({ lift }) => lift > noise)) return undefined;
-    return bestFit(near, range(centreSec - reachSec, centreSec + reachSec, stepSec), noise);
-  }
-  const coarse = search(roughSec, NEAR_SEC, COARSE_STEP_SEC);
-  return coarse && search(coarse.fromApexSec, 2 * COARSE_STEP_SEC, STEP_SEC);
+export function fitContact(lifts: Lift[], roughSec: number): Contact | undefined {
+  const coarse = search(lifts, roughSec, NEAR_SEC, Infinity);
+  return coarse && search(lifts, coarse.fromApexSec, NEAR_SEC / 4, TIPTOE_SEC);
 }

@@ -1,152 +1,127 @@
-import { max } from 'd3-array';
-import type { Box } from '../../frames/types';
-import type { People } from '../../models/types';
+import { max, sum } from 'd3-array';
+import type { Body } from '../../vision/athlete/body';
 import { MIN_SLOW_RISE_SEC } from './arcs';
-import { lowestLeg, type Sighting, sightAtApex } from './body';
-import { withTrueTimes } from './cadence';
-import type { Excerpt } from './excerpt';
-import { arcGravityShare, floorChangeOf, type JumpQuality, qualityOf } from './quality';
-import type { Miss } from './refusals';
+import type { JumpMiss } from './refusals';
 import {
-  findStance,
-  type Flight,
-  fromApex,
-  LANDING,
-  leftTheFloor,
-  sightBelow,
-  stillAt,
-  TAKEOFF,
+  bodyBelow,
+  cameDownTo,
   fallSecTo,
+  feetInView,
+  findStance,
+  type FlightSide,
+  type Leap,
+  PLANTED_SEC,
+  SIDES,
+  stillAt,
 } from './stance';
-import { checkByToes, type End, isSure, timeBySole } from './timing';
+import { type FlightTiming, timeFlight } from './timing';
 
-export interface Jump {
+export interface Jump extends FlightTiming {
   takeoffSec: number;
   landingSec: number;
-  /** The jumper's standing height and place across the frame, in upright pixels. */
-  height: number;
-  x: number;
-  /** Only a jump that could be the best one is looked at closely. */
-  quality?: JumpQuality;
+  apex: Body;
+  /** Just before take-off and just after landing. */
+  stances: Body[];
+}
+
+/** A jump that could not be measured, and about how long its flight was, if that is known. */
+export interface MissedJump {
+  miss: JumpMiss;
+  roughSec?: number;
 }
 
 /** Under 4 in, a hop is within a frame or two of a heel raise. */
 const MIN_FLIGHT_SEC = 0.28;
 /** The pose model alone errs by too much of a shorter flight, and can make one out of a stride. */
-const MIN_FLIGHT_BY_TOES_SEC = 0.38;
+const MIN_UNSEEN_FLIGHT_SEC = 0.38;
+/** An error in the apex counts twice in a flight that mirrors one end about it. */
+const MAX_MIRRORED_APEX_SEC = 0.008;
 /** 53 in: beyond any standing jump on record. */
 const MAX_FLIGHT_SEC = 1.05;
 /** Falling at under half of gravity's rate is no athlete's build: it is slow motion, or a hold on something. */
 const MIN_GRAVITY_SHARE = 0.5;
 /** In body heights: drifting toward the camera moves the floor by less, so this is a box or a step. */
 const MAX_FLOOR_CHANGE = 0.2;
-/** Feet that seem down for less than this at the end of a clip may have been falling still. */
-const MIN_PLANTED_SEC = 0.08;
-/** The model gives dark or blurred feet 0.4, and feet that are behind something far less. */
-const MIN_VISIBILITY = 0.2;
-/** In body heights: the sole lies this far below the model's toe. */
-const SOLE_ROOM = 0.02;
-/** In body heights: a jump's hips drop by more than this on both sides of the apex, and a walk's by less. */
-const MIN_HIP_DROP = 0.08;
+/** In body heights: an earlier jump's stances serve for this one if its soles stop this near their levels. */
+const SAME_FLOOR = 0.025;
 
 export const flightSecOf = ({ takeoffSec, landingSec }: Jump): number => landingSec - takeoffSec;
 
-const bySoles = (...ends: End[]): boolean => ends.every(({ source }) => source === 'sole');
-
-function seenPlanted(flight: Flight, { side, stance, fromApexSec }: End): boolean {
-  const outermost = flight.stills[side === TAKEOFF ? 0 : flight.stills.length - 1];
-  return (
-    fromApexSec < fromApex(flight, stance) && fromApexSec + MIN_PLANTED_SEC <= fromApex(flight, outermost)
-  );
+export function floorChangeOf({
+  contacts: [up, down],
+  stances,
+  apex,
+}: Omit<Jump, 'takeoffSec' | 'landingSec'>): number {
+  return Math.abs(up && down ? up.floorY - down.floorY : stances[0].sole.y - stances[1].sole.y) / apex.height;
 }
 
-function feetInView({ stills, apex }: Flight, stance: Sighting): boolean {
-  const { width, height } = stills[0].picture;
-  const { toe } = lowestLeg(stance);
-  const visibility = max(stance.legs, (leg) => leg.toe.visibility) ?? 0;
-  return (
-    visibility >= MIN_VISIBILITY && toe.x > 0 && toe.x < width && toe.y + SOLE_ROOM * apex.height < height
-  );
-}
+/** Whether the stills go on for long enough to show the feet planted after a fall of this length. */
+const isFilmed = (leap: Leap, side: FlightSide, fallSec: number): boolean =>
+  side * (stillAt(leap, side, Infinity).timeSec - leap.arc.apexSec) >= fallSec + PLANTED_SEC.least;
 
 /** A slow arc is nearly always a walk or a squat. It is slow motion when the feet are down at both ends. */
-async function explainSlowArc(flight: Flight): Promise<Miss | undefined> {
-  if (flight.arc.riseSec < MIN_SLOW_RISE_SEC) return undefined;
-  for (const side of [TAKEOFF, LANDING] as const) {
-    const end = await sightBelow(
-      flight,
-      stillAt(flight, side, flight.arc.riseSec * 2),
-      flight.arc.riseSec / 2,
-    );
-    if (!end || !feetInView(flight, end) || !leftTheFloor(flight, end)) return undefined;
+async function explainSlowArc(leap: Leap): Promise<MissedJump | undefined> {
+  const { riseSec } = leap.arc;
+  if (riseSec < MIN_SLOW_RISE_SEC) return undefined;
+  for (const side of SIDES) {
+    const end = await bodyBelow(leap, stillAt(leap, side, 2 * riseSec), riseSec / 2);
+    if (!end || !feetInView(leap, end) || !cameDownTo(leap, end)) return undefined;
   }
-  return 'not_free_flight';
+  return { miss: 'not_free_flight' };
 }
 
-async function findStances(flight: Flight): Promise<[Sighting, Sighting] | Miss | undefined> {
-  const { apex } = flight;
-  const stances: Sighting[] = [];
-  for (const side of [TAKEOFF, LANDING] as const) {
-    const stance = await findStance(
-      flight,
-      side,
-      stances[0] ? fallSecTo(flight, stances[0]) : flight.arc.riseSec,
-    );
-    if (!stance) return undefined;
-    const dropped = stance.hips.y - apex.hips.y >= MIN_HIP_DROP * apex.height;
-    if (!dropped || (feetInView(flight, stance) && !leftTheFloor(flight, stance))) return undefined;
+function judged(leap: Leap, stances: Body[], timing: FlightTiming): Jump | MissedJump | undefined {
+  const { apex } = leap;
+  const { apexSec, contacts, fall } = timing;
+  const roughSecs = stances.map((stance) => fallSecTo(apex, stance));
+  const roughSec = sum(roughSecs);
+  const missed = (miss: JumpMiss): MissedJump | undefined =>
+    roughSec < MIN_UNSEEN_FLIGHT_SEC ? undefined : { miss, roughSec };
+  if (fall && fall.gravityShare < MIN_GRAVITY_SHARE) return missed('not_free_flight');
+  if (SIDES.some((side, i) => !isFilmed(leap, side, contacts[i]?.fromApexSec ?? roughSecs[i])))
+    return missed('cut_off');
+  const jump = { ...timing, apex, stances };
+  if (floorChangeOf(jump) > MAX_FLOOR_CHANGE) return missed('uneven_landing');
+
+  // The body falls for as long as it rose, so one clear end can stand in for the other.
+  const [up, down] = contacts;
+  const [rise, drop] = [up ?? down, down ?? up];
+  const canMirror = fall && fall.errorSec <= MAX_MIRRORED_APEX_SEC && roughSec >= MIN_UNSEEN_FLIGHT_SEC;
+  if (!rise || !drop || (rise === drop && !canMirror)) return missed('unclear_feet');
+  const flightSec = rise.fromApexSec + drop.fromApexSec;
+  if (flightSec < MIN_FLIGHT_SEC) return { miss: 'too_small' };
+  if (flightSec > MAX_FLIGHT_SEC) return missed('not_free_flight');
+  return { ...jump, takeoffSec: apexSec - rise.fromApexSec, landingSec: apexSec + drop.fromApexSec };
+}
+
+/** A jump that is lower than the best and lands where it did needs no more poses, which keeps a set of jumps quick. */
+function repeatOf(leap: Leap, best: Jump): Jump | undefined {
+  if (!best.stances.every((stance) => cameDownTo(leap, stance))) return undefined;
+  const timing = timeFlight(leap, best.stances, leap.apex.sole.x - best.apex.sole.x);
+  const floorChanges = timing.contacts.map((contact, i) =>
+    Math.abs((contact?.floorY ?? Infinity) - (best.contacts[i]?.floorY ?? -Infinity)),
+  );
+  if ((max(floorChanges) ?? 0) > SAME_FLOOR * leap.apex.height) return undefined;
+  const jump = judged(leap, best.stances, timing);
+  return jump && !('miss' in jump) && flightSecOf(jump) < flightSecOf(best) ? jump : undefined;
+}
+
+/** Says what an arc was: a jump, a jump that cannot be measured, or nothing. */
+export async function examine(leap: Leap, best?: Jump): Promise<Jump | MissedJump | undefined> {
+  const { arc, apex } = leap;
+  if (arc.bodyHeight / apex.height < MIN_GRAVITY_SHARE) return explainSlowArc(leap);
+  const repeat = best && repeatOf(leap, best);
+  if (repeat) return repeat;
+  const stances: Body[] = [];
+  for (const side of SIDES) {
+    const riseSec = stances[0] ? fallSecTo(apex, stances[0]) : arc.riseSec;
+    if (stances[0] && !isFilmed(leap, side, riseSec - PLANTED_SEC.least))
+      return { miss: 'cut_off', roughSec: 2 * riseSec };
+    const stance = await findStance(leap, side, riseSec);
+    if (!stance || !cameDownTo(leap, stance)) return undefined;
     stances.push(stance);
   }
-  return stances.every((stance) => feetInView(flight, stance)) ? [stances[0], stances[1]] : 'feet_hidden';
-}
-
-function judged(flight: Flight, takeoff: End, landing: End, quality?: JumpQuality): Jump | Miss | undefined {
-  const { arc, apex, box, scale } = flight;
-  const flightSec = takeoff.fromApexSec + landing.fromApexSec;
-  if (!bySoles(takeoff, landing) && flightSec < MIN_FLIGHT_BY_TOES_SEC) return undefined;
-  if (flightSec < MIN_FLIGHT_SEC) return 'too_small';
-  if (floorChangeOf(flight, takeoff, landing) > MAX_FLOOR_CHANGE) return 'uneven_landing';
-  if (flightSec > MAX_FLIGHT_SEC || (quality && quality.gravityShare < MIN_GRAVITY_SHARE))
-    return 'not_free_flight';
-  return {
-    takeoffSec: arc.apexSec - takeoff.fromApexSec,
-    landingSec: arc.apexSec + landing.fromApexSec,
-    height: apex.height / scale,
-    x: box.x + apex.hips.x / scale,
-    quality,
-  };
-}
-
-/**
- * Says what an arc was: a jump, a jump that cannot be measured, or nothing. The pose model checks the
- * timing only when the flight reaches `contenderSec`, which keeps a clip of many jumps quick.
- */
-export async function examine(
-  people: People,
-  excerpt: Excerpt,
-  mover: Box | undefined,
-  contenderSec: number,
-): Promise<Jump | Miss | undefined> {
-  const apex = await sightAtApex(people, excerpt, mover);
-  if (!apex) return undefined;
-  const stamped = { ...excerpt, people, apex };
-  if (arcGravityShare(stamped) < MIN_GRAVITY_SHARE) return explainSlowArc(stamped);
-  const stances = await findStances(stamped);
-  if (!Array.isArray(stances)) return stances;
-
-  const { flight, before, after } = withTrueTimes(stamped, ...stances);
-  const [rise, fall] = [timeBySole(flight, TAKEOFF, before), timeBySole(flight, LANDING, after)];
-  if (isSure(rise) && isSure(fall) && rise.fromApexSec + fall.fromApexSec < contenderSec)
-    return judged(flight, rise, fall);
-
-  const takeoff = await checkByToes(flight, TAKEOFF, before, rise);
-  const landing = takeoff && (await checkByToes(flight, LANDING, after, fall));
-  const roughSec = fallSecTo(flight, before) + fallSecTo(flight, after);
-  const unclear = roughSec < MIN_FLIGHT_BY_TOES_SEC ? undefined : 'unclear_feet';
-  if (!takeoff || !landing) return unclear;
-  if (!seenPlanted(flight, takeoff) || !seenPlanted(flight, landing)) return 'cut_off';
-  const quality = qualityOf(flight, takeoff, landing);
-  // What hides the soles also misleads the pose model, by up to a fifth of a second.
-  if (quality.sureEnds === 0 && !bySoles(takeoff, landing)) return unclear;
-  return judged(flight, takeoff, landing, quality);
+  if (!stances.every((stance) => feetInView(leap, stance)))
+    return { miss: 'feet_hidden', roughSec: Infinity };
+  return judged(leap, stances, timeFlight(leap, stances));
 }

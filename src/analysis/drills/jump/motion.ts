@@ -1,8 +1,8 @@
-import { cross, mean, range } from 'd3-array';
+import { cross, median, range } from 'd3-array';
 import type { Point } from '../../contract';
 import { wholeFrame } from '../../frames/select';
-import type { Clip, Plane, Size } from '../../frames/types';
-import { cameraShiftFrom } from '../../tracking/cameraShift';
+import type { Frame, Plane, Size } from '../../frames/types';
+import { brightnessOf, type Grid, gridOver, toPixel } from '../../vision/view';
 
 /**
  * Every second frame at 24 to 30 fps, which puts three or four steps inside the shortest flight. Over a shorter
@@ -14,13 +14,12 @@ const MAX_SEARCHED_SEC = 0.133;
 /** An athlete a quarter as tall as the frame still covers several blocks. */
 const THUMBNAIL_HEIGHT = 192;
 const BLOCK_SIDE = 8;
-const BLOCK_AREA = BLOCK_SIDE ** 2;
 /** In frame heights a second: an elite take-off by someone who fills the frame. */
 const MAX_RISE_SPEED = 2;
-/** Enough for a jump that drifts, in frame heights a second. Walking past finds no match, which suits. */
-const MAX_DRIFT_SPEED = 0.3;
-/** The mean change that noise can make in a block, as a share of the picture's mean brightness. */
-const NOISE_SHARE = 0.03;
+/** Enough for a jump that drifts, as a share of that speed. Walking past finds no match, which suits. */
+const MAX_DRIFT = 0.15;
+/** In levels: compression changes a still block by less. */
+const MIN_CHANGE = 3;
 /** A shift must explain at least half of a block's change. */
 const MAX_UNEXPLAINED = 0.5;
 /** A shift that is a pixel off explains less, so the rough search allows this much more. */
@@ -29,12 +28,6 @@ const ROUGH_SLACK = 2.1;
 const LONGER_SHIFT_GAIN = 0.9;
 const STILL: Point = { x: 0, y: 0 };
 const NEIGHBOURS = cross([0, -1, 1], [0, -1, 1], (x, y) => ({ x, y }));
-/** With change across more of the picture's width than one athlete covers, the camera may have moved. */
-const CAMERA_MOVED_SHARE = 0.6;
-const MIN_AGREEMENT = 0.4;
-/** Scenery that moved by part of a pixel matches at either whole shift beside it. */
-const MIN_SHIFT = 0.9;
-const CAMERA_REACH = { x: 4, y: 4 };
 
 /** A block that moved up or down. Its centre is in upright pixels, and its speed in upright pixels a second. */
 export interface Mover extends Point {
@@ -103,13 +96,10 @@ function bestShift(
   return best;
 }
 
-/** Every other shift that a jumping body could make, shortest first. */
-function shiftsWithin({ height }: Plane, durationSec: number): Point[] {
-  const span = (speed: number): number[] => {
-    const reach = Math.floor((speed * height * Math.min(durationSec, MAX_SEARCHED_SEC)) / 2);
-    return range(-reach, reach + 1).map((step) => 2 * step);
-  };
-  const shifts = cross(span(MAX_DRIFT_SPEED), span(MAX_RISE_SPEED), (x, y) => ({ x, y }));
+/** Every other shift that a jumping body could make, up to twice this reach, shortest first. */
+function shiftsWithin(reach: number): Point[] {
+  const span = (steps: number): number[] => range(-steps, steps + 1).map((step) => 2 * step);
+  const shifts = cross(span(Math.floor(MAX_DRIFT * reach)), span(reach), (x, y) => ({ x, y }));
   return shifts.sort((a, b) => a.x ** 2 + a.y ** 2 - b.x ** 2 - b.y ** 2);
 }
 
@@ -118,60 +108,47 @@ function blocksOf({ width, height }: Size): Point[] {
   return cross(starts(width), starts(height), (x, y) => ({ x, y }));
 }
 
-function cameraShift(before: Plane, now: Plane, changed: Point[]): Point {
-  if (new Set(changed.map(({ x }) => x)).size * BLOCK_SIDE <= CAMERA_MOVED_SHARE * now.width) return STILL;
-  const { shift, agreement } = cameraShiftFrom(before)(now, { reach: CAMERA_REACH });
-  return agreement >= MIN_AGREEMENT ? shift : STILL;
-}
+/** What moves up or down, and how fast, as the frames go by. It runs no model. */
+export class MotionScan implements Motion {
+  readonly steps: MotionStep[] = [];
+  readonly blockSide: number;
+  private readonly grid: Grid;
+  private readonly blocks: Point[];
+  private readonly shifts: Point[][] = [];
+  private last?: { plane: Plane; timeSec: number };
+  private spare?: Plane;
 
-/** In the thumbnails' own pixels. */
-function moversBetween(before: Plane, now: Plane, blocks: Point[], durationSec: number): Mover[] {
-  const brightness = mean(blocks, ({ x, y }) => now.data[y * now.width + x]) ?? 0;
-  const noise = BLOCK_AREA * NOISE_SHARE * brightness;
-  const changed = blocks.filter((block) => mismatch(now, before, block, STILL) > noise);
-  if (changed.length === 0) return [];
-
-  const camera = cameraShift(before, now, changed);
-  const scenery = { x: Math.round(camera.x), y: Math.round(camera.y) };
-  const shifts = shiftsWithin(now, durationSec);
-  return changed.flatMap((block) => {
-    const change = mismatch(now, before, block, scenery);
-    if (change <= noise || change === Infinity) return [];
-    const shift = bestShift(now, before, block, shifts, MAX_UNEXPLAINED * change);
-    if (!shift || Math.abs(shift.y - camera.y) < MIN_SHIFT) return [];
-    const upSpeed = (camera.y - shift.y) / durationSec;
-    return { x: block.x + BLOCK_SIDE / 2, y: block.y + BLOCK_SIDE / 2, upSpeed };
-  });
-}
-
-function scannedFrames({ times }: Clip): number[] {
-  const indices = [0];
-  times.forEach((timeSec, index) => {
-    if (timeSec - times[indices[indices.length - 1]] >= MIN_STEP_SEC) indices.push(index);
-  });
-  return indices;
-}
-
-/** What moves up or down, and how fast, all through the clip. It runs no model. */
-export async function scanMotion(clip: Clip, onProgress: (fraction: number) => void): Promise<Motion> {
-  const scale = clip.height / THUMBNAIL_HEIGHT;
-  const size = { width: Math.round(clip.width / scale), height: THUMBNAIL_HEIGHT };
-  const blocks = blocksOf(size);
-  const steps: MotionStep[] = [];
-  let last: { plane: Plane; timeSec: number } | undefined;
-  for await (const { index, timeSec, picture } of clip.frames(scannedFrames(clip))) {
-    const plane = picture.luma(wholeFrame(clip), size);
-    if (last) {
-      const durationSec = timeSec - last.timeSec;
-      const movers = moversBetween(last.plane, plane, blocks, durationSec).map(({ x, y, upSpeed }) => ({
-        x: x * scale,
-        y: y * scale,
-        upSpeed: upSpeed * scale,
-      }));
-      steps.push({ timeSec: timeSec - durationSec / 2, durationSec, movers });
-    }
-    last = { plane, timeSec };
-    onProgress(index / clip.times.length);
+  constructor(frame: Size) {
+    this.grid = gridOver(wholeFrame(frame), frame.height / THUMBNAIL_HEIGHT);
+    this.blocks = blocksOf(this.grid);
+    this.blockSide = BLOCK_SIDE * this.grid.step;
   }
-  return { blockSide: BLOCK_SIDE * scale, steps };
+
+  add({ timeSec, picture }: Pick<Frame, 'timeSec' | 'picture'>): void {
+    const { last } = this;
+    const durationSec = timeSec - (last?.timeSec ?? -Infinity);
+    if (durationSec < MIN_STEP_SEC) return;
+    const plane = brightnessOf(picture, this.grid, this.spare);
+    [this.last, this.spare] = [{ plane, timeSec }, last?.plane];
+    if (!last) return;
+    const movers = this.moversBetween(last.plane, plane, durationSec);
+    this.steps.push({ timeSec: timeSec - durationSec / 2, durationSec, movers });
+  }
+
+  private moversBetween(before: Plane, now: Plane, durationSec: number): Mover[] {
+    const { blocks, grid } = this;
+    const changes = blocks.map((block) => mismatch(now, before, block, STILL));
+    // Most of the picture is scenery, which changes only by its noise.
+    const noise = median(changes) ?? 0;
+    const reach = Math.floor((MAX_RISE_SPEED * now.height * Math.min(durationSec, MAX_SEARCHED_SEC)) / 2);
+    const shifts = (this.shifts[reach] ??= shiftsWithin(reach));
+    return blocks.flatMap((block, i) => {
+      const change = changes[i] - noise;
+      if (change <= Math.max(noise, MIN_CHANGE * BLOCK_SIDE ** 2)) return [];
+      const shift = bestShift(now, before, block, shifts, noise + MAX_UNEXPLAINED * change);
+      if (!shift?.y) return [];
+      const centre = toPixel(grid, { x: block.x + BLOCK_SIDE / 2, y: block.y + BLOCK_SIDE / 2 });
+      return { ...centre, upSpeed: (-shift.y * grid.step) / durationSec };
+    });
+  }
 }

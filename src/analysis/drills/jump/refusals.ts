@@ -19,9 +19,9 @@ const REASONS = {
 };
 
 /** Why something that moved like a jump, or a whole clip, gave no height. */
-export type Miss = keyof typeof REASONS;
+export type JumpMiss = keyof typeof REASONS;
 
-export function refusalFor(misses: Miss[]): Refusal {
-  const code = (Object.keys(REASONS) as Miss[]).find((miss) => misses.includes(miss)) ?? 'no_jump';
+export function refusalFor(misses: JumpMiss[]): Refusal {
+  const code = (Object.keys(REASONS) as JumpMiss[]).find((miss) => misses.includes(miss)) ?? 'no_jump';
   return new Refusal(code, REASONS[code]);
 }

@@ -1,103 +1,128 @@
-import { extent, mean, median, range } from 'd3-array';
-import type { Box, Picture } from '../../frames/types';
-import type { Sighting } from './body';
-import type { Lift } from './contact';
-import { edgeRows, floorRows } from './edges';
-import type { Still } from './excerpt';
+import { cumsum, extent, max, maxIndex, median, sort, sum, transpose } from 'd3-array';
+import type { Picture } from '../../frames/types';
+import { clamp } from '../../maths/geometry';
+import { gridOver, viewOf } from '../../vision/view';
+import { type Contact, fitContact, type Lift } from './contact';
+import { emptyFloorOf, floorLevels, hueContrasts, rowContrasts } from './floor';
+import { dropIn } from './gravity';
 
-/** In body heights: how far the strip that is watched reaches past the toes, which swing back as they rise. */
-const STRIP_MARGIN = 0.06;
-/** In body heights: how far above and below the model's toe the sole can be. */
-const SOLE_ABOVE = 0.02;
-const SOLE_BELOW = 0.11;
+/** A cell is then 6 mm, which a foot leaving the floor covers in about 2 ms. */
+const CELLS_PER_BODY = 300;
+/** In body heights: how far the strip that is watched reaches past the toes, above the floor and below it. */
+const STRIP = { beside: 0.06, above: 0.22, below: 0.1 };
 /** In body heights: the toe of a shoe. */
-const TOE_WIDTH = 0.017;
-/** Shadows darken the floor and leave its hue, so a change of hue counts most and darkening least. */
-const COLOUR_WEIGHT = 3;
-const DARKER_WEIGHT = 0.7;
-const GREY = 128;
-/** A planted foot with less than this contrast over the shadow that it leaves is not seen by its edge. */
+const TOE = 0.017;
+/** In body heights: how far the floor's expected level may be from its true one. */
+const FLOOR_ERROR = 0.03;
+/** A row is the foot's from this share of the way between the floor's contrast and the foot's. */
+const MIN_COVER = 0.4;
+/** A shoe tapers to its tip, so it ends where it has this share of its contrast left, and not a half. */
+const TIP_COVER = 1 / 3;
+/** A guess at the foot's lift is surely under this share of the true one. */
+const SURE_LIFT = 0.75;
+/** While the foot is above the strip, one still in this many shows enough of the floor. */
+const FLOOR_STILL_STRIDE = 3;
+/** The share of the light that a shadow may leave: from a gym's lamps to full sun on a shoe's own shade. */
+const SHADES = [0.85, 0.7, 0.56, 0.44];
+/** A planted foot with less than this contrast over the empty floor's noise is not seen by its edge. */
 const MIN_CLARITY = 1.5;
-/** Only this share of the toe's rise is used: above it, the empty floor's picture holds the feet. */
-const USABLE_RISE = 0.85;
+/** Past this, the edges are not a foot's path at all. */
+const MAX_MISFIT = 1.2;
+/** In body heights: a level this far above the pose model's sole is a sock's edge, and this far below it a shadow's. */
+const MAX_FLOOR_ERROR = { above: 0.045, below: 0.08 };
+/** About how many stills tell one reading's path from another's. */
+const TELLING_STILLS = 8;
 
+/** One end of a flight, as the pose model expects it. Lengths are in upright pixels. */
 export interface SoleScene {
-  /** From the planted foot to the apex. */
-  stills: Still[];
-  apex: Sighting;
-  apexSec: number;
-  /** The planted toe's level, and every place along the floor where its tip may be. */
-  toeY: number;
+  /** From the apex outward, until the foot is planted. */
+  stills: { fromApexSec: number; picture: Picture }[];
+  bodyHeight: number;
+  floorY: number;
+  /** Every place along the floor where the shoe's tip may be. */
   toesX: number[];
-  /** How far the toes have risen, and drifted, at the apex. */
-  rise: number;
-  drift: number;
+  /** The sole's level at the apex. Above it, no still shows the floor alone. */
+  apexY: number;
+  roughSec: number;
 }
 
-function channelsOf(picture: Picture, strip: Box): Uint8Array[] {
-  const { u, v } = picture.chroma(strip, strip);
-  return [picture.luma(strip, strip).data, u.data, v.data];
+export interface SoleContact extends Contact {
+  /** The planted sole's level, in upright pixels. */
+  floorY: number;
 }
 
-/** For each row of the strip, the most that a toe's width of it differs from the empty floor. */
-function rowContrasts([y, u, v]: Uint8Array[], empty: Uint8Array[], strip: Box, toeWidth: number): number[] {
-  const [emptyY, emptyU, emptyV] = empty;
-  const running = new Float32Array(strip.width + 1);
-  return range(strip.height).map((row) => {
-    let most = 0;
-    for (let column = 0, at = row * strip.width; column < strip.width; column++, at++) {
-      // A shadow scales the floor's colour with its brightness, so only the rest of the change counts as colour.
-      const shade = y[at] < emptyY[at] ? y[at] / emptyY[at] : 1;
-      const blue = u[at] - GREY - shade * (emptyU[at] - GREY);
-      const red = v[at] - GREY - shade * (emptyV[at] - GREY);
-      const light = (y[at] - emptyY[at]) * (shade < 1 ? DARKER_WEIGHT : 1);
-      running[column + 1] =
-        running[column] + Math.sqrt(light ** 2 + COLOUR_WEIGHT ** 2 * (blue ** 2 + red ** 2));
-      most = Math.max(most, running[column + 1] - running[Math.max(0, column + 1 - toeWidth)]);
-    }
-    return most / toeWidth;
-  });
+const inCells = (bodyHeights: number): number => Math.round(bodyHeights * CELLS_PER_BODY);
+
+/** The foot's lowest edge, in rows: the split that best leaves it above and the floor below. */
+function edgeOf(contrasts: number[], floor: number, foot: number): number | undefined {
+  const covers = contrasts.map((contrast) => (contrast - floor) / (foot - floor));
+  const rough = maxIndex([0, ...cumsum(covers, (cover) => clamp(cover, 0, 2 * MIN_COVER) - MIN_COVER)]);
+  if (rough < inCells(TOE)) return undefined;
+  // The foot's contrast changes with what is behind it, so the edge is where this still's own falls away.
+  const level = TIP_COVER * (max(covers.slice(rough - inCells(TOE), rough)) ?? 0);
+  let row = covers.findLastIndex((cover, at) => at < rough && cover >= level);
+  while (row < rough + inCells(TOE) && covers[row + 1] >= level) row++;
+  return row + 0.5 + clamp((covers[row] - level) / (covers[row] - covers[row + 1]) || 0, 0, 1);
 }
 
 /**
- * Follows the lowest edge of one foot. The still at the apex shows the floor without it, so each row's
- * difference from that still says whether the foot is there. Yields one trace for each level that
- * the floor could be at, the likeliest first.
+ * Allowing for too faint a shadow takes it for the foot, and for too deep a one loses a dark shoe. Neither
+ * falls as a body does, so readings count by how well they fit, and what they dispute adds to the error.
  */
-export function* traceSole({
-  stills,
-  apex,
-  apexSec,
-  toeY,
-  toesX,
-  rise,
-  drift,
-}: SoleScene): Generator<Lift[]> {
-  const inPixels = (bodyHeights: number): number => Math.max(1, Math.round(bodyHeights * apex.height));
-  const top = Math.round(toeY - USABLE_RISE * rise);
-  const [left = 0, right = 0] = extent(toesX.flatMap((x) => [x, x + drift / 2]));
-  const strip = {
-    x: Math.round(left) - inPixels(STRIP_MARGIN),
-    y: top,
-    width: Math.round(right - left) + 2 * inPixels(STRIP_MARGIN),
-    height: Math.round(toeY) + inPixels(SOLE_BELOW) - top,
-  };
-  const [empty, ...others] = stills.map(({ picture }) => channelsOf(picture, strip)).reverse();
-  const rows = others.reverse().map((channels) => rowContrasts(channels, empty, strip, inPixels(TOE_WIDTH)));
-  if (rows.length < 3) return;
+function agreedOn(readings: SoleContact[]): SoleContact | undefined {
+  const weightOf = ({ misfit }: SoleContact): number => Math.exp(-TELLING_STILLS * misfit ** 2);
+  const inOrder = sort(readings, ({ fromApexSec }) => fromApexSec);
+  const total = sum(inOrder, weightOf);
+  const middle = inOrder.at(cumsum(inOrder, weightOf).findIndex((weight) => weight >= total / 2));
+  if (!middle) return undefined;
+  const disputeOf = (one: SoleContact): number =>
+    (Math.min(1, weightOf(one) / weightOf(middle)) * (one.fromApexSec - middle.fromApexSec) ** 2) / 2;
+  return { ...middle, errorSec: Math.sqrt(middle.errorSec ** 2 + (max(inOrder, disputeOf) ?? 0)) };
+}
 
-  const planted = rows[0].map((contrast, row) => (contrast + rows[1][row]) / 2);
-  const toeDepth = inPixels(SOLE_ABOVE);
-  for (const floor of floorRows(planted, toeY - top - toeDepth, apex.height)) {
-    const edges = edgeRows(rows, planted, floor, apex.height);
-    const atToe = (contrasts: number[]): number =>
-      mean(contrasts.slice(Math.max(0, floor - toeDepth), floor)) ?? 0;
-    const vacated = rows.filter((_, i) => floor - edges[i] > toeDepth);
-    if (atToe(planted) < MIN_CLARITY * (median(vacated, atToe) ?? Infinity)) continue;
-    yield edges.flatMap((edge, i) =>
-      edge === 0
-        ? []
-        : { fromApexSec: Math.abs(stills[i].timeSec - apexSec), lift: (floor - edge) / apex.height },
-    );
+/** Follows the lowest edge of one foot against the floor that it leaves, and times its contact. */
+export function timeSole(scene: SoleScene): SoleContact | undefined {
+  const { stills, bodyHeight, floorY, roughSec } = scene;
+  const [left = 0, right = 0] = extent(scene.toesX);
+  const top = Math.max(scene.apexY, floorY - STRIP.above * bodyHeight);
+  const beside = STRIP.beside * bodyHeight;
+  const area = { x: left - beside, y: top, width: right - left + 2 * beside };
+  const grid = gridOver(
+    { ...area, height: floorY + STRIP.below * bodyHeight - top },
+    bodyHeight / CELLS_PER_BODY,
+  );
+  const floorRow = (floorY - top) / grid.step;
+  const seen = stills.flatMap(({ fromApexSec, picture }, i) => {
+    const lift = dropIn(roughSec) - dropIn(fromApexSec);
+    const sureLift = SURE_LIFT * lift - FLOOR_ERROR;
+    const isAbove = i === 0 || lift > STRIP.above + 2 * FLOOR_ERROR;
+    if (isAbove && i % FLOOR_STILL_STRIDE > 0) return [];
+    const clearFromRow = sureLift > 0 ? Math.max(0, floorRow - inCells(sureLift)) : Infinity;
+    return { fromApexSec, view: viewOf(picture, grid), clearFromRow, isAbove };
+  });
+  const empty = emptyFloorOf(seen);
+  const near = seen.filter(({ isAbove }) => !isAbove);
+  const hues = near.map(({ view }) => hueContrasts(view, empty, inCells(TOE)));
+
+  function read(rows: number[][]): SoleContact[] {
+    const planted = rows.filter((_, i) => near[i].fromApexSec > roughSec);
+    const toeRow = Math.max(0, floorRow - inCells(FLOOR_ERROR + TOE));
+    const foot = median(planted, (contrasts) => median(contrasts.slice(toeRow, floorRow))) ?? 0;
+    const clutter = median(rows, (contrasts, i) => median(contrasts.slice(near[i].clearFromRow))) ?? 0;
+    if (foot < MIN_CLARITY * (clutter + 1)) return [];
+    const lifts = rows.flatMap((contrasts, i): Lift[] => {
+      const edge = edgeOf(contrasts, clutter, foot);
+      return edge ? [{ fromApexSec: near[i].fromApexSec, lift: (floorRow - edge) / CELLS_PER_BODY }] : [];
+    });
+    const contact = fitContact(lifts, roughSec);
+    if (!contact || contact.misfit > MAX_MISFIT) return [];
+    if (contact.floor > MAX_FLOOR_ERROR.above || contact.floor < -MAX_FLOOR_ERROR.below) return [];
+    return [{ ...contact, floorY: floorY - contact.floor * bodyHeight }];
   }
+
+  const readings = SHADES.flatMap((shade) => {
+    const levels = floorLevels(empty, shade);
+    return transpose<number[]>(near.map(({ view }, i) => rowContrasts(view, hues[i], levels, inCells(TOE))));
+  });
+  return agreedOn(readings.flatMap(read));
 }

@@ -1,70 +1,95 @@
-import type { People } from '../../models/types';
-import { sight, type Sighting, stillNear, toeRise } from './body';
-import type { Excerpt, Still } from './excerpt';
-import { dropIn, fallSec } from './scale';
+import { greatest, max } from 'd3-array';
+import type { Box, Picture } from '../../frames/types';
+import { nearestInTime } from '../../maths/series';
+import type { ModelLoader } from '../../models/types';
+import { type Body, type BodyLeg, bodyNear, type PoseModel } from '../../vision/athlete/body';
+import type { Arc } from './arcs';
+import { dropIn, fallSec } from './gravity';
+
+export const POSE_MODEL: PoseModel = 'poseFull';
 
 /** Which way an end of the flight lies from its apex in time. */
-export type Side = typeof TAKEOFF | typeof LANDING;
-export const TAKEOFF = -1;
-export const LANDING = 1;
+export const SIDES = [-1, 1] as const;
+export type FlightSide = (typeof SIDES)[number];
+
+export interface Still {
+  timeSec: number;
+  picture: Picture;
+  inView: Box;
+}
 
 /** An athlete seen at the top of an arc, and the means to look at the rest of it. */
-export interface Flight extends Excerpt {
-  people: People;
-  apex: Sighting;
+export interface Leap {
+  arc: Arc;
+  stills: Still[];
+  top: Still;
+  apex: Body;
+  loadModel: ModelLoader;
 }
 
 /** In body heights: toes that rise less have not left the floor, as in a squat or a heel raise. */
 const MIN_TOE_RISE = 0.04;
+/** In body heights: a jump's hips drop by more than this on both sides of the apex, and a walk's by less. */
+const MIN_HIP_DROP = 0.08;
 /** This far outside the flight the toes are surely down, and have had no time to step. */
-const PLANTED_SEC = { least: 0.08, aim: 0.14, most: 0.26 };
+export const PLANTED_SEC = { least: 0.05, aim: 0.14, most: 0.26 };
 const MAX_TRIES = 3;
 /** In body heights: the hips sink no lower than this below their take-off level so near a flight. */
 const MAX_SINK = 0.1;
+/** The model gives dark or blurred feet 0.4, and feet that are behind something far less. */
+const MIN_VISIBILITY = 0.2;
 
-export const stillAt = ({ stills, arc }: Flight, side: Side, fromApexSec: number): Still =>
-  stillNear(stills, arc.apexSec + side * fromApexSec);
+export const lowestLeg = ({ legs }: Body): BodyLeg => greatest(legs, ({ toe }) => toe.y) ?? legs[0];
 
-export const fromApex = ({ arc }: Flight, { timeSec }: { timeSec: number }): number =>
-  Math.abs(timeSec - arc.apexSec);
+/** How far the lowest toe is above its level in another pose, in body heights. */
+const toeRise = (high: Body, low: Body): number =>
+  (lowestLeg(low).toe.y - lowestLeg(high).toe.y) / high.height;
 
-/** The athlete some time from the apex, looked for where gravity would have brought them. */
-export function sightBelow(flight: Flight, still: Still, riseSec: number): Promise<Sighting | undefined> {
-  const { people, apex } = flight;
-  const drop = Math.min(dropIn(fromApex(flight, still)), dropIn(riseSec) + MAX_SINK);
-  return sight(people, still, { ...apex.crop, y: apex.crop.y + drop * apex.height });
+const hipRise = (high: Body, low: Body): number => (low.hips.y - high.hips.y) / high.height;
+
+/** How long it takes to fall from the apex to a stance. Drawn-up feet overstate the height, and so do crouching hips. */
+export const fallSecTo = (apex: Body, stance: Body): number =>
+  fallSec(Math.min(toeRise(apex, stance), hipRise(apex, stance)));
+
+export function feetInView({ top: { inView } }: Leap, stance: Body): boolean {
+  const { x, y } = stance.sole;
+  const isVisible = (max(stance.legs, ({ toe }) => toe.visibility) ?? 0) >= MIN_VISIBILITY;
+  return isVisible && x > inView.x && x < inView.x + inView.width && y < inView.y + inView.height;
 }
 
-export const leftTheFloor = ({ apex }: Flight, stance: Sighting): boolean =>
-  toeRise(apex, stance) >= MIN_TOE_RISE * apex.height;
+/** Whether the body, and the feet if they can be seen, came down from the apex to this stance. */
+export const cameDownTo = (leap: Leap, stance: Body): boolean =>
+  hipRise(leap.apex, stance) >= MIN_HIP_DROP &&
+  (!feetInView(leap, stance) || toeRise(leap.apex, stance) >= MIN_TOE_RISE);
 
-/** How far the apex is above a sighting, in pixels. Drawn-up feet overstate it, and so do crouching hips. */
-export const riseAbove = ({ apex }: Flight, low: Sighting): number =>
-  Math.min(toeRise(apex, low), low.hips.y - apex.hips.y);
+/** The athlete some time from the apex, looked for where a fall of at most `riseSec` would have brought them. */
+export function bodyBelow(leap: Leap, still: Still, riseSec: number): Promise<Body | undefined> {
+  const { loadModel, apex, arc } = leap;
+  const drop = Math.min(dropIn(still.timeSec - arc.apexSec), dropIn(riseSec) + MAX_SINK);
+  return bodyNear(
+    loadModel,
+    still.picture,
+    { ...apex.crop, y: apex.crop.y + drop * apex.height },
+    POSE_MODEL,
+  );
+}
 
-/** How long it takes to fall from the apex to a sighting's level. */
-export const fallSecTo = (flight: Flight, low: Sighting): number =>
-  fallSec(riseAbove(flight, low) / flight.apex.height);
+export const stillAt = ({ stills, arc, top }: Leap, side: FlightSide, fromApexSec: number): Still =>
+  nearestInTime(stills, arc.apexSec + side * fromApexSec) ?? top;
 
 /** The athlete with their feet planted, just before take-off or just after landing. */
-export async function findStance(
-  flight: Flight,
-  side: Side,
-  roughSec: number,
-): Promise<Sighting | undefined> {
-  let riseSec = roughSec;
-  let stance: Sighting | undefined;
+export async function findStance(leap: Leap, side: FlightSide, roughSec: number): Promise<Body | undefined> {
+  let [riseSec, stance, last]: [number, Body?, Still?] = [roughSec];
   for (let tries = 0; tries < MAX_TRIES; tries++) {
-    const still = stillAt(flight, side, riseSec + PLANTED_SEC.aim);
-    if (still.timeSec === stance?.timeSec) break;
-    const seen = await sightBelow(flight, still, riseSec);
+    const still = stillAt(leap, side, riseSec + PLANTED_SEC.aim);
+    const seen = still === last ? undefined : await bodyBelow(leap, still, riseSec);
     // Toes that are higher than at the last try are in the air, and the last try was the stance.
-    if (!seen || (stance && toeRise(seen, stance) > MIN_TOE_RISE * stance.height)) break;
-    stance = seen;
-    if (!leftTheFloor(flight, stance)) break;
+    if (!seen || (stance && toeRise(seen, stance) > MIN_TOE_RISE)) break;
+    [stance, last] = [seen, still];
+    if (toeRise(leap.apex, stance) < MIN_TOE_RISE) break;
     // Toes that are still falling are as low as gravity can have brought them, and so send the search on.
-    riseSec = fallSecTo(flight, stance);
-    const plantedSec = fromApex(flight, stance) - riseSec;
+    riseSec = fallSecTo(leap.apex, stance);
+    const plantedSec = Math.abs(still.timeSec - leap.arc.apexSec) - riseSec;
     if (plantedSec >= PLANTED_SEC.least && plantedSec <= PLANTED_SEC.most) break;
   }
   return stance;

@@ -1,0 +1,63 @@
+import { greatest } from 'd3-array';
+import { during, nearestInTime, type Span, spanAround } from '../../maths/series';
+import { Recent } from '../../vision/recent';
+import type { Watch } from '../../vision/watch';
+import type { DrillContext } from '../types';
+import { type Arc, ArcFinder } from './arcs';
+import { type Company, companyAt, rivalryOf } from './company';
+import { examine, flightSecOf, type Jump, type MissedJump } from './examine';
+import { type Motion, MotionScan } from './motion';
+import type { Still } from './stance';
+
+/** Faster frames add cost and little else, since contact is timed between frames. */
+const MAX_HZ = 60;
+/** To each side of an apex: half of the longest flight, and time to see the feet planted. */
+const REACH_SEC = 0.7;
+/** Someone who stands out this much more than the jumper is the athlete, and the jumper a bystander. */
+const BYSTANDER_RIVALRY = 1.3;
+
+/** Everything in a clip that moved like a jump. */
+export interface JumpSurvey {
+  /** By whoever stands out most. */
+  own: Jump[];
+  /** By someone who stands out a little less than another person. */
+  doubtful: Jump[];
+  missed: (MissedJump & Span)[];
+  motion: Motion;
+}
+
+/** Watches the clip once, and examines each arc as soon as its landing has gone by. */
+export async function surveyJumps({ clip, loadModel }: DrillContext, watch: Watch): Promise<JumpSurvey> {
+  const motion = new MotionScan(clip);
+  const arcs = new ArcFinder(motion, clip);
+  const recent = new Recent<Still>(2 * REACH_SEC, MAX_HZ);
+  const survey: JumpSurvey = { own: [], doubtful: [], missed: [], motion };
+  let athlete: Company | undefined;
+
+  async function visit(arc: Arc): Promise<void> {
+    const span = spanAround(arc.apexSec, REACH_SEC);
+    const stills = watch.log.withoutRepeats(during(recent.kept, span));
+    const top = nearestInTime(stills, arc.apexSec);
+    const company = top && (await companyAt(loadModel, arc, top, athlete));
+    if (!top || !company) return;
+    const leap = { arc, stills, top, apex: company.jumper, loadModel };
+    const found = await examine(leap, greatest(survey.own, flightSecOf));
+    if (!found) return;
+    const rivalry = rivalryOf(company, clip);
+    if (rivalry > BYSTANDER_RIVALRY) survey.missed.push({ miss: 'bystander', ...span });
+    else if ('miss' in found) survey.missed.push({ ...found, ...span });
+    else if (rivalry > 1) survey.doubtful.push(found);
+    else {
+      survey.own.push(found);
+      athlete = company;
+    }
+  }
+
+  for await (const { timeSec, picture, inView } of watch.frames(MAX_HZ)) {
+    motion.add({ timeSec, picture });
+    recent.add(timeSec, (spare) => ({ timeSec, inView, picture: picture.copy(spare?.picture) }));
+    for (const arc of arcs.until(timeSec - REACH_SEC)) await visit(arc);
+  }
+  for (const arc of arcs.until(Infinity)) await visit(arc);
+  return survey;
+}

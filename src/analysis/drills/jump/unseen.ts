@@ -1,0 +1,61 @@
+// The best jump that was measured is the result only if no better one went unseen.
+import type { Evidence } from '../../evidence';
+import { during, spanAround, spanOf } from '../../maths/series';
+import { OPENING_SEC, type PictureLog } from '../../vision/watch/pictureLog';
+import type { Trouble } from '../../vision/watch/troubles';
+import { flightSecOf, type Jump } from './examine';
+import type { JumpSurvey } from './survey';
+
+/** The stills this near a contact decide its time. */
+const DECISIVE_SEC = 0.1;
+/** A flight that was guessed, or timed in a troubled picture, can be this much too short. */
+const ROUGH_ERROR_SEC = 0.08;
+/** A crouch or a landing shows this near whatever hid its jump. */
+const STIR_WITHIN_SEC = 0.3;
+/** It shows as this many blocks, within this many body heights of the athlete, at this many body heights a second. */
+const STIR = { blocks: 6, reach: 0.4, speed: 0.3 };
+
+const JUMP_MISSED: Evidence = {
+  confidence: 'low',
+  finding: 'One of your jumps could not be measured, and may have been higher.',
+  advice: 'Keep your feet in view for every jump, and keep recording until you have landed.',
+};
+
+/** What speaks against the best jump being well seen, and against its being the best. */
+export function doubtsOfBest(
+  best: Jump,
+  jumps: Jump[],
+  { missed, motion }: JumpSurvey,
+  log: PictureLog,
+): Evidence[] {
+  const { hips, height } = best.apex;
+  const filmed = spanOf(log.frames);
+  const couldWin = (flightSec = 0): boolean => flightSec + ROUGH_ERROR_SEC > flightSecOf(best);
+
+  function couldHideJump({ kind, fromSec, toSec }: Trouble): boolean {
+    // Walking from the phone, and back to it, blocks and blurs and shakes its view.
+    const isWalk = toSec < filmed.fromSec + OPENING_SEC || fromSec > filmed.toSec - OPENING_SEC;
+    if (isWalk && kind !== 'stalled') return false;
+    const stirring = during(motion.steps, {
+      fromSec: fromSec - STIR_WITHIN_SEC,
+      toSec: toSec + STIR_WITHIN_SEC,
+    })
+      .flatMap(({ movers }) => movers)
+      .filter(
+        ({ x, upSpeed }) =>
+          Math.abs(x - hips.x) < STIR.reach * height && Math.abs(upSpeed) > STIR.speed * height,
+      );
+    return stirring.length >= STIR.blocks;
+  }
+
+  const contacts = jumps
+    .filter((jump) => couldWin(flightSecOf(jump)))
+    .flatMap(({ takeoffSec, landingSec }) =>
+      [takeoffSec, landingSec].map((sec) => spanAround(sec, DECISIVE_SEC)),
+    );
+  return [
+    // Noise widens the margin, which carries it.
+    ...log.evidenceAt([...contacts, ...log.troubles().filter(couldHideJump)], { dark: 'medium' }),
+    ...(missed.some(({ roughSec }) => couldWin(roughSec)) ? [JUMP_MISSED] : []),
+  ];
+}
