@@ -79,13 +79,17 @@ export const stillAt = ({ stills, arc, top }: Leap, side: FlightSide, fromApexSe
 
 /** The athlete with their feet planted, just before take-off or just after landing. */
 export async function findStance(leap: Leap, side: FlightSide, roughSec: number): Promise<Body | undefined> {
-  let [riseSec, stance, last]: [number, Body?, Still?] = [roughSec];
+  let riseSec = roughSec;
+  let stance: Body | undefined;
+  let last: Still | undefined;
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     const still = stillAt(leap, side, riseSec + PLANTED_SEC.aim);
-    const seen = still === last ? undefined : await bodyBelow(leap, still, riseSec);
+    if (still === last) break;
+    const seen = await bodyBelow(leap, still, riseSec);
     // Toes that are higher than at the last try are in the air, and the last try was the stance.
     if (!seen || (stance && toeRise(seen, stance) > MIN_TOE_RISE)) break;
-    [stance, last] = [seen, still];
+    stance = seen;
+    last = still;
     if (toeRise(leap.apex, stance) < MIN_TOE_RISE) break;
     // Toes that are still falling are as low as gravity can have brought them, and so send the search on.
     riseSec = fallSecTo(leap.apex, stance);

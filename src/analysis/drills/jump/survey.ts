@@ -55,8 +55,9 @@ export async function surveyJumps({ clip, loadModel }: DrillContext, watch: Watc
 
   for await (const { timeSec, picture, inView } of watch.frames(MAX_HZ)) {
     motion.add({ timeSec, picture });
-    recent.add(timeSec, (spare) => ({ timeSec, inView, picture: picture.copy(spare?.picture) }));
     for (const arc of arcs.until(timeSec - REACH_SEC)) await visit(arc);
+    // Last, or the frame after a stall would push out the stills of an arc that is now due.
+    recent.add(timeSec, (spare) => ({ timeSec, inView, picture: picture.copy(spare?.picture) }));
   }
   for (const arc of arcs.until(Infinity)) await visit(arc);
   return survey;
