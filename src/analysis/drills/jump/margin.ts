@@ -52,7 +52,9 @@ function lopsidedSec({ fall, takeoffSec, landingSec }: Jump, errorsSec: number[]
 export function appraise(jump: Jump): { margin: number; doubts: Evidence[] } {
   const { contacts, fall, apex } = jump;
   const flightSec = flightSecOf(jump);
-  const errorsSec = contacts.map((contact) => contact?.errorSec ?? MIRRORED_ERROR_SEC);
+  const errorsSec = contacts.map((contact) =>
+    Math.hypot(contact?.errorSec ?? MIRRORED_ERROR_SEC, fall?.jitterSec ?? 0),
+  );
   // The less sure the apex, the larger a tuck that could go unnoticed.
   const unnoticedSec = (fall?.errorSec ?? MIRRORED_ERROR_SEC) / 2;
   const lopsided = lopsidedSec(jump, errorsSec);
