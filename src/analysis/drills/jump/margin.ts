@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { GRAVITY_IN_PER_SEC2 } from '@/lib/jumpHeight';
 import type { WeakestEvidence } from '../../contract';
 import { doubtAbout, type Evidence } from '../../evidence';
@@ -55,12 +56,15 @@ export function appraise(jump: Jump): { margin: number; doubts: Evidence[] } {
   const errorsSec = contacts.map((contact) =>
     Math.hypot(contact?.errorSec ?? MIRRORED_ERROR_SEC, fall?.jitterSec ?? 0),
   );
+  // One shadow misleads both ends alike, so what the readings dispute adds up.
+  const disputeSec = sum(contacts, (contact) => contact?.disputeSec);
   // The less sure the apex, the larger a tuck that could go unnoticed.
   const unnoticedSec = (fall?.errorSec ?? MIRRORED_ERROR_SEC) / 2;
   const lopsided = lopsidedSec(jump, errorsSec);
   // A fall that is shorter than the rise is no tuck, but says that one end may be misread.
   const unclearSec =
-    DEVIATIONS * Math.hypot(UNSEEN_ERROR_SEC, unnoticedSec, Math.min(0, lopsided) / 2, ...errorsSec);
+    DEVIATIONS *
+    Math.hypot(UNSEEN_ERROR_SEC, disputeSec, unnoticedSec, Math.min(0, lopsided) / 2, ...errorsSec);
   const marginSec = unclearSec + Math.max(0, lopsided);
   const secPerInch = 4 / (GRAVITY_IN_PER_SEC2 * flightSec);
   const mediumSec = PROMISE.mediumIn * secPerInch;

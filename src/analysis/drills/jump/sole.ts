@@ -47,6 +47,8 @@ export interface SoleScene {
 }
 
 export interface SoleContact extends Contact {
+  /** How far another reading of the same stills puts it, discounted by how much worse that one fits. */
+  disputeSec: number;
   /** The planted sole's level, in upright pixels. */
   floorY: number;
 }
@@ -76,8 +78,9 @@ function agreedOn(readings: SoleContact[]): SoleContact | undefined {
   const middle = inOrder.at(cumsum(inOrder, weightOf).findIndex((weight) => weight >= total / 2));
   if (!middle) return undefined;
   const disputeOf = (one: SoleContact): number =>
-    (Math.min(1, weightOf(one) / weightOf(middle)) * (one.fromApexSec - middle.fromApexSec) ** 2) / 2;
-  return { ...middle, errorSec: Math.sqrt(middle.errorSec ** 2 + (max(inOrder, disputeOf) ?? 0)) };
+    Math.sqrt(Math.min(1, weightOf(one) / weightOf(middle)) / 2) *
+    Math.abs(one.fromApexSec - middle.fromApexSec);
+  return { ...middle, disputeSec: max(inOrder, disputeOf) ?? 0 };
 }
 
 /** Follows the lowest edge of one foot against the floor that it leaves, and times its contact. */
@@ -117,7 +120,7 @@ export function timeSole(scene: SoleScene): SoleContact | undefined {
     const contact = fitContact(lifts, roughSec);
     if (!contact || contact.misfit > MAX_MISFIT) return [];
     if (contact.floor > MAX_FLOOR_ERROR.above || contact.floor < -MAX_FLOOR_ERROR.below) return [];
-    return [{ ...contact, floorY: floorY - contact.floor * bodyHeight }];
+    return [{ ...contact, disputeSec: 0, floorY: floorY - contact.floor * bodyHeight }];
   }
 
   const readings = SHADES.flatMap((shade) => {
