@@ -98,19 +98,17 @@ function sceneryThrough(lens: Lens): Canvas {
   return canvas;
 }
 
-function paintCone(canvas: Canvas, lens: Lens, alongM: number, { widthM, heightM, colour }: typeof CONE) {
+function paintCone(canvas: Canvas, lens: Lens, alongM: number, cone: typeof CONE, mirrored: boolean) {
+  const { widthM, heightM, colour } = cone;
   const [foot, tip] = [lens([alongM, 0, 0]), lens([alongM, heightM, 0])];
-  const half = (widthM / 2) * foot.pixelsPerM;
+  const [half, tall] = [(widthM / 2) * foot.pixelsPerM, foot.y - tip.y];
   const bottom = lens([alongM, 0, -widthM / 2]).y;
-  canvas.cover(
-    { x: foot.x - 2 * half, y: tip.y, width: 4 * half, height: bottom - tip.y },
-    colour,
-    (x, y) => {
-      const share = (y - tip.y) / (foot.y - tip.y);
-      const halfHere = half * lerp(0.2, 1, Math.min(1, share));
-      return Math.min(halfHere - Math.abs(x - lerp(tip.x, foot.x, share)), bottom - y, y - tip.y) + 0.5;
-    },
-  );
+  canvas.cover({ x: foot.x - 2 * half, y: tip.y, width: 4 * half, height: 2 * tall }, colour, (x, y) => {
+    const up = (foot.y - y) / tall;
+    const inside = half * lerp(1, 0.2, Math.abs(up)) - Math.abs(x - lerp(foot.x, tip.x, up));
+    const reflection = mirrored ? 0.7 * Math.min(1, inside + 0.5, 8 * (1 - Math.abs(up))) : 0;
+    return Math.max(reflection, Math.min(inside, bottom - y, y - tip.y) + 0.5);
+  });
 }
 
 function paintStroke(canvas: Canvas, lens: Lens, { from, to, radiusM, colour }: Stroke) {
@@ -149,7 +147,7 @@ function painterOf(scene: RunScene, lens: Lens, conesM: number[]): (timeSec: num
     });
   const paintCones = (canvas: Canvas, through: Lens) => {
     for (const alongM of [...(scene.taped || scene.bare ? [] : conesM), scene.strayConeM ?? []].flat())
-      paintCone(canvas, through, alongM, { ...CONE, ...scene.cone });
+      paintCone(canvas, through, alongM, { ...CONE, ...scene.cone }, scene.ground === 'reflections');
   };
   const withCones = new Canvas(SIZE);
   withCones.pixels.set(scenery.pixels);

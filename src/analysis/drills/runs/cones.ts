@@ -1,4 +1,4 @@
-import { extent, mean, range } from 'd3-array';
+import { extent, groups, max, mean, range } from 'd3-array';
 import type { Point } from '../../contract';
 import { distanceToSegment } from '../../maths/geometry';
 import { cellAt, toCell, toPixel, type View } from '../../vision/view';
@@ -16,8 +16,8 @@ const FLAT_M = 0.15;
 const MIN_CONTRAST = 22;
 /** Brightness varies more than colour does on any ground. Darkness counts for nothing: that is shadows and shoes. */
 const BRIGHTNESS_WEIGHT = 0.3;
-/** Seen from the phone, the base's front edge lies below its centre by this share of its width. */
-const BASE_DEPTH = 0.04;
+/** The base's rows are at least this share of the widest. */
+const BASE_SHARE = 0.85;
 
 export interface Cone {
   /** The pixel under its centre, on the ground. */
@@ -67,21 +67,25 @@ function growFrom(seed: number, ground: View, contrasts: Uint8Array): number[] {
   return cells;
 }
 
-function coneOf(cells: number[], ground: View, cellM: number): Cone[] {
-  const [columnOf, rowOf] = [
-    (cell: number): number => cell % ground.width,
-    (cell: number): number => Math.floor(cell / ground.width),
-  ];
+function coneOf(grown: number[], ground: View, cellM: number): Cone[] {
+  const columnOf = (cell: number): number => cell % ground.width;
+  const rowOf = (cell: number): number => Math.floor(cell / ground.width);
+  // A cone is widest where it stands. What narrows again below that is its reflection in a polished floor.
+  const rows = groups(grown, rowOf);
+  const widest = max(rows, ([, row]) => row.length) ?? 0;
+  const base = max(rows, ([at, row]) => (row.length >= BASE_SHARE * widest ? at : 0)) ?? 0;
+  const isFlat = rows.length * cellM < FLAT_M;
+  const cells = grown.filter((cell) => isFlat || rowOf(cell) <= base);
   const [[left = 0, right = 0], [top = 0, bottom = 0]] = [extent(cells, columnOf), extent(cells, rowOf)];
   const [width, height] = [right - left + 1, bottom - top + 1];
   const isCone =
     within(width * cellM, WIDTH_M) &&
     within(height * cellM, HEIGHT_M) &&
     cells.length >= MIN_FILL * width * height &&
-    (height * cellM < FLAT_M || (mean(cells, rowOf) ?? 0) + 0.5 - top > MIN_TAPER * height) &&
+    (isFlat || (mean(cells, rowOf) ?? 0) + 0.5 - top > MIN_TAPER * height) &&
     top > 0;
   if (!isCone) return [];
-  const foot = { x: (mean(cells, columnOf) ?? 0) + 0.5, y: bottom + 1 - BASE_DEPTH * width };
+  const foot = { x: (mean(cells, columnOf) ?? 0) + 0.5, y: base + 1 };
   const colourAt = (cell: number): Point => ({ x: ground.u[cell] - 128, y: ground.v[cell] - 128 });
   const vividness = mean(cells, (cell) => {
     const beside = colourAt(cellAt(ground, left - WIDTH_M.max / 2 / cellM, rowOf(cell)));

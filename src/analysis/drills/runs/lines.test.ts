@@ -69,6 +69,12 @@ it('does not take a coach’s bright trousers for the cone', async () => {
   expect(offM).toBeLessThan(0.04);
 });
 
+it('stands a cone on a polished floor, and not on its reflection', async () => {
+  const { footing, course } = await linesIn({ track: TRACKS.wood, ground: 'reflections' });
+  expect(footing).toBe('cone');
+  expect(Math.abs(course.placeOf(lensOf({}, 5)([0, 0, 0])).upM)).toBeLessThan(0.06);
+});
+
 it('finds a pair of white cones', async () => {
   const { footing, offM } = await linesIn({ cone: { colour: [245, 245, 245] }, tappedM: [0.3, 9.7] });
   expect(footing).toBe('cone');

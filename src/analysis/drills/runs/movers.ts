@@ -56,7 +56,7 @@ const centreNear = (totals: Float32Array, from: number, reach: number): number =
   range(CENTRING_ROUNDS).reduce((x) => weighAround(totals, x, reach).centre, from);
 
 function peaksOf(totals: Float32Array, reach: number, minWeight: number): number[] {
-  const weights = totals.map((_, x) => weighAround(totals, x, reach).weight);
+  const weights = totals.map((total, x) => (total > 0 ? weighAround(totals, x, reach).weight : 0));
   const isPeak = (x: number): boolean =>
     weights[x] >= minWeight &&
     range(-Math.round(reach), reach).every((step) => !(weights[x + step] > weights[x])) &&
@@ -64,6 +64,17 @@ function peaksOf(totals: Float32Array, reach: number, minWeight: number): number
   return range(totals.length)
     .filter(isPeak)
     .map((peak) => centreNear(totals, peak, reach));
+}
+
+/** Each column's foreground, down to its own number of rows. */
+function columnTotals({ data, width }: Plane, rowsOf: number[], scale: number): Float32Array {
+  const totals = new Float32Array(width);
+  for (let x = 0; x < width; x++) {
+    let total = 0;
+    for (let cell = x, end = rowsOf[x] * width; cell < end; cell += width) total += data[cell];
+    totals[x] = scale * total;
+  }
+  return totals;
 }
 
 /** Returns a function that finds the movers in a strip of the course, from its foreground's column totals. */
@@ -128,11 +139,7 @@ export function moverFinder(
   }
 
   return (timeSec, view, foreground) => {
-    const totals = new Float32Array(width);
-    for (let x = 0; x < width; x++) {
-      for (let row = 0; row < rowsOf[x]; row++) totals[x] += solidM2 * foreground.data[row * width + x];
-    }
-    return peaksOf(totals, reach, AREA_M2.min / 2)
+    return peaksOf(columnTotals(foreground, rowsOf, solidM2), reach, AREA_M2.min / 2)
       .map((x) => ({ timeSec, ...describe(x, view, foreground) }))
       .filter(({ areaM2 }) => areaM2 >= AREA_M2.min && areaM2 <= AREA_M2.max);
   };

@@ -23,7 +23,7 @@ const GROUND = { fromM: -0.5, toM: 0.9, cellsPerM: 64 };
  */
 const SAMPLING = { everySec: 0.5, before: 0, after: 6 };
 /** A runner is at a cone in at most two of this many views of the ground. A long clip keeps no more than `kept`. */
-const GROUND_VIEWS = { used: 5, kept: 32 };
+const GROUND_VIEWS = { used: 5, kept: 20 };
 
 export interface Survey {
   /** For each look, in order. */

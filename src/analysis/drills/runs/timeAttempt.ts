@@ -58,8 +58,11 @@ export async function timeAttempt(scene: RunScene, attempt: Attempt, raced: bool
   const [first, last] = [attempt.legs[0], attempt.legs[rules.turns]];
   const [startSpan, finishSpan] = decisiveSpans(attempt);
   const standingM = (median(moversOn(last), ({ topM }) => topM) ?? 0) / RUNNING_TOP;
-  const { onset, body: set, rival, pass } = await watchStart(scene, first, standingM);
-  const finish = await watchFinish(scene, last, attempt.toSec, standingM);
+  // Together, so that the finish's poses run while the start is decoded.
+  const [{ onset, body: set, rival, pass }, finish] = await Promise.all([
+    watchStart(scene, first, standingM),
+    watchFinish(scene, last, attempt.toSec, standingM),
+  ]);
   const heightPx = median([set, ...(finish?.bodies ?? [])], (body) => body?.height);
   if (!heightPx) throw watch.log.blame(refusal('no_athlete'), [startSpan, finishSpan]);
   if (rival && (raced || !onset)) throw watch.log.blame(refusal('not_alone'), [startSpan]);
