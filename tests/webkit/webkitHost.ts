@@ -1,10 +1,11 @@
 // WebKitGTK under WebDriver, standing in for WKWebView: the same engine, with another video decoder.
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { vi } from 'vitest';
+import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { PAGE_PATH } from '../../scripts/analysis/assets';
 import { type LocalHost, localFiles } from '../../scripts/analysis/chromiumHost';
 
@@ -25,16 +26,26 @@ async function drive(method: string, path: string, body?: object) {
   return value;
 }
 
+async function untilDriverAnswers() {
+  for (let tries = 0; tries < 300; tries++) {
+    if (await drive('GET', '/status').catch(() => undefined)) return;
+    await setTimeout(100);
+  }
+  throw new Error('WebKit did not start. It needs webkit2gtk-driver, gstreamer1.0-libav and xvfb.');
+}
+
 export async function launchWebKit() {
   const driver = spawn('xvfb-run', ['-a', 'WebKitWebDriver', `--port=${DRIVER_PORT}`], {
     detached: true,
     stdio: 'ignore',
   });
+  await once(driver, 'spawn');
+  const group = driver.pid as number;
+  await untilDriverAnswers();
   const server = createServer((_, response) =>
     response.writeHead(200, { 'content-type': 'text/html' }).end(readFileSync(PAGE_PATH, 'utf8') + BRIDGE),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  await vi.waitFor(() => drive('GET', '/status'), { timeout: 30_000 });
   const { sessionId } = await drive('POST', '/session', { capabilities: {} });
   const session = `/session/${sessionId}`;
 
@@ -61,8 +72,13 @@ export async function launchWebKit() {
   });
 
   async function close() {
-    await drive('DELETE', session).finally(() => process.kill(-driver.pid));
+    await drive('DELETE', session).finally(() => process.kill(-group));
     server.close();
   }
-  return { hostFor, close };
+
+  async function pageProcesses() {
+    const { stdout } = await promisify(execFile)('pgrep', ['-g', String(group), 'WebKitWebProces']);
+    return stdout.trim().split('\n').map(Number);
+  }
+  return { hostFor, pageProcesses, close };
 }
