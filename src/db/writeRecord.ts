@@ -12,15 +12,15 @@ export class ConsentRequiredError extends Error {
 export function writeRecord<Result>(
   db: Database,
   userId: string,
-  write: (tx: Database) => PromiseLike<Result>,
+  write: (tx: Database, athlete: { birthDate: string }) => PromiseLike<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
     const [user] = await tx
-      .select({ isMinor: users.isMinor, consented: guardianConsents.consented })
+      .select({ birthDate: users.birthDate, isMinor: users.isMinor, consented: guardianConsents.consented })
       .from(users)
       .leftJoin(guardianConsents, eq(guardianConsents.userId, users.id))
       .where(eq(users.id, userId));
     if (!user || (user.isMinor && !user.consented)) throw new ConsentRequiredError();
-    return write(tx);
+    return write(tx, user);
   });
 }

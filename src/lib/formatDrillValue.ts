@@ -1,5 +1,6 @@
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { pluralise } from '@/lib/pluralise';
+import { withDecimals } from './decimals';
 import { formatQuantity, toShown, type Units } from './units';
 
 /** "12.1 in", "1.84 s", "70.0%", "42 touches". */
@@ -8,9 +9,9 @@ export function formatDrillValue(drill: DrillCode, value: number, units: Units):
     case 'inches':
       return formatQuantity(value, 'length', units);
     case 'seconds':
-      return `${value.toFixed(2)} s`;
+      return `${withDecimals(value, 2)} s`;
     case 'percent':
-      return `${value.toFixed(1)}%`;
+      return `${withDecimals(value, 1)}%`;
     case 'count':
       return pluralise(value, ...DRILLS[drill].repeat);
   }
@@ -23,7 +24,9 @@ export function formatShare(makes: number, attempts: number): string {
 
 /** The difference between two values: "0.21 s", "5.0 points". */
 export function formatGap(drill: DrillCode, gap: number, units: Units): string {
-  return DRILLS[drill].unit === 'percent' ? `${gap.toFixed(1)} points` : formatDrillValue(drill, gap, units);
+  return DRILLS[drill].unit === 'percent'
+    ? `${withDecimals(gap, 1)} points`
+    : formatDrillValue(drill, gap, units);
 }
 
 /** A stored value as a number in the athlete's units. */

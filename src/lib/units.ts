@@ -1,3 +1,5 @@
+import { withDecimals } from './decimals';
+
 export const UNIT_SYSTEMS = ['imperial', 'metric'] as const;
 export type Units = (typeof UNIT_SYSTEMS)[number];
 export type Quantity = 'length' | 'weight';
@@ -24,7 +26,7 @@ export function toStored(shown: number, quantity: Quantity, units: Units): numbe
 
 /** "12.1 in", "68.0 kg". */
 export function formatQuantity(stored: number, quantity: Quantity, units: Units): string {
-  return `${toShown(stored, quantity, units).toFixed(1)} ${unitSymbol(quantity, units)}`;
+  return `${withDecimals(toShown(stored, quantity, units), 1)} ${unitSymbol(quantity, units)}`;
 }
 
 const FEET_PER_METRE = 3.28;

@@ -96,3 +96,28 @@ test('each visit reads again, so the tab follows what the health store allows', 
   await button(page, 'Try again').click();
   await expect(page.getByRole('columnheader')).toHaveCount(5);
 });
+
+test('logged sleep does not wait for the store, the headings stay in sight, and Disconnect stops the reading', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openAsAdult(page);
+  await setStandIn(page, 'health', READING);
+  await logLastNight(page);
+  await openTab(page, 'Health');
+  await button(page, 'Connect').click();
+  await page.getByRole('row').last().scrollIntoViewIfNeeded();
+  await expect(page.getByRole('columnheader', { name: 'Steps' })).toBeInViewport();
+  await expect(shown(page, 'Last 14 days')).not.toBeInViewport();
+
+  await openTab(page, 'Home');
+  await setStandIn(page, 'health', 'silent');
+  await openTab(page, 'Health');
+  await expect(shown(page, 'Checking the health store…')).toBeVisible();
+  await expect(cellsOn(page, 1)).toHaveText([/\d/, '7h 30m']);
+  await expect(shown(page, 'Health data could not be read')).toBeVisible();
+
+  await button(page, 'Disconnect').click();
+  await expect(button(page, 'Connect')).toBeVisible();
+  expect(await runSql(page, 'select * from health_links')).toEqual([]);
+});

@@ -1,5 +1,5 @@
-import { gameLogs, injuries } from '@/db/schema/logs';
-import { game, injury } from '../support/logEntries';
+import { bodyMeasurements, gameLogs, injuries, sleepLogs } from '@/db/schema/logs';
+import { body, game, injury, sleep } from '../support/logEntries';
 import { openAsAdult } from './support/account';
 import {
   asksBeforeClosing,
@@ -173,4 +173,46 @@ test('a long list draws only the rows nearby, scrolls to its oldest, and keeps i
   await saveForm(page, { 'Opponent (optional)': 'Edited' });
   await expect(shown(page, 'Basketball vs Edited')).toBeInViewport();
   expect(await entries(page).count()).toBeLessThan(80);
+});
+
+test('adding sleep for a date that has an entry opens it, and asks before typed times go', async ({
+  page,
+}) => {
+  await seedLog(page, sleepLogs, [{ ...sleep('2024-05-10'), durationMin: 450 }]);
+  await openSegment(page, 'Sleep');
+  await button(page, 'Add sleep').click();
+  await fillForm(page, { Date: '2024-05-10' });
+  await expect(field(page, 'Wake time')).toHaveValue('07:45');
+  await fillForm(page, { Date: '2024-05-08' });
+  await expect(field(page, 'Wake time')).toHaveValue('');
+
+  await fillForm(page, { Bedtime: '23:00', Date: '2024-05-10' });
+  await dialogButton(page, 'Keep editing').click();
+  await expect(field(page, 'Date')).toHaveValue('2024-05-08');
+  await expect(field(page, 'Bedtime')).toHaveValue('23:00');
+
+  await page.getByRole('radio', { name: 'Naps only' }).click();
+  await button(page, 'Add nap').click();
+  await saveForm(page, { 'Nap 1 start': '14:00', 'Nap 1 minutes': '25' });
+  await expect(shown(page, /^Saved for .*May 8, 2024/)).toBeVisible();
+  await expect(entries(page)).toHaveText([/^7 h 30 min/, /^1 nap, 25 min/]);
+});
+
+test('a change of sport asks before it erases stats, and a weigh-in offers the last height', async ({
+  page,
+}) => {
+  await seedLog(page, gameLogs, [game()]);
+  await seedLog(page, bodyMeasurements, [body()]);
+  await openSegment(page, 'Games');
+  await entries(page).click();
+  await saveForm(page, { Sport: 'Football' });
+  await expect(shown(page, /no place for 14 points, 6 rebounds/)).toBeVisible();
+  await dialogButton(page, 'Erase and save').click();
+  await expect(entries(page)).toHaveText([/^Football.*28 min · 1 assist/]);
+
+  await openSegment(page, 'Body');
+  await addEntry(page, 'measurement', { Date: '1990-01-01', 'Weight (lb)': '150,35' });
+  await expect(errorAt(page, 'Date')).toHaveText('This date is before you were born');
+  await saveForm(page, { Date: daysAgo(0) });
+  await expect(entries(page).first()).toContainText('70.0 in · 150.4 lb');
 });

@@ -3,7 +3,7 @@ import type { HealthReading, HealthStore } from '@/services/health/types';
 import { standInSetting } from './settings';
 
 /** Unset, there is no health store, as in any browser. */
-const reply = () => standInSetting<HealthReading | 'error'>('health');
+const reply = () => standInSetting<HealthReading | 'error' | 'silent'>('health');
 
 /** Calls are noted in `healthCalls`, for tests to read. */
 const calls: string[] = [];
@@ -16,6 +16,7 @@ export const healthStore: HealthStore = {
     calls.push('read');
     const reading = reply();
     if (reading === 'error') throw new Error('The health store did not answer');
+    if (reading === 'silent') return new Promise(() => undefined);
     return reading ?? browserStore.read(firstDay);
   },
   get settings() {

@@ -4,7 +4,7 @@ import { prepareDatabase } from '@/db/database';
 import { bodyQueries } from '@/features/logs/repositories/bodyMeasurements';
 import { saveResult } from '@/features/clips/repositories/drillResultWrites';
 import { gameQueries } from '@/features/logs/repositories/gameLogs';
-import { recordHealthAccess } from '@/features/health/repositories/healthLinks';
+import { recordHealthLink } from '@/features/health/repositories/healthLinks';
 import { injuryQueries } from '@/features/logs/repositories/injuries';
 import { rehabQueries } from '@/features/logs/repositories/rehabSessions';
 import { sleepQueries } from '@/features/logs/repositories/sleepLogs';
@@ -84,7 +84,7 @@ export class AccountPhone {
     await injuryQueries.save(db, userId, injury());
     const [{ id }] = await injuryQueries.list(db, userId, 1);
     await rehabQueries(id).save(db, userId, rehab());
-    await recordHealthAccess(db, userId, true);
+    await recordHealthLink(db, userId);
     this.settings.set(userKey(userId, 'units'), 'metric');
   }
 

@@ -1,22 +1,24 @@
 import type { ReactElement } from 'react';
 import { MomentField } from '@/components/common/form/MomentField';
 import { NumberField } from '@/components/common/form/TextField';
+import { WhenRead } from '@/components/common/WhenRead';
+import { useLatestEntry } from '@/features/logs/hooks/useEntries';
 import { EntryForm } from '@/features/logs/components/EntryForm';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
-import { bodyRule, bodyValues, readBody } from '@/features/logs/rules/body';
+import { bodyRule, bodyValues, readBody, type BodyEntry } from '@/features/logs/rules/body';
 import { unitSymbol } from '@/lib/units';
 import type { ScreenProps } from '../navigation/routes';
 import { BODY } from '@/features/logs/components/kinds';
 
-export function BodyFormScreen({ route }: ScreenProps<'BodyForm'>): ReactElement {
+function BodyForm({ id, latest }: { id?: number; latest?: BodyEntry }): ReactElement {
   const { units } = useUnits();
   return (
     <EntryForm
       kind={BODY}
-      id={route.params.id}
-      toValues={(before) => bodyValues(units, before)}
-      toEntry={(values, before) => readBody(values, units, before)}
-      rule={bodyRule(units)}
+      id={id}
+      toValues={(before) => bodyValues(units, before, latest)}
+      toEntry={(values, before) => readBody(values, units, before, latest)}
+      rule={(setting) => bodyRule(units, setting)}
     >
       <MomentField name="date" label="Date" mode="date" />
       <NumberField
@@ -27,5 +29,13 @@ export function BodyFormScreen({ route }: ScreenProps<'BodyForm'>): ReactElement
       />
       <NumberField name="weightLb" label={`Weight (${unitSymbol('weight', units)})`} decimal />
     </EntryForm>
+  );
+}
+
+export function BodyFormScreen({ route }: ScreenProps<'BodyForm'>): ReactElement {
+  return (
+    <WhenRead query={useLatestEntry(BODY)} padded>
+      {(latest) => <BodyForm id={route.params.id} latest={latest ?? undefined} />}
+    </WhenRead>
   );
 }

@@ -7,11 +7,28 @@ import { NumberField, TextField } from '@/components/common/form/TextField';
 import { EntryForm } from '@/features/logs/components/EntryForm';
 import { Text } from '@/components/ui/text';
 import { GAME_SPORTS, GAME_STATS, SPORT_LABELS } from '@/lib/logTerms';
-import { gameRule, gameValues, readGame, type GameValues } from '@/features/logs/rules/game';
+import {
+  describeStats,
+  gameRule,
+  gameValues,
+  readGame,
+  statsErased,
+  type GameEntry,
+  type GameValues,
+} from '@/features/logs/rules/game';
 import type { ScreenProps } from '../navigation/routes';
 import { GAMES } from '@/features/logs/components/kinds';
 
 const SPORTS = GAME_SPORTS.map((value) => ({ value, label: SPORT_LABELS[value] }));
+
+function lossOf(entry: GameEntry, before: GameEntry): { title: string; message: string } | undefined {
+  const erased = describeStats(before.sport, statsErased(entry, before));
+  if (erased.length === 0) return undefined;
+  return {
+    title: `Erase the ${SPORT_LABELS[before.sport].toLowerCase()} stats?`,
+    message: `${SPORT_LABELS[entry.sport]} has no place for ${erased.join(', ')}.`,
+  };
+}
 
 function StatFields(): ReactElement {
   const sport = useWatch<GameValues, 'sport'>({ name: 'sport' });
@@ -34,7 +51,14 @@ function StatFields(): ReactElement {
 
 export function GameFormScreen({ route }: ScreenProps<'GameForm'>): ReactElement {
   return (
-    <EntryForm kind={GAMES} id={route.params.id} toValues={gameValues} toEntry={readGame} rule={gameRule}>
+    <EntryForm
+      kind={GAMES}
+      id={route.params.id}
+      toValues={gameValues}
+      toEntry={readGame}
+      rule={gameRule}
+      lossOf={lossOf}
+    >
       <MomentField name="date" label="Date" mode="date" />
       <ChoiceField name="sport" label="Sport" options={SPORTS} />
       <TextField name="opponent" label="Opponent (optional)" autoCapitalize="words" />

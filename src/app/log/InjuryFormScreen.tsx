@@ -40,7 +40,7 @@ export function InjuryFormScreen({ route }: ScreenProps<'InjuryForm'>): ReactEle
       id={route.params.id}
       toValues={injuryValues}
       toEntry={readInjury}
-      rule={injuryRule()}
+      rule={injuryRule}
       afterDelete={StackActions.popToTop()}
     >
       {(before) => (

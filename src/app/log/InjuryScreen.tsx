@@ -36,7 +36,13 @@ export function InjuryScreen({ navigation, route }: ScreenProps<'Injury'>): Reac
             <EntryList
               kind={rehabOf(injuryId)}
               header={header(injury)}
-              onEdit={(id) => navigation.navigate('RehabForm', { injuryId, onsetDate: injury.onsetDate, id })}
+              onEdit={(id) =>
+                navigation.navigate('RehabForm', {
+                  injuryId,
+                  span: { onsetDate: injury.onsetDate, returnedDate: injury.returnedDate },
+                  id,
+                })
+              }
             />
           )
         }

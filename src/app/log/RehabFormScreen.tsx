@@ -8,14 +8,14 @@ import type { ScreenProps } from '../navigation/routes';
 import { rehabOf } from '@/features/logs/components/kinds';
 
 export function RehabFormScreen({ route }: ScreenProps<'RehabForm'>): ReactElement {
-  const { injuryId, onsetDate, id } = route.params;
+  const { injuryId, span, id } = route.params;
   return (
     <EntryForm
       kind={rehabOf(injuryId)}
       id={id}
       toValues={rehabValues}
       toEntry={readRehab}
-      rule={rehabRule(onsetDate)}
+      rule={(setting) => rehabRule(span, setting)}
     >
       <MomentField name="date" label="Date" mode="date" />
       <NumberField name="durationMin" label="Minutes" />

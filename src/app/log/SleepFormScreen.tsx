@@ -1,66 +1,64 @@
-import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
-import { View } from 'react-native';
-import { ChoiceField } from '@/components/common/form/ChoiceField';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { MomentField } from '@/components/common/form/MomentField';
-import { NumberField } from '@/components/common/form/TextField';
+import { WhenRead } from '@/components/common/WhenRead';
 import { EntryForm } from '@/features/logs/components/EntryForm';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
-import { MOST_NAPS, readSleep, sleepRule, sleepValues, type SleepValues } from '@/features/logs/rules/sleep';
-import type { ScreenProps } from '../navigation/routes';
 import { SLEEP } from '@/features/logs/components/kinds';
+import { SleepDayFollower, type SleepDay } from '@/features/logs/components/SleepDayFollower';
+import { NapFields, NightFields } from '@/features/logs/components/SleepFields';
+import { useSleepBetween } from '@/features/logs/hooks/useEntries';
+import { nightErased, sleepRule } from '@/features/logs/rules/sleep';
+import { readSleep, sleepValues } from '@/features/logs/rules/sleepValues';
+import { today } from '@/lib/calendar';
+import type { ScreenProps } from '../navigation/routes';
 
-const QUALITIES = ['1', '2', '3', '4', '5'].map((value) => ({ value, label: value }));
+const NIGHT_LOSS = {
+  title: 'Erase this night?',
+  message: 'With “Naps only”, its times and quality are erased.',
+};
 
-function NapFields(): ReactElement {
-  const { fields, append, remove } = useFieldArray<SleepValues, 'naps'>({ name: 'naps' });
+interface SleepFormProps extends Partial<SleepDay> {
+  dateHelp?: string;
+  children?: ReactNode;
+}
+
+function SleepForm({ id, date, dateHelp = 'The day you woke up.', children }: SleepFormProps): ReactElement {
   return (
-    <>
-      <View className="mt-2">
-        <Text variant="heading">Naps</Text>
-        <Text variant="help">Any that you took on the day you woke.</Text>
-      </View>
-      {fields.map(({ id }, index) => (
-        <Card key={id}>
-          <MomentField
-            name={`naps.${index}.start`}
-            label={`Nap ${index + 1} start`}
-            mode="time"
-            startAt="14:00"
-          />
-          <NumberField name={`naps.${index}.durationMin`} label={`Nap ${index + 1} minutes`} />
-          <Button label={`Remove nap ${index + 1}`} variant="ghost" onPress={() => remove(index)} />
-        </Card>
-      ))}
-      {fields.length < MOST_NAPS && (
-        <Button
-          label="Add nap"
-          icon={Plus}
-          variant="outline"
-          onPress={() => append({ start: '', durationMin: '' }, { shouldFocus: false })}
-        />
-      )}
-    </>
+    <EntryForm
+      kind={SLEEP}
+      id={id}
+      toValues={(before) => sleepValues(before, date)}
+      toEntry={readSleep}
+      rule={sleepRule}
+      lossOf={(entry, before) => (nightErased(entry, before) ? NIGHT_LOSS : undefined)}
+    >
+      <MomentField name="date" label="Date" help={dateHelp} mode="date" />
+      <NightFields />
+      <NapFields />
+      {children}
+    </EntryForm>
+  );
+}
+
+function AddSleep({ first }: { first: SleepDay }): ReactElement {
+  const [day, setDay] = useState(first);
+  const dateHelp =
+    day.id === undefined
+      ? undefined
+      : 'This date already has an entry, shown here. Choose another date to add one.';
+  return (
+    <SleepForm key={day.id} {...day} dateHelp={dateHelp}>
+      <SleepDayFollower shown={day} onShow={setDay} />
+    </SleepForm>
   );
 }
 
 export function SleepFormScreen({ route }: ScreenProps<'SleepForm'>): ReactElement {
+  const [date] = useState(today);
+  const todays = useSleepBetween(date, date);
+  if (route.params.id !== undefined) return <SleepForm id={route.params.id} />;
   return (
-    <EntryForm kind={SLEEP} id={route.params.id} toValues={sleepValues} toEntry={readSleep} rule={sleepRule}>
-      <MomentField name="date" label="Date" help="The day you woke up." mode="date" />
-      <MomentField name="bedtime" label="Bedtime" mode="time" startAt="22:30" />
-      <MomentField name="wakeTime" label="Wake time" mode="time" startAt="07:00" />
-      <ChoiceField
-        name="quality"
-        label="Quality"
-        help="1 is poor and 5 is great."
-        options={QUALITIES}
-        segmented
-      />
-      <NapFields />
-    </EntryForm>
+    <WhenRead query={todays} padded>
+      {(entries) => <AddSleep first={{ date, id: entries.at(0)?.id }} />}
+    </WhenRead>
   );
 }

@@ -14,7 +14,7 @@ function titled(noun: string): (screen: { route: { params: { id?: number } } }) 
 export const logScreens = (
   <Stack.Group screenOptions={{ headerBackButtonMenuEnabled: false }}>
     <Stack.Screen name="GameForm" component={GameFormScreen} options={titled('game')} />
-    <Stack.Screen name="SleepForm" component={SleepFormScreen} options={titled('sleep')} />
+    <Stack.Screen name="SleepForm" component={SleepFormScreen} options={{ title: 'Sleep' }} />
     <Stack.Screen name="BodyForm" component={BodyFormScreen} options={titled('measurement')} />
     <Stack.Screen name="InjuryForm" component={InjuryFormScreen} options={titled('injury')} />
     <Stack.Screen name="RehabForm" component={RehabFormScreen} options={titled('rehab session')} />

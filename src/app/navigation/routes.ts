@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { InjurySpan } from '@/features/logs/rules/rehab';
 import type { DrillCode } from '@/lib/drills';
 
 export type TabRoutes = {
@@ -22,7 +23,7 @@ export type StackRoutes = {
   SleepForm: { id?: number };
   BodyForm: { id?: number };
   InjuryForm: { id?: number };
-  RehabForm: { id?: number; injuryId: number; onsetDate: string };
+  RehabForm: { id?: number; injuryId: number; span: InjurySpan };
   Injury: { id: number };
 };
 

@@ -34,11 +34,11 @@ export const sleepLogs = sqliteTable(
     userId,
     /** The day of waking. */
     date: text('date').notNull(),
-    /** ISO 8601 with its UTC offset, so that a night still reads the same in another time zone. */
-    bedtime: text('bedtime').notNull(),
-    wakeTime: text('wake_time').notNull(),
-    durationMin: integer('duration_min').notNull(),
-    quality: integer('quality').notNull(),
+    /** ISO 8601 with its UTC offset, so that a night still reads the same in another time zone. These four are null for naps alone. */
+    bedtime: text('bedtime'),
+    wakeTime: text('wake_time'),
+    durationMin: integer('duration_min'),
+    quality: integer('quality'),
     naps: text('naps', { mode: 'json' }).$type<Nap[]>().notNull(),
   },
   (table) => [index('sleep_logs_by_date').on(table.userId, table.date)],

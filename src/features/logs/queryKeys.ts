@@ -4,5 +4,12 @@ import type { QueryKey } from '@tanstack/react-query';
 export const logKeys = {
   list: (userId: string, kind: string): QueryKey => ['logs', userId, kind, 'list'],
   entry: (userId: string, kind: string, id: number): QueryKey => ['logs', userId, kind, id],
-  sleepSince: (userId: string, firstDay: string): QueryKey => ['logs', userId, 'sleep', 'since', firstDay],
+  latest: (userId: string, kind: string): QueryKey => ['logs', userId, kind, 'latest'],
+  sleepBetween: (userId: string, firstDay: string, lastDay: string): QueryKey => [
+    'logs',
+    userId,
+    'sleep',
+    firstDay,
+    lastDay,
+  ],
 };

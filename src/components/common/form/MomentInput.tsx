@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { endOfToday } from 'date-fns/endOfToday';
 import { formatISO } from 'date-fns/formatISO';
 import { intlFormat } from 'date-fns/intlFormat';
+import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
@@ -44,7 +45,8 @@ export function MomentInput({
     onValueChange: (_event: unknown, chosen: Date) => choose(chosen),
     ...(mode === 'date' && {
       minimumDate: parseISO(EARLIEST_DAY),
-      maximumDate: endOfToday(),
+      // After a flight west, a stored date can lie ahead.
+      maximumDate: max([endOfToday(), moment]),
     }),
   };
   const open = (): void => {

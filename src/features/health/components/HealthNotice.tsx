@@ -43,6 +43,10 @@ const NOTICES = {
     connectLabel: 'Try again',
     linksToSettings: true,
   },
+  linkUnread: {
+    title: 'This could not be read',
+    help: 'The app could not read its own records. Nothing was changed or lost. Open this tab again.',
+  },
 } satisfies Record<string, Notice>;
 
 interface HealthNoticeProps {

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { cn } from '@/lib/cn';
 import { formatDay, formatMinutes, formatShortDay } from '@/lib/calendar';
 import type { DailyTotals, HealthMeasure } from '@/lib/healthDays';
@@ -65,31 +65,46 @@ interface HealthTableProps {
   days: string[];
   /** A measure that is absent gets no column. */
   totals: Partial<Record<Measure, DailyTotals>>;
+  /** These scroll with the rows, while the column headings stay in sight. */
+  above?: ReactNode;
+  below?: ReactNode;
 }
 
-export function HealthTable({ days, totals }: HealthTableProps): ReactElement {
+const ROWS_ID = 'health-days';
+const COLUMN = 'w-full max-w-xl self-center px-4';
+
+export function HealthTable({ days, totals, above, below }: HealthTableProps): ReactElement {
   const columns = COLUMNS.filter(({ measure }) => totals[measure]);
   const widths = [1, ...columns.map(({ width }) => width)];
   return (
     // Focusable, so that a keyboard can scroll a page that has no button.
-    <View role="table" tabIndex={0} aria-label="Sleep and activity by day">
-      <Row head widths={widths} cells={['Day', ...columns.map(({ title }) => title)]} />
-      {days.map((day) => {
-        const cells = columns.map(({ measure, title, shown, spoken }) => {
-          const total = totals[measure]?.[day];
-          return total === undefined
-            ? { text: '–', label: `${title} no data` }
-            : { text: shown(total), label: `${title} ${spoken(total)}` };
-        });
-        return (
-          <Row
-            key={day}
-            widths={widths}
-            label={[formatDay(day), ...cells.map(({ label }) => label)].join('. ')}
-            cells={[formatShortDay(day), ...cells.map(({ text }) => text)]}
-          />
-        );
-      })}
-    </View>
+    <ScrollView tabIndex={0} stickyHeaderIndices={[1]}>
+      <View className={cn(COLUMN, 'gap-4 pt-4')}>{above}</View>
+      {/* Only a scroll view's own child can stick, so the table adopts its rows by id. */}
+      <View role="table" aria-label="Sleep and activity by day" aria-owns={ROWS_ID} className="bg-page">
+        <View className={COLUMN}>
+          <Row head widths={widths} cells={['Day', ...columns.map(({ title }) => title)]} />
+        </View>
+      </View>
+      <View role="rowgroup" id={ROWS_ID} className={COLUMN}>
+        {days.map((day) => {
+          const cells = columns.map(({ measure, title, shown, spoken }) => {
+            const total = totals[measure]?.[day];
+            return total === undefined
+              ? { text: '–', label: `${title} no data` }
+              : { text: shown(total), label: `${title} ${spoken(total)}` };
+          });
+          return (
+            <Row
+              key={day}
+              widths={widths}
+              label={[formatDay(day), ...cells.map(({ label }) => label)].join('. ')}
+              cells={[formatShortDay(day), ...cells.map(({ text }) => text)]}
+            />
+          );
+        })}
+      </View>
+      <View className={cn(COLUMN, 'gap-4 py-4')}>{below}</View>
+    </ScrollView>
   );
 }

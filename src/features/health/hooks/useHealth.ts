@@ -1,30 +1,36 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useUser } from '@/features/account/hooks/AccountContext';
 import { useDatabase } from '@/db/DatabaseContext';
 import { healthStore } from '@/services/health/store';
+import { removeHealthLink } from '../repositories/healthLinks';
 import { connectHealth, viewHealth, type HealthView } from '../repositories/viewHealth';
+
+/** `linkUnread` is a fault of the app's own database. */
+type ShownHealth = HealthView | { status: 'linkUnread' };
 
 interface Health {
   /** Undefined while loading. */
-  view?: HealthView;
+  view?: ShownHealth;
   connecting: boolean;
   connect: () => void;
+  disconnect: () => void;
 }
 
 /** Reads each time the tab or the app comes to the front, since access can change in Settings at any time. */
 export function useHealth(): Health {
   const db = useDatabase();
   const userId = useUser().id;
-  const [view, setView] = useState<HealthView>();
-  const [connecting, setConnecting] = useState(false);
+  const [view, setView] = useState<ShownHealth>();
   const latestRead = useRef(0);
 
   const refresh = useCallback(async (): Promise<void> => {
     const thisRead = ++latestRead.current;
-    // The error is dropped, not logged: it may quote a sample.
-    const next = await viewHealth(healthStore, db, userId).catch((): HealthView => ({ status: 'failed' }));
+    const next = await viewHealth(healthStore, db, userId).catch((): ShownHealth => ({
+      status: 'linkUnread',
+    }));
     if (thisRead === latestRead.current) setView(next);
   }, [db, userId]);
 
@@ -44,11 +50,22 @@ export function useHealth(): Health {
     }, [refresh]),
   );
 
-  const connect = (): void => {
-    setConnecting(true);
-    void connectHealth(healthStore, db, userId)
-      .then(refresh, () => setView({ status: 'failed' }))
-      .finally(() => setConnecting(false));
+  const connection = useMutation({
+    mutationFn: () => connectHealth(healthStore, db, userId),
+    onSuccess: (wasAsked) => (wasAsked ? refresh() : setView({ status: 'failed' })),
+    meta: {
+      failure: 'The connection could not be saved. Check that the phone has free space, and try again.',
+    },
+  });
+  const removal = useMutation({
+    mutationFn: () => removeHealthLink(db, userId),
+    onSuccess: refresh,
+    meta: { failure: 'The health store could not be disconnected. Try again.' },
+  });
+  return {
+    view,
+    connecting: connection.isPending,
+    connect: () => connection.mutate(),
+    disconnect: () => removal.mutate(),
   };
-  return { view, connecting, connect };
 }

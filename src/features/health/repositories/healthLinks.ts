@@ -8,13 +8,23 @@ export async function findHealthLink(db: Database, userId: string): Promise<Heal
   return link ?? null;
 }
 
-/** Notes whether a read had access, and when the last one did. It takes no sample, so none can be stored. */
-export async function recordHealthAccess(db: Database, userId: string, connected: boolean): Promise<void> {
+export async function recordHealthLink(db: Database, userId: string): Promise<void> {
+  await writeRecord(db, userId, (tx) =>
+    tx.insert(healthLinks).values({ userId, connected: false }).onConflictDoNothing(),
+  );
+}
+
+/**
+ * Notes whether a read had access, and when the last one did. It takes no sample, so none can be stored, and it makes no
+ * link, so a read that ends after Disconnect does not undo that.
+ */
+export async function noteHealthRead(db: Database, userId: string, connected: boolean): Promise<void> {
   const link = connected ? { connected, lastReadAt: new Date() } : { connected };
   await writeRecord(db, userId, (tx) =>
-    tx
-      .insert(healthLinks)
-      .values({ userId, ...link })
-      .onConflictDoUpdate({ target: healthLinks.userId, set: link }),
+    tx.update(healthLinks).set(link).where(eq(healthLinks.userId, userId)),
   );
+}
+
+export async function removeHealthLink(db: Database, userId: string): Promise<void> {
+  await db.delete(healthLinks).where(eq(healthLinks.userId, userId));
 }

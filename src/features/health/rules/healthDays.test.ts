@@ -60,3 +60,14 @@ test('logged sleep adds naps, and counts a night logged twice once', () => {
     '2024-05-08': 450,
   });
 });
+
+test('of two overlapping nights only the later entry counts, and a nap counts on its own day', () => {
+  const corrected = { ...sleep(), bedtime: '2024-05-10T02:00:00Z', wakeTime: '2024-05-10T09:00:00Z' };
+  const napped = {
+    ...sleep('2024-05-12'),
+    bedtime: null,
+    wakeTime: null,
+    naps: [{ start: '2024-05-11T14:00:00Z', durationMin: 25 }],
+  };
+  expect(loggedSleepByDay([napped, corrected, sleep()])).toEqual({ '2024-05-10': 420, '2024-05-11': 25 });
+});

@@ -16,6 +16,7 @@ export const GAMES: LogKind<GameLog, GameEntry> = {
   key: 'game',
   noun: 'game',
   queries: gameQueries,
+  dateOf: ({ date }) => date,
   Summary: GameSummary,
   empty: { title: 'No games yet', help: 'Keep your stat line from each game.' },
 };
@@ -24,6 +25,7 @@ export const SLEEP: LogKind<SleepLog, SleepEntry> = {
   key: 'sleep',
   noun: 'sleep',
   queries: sleepQueries,
+  dateOf: ({ date }) => date,
   Summary: SleepSummary,
   empty: { title: 'No sleep yet', help: 'Log last night, and any naps.' },
 };
@@ -32,6 +34,7 @@ export const INJURIES: LogKind<Injury, InjuryEntry> = {
   key: 'injury',
   noun: 'injury',
   queries: injuryQueries,
+  dateOf: ({ onsetDate }) => onsetDate,
   Summary: InjurySummary,
   empty: { title: 'No injuries', help: 'Follow soreness or an injury from its first day to your return.' },
   alsoDeleted: 'Its rehab sessions are deleted with it.',
@@ -41,6 +44,7 @@ export const BODY: LogKind<BodyMeasurement, BodyEntry> = {
   key: 'measurement',
   noun: 'measurement',
   queries: bodyQueries,
+  dateOf: ({ date }) => date,
   Summary: BodySummary,
   empty: { title: 'No measurements yet', help: 'Log your height and weight over time.' },
 };
@@ -50,6 +54,7 @@ export function rehabOf(injuryId: number): LogKind<RehabSession, RehabEntry> {
     key: `rehab of ${injuryId}`,
     noun: 'rehab session',
     queries: rehabQueries(injuryId),
+    dateOf: ({ date }) => date,
     Summary: RehabSummary,
     empty: { title: 'No sessions yet', help: 'Log each one, with your pain afterwards.' },
   };

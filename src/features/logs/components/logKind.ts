@@ -12,6 +12,7 @@ export interface LogKind<Row extends StoredEntry, Entry> {
   /** Completes "Add …" and "Delete this …?". */
   noun: string;
   queries: EntryQueries<Row, Entry>;
+  dateOf: (entry: Entry) => string;
   Summary: ComponentType<{ entry: Row }>;
   empty: { title: string; help: string };
   /** What is lost with the entry, if more than itself. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { GAME_STATS, SIDE_LABELS, SPORT_LABELS, STATUS_LABELS } from '@/lib/logTerms';
+import { SIDE_LABELS, SPORT_LABELS, STATUS_LABELS } from '@/lib/logTerms';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
 import type { BodyMeasurement, GameLog, Injury, RehabSession, SleepLog } from '@/db/schema/logs';
 import { clockOf, formatDay, formatMinutes } from '@/lib/calendar';
@@ -9,6 +9,7 @@ import { pluralise } from '@/lib/pluralise';
 import { formatQuantity } from '@/lib/units';
 import { SourceBadge } from '@/components/common/SourceBadge';
 import { Text } from '@/components/ui/text';
+import { describeStats } from '../rules/game';
 
 interface SummaryProps {
   title: string;
@@ -51,10 +52,7 @@ function Summary({ title, when, facts = [], note, whole }: SummaryProps): ReactE
 
 export function GameSummary({ entry }: { entry: GameLog }): ReactElement {
   const sport = SPORT_LABELS[entry.sport];
-  const stats = GAME_STATS[entry.sport].map((stat) => {
-    const count = entry.stats[stat];
-    return count !== undefined && pluralise(count, stat.slice(0, -1));
-  });
+  const stats = describeStats(entry.sport, entry.stats);
   return (
     <Summary
       title={entry.opponent ? `${sport} vs ${entry.opponent}` : sport}
@@ -65,14 +63,17 @@ export function GameSummary({ entry }: { entry: GameLog }): ReactElement {
 }
 
 export function SleepSummary({ entry }: { entry: SleepLog }): ReactElement {
-  const [bedtime, wakeTime] = [entry.bedtime, entry.wakeTime].map((time) => formatClockText(clockOf(time)));
+  const { bedtime, wakeTime, durationMin, quality, date } = entry;
   const napMin = entry.naps.reduce((total, nap) => total + nap.durationMin, 0);
-  const naps = napMin > 0 && `${pluralise(entry.naps.length, 'nap')}, ${formatMinutes(napMin)}`;
+  const naps = `${pluralise(entry.naps.length, 'nap')}, ${formatMinutes(napMin)}`;
+  if (!bedtime || !wakeTime || !durationMin)
+    return <Summary title={naps} facts={['No night logged']} when={formatDay(date)} />;
+  const clocks = [bedtime, wakeTime].map((time) => formatClockText(clockOf(time)));
   return (
     <Summary
-      title={formatMinutes(entry.durationMin)}
-      facts={[`${bedtime} to ${wakeTime}`, `Quality ${entry.quality}/5`, naps]}
-      when={formatDay(entry.date)}
+      title={formatMinutes(durationMin)}
+      facts={[clocks.join(' to '), `Quality ${quality}/5`, napMin > 0 && naps]}
+      when={formatDay(date)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useGrowingList, type GrowingList } from '@/db/useGrowingList';
 import { useUser } from '@/features/account/hooks/AccountContext';
 import type { LogKind, StoredEntry } from '../components/logKind';
 import { logKeys } from '../queryKeys';
-import { listSleepSince } from '../repositories/sleepLogs';
+import { listSleepBetween } from '../repositories/sleepLogs';
 
 export function useEntries<Row extends StoredEntry, Entry>(kind: LogKind<Row, Entry>): GrowingList<Row> {
   const db = useDatabase();
@@ -26,12 +26,24 @@ export function useEntry<Row extends StoredEntry, Entry>(
   });
 }
 
-export function useSleepSince(firstDay: string): UseQueryResult<SleepLog[]> {
+/** Null while the list is empty. */
+export function useLatestEntry<Row extends StoredEntry, Entry>(
+  kind: LogKind<Row, Entry>,
+): UseQueryResult<Row | null> {
   const db = useDatabase();
   const userId = useUser().id;
   return useQuery({
-    queryKey: logKeys.sleepSince(userId, firstDay),
-    queryFn: () => listSleepSince(db, userId, firstDay),
+    queryKey: logKeys.latest(userId, kind.key),
+    queryFn: async () => (await kind.queries.list(db, userId, 1))[0] ?? null,
+  });
+}
+
+export function useSleepBetween(firstDay: string, lastDay: string): UseQueryResult<SleepLog[]> {
+  const db = useDatabase();
+  const userId = useUser().id;
+  return useQuery({
+    queryKey: logKeys.sleepBetween(userId, firstDay, lastDay),
+    queryFn: () => listSleepBetween(db, userId, firstDay, lastDay),
   });
 }
 

@@ -7,5 +7,5 @@ export const bodyQueries = entryQueries({
   table: bodyMeasurements,
   date: bodyMeasurements.date,
   ownedBy: (userId) => eq(bodyMeasurements.userId, userId),
-  toRow: (entry: BodyEntry, { userId }) => ({ ...bodyRule('imperial').parse(entry), userId }),
+  toRow: (entry: BodyEntry, write) => ({ ...bodyRule('imperial', write).parse(entry), userId: write.userId }),
 });

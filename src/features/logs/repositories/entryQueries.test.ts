@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { ZodError } from 'zod';
 import { body, game, injury, rehab, sleep } from '../../../../tests/support/logEntries';
 import { openTestDatabase } from '../../../../tests/support/testDatabase';
@@ -16,6 +16,8 @@ import { rehabQueries } from './rehabSessions';
 import { sleepQueries } from './sleepLogs';
 
 const INJURY_ID = 1;
+
+afterEach(() => vi.useRealTimers());
 
 const KINDS = [
   {
@@ -88,11 +90,21 @@ describe.each(KINDS)('$name', ({ name, queries, make, broken }) => {
     const { db, userId, entry } = await athleteWithOneEntry();
     for (const bad of [
       make('2999-01-01'),
+      make('1990-01-01'),
       ...broken.map((change) => ({ ...make('2024-05-10'), ...change })),
     ]) {
       await expect(queries.save(db, userId, bad)).rejects.toThrow(ZodError);
       await expect(queries.save(db, userId, bad, entry.id)).rejects.toThrow(ZodError);
     }
+    expect(await queries.list(db, userId, 10)).toEqual([entry]);
+  });
+
+  test('an entry that is dated after today, or before birth, can still be edited but not moved to such a date', async () => {
+    const { db, userId, entry } = await athleteWithOneEntry();
+    await db.update(users).set({ birthDate: '2024-06-01' });
+    vi.setSystemTime('2024-05-08T12:00:00Z');
+    await queries.save(db, userId, make('2024-05-10'), entry.id);
+    await expect(queries.save(db, userId, make('2024-05-11'), entry.id)).rejects.toThrow(ZodError);
     expect(await queries.list(db, userId, 10)).toEqual([entry]);
   });
 

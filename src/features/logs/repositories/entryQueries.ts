@@ -34,6 +34,7 @@ interface EntryKind<Table extends SQLiteTable, Entry> {
 interface Write<Row> {
   tx: Database;
   userId: string;
+  birthDate: string;
   /** The row being replaced, if this is an edit. */
   before?: Row;
 }
@@ -57,10 +58,10 @@ export function entryQueries<Table extends SQLiteTable & { id: SQLiteColumn }, E
         .orderBy(desc(kind.date), desc(kind.table.id))
         .limit(limit),
     save: (db, userId, entry, id) =>
-      writeRecord(db, userId, async (tx) => {
+      writeRecord(db, userId, async (tx, { birthDate }) => {
         const before = id === undefined ? undefined : await find(tx, userId, id);
         if (before === null) throw new EntryGoneError();
-        const row = await kind.toRow(entry, { tx, userId, before });
+        const row = await kind.toRow(entry, { tx, userId, birthDate, before });
         await (id === undefined
           ? tx.insert(table).values(row)
           : tx.update(table).set(row).where(one(userId, id)));

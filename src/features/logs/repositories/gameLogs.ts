@@ -7,5 +7,5 @@ export const gameQueries = entryQueries({
   table: gameLogs,
   date: gameLogs.date,
   ownedBy: (userId) => eq(gameLogs.userId, userId),
-  toRow: (entry: GameEntry, { userId }) => ({ ...gameRule.parse(entry), userId }),
+  toRow: (entry: GameEntry, write) => ({ ...gameRule(write).parse(entry), userId: write.userId }),
 });

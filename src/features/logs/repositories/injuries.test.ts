@@ -4,7 +4,7 @@ import { INJURY_STATUSES } from '@/lib/logTerms';
 import { injury, problems, rehab } from '../../../../tests/support/logEntries';
 import { openTestDatabase } from '../../../../tests/support/testDatabase';
 import { seedAdult } from '../../../../tests/support/users';
-import { rehabSessions } from '@/db/schema/logs';
+import { injuries, rehabSessions } from '@/db/schema/logs';
 import { EntryGoneError } from './entryQueries';
 import { injuryQueries } from './injuries';
 import { rehabQueries } from './rehabSessions';
@@ -42,12 +42,24 @@ test('active, rehab, returned and reopened', async () => {
   expect(await edit({ onsetDate: '2024-05-13' })).toEqual({
     onsetDate: expect.stringContaining('first rehab session'),
   });
+  expect(await edit({ status: 'returned', returnedDate: '2024-05-11' })).toEqual({
+    returnedDate: expect.stringContaining('last rehab session'),
+  });
   await edit({ status: 'returned', returnedDate: '2024-05-20' });
-  await addSession('2024-05-21');
+  expect(await addSession('2024-05-21')).toEqual({ date: expect.stringContaining('reopen the injury') });
+  expect(await addSession('2024-05-20')).toEqual({});
   expect(await current()).toMatchObject({ status: 'returned', returnedDate: '2024-05-20' });
   await edit({ status: 'active' });
   await addSession('2024-05-22', (await sessions())[0].id);
   expect(await current()).toMatchObject({ status: 'active', returnedDate: null });
+});
+
+test('an injury that the first release let return before a session can still be edited', async () => {
+  const { db, edit, addSession, sessions } = await injured();
+  await addSession('2024-05-20');
+  await db.update(injuries).set({ status: 'returned', returnedDate: '2024-05-15' });
+  expect(await edit({ painLevel: 0 })).toEqual({});
+  expect(await addSession('2024-05-20', (await sessions())[0].id)).toEqual({});
 });
 
 test('a session cannot be added to another athlete’s injury', async () => {
@@ -85,9 +97,11 @@ test('any run of edits and sessions follows the states and keeps the dates in or
         if (session && next.status === 'active') next.status = 'rehab';
         if (next.status !== 'returned') next.returnedDate = null;
         const allowed =
-          !['rehab active', 'returned rehab'].includes(`${model.status} ${next.status}`) &&
+          `${model.status} ${next.status}` !== 'returned rehab' &&
           (next.status !== 'returned' || (next.returnedDate ?? '') >= next.onsetDate) &&
-          [...dates, session ?? next.onsetDate].every((date) => date >= next.onsetDate);
+          [...dates, session ?? next.onsetDate].every(
+            (date) => date >= next.onsetDate && date <= (next.returnedDate ?? date),
+          );
 
         const refused = await (session ? addSession(session) : edit(change));
         expect(Object.keys(refused).length === 0).toBe(allowed);

@@ -22,7 +22,7 @@ export function rehabQueries(injuryId: number): EntryQueries<RehabSession, Rehab
     toRow: async (entry: RehabEntry, { tx, userId, before }) => {
       const injury = await injuryQueries.find(tx, userId, injuryId);
       if (!injury) throw new EntryGoneError();
-      const session = rehabRule(injury.onsetDate).parse(entry);
+      const session = rehabRule(injury, { before }).parse(entry);
       if (!before) {
         await tx
           .update(injuries)

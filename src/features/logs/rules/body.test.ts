@@ -68,3 +68,14 @@ test('a changed number reads back as it was typed, and leaves the other alone', 
     { seed: 3 },
   );
 });
+
+test('a new entry offers the latest height, exactly, and no weight', () => {
+  fc.assert(
+    fc.property(anyBody, anyUnits, (latest, units) => {
+      const values = bodyValues(units, undefined, latest);
+      expect(values.weightLb).toBe('');
+      expect(readBody(values, units, undefined, latest).heightIn).toBe(latest.heightIn);
+    }),
+    { seed: 4 },
+  );
+});

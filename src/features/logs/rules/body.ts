@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { today } from '@/lib/calendar';
+import { withDecimals } from '@/lib/decimals';
 import { parseAmount } from '@/lib/parseNumber';
 import { toShown, toStored, unitSymbol, type Quantity, type Units } from '@/lib/units';
-import { pastDay } from './fieldRules';
+import { pastDay, type Setting } from './fieldRules';
 
 const LIMITS = {
   length: { name: 'Height', min: 36, max: 96 },
@@ -32,9 +33,12 @@ export interface BodyEntry {
 }
 
 /** Checks inches and pounds. `units` only words the messages. */
-export function bodyRule(units: Units): z.ZodType<BodyEntry, BodyEntry> {
+export function bodyRule(
+  units: Units,
+  { before, birthDate }: Setting<BodyEntry> = {},
+): z.ZodType<BodyEntry, BodyEntry> {
   return z.object({
-    date: pastDay,
+    date: pastDay(before?.date, birthDate),
     heightIn: measureRule('length', units),
     weightLb: measureRule('weight', units),
   });
@@ -44,18 +48,24 @@ export function bodyRule(units: Units): z.ZodType<BodyEntry, BodyEntry> {
 export type BodyValues = Record<keyof BodyEntry, string>;
 
 function toText(stored: number | undefined, quantity: Quantity, units: Units): string {
-  return stored === undefined ? '' : String(Number(toShown(stored, quantity, units).toFixed(2)));
+  return stored === undefined ? '' : String(Number(withDecimals(toShown(stored, quantity, units), 2)));
 }
 
-export function bodyValues(units: Units, body?: BodyEntry): BodyValues {
+/** A new entry starts with the height of the `latest`, since height changes slowly. */
+export function bodyValues(units: Units, body?: BodyEntry, latest?: BodyEntry): BodyValues {
   return {
     date: body?.date ?? today(),
-    heightIn: toText(body?.heightIn, 'length', units),
+    heightIn: toText((body ?? latest)?.heightIn, 'length', units),
     weightLb: toText(body?.weightLb, 'weight', units),
   };
 }
 
-export function readBody(values: BodyValues, units: Units, before?: BodyEntry): BodyEntry {
+export function readBody(
+  values: BodyValues,
+  units: Units,
+  before?: BodyEntry,
+  latest?: BodyEntry,
+): BodyEntry {
   // The form shows a rounded number. Unless that was changed, the stored one stands.
   const read = (typed: string, stored: number | undefined, quantity: Quantity): number => {
     const shown = parseAmount(typed);
@@ -64,7 +74,7 @@ export function readBody(values: BodyValues, units: Units, before?: BodyEntry): 
   };
   return {
     date: values.date,
-    heightIn: read(values.heightIn, before?.heightIn, 'length'),
+    heightIn: read(values.heightIn, (before ?? latest)?.heightIn, 'length'),
     weightLb: read(values.weightLb, before?.weightLb, 'weight'),
   };
 }

@@ -7,11 +7,38 @@ export function isDay(text: unknown): text is string {
   return z.iso.date().safeParse(text).success;
 }
 
-export const pastDay = z
-  .string()
-  .refine(isDay, 'Choose a date')
-  .refine((day) => !isDay(day) || day >= EARLIEST_DAY, 'Check the year')
-  .refine((day) => !isDay(day) || day <= today(), 'The date cannot be in the future');
+/** What an entry is checked against. What an edit leaves as it was is not judged by today's date or by newer rules. */
+export interface Setting<Entry> {
+  /** The stored entry, if this is an edit. */
+  before?: Entry;
+  birthDate?: string;
+}
+
+export function dayProblem(
+  day: string,
+  stored?: string | null,
+  birthDate = EARLIEST_DAY,
+): string | undefined {
+  if (!isDay(day)) return 'Choose a date';
+  if (day === stored) return undefined;
+  if (day < EARLIEST_DAY) return 'Check the year';
+  if (day < birthDate) return 'This date is before you were born';
+  return day > today() ? 'The date cannot be in the future' : undefined;
+}
+
+export type Refuse = (message: string | undefined | false, ...path: PropertyKey[]) => void;
+
+/** Makes a zod refinement of a check that names each problem at its field. A message that is absent is no problem. */
+export function checkedBy<Value>(
+  check: (value: Value, refuse: Refuse) => void,
+): (value: Value, context: z.RefinementCtx) => void {
+  return (value, context) =>
+    check(value, (message, ...path) => message && context.addIssue({ code: 'custom', message, path }));
+}
+
+export function pastDay(stored?: string, birthDate?: string): z.ZodString {
+  return z.string().superRefine(checkedBy((day, refuse) => refuse(dayProblem(day, stored, birthDate))));
+}
 
 export function wholeNumber(
   min: number,

@@ -1,13 +1,13 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { game, problems } from '../../../../tests/support/logEntries';
 import { inZone } from '../../../../tests/support/timeZone';
-import { gameRule, gameValues, readGame } from './game';
+import { describeStats, gameRule, gameValues, readGame, statsErased } from './game';
 
 afterEach(() => vi.useRealTimers());
 
 const typed = (change, stats = {}) => {
   const values = gameValues(game());
-  return gameRule.safeParse(readGame({ ...values, ...change, stats: { ...values.stats, ...stats } }));
+  return gameRule().safeParse(readGame({ ...values, ...change, stats: { ...values.stats, ...stats } }));
 };
 
 test('only the chosen sport’s stats are kept, and a blank is not a zero', () => {
@@ -42,4 +42,10 @@ test('the future starts at local midnight', () => {
   expect(inZone('America/Chicago', () => problems(typed({ date: '2024-05-11' })))).toEqual({
     date: 'The date cannot be in the future',
   });
+});
+
+test('a change of sport names the saved stats that it would erase', () => {
+  const erased = (sport) => describeStats('basketball', statsErased(typed({ sport }).data, game()));
+  expect(erased('football')).toEqual(['14 points', '6 rebounds']);
+  expect(erased('basketball')).toEqual([]);
 });

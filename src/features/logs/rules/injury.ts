@@ -8,12 +8,12 @@ import {
 } from '@/lib/logTerms';
 import { formatDay, today } from '@/lib/calendar';
 import { parseCount } from '@/lib/parseNumber';
-import { isDay, painScore, pastDay, shortText } from './fieldRules';
+import { checkedBy, dayProblem, isDay, painScore, pastDay, type Setting, shortText } from './fieldRules';
 
 /** Soreness often clears with no rehab, so active may go straight to returned. */
 const NEXT_STATUSES: Record<InjuryStatus, readonly InjuryStatus[]> = {
   active: ['active', 'rehab', 'returned'],
-  rehab: ['rehab', 'returned'],
+  rehab: ['active', 'rehab', 'returned'],
   returned: ['returned', 'active'],
 };
 
@@ -36,47 +36,52 @@ export interface InjuryEntry {
   returnedDate: string | null;
 }
 
-/** What is already on record about the injury that is being changed. */
-export interface InjuryHistory {
-  status: InjuryStatus;
-  firstSessionDate: string | null;
+interface InjurySetting extends Setting<InjuryEntry> {
+  /** The dates of its first and last rehab sessions, if it has any. */
+  sessions?: { first: string | null; last: string | null };
 }
 
-function returnedDateProblem({ onsetDate, returnedDate }: InjuryEntry): string | undefined {
+function returnProblem(
+  { onsetDate, returnedDate }: InjuryEntry,
+  { before, sessions }: InjurySetting,
+): string | undefined {
   if (!returnedDate) return 'Choose the date you returned';
   if (isDay(onsetDate) && returnedDate < onsetDate) return 'The return date cannot be before the onset date';
-  return pastDay.safeParse(returnedDate).error?.issues[0].message;
+  if (returnedDate !== before?.returnedDate && sessions?.last && returnedDate < sessions.last) {
+    return `The return cannot be before the last rehab session, ${formatDay(sessions.last)}`;
+  }
+  return dayProblem(returnedDate, before?.returnedDate);
 }
 
-export function injuryRule(history?: InjuryHistory): z.ZodType<InjuryEntry, InjuryEntry> {
+export function injuryRule(setting: InjurySetting = {}): z.ZodType<InjuryEntry, InjuryEntry> {
+  const { before, birthDate, sessions } = setting;
   return z
     .object({
       bodyArea: shortText(60).min(1, 'Enter the body area'),
       side: z.enum(INJURY_SIDES),
       description: shortText(1000),
-      onsetDate: pastDay,
+      onsetDate: pastDay(before?.onsetDate, birthDate),
       painLevel: painScore,
       status: z.enum(INJURY_STATUSES),
       returnedDate: z.string().nullable(),
     })
-    .superRefine((entry, context) => {
-      const refuse = (field: keyof InjuryEntry, message: string): void =>
-        context.addIssue({ code: 'custom', message, path: [field] });
-      const problem = entry.status === 'returned' && returnedDateProblem(entry);
-      if (problem) refuse('returnedDate', problem);
-      if (history && !statusesAfter(history.status).includes(entry.status)) {
-        refuse(
-          'status',
-          `“${STATUS_LABELS[history.status]}” cannot go back to “${STATUS_LABELS[entry.status]}”`,
-        );
-      }
-      if (history?.firstSessionDate && entry.onsetDate > history.firstSessionDate) {
-        refuse(
-          'onsetDate',
-          `The onset cannot be after the first rehab session, ${formatDay(history.firstSessionDate)}`,
-        );
-      }
-    })
+    .superRefine(
+      checkedBy((entry, refuse) => {
+        if (entry.status === 'returned') refuse(returnProblem(entry, setting), 'returnedDate');
+        if (before && !statusesAfter(before.status).includes(entry.status)) {
+          refuse(
+            `“${STATUS_LABELS[before.status]}” cannot go back to “${STATUS_LABELS[entry.status]}”`,
+            'status',
+          );
+        }
+        if (sessions?.first && entry.onsetDate > sessions.first) {
+          refuse(
+            `The onset cannot be after the first rehab session, ${formatDay(sessions.first)}`,
+            'onsetDate',
+          );
+        }
+      }),
+    )
     .transform((entry) => (entry.status === 'returned' ? entry : { ...entry, returnedDate: null }));
 }
 

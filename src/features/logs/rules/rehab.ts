@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { formatDay, today } from '@/lib/calendar';
 import { parseCount } from '@/lib/parseNumber';
-import { painScore, pastDay, shortText, wholeNumber } from './fieldRules';
+import { checkedBy, painScore, pastDay, type Setting, shortText, wholeNumber } from './fieldRules';
+import type { InjuryEntry } from './injury';
 
 export interface RehabEntry {
   date: string;
@@ -10,12 +11,23 @@ export interface RehabEntry {
   painAfter: number;
 }
 
-export function rehabRule(onsetDate: string): z.ZodType<RehabEntry, RehabEntry> {
+/** When the session's injury began and, if it has, ended. */
+export type InjurySpan = Pick<InjuryEntry, 'onsetDate' | 'returnedDate'>;
+
+export function rehabRule(
+  { onsetDate, returnedDate }: InjurySpan,
+  { before }: Setting<RehabEntry> = {},
+): z.ZodType<RehabEntry, RehabEntry> {
+  const withinInjury = checkedBy((date: string, refuse) => {
+    if (date < onsetDate) refuse(`A session cannot be before the onset, ${formatDay(onsetDate)}`);
+    if (returnedDate && date > returnedDate && date !== before?.date) {
+      refuse(
+        `You returned on ${formatDay(returnedDate)}. To add a later session, reopen the injury or change its return date.`,
+      );
+    }
+  });
   return z.object({
-    date: pastDay.refine(
-      (date) => date >= onsetDate,
-      `A session cannot be before the onset, ${formatDay(onsetDate)}`,
-    ),
+    date: pastDay(before?.date).superRefine(withinInjury),
     durationMin: wholeNumber(1, 600),
     notes: shortText(1000),
     painAfter: painScore,

@@ -3,12 +3,13 @@ import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { problems } from '../../../../tests/support/logEntries';
 import { inZone } from '../../../../tests/support/timeZone';
-import { readSleep, sleepRule, sleepValues } from './sleep';
+import { sleepRule } from './sleep';
+import { readSleep, sleepValues } from './sleepValues';
 
 afterEach(() => vi.useRealTimers());
 
 const typed = (date, bedtime, wakeTime, naps = []) =>
-  sleepRule.safeParse(readSleep({ date, bedtime, wakeTime, quality: '3', naps }));
+  sleepRule().safeParse(readSleep({ date, night: 'logged', bedtime, wakeTime, quality: '3', naps }));
 
 /** Days on which the clocks changed, by an hour or half of one, at night or at midnight. */
 const CLOCK_CHANGES = [
@@ -91,7 +92,7 @@ test('editing the quality in another time zone moves no time', () => {
       (night, [zone]) => {
         const before = logNight(night).data;
         const after = inZone(zone, () =>
-          sleepRule.parse(readSleep({ ...sleepValues(before), quality: '5' }, before)),
+          sleepRule({ before }).parse(readSleep({ ...sleepValues(before), quality: '5' }, before)),
         );
         expect(after).toEqual({ ...before, quality: 5 });
       },
@@ -141,5 +142,54 @@ test('naps need a start and a length, and may touch other sleep but not overlap 
     'naps.4.start': 'Choose a time',
     'naps.4.durationMin': 'Enter a whole number from 1 to 360',
     'naps.5.durationMin': 'Enter a whole number from 1 to 360',
+  });
+});
+
+test('a nap needs no night, but an entry needs one or the other', () => {
+  const napsOnly = (naps) =>
+    sleepRule().safeParse(readSleep({ ...sleepValues(undefined, '2024-05-10'), night: 'none', naps }));
+  const { data } = inZone('UTC', () => napsOnly([{ day: 'same', start: '14:00', durationMin: '25' }]));
+  expect(data).toEqual({
+    date: '2024-05-10',
+    bedtime: null,
+    wakeTime: null,
+    durationMin: null,
+    quality: null,
+    naps: [{ start: '2024-05-10T14:00:00Z', durationMin: 25 }],
+  });
+  expect(sleepRule().parse(readSleep(sleepValues(data), data))).toEqual(data);
+  expect(problems(napsOnly([]))).toEqual({ night: 'Add a nap, or log the night' });
+});
+
+test('yesterday’s nap is logged with last night, and no nap ends in the future', () => {
+  vi.setSystemTime('2024-05-10T09:00:00Z');
+  const withNap = (day, start, durationMin = '30') =>
+    inZone('UTC', () => typed('2024-05-10', '23:00', '07:00', [{ day, start, durationMin }]));
+  expect(problems(withNap('same', '14:00'))).toEqual({
+    'naps.0.start': expect.stringContaining('“Day before”'),
+  });
+  expect(withNap('before', '14:00').data.naps).toEqual([{ start: '2024-05-09T14:00:00Z', durationMin: 30 }]);
+  expect(problems(withNap('before', '22:45'))).toEqual({
+    'naps.0.start': 'This nap overlaps the night or another nap',
+  });
+  expect(problems(withNap('same', '08:30'))).toEqual({});
+  expect(problems(withNap('same', '08:30', '31'))).toEqual({
+    'naps.0.durationMin': 'This nap would end in the future',
+  });
+});
+
+test('after a flight west, a night dated tomorrow is edited in the zone that it was slept in', () => {
+  vi.setSystemTime('2024-05-10T02:00:00Z');
+  const before = inZone('Asia/Tokyo', () => typed('2024-05-10', '23:00', '07:00').data);
+  const change = { wakeTime: '07:30', naps: [{ day: 'same', start: '09:00', durationMin: '20' }] };
+  expect(
+    inZone('Pacific/Honolulu', () =>
+      sleepRule({ before }).parse(readSleep({ ...sleepValues(before), ...change }, before)),
+    ),
+  ).toEqual({
+    ...before,
+    wakeTime: '2024-05-10T07:30:00+09:00',
+    durationMin: 510,
+    naps: [{ start: '2024-05-10T09:00:00+09:00', durationMin: 20 }],
   });
 });
