@@ -45,7 +45,7 @@ const DOUBTS = {
     finding: 'No cone or line was found at one of the markers.',
     advice: 'Put each marker at the foot of its cone, and keep other people clear of the cones.',
   },
-  rival: {
+  raced: {
     allowance: ALWAYS_LOW,
     finding: 'Someone ran beside you, so this may be their time.',
     advice: 'Run alone, and take turns.',

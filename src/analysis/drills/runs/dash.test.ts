@@ -194,6 +194,7 @@ describe('a dash is refused', () => {
     ['camera_stalled', 'frames that are missing at the start', dash({ times: stalledAt(0.9, 0.3) })],
     ['no_still_start', 'a flying start', alone(steady(-8, 6))],
     ['finish_not_reached', 'a stop 1 m short', alone(through([1, -0.2], [3.6, 9]), { durationSec: 5 })],
+    ['not_alone', 'a race with a friend who keeps level', dash({ figures: [athlete, friend(1.05, 7.9)] })],
     ['not_alone', 'a race with a faster friend', dash({ figures: [athlete, friend(0.9, 8.4)] })],
     ['not_side_on', 'a course that slants across the picture', dash({ camera: { roll: 25 } })],
     ['markers_too_close', 'a distant course', dash({ camera: { backM: 45 } })],
@@ -236,7 +237,7 @@ describe('a dash is refused', () => {
 describe('a dash has no confidence', () => {
   const cases: [string, RunScene, RegExp][] = [
     ['with nothing at its markers', dash({ bare: true }), /No cone or line/],
-    ['beside a friend who keeps level', dash({ figures: [athlete, friend(1.05, 7.9)] }), /ran beside you/],
+    ['with a friend three lanes away', dash({ figures: [athlete, friend(1, 8.6, 4.5)] }), /ran beside you/],
   ];
   const moreCases: typeof cases = [
     [

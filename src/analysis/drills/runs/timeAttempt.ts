@@ -65,7 +65,7 @@ export async function timeAttempt(scene: RunScene, attempt: Attempt, raced: bool
   ]);
   const heightPx = median([set, ...(finish?.bodies ?? [])], (body) => body?.height);
   if (!heightPx) throw watch.log.blame(refusal('no_athlete'), [startSpan, finishSpan]);
-  if (rival && (raced || !onset)) throw watch.log.blame(refusal('not_alone'), [startSpan]);
+  if (rival) throw watch.log.blame(refusal('not_alone'), [startSpan]);
   if (!onset) throw watch.log.blame(refusal('no_still_start'), [startSpan]);
   // A start is a matter of millimetres, so none can be carried across a stall.
   if (watch.log.troubles(spanAround(onset.startSec, DECISIVE_SEC)).some(({ kind }) => kind === 'stalled'))
@@ -131,7 +131,7 @@ export async function timeAttempt(scene: RunScene, attempt: Attempt, raced: bool
       ...evidenceOfDoubts({
         unmarked: lines.footing === 'nothing' || lines.missedCone,
         coneless: lines.footing === 'paint',
-        rival: rival || raced,
+        raced,
         scale: Math.abs(heightM / clamp(heightM, HUMAN_HEIGHT_M.min, HUMAN_HEIGHT_M.max) - 1),
         eliteBySec: rules.eliteSec - timeSec,
         offMarkM: Math.abs(hips.alongM - fairM) - rules.set.spreadM,
