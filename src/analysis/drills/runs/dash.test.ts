@@ -60,6 +60,7 @@ describe('a dash is timed to 0.03 s, above low confidence', () => {
     ],
   ];
   const moreCases: typeof cases = [
+    ['with a faster friend three lanes away', dash({ figures: [athlete, friend(1, 8.6, 4.5)] })],
     ['from left to right', dash({})],
     ['from right to left', dash({ camera: { mirror: -1 } })],
     [
@@ -237,7 +238,7 @@ describe('a dash is refused', () => {
 describe('a dash has no confidence', () => {
   const cases: [string, RunScene, RegExp][] = [
     ['with nothing at its markers', dash({ bare: true }), /No cone or line/],
-    ['with a friend three lanes away', dash({ figures: [athlete, friend(1, 8.6, 4.5)] }), /ran beside you/],
+    ['raced from nearer the phone', dash({ figures: [athlete, friend(1, 8, -1.7)] }), /ran beside you/],
   ];
   const moreCases: typeof cases = [
     [
