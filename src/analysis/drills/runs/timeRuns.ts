@@ -1,4 +1,4 @@
-import { least, sort } from 'd3-array';
+import { least, sort, sum } from 'd3-array';
 import type { Marks } from '../../contract';
 import { lengthOf, sharedSec } from '../../maths/series';
 import { Refusal } from '../../refusal';
@@ -23,8 +23,8 @@ import { decisiveSpans, timeAttempt, type TimedRun } from './timeAttempt';
 const SURVEY_SHARE = 0.8;
 /** More runs than fit in the longest clip that the app records. */
 const MAX_CLOSE_LOOKS = 6;
-/** Someone who puts in this share of the athlete's effort, the same way and beside them for this long, is racing them. */
-const RIVAL = { effort: 0.25, sec: 0.8 };
+/** Others who put in this share of the athlete's effort beside them are racing. A shorter stretch is a chain of specks. */
+const RIVAL = { effort: 0.15, sec: 0.35 };
 /** The survey's times are good to about this. */
 const ROUGH_SEC = 0.3;
 
@@ -56,15 +56,14 @@ function faultOf(scene: RunScene, attempt: Attempt): Refusal | undefined {
   return cause && scene.watch.log.blame(refusal(cause), [attempt, ...decisiveSpans(attempt)]);
 }
 
+/** A rival's path breaks wherever the two outlines merge, so its pieces count together. */
 function wasRaced({ legs: [own] }: Attempt, people: Leg[][]): boolean {
   const span = spanOfLeg(own);
-  return people
+  const beside = people
     .flat()
     .filter((leg) => leg.path !== own.path && leg.direction === own.direction)
-    .some(
-      (leg) =>
-        sharedSec(spanOfLeg(leg), span) > RIVAL.sec && effortOf(leg, span) > RIVAL.effort * effortOf(own),
-    );
+    .filter((leg) => sharedSec(spanOfLeg(leg), span) > RIVAL.sec);
+  return sum(beside, (leg) => effortOf(leg, span)) > RIVAL.effort * effortOf(own);
 }
 
 const caught = (error: unknown): Refusal => {
