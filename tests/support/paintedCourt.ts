@@ -65,11 +65,21 @@ export function netSwingAt(plays: Play[], timeSec: number): number {
   }, 0);
 }
 
+/** Where each of the net's crossing cords starts on the rim, and ends at the mouth. */
+const CORDS = [-1, 1].flatMap((side) =>
+  [
+    [0.45, 0.27],
+    [0.45, -0.1],
+    [0.15, -0.27],
+  ].map((ends) => ends.map((x) => side * x)),
+);
+
 export interface CourtScene {
   plays: Play[];
   durationSec: number;
   times?: number[];
   hasNet?: boolean;
+  hasRim?: boolean;
   ballColour?: Colour;
   /** How far the whole picture has moved, in pixels. */
   shiftAt?: (timeSec: number) => Point;
@@ -82,6 +92,7 @@ export function paintedCourt(scene: CourtScene): Clip {
   const {
     plays,
     hasNet = true,
+    hasRim = true,
     ballColour = [205, 95, 35],
     times = steadyTimes(scene.durationSec, 30),
   } = scene;
@@ -99,17 +110,20 @@ export function paintedCourt(scene: CourtScene): Clip {
       }
     };
     for (let i = 0; i < 30; i++) {
-      const corner = at(-11 + ((i * 7.3) % 15), -3.4 + ((i * 3.7) % 9));
+      const corner = at(-11 + ((i * 7.313) % 15), -3.4 + ((i * 3.717) % 9));
       canvas.rectangle({ ...corner, width: 9, height: 7 }, [95, 110, 105]);
     }
     scene.behind?.(canvas, timeSec);
     canvas.rectangle({ ...at(0.85, -1.9), width: 5, height: 2.2 * RIM_PIXELS }, [240, 240, 240]);
     paintBalls(plays.filter(({ kind }) => kind !== 'inFrontOfNet'));
     const swing = netSwingAt(plays, timeSec);
-    for (const x of hasNet ? [-0.45, -0.15, 0.15, 0.45] : []) {
-      canvas.capsule(at(x, 0), at(0.6 * x + swing, 0.95), 0.6, [245, 245, 245]);
+    for (const [top, mouth] of hasNet ? CORDS : []) {
+      canvas.capsule(at(top, 0), at(mouth + swing, 0.95), 0.4, [245, 245, 245]);
     }
-    canvas.capsule(at(-0.5, 0), at(0.85, 0), 1, [190, 40, 30]);
+    if (hasRim) {
+      canvas.capsule(at(0.5, 0), at(0.85, 0), 1, [120, 120, 125]);
+      canvas.capsule(at(-0.47, 0), at(0.47, 0), 1, [190, 40, 30]);
+    }
     paintBalls(plays.filter(({ kind }) => kind === 'inFrontOfNet'));
     scene.inFront?.(canvas, timeSec);
   }

@@ -7,6 +7,8 @@ import type { View } from './view';
 export interface Background extends View {
   /** For each cell, the change that noise, swaying leaves or a trembling edge can explain. */
   tolerance: Uint8Array;
+  /** What a level of colour counts for, beside one of brightness. */
+  colourWeight: number;
 }
 
 /** How surely each cell shows something else: 0 up to its tolerance, and 255 from twice that. */
@@ -17,8 +19,8 @@ export interface Foreground extends Plane {
   share: number;
 }
 
-/** Colour differences are smaller than brightness ones, and shadows do not cause them. */
-const COLOUR_WEIGHT = 2;
+/** Colour differences are smaller than brightness ones, and shadows do not cause them. At dusk they are mostly noise, so they count for less once that passes so many levels. */
+const COLOUR = { weight: 2, mostGrain: 20 };
 /** What a codec adds to a still picture, as a share of the view's brightest level, and at the least. */
 const NOISE = { share: 0.045, levels: 5 };
 /** A cell must change by this many times the spread of its usual levels. */
@@ -34,9 +36,10 @@ const greater = (a: number, b: number): number => a - ((a - b) & ((a - b) >> 31)
 const gap = (a: number, b: number): number => ((a - b) ^ ((a - b) >> 31)) - ((a - b) >> 31);
 
 const spreadScratch = scratch(Int32Array);
+const colourSpreadScratch = scratch(Int32Array);
 
 /** The middle of each cell's tightest majority of samples. That majority's range is added to `spreads`. */
-function usualLevels(planes: Uint8Array[], weight: number, spreads: Int32Array): Uint8Array {
+function usualLevels(planes: Uint8Array[], spreads: Int32Array): Uint8Array {
   const levels = new Uint8Array(spreads.length);
   const sorted = new Int32Array(planes.length);
   const half = planes.length >> 1;
@@ -65,33 +68,45 @@ function usualLevels(planes: Uint8Array[], weight: number, spreads: Int32Array):
       if (sorted[at + half] - sorted[at] < sorted[low + half] - sorted[low]) low = at;
     }
     levels[cell] = sorted[low + (half >> 1)];
-    spreads[cell] += weight * (sorted[low + half] - sorted[low]);
+    spreads[cell] += sorted[low + half] - sorted[low];
   }
   return levels;
+}
+
+/** The median spread, which is the sensor's noise: most of a view is still. */
+function grainOf(spreads: Int32Array): number {
+  const counts = new Int32Array(256);
+  for (let cell = 0; cell < spreads.length; cell++) counts[lesser(255, spreads[cell])]++;
+  let grain = 0;
+  for (let stiller = counts[0]; stiller < spreads.length / 2;) stiller += counts[++grain];
+  return grain;
 }
 
 /** From views of one grid. Whatever is in fewer than half of them leaves no trace. */
 export function backgroundOf(samples: readonly View[]): Background {
   const [{ width, height, step, box }] = samples;
-  const spreads = spreadScratch(width * height);
+  const [spreads, colourSpreads] = [spreadScratch(width * height), colourSpreadScratch(width * height)];
   const [y, u, v] = (['y', 'u', 'v'] as const).map((channel) =>
     usualLevels(
       samples.map((view) => view[channel]),
-      channel === 'y' ? 1 : COLOUR_WEIGHT,
-      spreads,
+      channel === 'y' ? spreads : colourSpreads,
     ),
   );
+  const colourWeight = Math.min(COLOUR.weight, COLOUR.mostGrain / grainOf(colourSpreads));
+  for (let cell = 0; cell < y.length; cell++) spreads[cell] += colourWeight * colourSpreads[cell];
   let brightest = 0;
   for (let cell = 0; cell < y.length; cell++) brightest = greater(brightest, y[cell]);
   const noise = Math.max(NOISE.levels, NOISE.share * brightest);
+  // A few samples can agree by luck, so no cell is taken to be stiller than the grain.
+  const grain = grainOf(spreads);
   const tolerance = new Uint8Array(y.length);
   for (let cell = 0, last = y.length - 1; cell <= last; cell++) {
     const across = gap(y[greater(cell - 1, 0)], y[lesser(cell + 1, last)]);
     const down = gap(y[cell < width ? cell : cell - width], y[cell + width > last ? cell : cell + width]);
     const slip = (EDGE_SLIP * (across + down)) / 2;
-    tolerance[cell] = Math.min(255, noise + RESTLESS_MARGIN * spreads[cell] + slip);
+    tolerance[cell] = Math.min(255, noise + RESTLESS_MARGIN * greater(spreads[cell], grain) + slip);
   }
-  return { width, height, step, box, y, u, v, tolerance };
+  return { width, height, step, box, y, u, v, tolerance, colourWeight };
 }
 
 const weightScratch = scratch(Uint8Array);
@@ -101,10 +116,11 @@ const changeScratch = scratch(Uint8Array);
 export function foregroundOf({ width, height, y, u, v }: View, background: Background): Foreground {
   const { y: usualY, u: usualU, v: usualV, tolerance } = background;
   const [data, change] = [weightScratch(y.length), changeScratch(y.length)];
+  const sixteenths = Math.round(16 * background.colourWeight);
   let sure = 0;
   for (let cell = 0; cell < y.length; cell++) {
     const colour = gap(u[cell], usualU[cell]) + gap(v[cell], usualV[cell]);
-    const levels = lesser(255, gap(y[cell], usualY[cell]) + COLOUR_WEIGHT * colour);
+    const levels = lesser(255, gap(y[cell], usualY[cell]) + (Math.imul(sixteenths, colour) >> 4));
     change[cell] = levels;
     if (levels <= tolerance[cell]) continue;
     data[cell] = Math.min(255, (255 * (levels - tolerance[cell])) / tolerance[cell]);

@@ -1,5 +1,6 @@
 import { least, median, min } from 'd3-array';
 import { distance } from '../../maths/geometry';
+import { splitWhere } from '../../maths/series';
 import { type Arc, firstOf, flown, lastOf, velocityAtEnd } from './arcs';
 import { BELOW_NET_Y, GRAVITY, HOOP_REACH, RIM_CENTRE, RIM_TOUCH_Y } from './hoop';
 
@@ -17,8 +18,15 @@ const MIN_BALL_ROUNDNESS = 0.56;
 const ALONE = { crowding: 0.8, sightings: 3 };
 /** Among swaying leaves nothing is alone, but no body part stays this round through so many sightings of a fall. */
 const UNMISTAKABLE = { roundness: 0.62, sightings: 8 };
-/** A ball leaves a net within this many rim widths of its middle. */
-const NET_REACH = 0.8;
+/** A ball touches the rim, or leaves the net, within this many rim widths of its middle. */
+const TOUCHING = 0.8;
+/** A shot flies further than this many rim widths (1.1 m), and a hand, a toss or a kick does not. */
+const THROWN = 2.5;
+
+export const isThrown = (arc: Arc): boolean => distance(firstOf(arc), lastOf(arc)) >= THROWN;
+
+export const startsOnRim = ([start, next]: Arc): boolean =>
+  distance(start, RIM_CENTRE) <= TOUCHING && start.y <= 0 && distance(next, RIM_CENTRE) <= HOOP_REACH;
 
 function looksLikeBall(sightings: Arc): boolean {
   const width = median(sightings.slice(-4), (sighting) => sighting.width) ?? Infinity;
@@ -52,7 +60,10 @@ function arrivesAt(arc: Arc, i: number): boolean {
   if (now.y < RIM_TOUCH_Y && after && after.y > now.y) return false;
   const approach = arc.slice(0, i + 1);
   const { x, inSec } = landingOf(approach);
-  return inSec <= UNSEEN_FALL_SEC && Math.abs(x) <= AIR_BALL_REACH && endsFalling(approach);
+  // Wide of the hoop, a hand coming down after the release can pass for a short fall.
+  const fall = splitWhere(arc, (a, b) => b.y <= a.y).find((stretch) => stretch.includes(now)) ?? arc;
+  const reach = isThrown(fall) ? AIR_BALL_REACH : HOOP_REACH;
+  return inSec <= UNSEEN_FALL_SEC && Math.abs(x) <= reach && endsFalling(approach);
 }
 
 /** From underneath, a ball over the hoop shows inside the ring, and its fall is mostly towards the camera. */
@@ -65,6 +76,8 @@ function approachFromBelow(arc: Arc): Arc | undefined {
 
 /** The part of an arc that is a shot coming in, if it is one. Dribbles and passes stay under the rim. */
 export function approachIn(arc: Arc, closeUp: boolean): Arc | undefined {
+  // Only a shot puts a ball on the rim, although the top of the frame may hide its coming.
+  if (!closeUp && startsOnRim(arc) && isThrown(arc) && looksLikeBall(arc)) return arc.slice(0, 2);
   const at = arc.findIndex((_, i) => arrivesAt(arc, i));
   if (at >= 0) return arc.slice(0, at + 1);
   return closeUp ? approachFromBelow(arc) : undefined;
@@ -73,7 +86,7 @@ export function approachIn(arc: Arc, closeUp: boolean): Arc | undefined {
 /** Whether the arc is a ball that appears in the net and falls clear of it. */
 export function dropsFromNet(arc: Arc): boolean {
   const { x, y } = firstOf(arc);
-  const startsInNet = Math.abs(x) <= NET_REACH && y >= RIM_TOUCH_Y && y <= 1.25 * BELOW_NET_Y;
+  const startsInNet = Math.abs(x) <= TOUCHING && y >= RIM_TOUCH_Y && y <= 1.25 * BELOW_NET_Y;
   return (
     startsInNet && lastOf(arc).y >= 2 * BELOW_NET_Y && endsFalling(arc.filter((at) => at.y > BELOW_NET_Y))
   );

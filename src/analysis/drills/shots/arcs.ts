@@ -9,7 +9,7 @@ export type Arc = readonly Sighting[];
 /** In rim widths a second: twice a long shot's speed, for toy hoops and balls near the camera. */
 const MAX_SPEED = 40;
 /** The longest that a ball may go unseen within an arc: the time it takes to pass behind the net. */
-const MAX_GAP_SEC = 0.21;
+export const MAX_GAP_SEC = 0.21;
 /** Speed is read over at least this long, so that one rough sighting does not throw it. */
 const SPEED_BASE_SEC = 0.09;
 /** How far a sighting may be from its predicted place, in rim widths, before speed and time add to it. */

@@ -1,8 +1,9 @@
 import { median, pairs } from 'd3-array';
-import { approachIn, dropsFromNet } from './approach';
+import { type Span, spanOf } from '../../maths/series';
+import { approachIn, dropsFromNet, startsOnRim } from './approach';
 import { type Arc, firstOf, lastOf, strengthOf } from './arcs';
 import { BELOW_NET_Y } from './hoop';
-import { follows } from './sameBall';
+import { follows, MAX_REBOUND_SEC } from './sameBall';
 
 /** One ball's visit to the hoop. */
 export interface Attempt {
@@ -33,6 +34,8 @@ const prominenceOf = ({ approach = [] }: Attempt): number =>
 /** Sorts arcs, in the order that they end, into attempts. A rebound belongs to the shot that caused it. */
 export class AttemptLog {
   readonly attempts: Attempt[] = [];
+  /** When something that belongs to no attempt flew above the net's mouth. It may be part of a shot that was hidden. */
+  readonly strays: Span[] = [];
 
   /** `closeUp`: the rim fills so much of the frame that the camera must be looking up at it. */
   constructor(private readonly closeUp: boolean) {}
@@ -44,11 +47,17 @@ export class AttemptLog {
     const open = recent.filter((attempt) => !hasDropped(attempt, startSec));
     const approach = approachIn(arc, this.closeUp);
     const dropped = !approach && dropsFromNet(arc);
+    // A ball does not appear in the hoop from nowhere: it is the last shot's, however it was lost on the way.
+    const last = open.at(0) ?? recent.find(({ atSec }) => startSec - atSec <= MAX_REBOUND_SEC);
     const owner =
       open.find(({ arcs }) => arcs.some((earlier) => follows(earlier, arc))) ??
-      (dropped ? open.at(0) : undefined);
+      (dropped || startsOnRim(arc) ? last : undefined);
     if (owner) owner.arcs.push(arc);
-    if (owner || !(approach || dropped)) return undefined;
+    if (owner) return undefined;
+    if (!approach && !dropped) {
+      if (arc.some(({ y }) => y < BELOW_NET_Y)) this.strays.push(spanOf(arc));
+      return undefined;
+    }
     return this.begin(
       { atSec: approach ? lastOf(approach).timeSec : startSec, approach, arcs: [arc] },
       recent,

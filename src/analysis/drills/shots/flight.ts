@@ -2,12 +2,22 @@ import { least, median, range } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
 import type { Point } from '../../contract';
 import { clamp, distance, squareAround } from '../../maths/geometry';
+import { nearestInTime } from '../../maths/series';
+import { backgroundOf, foregroundOf } from '../../vision/background';
+import { gridOver, viewOf } from '../../vision/view';
+import type { WatchedFrame } from '../../vision/watch';
 import { type Arc, firstOf, lastOf } from './arcs';
-import { backdropOf, type View, viewOf } from './backdrop';
 import type { Court } from './court';
-import { findDiscs } from './discs';
-import { BALL_WIDTH, boxInPixels, frameAround, GRAVITY, type Sighting } from './hoop';
-import { type Snapshot, snapshotNear } from './recentPictures';
+import { BALL_WIDTH, boxInPixels, GRAVITY, type Hoop, type Sighting } from './hoop';
+import { sightingsIn } from './sightings';
+
+export type Snapshot = Pick<WatchedFrame, 'timeSec' | 'picture' | 'inView'>;
+
+/** The last few seconds of the clip, so that a shot's release can be looked at without decoding it again. */
+export interface History {
+  hoop: Hoop;
+  recent: readonly Snapshot[];
+}
 
 /** The ball at one moment, in rim widths. */
 export interface FlightPoint extends Point {
@@ -29,8 +39,8 @@ const RELEASE_HEIGHT_M = 2.2;
 const SEARCH = { reach: 0.6, growth: 3 };
 /** Samples to a ball's width. */
 const DETAIL = 7;
-/** The moments, before and after a snapshot, that make its backdrop. */
-const BACKDROP_SEC = [-0.6, -0.3, 0.3, 0.6, 0.9];
+/** The moments, before and after a snapshot, that make its background. */
+const BACKGROUND_SEC = [-0.6, -0.3, 0.3, 0.6, 0.9];
 /** The usual errors: of a sighting in rim widths, of gravity as the taps scale it, and of the rate of nearing. */
 const SPREAD = { place: 0.06, gravity: 0.15 * GRAVITY, nearing: 0.4 };
 /** A shooter is no nearer than a quarter of the hoop's distance, and hardly beyond it. */
@@ -64,39 +74,31 @@ function ballNear(
   expected: FlightPoint,
   reach: number,
   ballWidth: number,
-  snapshots: readonly Snapshot[],
+  { hoop, recent }: History,
 ): Sighting | undefined {
-  const area = squareAround(expected, 2 * (reach + ballWidth));
-  const side = 2 * Math.round(((area.width / ballWidth) * DETAIL) / 2);
-  const viewAt = (sec: number): View => {
-    const { picture, hoop } = snapshotNear(snapshots, expected.timeSec + sec);
-    return viewOf(picture, boxInPixels(hoop, area), { width: side, height: side });
-  };
-  const { picture, hoop } = snapshotNear(snapshots, expected.timeSec);
-  const discs = findDiscs(viewAt(0), backdropOf(BACKDROP_SEC.map(viewAt)), {
-    widths: [0.75, 1, 1.35].map((share) => share * ballWidth),
-    area,
-    frame: frameAround(hoop, picture),
-    most: 4,
-  });
-  const nearest = least(discs, (disc) => distance(disc, expected) / disc.roundness);
-  return nearest && distance(nearest, expected) <= reach
-    ? { ...nearest, timeSec: expected.timeSec }
-    : undefined;
+  const area = boxInPixels(hoop, squareAround(expected, 2 * (reach + ballWidth)));
+  const grid = gridOver(area, (ballWidth * hoop.width) / DETAIL);
+  const snapshotAt = (sec: number): Snapshot => nearestInTime(recent, expected.timeSec + sec) ?? recent[0];
+  const background = backgroundOf(BACKGROUND_SEC.map((sec) => viewOf(snapshotAt(sec).picture, grid)));
+  const now = snapshotAt(0);
+  const widths = [0.75, 1, 1.35].map((share) => share * ballWidth);
+  const seen = sightingsIn(
+    foregroundOf(viewOf(now.picture, grid), background),
+    { ...now, grid, hoop },
+    widths,
+  );
+  const nearest = least(seen, (disc) => distance(disc, expected) / disc.roundness);
+  return nearest && distance(nearest, expected) <= reach ? nearest : undefined;
 }
 
 /** Follows a shot back from the hoop, as far as it can be seen, and returns the flight that fits. */
-function traceFlight(
-  approach: Arc,
-  snapshots: readonly Snapshot[],
-  inHands: (ball: FlightPoint) => boolean,
-): Flight {
+function traceFlight(approach: Arc, history: History, inHands: (ball: FlightPoint) => boolean): Flight {
   const { timeSec: arrivedSec } = lastOf(approach);
   const known = approach.filter(
     ({ timeSec }, i) => timeSec >= arrivedSec - SURE_FLIGHT_SEC || i >= approach.length - 3,
   );
   const widthAtHoop = median(known.slice(-4), ({ width }) => width) ?? BALL_WIDTH;
-  const earlier = snapshots.filter(
+  const earlier = history.recent.filter(
     ({ timeSec }) => timeSec < firstOf(known).timeSec && timeSec > arrivedSec - MAX_FLIGHT_SEC,
   );
   let flight = fitFlight(known);
@@ -105,7 +107,7 @@ function traceFlight(
     if (inHands(expected)) break;
     const reach =
       (SEARCH.reach + SEARCH.growth * (firstOf(known).timeSec - timeSec)) * Math.sqrt(expected.scale);
-    const found = ballNear(expected, reach, widthAtHoop * expected.scale, snapshots);
+    const found = ballNear(expected, reach, widthAtHoop * expected.scale, history);
     if (!found) continue;
     known.unshift(found);
     flight = fitFlight(known);
@@ -114,13 +116,9 @@ function traceFlight(
 }
 
 /** Where the shot left the hands. Undefined when its flight leads back to nobody's reach. */
-export function traceRelease(
-  approach: Arc,
-  snapshots: readonly Snapshot[],
-  court: Court,
-): FlightPoint | undefined {
+export function traceRelease(approach: Arc, history: History, court: Court): FlightPoint | undefined {
   const inHands = (ball: FlightPoint): boolean => court.heightM(ball, ball.scale) <= RELEASE_HEIGHT_M;
-  const flight = traceFlight(approach, snapshots, inHands);
+  const flight = traceFlight(approach, history, inHands);
   return range(MIN_FLIGHT_SEC, MAX_FLIGHT_SEC, 0.02)
     .map((sec) => flight(lastOf(approach).timeSec - sec))
     .find(inHands);

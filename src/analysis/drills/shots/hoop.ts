@@ -15,7 +15,7 @@ export const BELOW_NET_Y = 1.2;
 /** Within this of the rim's centre, the rim, the board or the net can stop or hide a ball. */
 export const HOOP_REACH = 1.3;
 
-/** The marked rim, in upright pixels. */
+/** A rim, in upright pixels of the steadied picture. */
 export interface Hoop {
   centre: Point;
   width: number;
@@ -26,6 +26,12 @@ export const hoopBetween = ([left, right]: [Point, Point]): Hoop => ({
   width: distance(left, right),
 });
 
+/** A rim that spans this share of the frame's longer side is about 2 m from the phone, and so well above it. */
+const CLOSE_UP_SHARE = 0.16;
+
+export const isCloseUp = ({ width }: Hoop, frame: Size): boolean =>
+  width >= CLOSE_UP_SHARE * Math.max(frame.width, frame.height);
+
 export const toRimWidths = ({ centre, width }: Hoop, { x, y }: Point): Point => ({
   x: (x - centre.x) / width,
   y: (y - centre.y) / width,
@@ -35,6 +41,11 @@ export const toPixels = ({ centre, width }: Hoop, { x, y }: Point): Point => ({
   x: centre.x + x * width,
   y: centre.y + y * width,
 });
+
+export const endsOf = (hoop: Hoop): [Point, Point] => [
+  toPixels(hoop, { x: -0.5, y: 0 }),
+  toPixels(hoop, { x: 0.5, y: 0 }),
+];
 
 export const boxInPixels = (hoop: Hoop, box: Box): Box => ({
   ...toPixels(hoop, box),
@@ -55,7 +66,7 @@ export interface Sighting extends Point {
   width: number;
   /** From 0 to 1: how well it matches a solid disc with nothing moving around it. */
   roundness: number;
-  /** How far it stands out from the backdrop, in grey levels. */
+  /** How far it stands out from the background, in grey levels. */
   contrast: number;
   /** How much else moved near it, in areas of itself: nothing for a ball in the air, a body for a head. */
   crowding: number;

@@ -1,70 +1,78 @@
 import { shootingPercent } from '@/lib/shootingPercent';
-import type { Shot } from '../../contract';
-import { measured } from '../../evidence';
+import type { DrillFindings, Marks, Point, RangedShot } from '../../contract';
+import { type Evidence, measured } from '../../evidence';
 import { roundTo } from '../../maths/geometry';
 import { Refusal } from '../../refusal';
 import type { Drill, DrillContext } from '../types';
-import { feetEvidence, filmingEvidence, lineEvidence, verdictEvidence } from './confidence';
 import { courtFrom } from './court';
-import { frameAround, type Hoop, hoopBetween, toRimWidths } from './hoop';
-import { type WatchedShot, watchShots } from './watchShots';
+import { evidenceOfShots } from './doubts';
+import { endsOf, frameAround, hoopBetween, toRimWidths } from './hoop';
+import { findRim } from './rim';
+import { checkSetup, evidenceOfSetup } from './setup';
+import { watchShots } from './watchShots';
 
 /** With fewer pixels than this to a rim, the ball is under four across. */
-const MIN_RIM_PIXELS = 8;
+const MIN_MARKED_PIXELS = 8;
 
-function markedHoop({ marks: { rim } }: DrillContext): Hoop {
-  const hoop = rim && hoopBetween(rim);
-  if (hoop && hoop.width >= MIN_RIM_PIXELS) return hoop;
-  throw new Refusal(
-    'rim_too_small',
-    'The rim is too small to see. Move the phone closer and mark both of its ends.',
-  );
+interface Tally {
+  value: number;
+  shots: RangedShot[];
+  totals: Pick<DrillFindings['free_throws'], 'makes' | 'unclear'> & {
+    highlightSec: number;
+    foundMarks: Marks;
+  };
+  evidence: [Evidence, ...Evidence[]];
 }
 
-const plainShot = ({ atSec, made }: WatchedShot): Shot => ({ atSec: roundTo(atSec, 2), made });
-
-function tally(shots: WatchedShot[]): { makes: number; unclear: number; highlightSec: number } {
-  if (shots.length === 0) throw new Refusal('no_shots', 'No shots detected');
+async function tallyShots(context: DrillContext, arc?: Point[]): Promise<Tally> {
+  const { clip, marks } = context;
+  const marked = marks.rim && hoopBetween(marks.rim);
+  if (!marked || marked.width < MIN_MARKED_PIXELS) {
+    throw new Refusal(
+      'rim_too_small',
+      'The rim is too small to see. Move the phone closer and mark both of its ends.',
+    );
+  }
+  const rim = await findRim(clip, marked);
+  const line = arc?.map((mark) => toRimWidths(rim, mark));
+  const session = await watchShots(context, rim, line && courtFrom(line, frameAround(rim, clip)));
+  checkSetup(rim, clip, session);
+  const shots = session.shots.map(({ atSec, made, unclear, placing, rangeUnknown }) => ({
+    atSec: roundTo(atSec, 2),
+    made,
+    unclear,
+    three: placing?.three ?? false,
+    rangeUnknown,
+  }));
   const made = shots.filter((shot) => shot.made);
-  const highlightSec = roundTo((made[0] ?? shots[0]).atSec, 2);
-  return { makes: made.length, unclear: shots.filter((shot) => shot.unclear).length, highlightSec };
+  return {
+    value: shootingPercent(made.length, shots.length),
+    shots,
+    totals: {
+      makes: made.length,
+      unclear: shots.filter((shot) => shot.unclear).length,
+      highlightSec: (made[0] ?? shots[0]).atSec,
+      foundMarks: { rim: endsOf(rim), arc },
+    },
+    // A fault of the setup comes first, since it is what leaves shots in doubt.
+    evidence: [...evidenceOfSetup(rim, clip, session), evidenceOfShots(session)] as Tally['evidence'],
+  };
 }
 
 export const freeThrows: Drill<'free_throws'> = async (context) => {
-  const { shots, filming } = await watchShots(context, markedHoop(context));
-  const totals = tally(shots);
-  const attempts = shots.length;
-  return measured<'free_throws'>(
-    shootingPercent(totals.makes, attempts),
-    { ...totals, attempts, shots: shots.map(plainShot) },
-    [verdictEvidence(totals.unclear, attempts), ...filmingEvidence(filming)],
-  );
+  const { value, shots, totals, evidence } = await tallyShots(context);
+  const plain = shots.map(({ atSec, made, unclear }) => ({ atSec, made, unclear }));
+  return measured<'free_throws'>(value, { ...totals, attempts: shots.length, shots: plain }, evidence);
 };
 
 export const shootaround: Drill<'shootaround'> = async (context) => {
-  const hoop = markedHoop(context);
-  const arc = context.marks.arc?.map((mark) => toRimWidths(hoop, mark));
-  const court = arc && courtFrom(arc, frameAround(hoop, context.clip));
-  const { shots, filming } = await watchShots(context, hoop, court);
-  const totals = tally(shots);
-  const split = shots.map((shot) => ({ ...plainShot(shot), three: shot.placing?.three ?? false }));
-  const threes = split.filter((shot) => shot.three);
-  const unplaced = shots.filter(({ placing }) => court && !placing).length;
-  const onLine = shots.filter(({ placing }) => placing?.onLine).length;
+  const { arc } = context.marks;
+  const { value, shots, totals, evidence } = await tallyShots(context, arc);
+  const threes = shots.filter((shot) => shot.three);
+  const split = { threeMakes: threes.filter((shot) => shot.made).length, threeAttempts: threes.length };
   return measured<'shootaround'>(
-    shootingPercent(totals.makes, shots.length),
-    {
-      ...totals,
-      misses: shots.length - totals.makes,
-      threeMakes: threes.filter((shot) => shot.made).length,
-      threeAttempts: threes.length,
-      shots: split,
-    },
-    [
-      verdictEvidence(totals.unclear, shots.length),
-      ...filmingEvidence(filming),
-      feetEvidence(unplaced, shots.length),
-      lineEvidence(onLine),
-    ],
+    value,
+    { ...totals, ...split, misses: shots.length - totals.makes, lineMarked: arc !== undefined, shots },
+    evidence,
   );
 };

@@ -7,7 +7,7 @@ import { GRAVITY, HOOP_REACH, RIM_CENTRE } from './hoop';
 const BOUNCE_SEC = 0.15;
 /** The longest that a ball rolls on the rim or hangs in the net unseen, and that a rebound stays in the air. */
 const MAX_HIDDEN_SEC = 1.2;
-const MAX_REBOUND_SEC = 2.2;
+export const MAX_REBOUND_SEC = 2.2;
 
 const atHoop = (place: Point): boolean => distance(place, RIM_CENTRE) <= HOOP_REACH;
 

@@ -6,6 +6,7 @@ import {
   paintedCourt,
   type Play,
 } from '../../../../tests/support/paintedCourt';
+import { distance } from '../../maths/geometry';
 import { freeThrows, shootaround } from '.';
 
 const contextOf = (scene: CourtScene, overrides = {}): any => ({
@@ -108,13 +109,35 @@ describe('free throws', { timeout: 120_000 }, () => {
     expect(result.confidence).not.toBe('low');
   });
 
-  test('follows a knocked phone, and says that it moved', async () => {
-    const result = await measure({ ...MIXED, shiftAt: (sec) => ({ x: sec > 2.6 ? -48 : 0, y: 0 }) });
+  test('finds the hoop again after a knock between shots', async () => {
+    const result = await measure({ ...MIXED, shiftAt: (sec) => ({ x: sec > 2.9 ? -48 : 0, y: 0 }) });
     expect(runOf(result)).toBe('make miss make');
+    expect(result.confidence).toBe('high');
+  });
+
+  test('a knock as the ball arrives leaves that shot unclear, and says that the phone moved', async () => {
+    const result = await measure({ ...MIXED, shiftAt: (sec) => ({ x: sec > 4.6 ? -12 : 0, y: 0 }) });
+    expect(result.details.shots.map(({ unclear }) => unclear)).toEqual([false, true, false]);
     expect(result).toMatchObject({
       confidence: 'low',
-      details: { weakest: { finding: expect.stringContaining('phone moved') } },
+      details: { weakest: { finding: expect.stringContaining('knocked') } },
     });
+  });
+
+  test('says that a shot may be missing when the hoop was covered', async () => {
+    const inFront = (canvas, sec) =>
+      sec > 3.4 && sec < 5.9 && canvas.rectangle({ x: 180, y: 0, width: 100, height: 200 }, [48, 56, 72]);
+    expect(await measure({ ...MIXED, inFront })).toMatchObject({
+      confidence: 'low',
+      details: { attempts: 2, weakest: { finding: expect.stringMatching(/blocked.*missing/) } },
+    });
+  });
+
+  test('measures from the rim that it finds, and reports it', async () => {
+    const rim = PAINTED_RIM.map(({ x, y }, end) => ({ x: x + 4 + 12 * end, y: y - 12 }));
+    const result = await freeThrows(contextOf(MIXED, { marks: { rim } }));
+    expect(runOf(result)).toBe('make miss make');
+    result.details.foundMarks.rim.forEach((end, i) => expect(distance(end, PAINTED_RIM[i])).toBeLessThan(3));
   });
 
   test('without a net, balls through the ring are unclear', async () => {
@@ -132,15 +155,18 @@ describe('free throws', { timeout: 120_000 }, () => {
     });
   });
 
-  test('reads each frame once, and reports even progress', async () => {
+  test('looks for the rim, then reads each frame once, and reports even progress', async () => {
     const fractions: number[] = [];
     const context = contextOf(inTurn('swish'), { onProgress: (fraction) => fractions.push(fraction) });
     const { clip } = context;
-    const asked: number[] = [];
-    context.clip = { ...clip, frames: (indices) => (asked.push(...indices), clip.frames(indices)) };
-    await freeThrows(context);
-    expect(asked).toEqual(clip.times.map((_, i) => i));
-    expect(fractions).toEqual(asked.map((i) => (i + 1) / asked.length));
+    const read: number[] = [];
+    async function* frames(indices) {
+      for await (const frame of clip.frames(indices)) yield (read.push(frame.index), frame);
+    }
+    await freeThrows({ ...context, clip: { ...clip, frames } });
+    const all = clip.times.map((_, i) => i);
+    expect(read).toEqual([0, ...all]);
+    expect(fractions).toEqual(all.map((i) => (i + 1) / all.length));
   });
 });
 
@@ -149,7 +175,14 @@ describe('shootaround', { timeout: 120_000 }, () => {
     expect(await shootaround(contextOf(MIXED))).toMatchObject({
       value: 66.7,
       confidence: 'high',
-      details: { makes: 2, misses: 1, threeMakes: 0, threeAttempts: 0 },
+      details: {
+        makes: 2,
+        misses: 1,
+        threeMakes: 0,
+        threeAttempts: 0,
+        lineMarked: false,
+        shots: Array(3).fill({ rangeUnknown: false }),
+      },
     });
   });
 
@@ -167,6 +200,8 @@ describe('shootaround', { timeout: 120_000 }, () => {
       details: {
         makes: 1,
         threeAttempts: 0,
+        lineMarked: true,
+        shots: [{ three: false, unclear: false, rangeUnknown: true }],
         weakest: { finding: expect.stringContaining('feet could not be seen') },
       },
     });

@@ -1,9 +1,10 @@
 import { bisector, mean, quantile } from 'd3-array';
-import { clamp } from '../../maths/geometry';
+import { clamp, distance } from '../../maths/geometry';
+import type { Span } from '../../maths/series';
 import { landingOf } from './approach';
 import { type Arc, lastOf, velocityAtEnd } from './arcs';
 import type { Attempt } from './attempts';
-
+import { HOOP_REACH, RIM_CENTRE } from './hoop';
 import type { Glimpse } from './hoopWatcher';
 import { type Passage, passageOf, pathOf } from './passage';
 
@@ -12,6 +13,8 @@ export interface Verdict {
   made: boolean;
   /** The evidence pointed both ways, so `made` is a best guess. */
   unclear: boolean;
+  /** From the ball's last fall until it has left the hoop. */
+  decisive: Span;
 }
 
 export type NetSample = Pick<Glimpse, 'timeSec' | 'netStir'>;
@@ -110,6 +113,12 @@ function votesOn(attempt: Attempt, net: readonly NetSample[], closeUp: boolean):
   return isCutOff ? undefined : votes;
 }
 
+function decisiveSpanOf(attempt: Attempt): Span {
+  const atHoop = pathOf(attempt).findLast((place) => distance(place, RIM_CENTRE) <= HOOP_REACH);
+  const leftSec = Math.max(attempt.atSec, atHoop?.timeSec ?? -Infinity);
+  return { fromSec: attempt.atSec - NET_WATCH_SEC / 2, toSec: leftSec + NET_WATCH_SEC };
+}
+
 /**
  * Make or miss, for each attempt that was a shot and ended within the clip. One camera cannot see depth, so
  * the net tells a make from a ball that falls in front of it or behind it.
@@ -119,7 +128,7 @@ export function judge(attempts: readonly Attempt[], net: readonly NetSample[], c
   if (!attempts.some(({ approach }) => approach)) return [];
   const voted = attempts.flatMap((attempt) => {
     const votes = votesOn(attempt, net, closeUp);
-    return votes ? [{ ...votes, atSec: attempt.atSec }] : [];
+    return votes ? [{ ...votes, atSec: attempt.atSec, decisive: decisiveSpanOf(attempt) }] : [];
   });
   const overRing = voted.filter(({ place }) => place > 0);
   const netWorks = closeUp || overRing.some((votes) => votes.net >= CLEAR_VOTES);
@@ -129,6 +138,7 @@ export function judge(attempts: readonly Attempt[], net: readonly NetSample[], c
     const needsNet = votes.place > 0 && !netWorks;
     return {
       atSec: votes.atSec,
+      decisive: votes.decisive,
       made: total > 0 || (needsNet && isNetless),
       unclear: Math.abs(total) < CLEAR_VOTES || needsNet,
     };

@@ -1,60 +1,60 @@
-import { median } from 'd3-array';
-import { frameIndices } from '../../frames/select';
-import { distance } from '../../maths/geometry';
+import { bisectLeft } from 'd3-array';
+import type { Box, Picture } from '../../frames/types';
+import type { Span } from '../../maths/series';
+import { Recent } from '../../vision/recent';
+import { Watch } from '../../vision/watch';
+import { OPENING_SEC, type PictureLog } from '../../vision/watch/pictureLog';
+import type { TroubleKind } from '../../vision/watch/troubles';
 import type { DrillContext } from '../types';
-import { type Arc, ArcLinker, firstOf, lastOf } from './arcs';
+import { type Arc, ArcLinker } from './arcs';
 import { AttemptLog } from './attempts';
 import type { Court } from './court';
-import type { Hoop } from './hoop';
-import { HoopLock } from './hoopLock';
+import type { Snapshot } from './flight';
+import { boxInPixels, isCloseUp } from './hoop';
 import { type Glimpse, HoopWatcher } from './hoopWatcher';
-import { RecentPictures } from './recentPictures';
-import { placeShooter, type Placing } from './shooter';
+import type { Rim } from './rim';
+import { findShooter, type Placing, placeToes, type Shooter } from './shooter';
 import { judge, type NetSample, type Verdict } from './verdict';
 
 /** A falling ball moves about its own width between frames at this rate; more frames add nothing. */
 const WATCH_HZ = 30;
-/** A rim that spans this share of the frame's longer side is under 3.5 m from a phone, and so well above it. */
-const CLOSE_UP_SHARE = 0.18;
+/** What must be in sight to judge a shot, in rim widths: the rim, the net, and the ball's last fall. */
+const IN_SIGHT: Box = { x: -1.25, y: -1.25, width: 2.5, height: 2.5 };
+/**
+ * The longest flight and the jump before it, plus the time that it takes to recognise a shot; often enough to
+ * follow a ball back to the hands; and with the detail that the person detector takes.
+ */
+const HISTORY = { sec: 4.2, hz: 10, pixels: 640 * 360 };
 
 export interface WatchedShot extends Verdict {
   /** Absent when there is no line, or the shooter's feet could not be seen. */
   placing?: Placing;
+  rangeUnknown: boolean;
+  /** What was wrong with the picture at the decisive time. It makes the shot unclear. */
+  trouble?: TroubleKind;
 }
 
-/** How well the hoop could be watched. */
-export interface Filming {
-  closeUp: boolean;
-  rimPixels: number;
-  /** How many times a second the ball was seen, in a typical shot. */
-  sightingHz: number;
-  /** The furthest that the hoop was from its marks as a shot came in, in rim widths. */
-  drift: number;
-  /** How long the hoop was out of sight. */
-  blindSec: number;
+export interface Session {
+  shots: WatchedShot[];
+  /** The flights that brought them. */
+  approaches: Arc[];
+  /** When something flew near the hoop that was no shot. */
+  strays: Span[];
+  log: PictureLog;
 }
 
-const rateOf = (arc: Arc): number => (arc.length - 1) / (lastOf(arc).timeSec - firstOf(arc).timeSec);
-
-/** One pass over the clip. It keeps a few seconds of pictures, and a few numbers for each frame. */
-export async function watchShots(
-  context: DrillContext,
-  marked: Hoop,
-  court?: Court,
-): Promise<{ shots: WatchedShot[]; filming: Filming }> {
-  const { clip, onProgress } = context;
-  const indices = frameIndices(clip, { maxHz: WATCH_HZ });
-  const durationSec = clip.times[clip.times.length - 1] - clip.times[0];
-  const closeUp = marked.width >= CLOSE_UP_SHARE * Math.max(clip.width, clip.height);
-  const lock = new HoopLock(marked);
-  const watcher = new HoopWatcher(durationSec);
+/** One pass over the clip. It keeps a few seconds of small pictures, and a few numbers for each frame. */
+export async function watchShots(context: DrillContext, hoop: Rim, court?: Court): Promise<Session> {
+  const { clip, loadModel, onProgress } = context;
+  const closeUp = isCloseUp(hoop, clip);
+  const floor = court && { loadModel, court, hoop };
+  const watch = new Watch(clip, onProgress);
+  const watcher = new HoopWatcher(hoop);
   const linker = new ArcLinker();
   const log = new AttemptLog(closeUp);
-  const recent = new RecentPictures();
+  const recent = new Recent<Snapshot>(HISTORY.sec, HISTORY.hz);
   const net: NetSample[] = [];
-  const placings = new Map<number, Placing | undefined>();
-  let hoop = marked;
-  let drift = 0;
+  const shooters = new Map<number, Shooter | undefined>();
 
   function link({ timeSec, sightings, netStir }: Glimpse): Arc[] {
     net.push({ timeSec, netStir });
@@ -63,26 +63,47 @@ export async function watchShots(
 
   async function record(arcs: Arc[]): Promise<void> {
     for (const { atSec, approach } of arcs.flatMap((arc) => log.add(arc) ?? [])) {
-      drift = Math.max(drift, distance(hoop.centre, marked.centre) / marked.width);
-      if (court && approach)
-        placings.set(atSec, await placeShooter(context, court, approach, recent.snapshots));
+      if (floor && approach) shooters.set(atSec, await findShooter(floor, approach, recent.kept));
     }
   }
 
-  let done = 0;
-  for await (const { picture, timeSec } of clip.frames(indices)) {
-    hoop = lock.follow(picture, timeSec);
-    if (court) recent.add(picture, hoop, timeSec);
-    await record(watcher.add(picture, hoop, timeSec).flatMap(link));
-    onProgress(++done / indices.length);
+  /** Toes need the video's full detail, so a shooter near the line is decoded again. */
+  async function placingAt(atSec: number): Promise<Placing | undefined> {
+    const shooter = shooters.get(atSec);
+    if (!floor || !shooter?.onLine) return shooter;
+    const indices = shooter.plantedSec.map((timeSec) => bisectLeft(clip.times, timeSec)).reverse();
+    const pictures: Picture[] = [];
+    for await (const { picture } of watch.revisit(indices)) pictures.unshift(picture.copy());
+    onProgress(1);
+    return placeToes(floor, shooter, pictures);
+  }
+
+  // What covered the hoop in the first frame must first be forgotten, or the hoop would seem to be hiding it.
+  const focusSec = (hoop.uncoveredSec ?? -Infinity) + OPENING_SEC;
+  for await (const frame of watch.frames(WATCH_HZ)) {
+    const { timeSec, picture, inView } = frame;
+    if (timeSec >= focusSec) watch.focus ??= boxInPixels(hoop, IN_SIGHT);
+    if (floor)
+      recent.add(timeSec, (spare) => ({
+        timeSec,
+        inView,
+        picture: picture.copy(spare?.picture, HISTORY.pixels),
+      }));
+    await record(watcher.add(frame).flatMap(link));
   }
   await record([...watcher.finish().flatMap(link), ...linker.finish()]);
 
-  const shots = judge(log.attempts, net, closeUp).map((shot) => ({
-    ...shot,
-    placing: placings.get(shot.atSec),
-  }));
-  const sightingHz = median(log.attempts, ({ approach }) => approach && rateOf(approach)) ?? 0;
-  const blindSec = durationSec - lock.heldSec;
-  return { shots, filming: { closeUp, rimPixels: marked.width, sightingHz, drift, blindSec } };
+  const shots: WatchedShot[] = [];
+  for (const shot of judge(log.attempts, net, closeUp)) {
+    const placing = await placingAt(shot.atSec);
+    const trouble = watch.log.troubles(shot.decisive).at(0)?.kind;
+    const unclear = shot.unclear || trouble !== undefined;
+    shots.push({ ...shot, unclear, trouble, placing, rangeUnknown: court !== undefined && !placing });
+  }
+  return {
+    shots,
+    approaches: log.attempts.flatMap(({ approach }) => (approach ? [approach] : [])),
+    strays: log.strays,
+    log: watch.log,
+  };
 }

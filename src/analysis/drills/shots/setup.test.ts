@@ -1,0 +1,47 @@
+import { range } from 'd3-array';
+import { expect, test } from 'vitest';
+import { ballAt } from '../../../../tests/support/paintedCourt';
+import { checkSetup, evidenceOfSetup } from './setup';
+
+const FRAME = { width: 1280, height: 720 };
+const RIM = { centre: { x: 600, y: 200 }, width: 40, isSeen: true, isDisputed: false };
+
+/** One shot, measured by a rim that is this many times too wide. */
+function sessionOf({ tooWide = 1, ballWidth = 0.55, made = true } = {}): any {
+  const approach = range(1.3, 2, 1 / 30).map((timeSec) => {
+    const { x, y } = ballAt({ kind: 'swish', atSec: 2 }, timeSec)!;
+    return { timeSec, x: x / tooWide, y: y / tooWide, width: ballWidth / tooWide };
+  });
+  return { shots: [{ made, unclear: false }], approaches: [approach] };
+}
+
+const lowFor = (words: RegExp) => [
+  expect.objectContaining({ confidence: 'low', advice: expect.stringMatching(words) }),
+];
+
+test.each([0.5, 1.8])('a rim %f times its true width does not fit the ball', (tooWide) => {
+  expect(evidenceOfSetup(RIM, FRAME, sessionOf({ tooWide }))).toEqual(lowFor(/Check the marks/));
+});
+
+test.each([0.55, 0.3])('the true rim fits the fall of a ball that is %f of it across', (ballWidth) => {
+  expect(evidenceOfSetup(RIM, FRAME, sessionOf({ ballWidth }))).toEqual([]);
+});
+
+test('a hoop too faint to see is believed only after a clear make', () => {
+  const faint = { ...RIM, isSeen: false };
+  expect(evidenceOfSetup(faint, FRAME, sessionOf())).toEqual([]);
+  expect(evidenceOfSetup(faint, FRAME, sessionOf({ made: false }))).toEqual(lowFor(/Check the marks/));
+});
+
+test('a ball tossed past marks that fit nothing is no shot', () => {
+  const toss = sessionOf();
+  toss.approaches[0] = toss.approaches[0].slice(-4);
+  expect(() => checkSetup({ ...RIM, isSeen: false }, FRAME, toss)).toThrow(/No hoop was found/);
+  expect(() => checkSetup(RIM, FRAME, toss)).not.toThrow();
+});
+
+test('a hoop filmed from close underneath is never trusted, and the advice is to move back', () => {
+  const near = { ...RIM, width: 260 };
+  expect(evidenceOfSetup(near, FRAME, sessionOf())).toEqual(lowFor(/Move it back/));
+  expect(() => checkSetup(near, FRAME, { ...sessionOf(), shots: [] })).toThrow(/Move it back/);
+});
