@@ -80,6 +80,7 @@ export interface CourtScene {
   times?: number[];
   hasNet?: boolean;
   hasRim?: boolean;
+  repeatingScenery?: boolean;
   ballColour?: Colour;
   /** How far the whole picture has moved, in pixels. */
   shiftAt?: (timeSec: number) => Point;
@@ -93,6 +94,7 @@ export function paintedCourt(scene: CourtScene): Clip {
     plays,
     hasNet = true,
     hasRim = true,
+    repeatingScenery = false,
     ballColour = [205, 95, 35],
     times = steadyTimes(scene.durationSec, 30),
   } = scene;
@@ -110,7 +112,8 @@ export function paintedCourt(scene: CourtScene): Clip {
       }
     };
     for (let i = 0; i < 30; i++) {
-      const corner = at(-11 + ((i * 7.313) % 15), -3.4 + ((i * 3.717) % 9));
+      const scatter = repeatingScenery ? i : i * i;
+      const corner = at(-11 + ((i * 7.313) % 15), -3.4 + ((scatter * 3.717) % 9));
       canvas.rectangle({ ...corner, width: 9, height: 7 }, [95, 110, 105]);
     }
     scene.behind?.(canvas, timeSec);

@@ -4,6 +4,7 @@ import { ballAt, netSwingAt, PLAYS, type Play } from '../../../../tests/support/
 import { steadyTimes } from '../../../../tests/support/paintedClip';
 import { ArcLinker } from './arcs';
 import { AttemptLog } from './attempts';
+import { GRAVITY } from './hoop';
 import { judge } from './verdict';
 
 const LOOKS = { width: 0.55, roundness: 0.75, contrast: 120, crowding: 0 };
@@ -77,6 +78,34 @@ test.each([
 
 test('when no ball is ever seen in the air, there are no shots', () => {
   expect(verdictsOn(SWISH, { isSeen: underNet })).toEqual([]);
+});
+
+test('a ball lost while it rolls round the rim is counted once', () => {
+  const arcOf = (timeSec, places) =>
+    places.map(([x, y], i) => ({ ...LOOKS, timeSec: timeSec + i / 30, x, y }));
+  const falling = (fromY, count) =>
+    Array.from({ length: count }, (_, i) => [0, fromY + (GRAVITY * (i / 30) ** 2) / 2]);
+  const log = new AttemptLog(false);
+  log.add(arcOf(1, falling(-3.5, 17)));
+  log.add(arcOf(2.9, falling(-0.7, 18)));
+  expect(log.attempts).toMatchObject([{ arcs: { length: 2 } }]);
+});
+
+test('a shot that the top of the frame hides is known by its rebound from the rim', () => {
+  const isSeen = (_, timeSec) => timeSec >= 1.5;
+  expect(verdictsOn([{ kind: 'rimOut', atSec: 1.5 }], { isSeen })).toMatchObject([
+    { made: false, unclear: false },
+  ]);
+});
+
+test('a hand that comes down wide of the hoop is no air ball', () => {
+  const hand = steadyTimes(0.35, 30).map((timeSec) => ({
+    ...LOOKS,
+    timeSec,
+    x: -2.8,
+    y: -1.8 + 9 * timeSec ** 2,
+  }));
+  expect(new AttemptLog(false).add(hand)).toBeUndefined();
 });
 
 test('a rebound that is not seen going up is not a second shot', () => {

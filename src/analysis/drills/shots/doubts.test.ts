@@ -7,8 +7,8 @@ function evidenceOf(durationSec: number, troubles: any[] = [], changes: object[]
   const shots = range(2, durationSec, 5)
     .filter((atSec) => !troubles.some(({ fromSec, toSec }) => atSec > fromSec && atSec < toSec))
     .map((atSec, i) => ({ atSec, decisive: { fromSec: atSec, toSec: atSec + 0.5 }, ...changes[i] }));
-  const log = { frames: [{ timeSec: 0 }, { timeSec: durationSec }], troubles: () => troubles };
-  return evidenceOfShots({ shots, log, strays: [{ fromSec: 9.5, toSec: 9.9 }] } as any);
+  const log = { frames: [{ timeSec: 0 }, { timeSec: durationSec }] };
+  return evidenceOfShots({ shots, log, troubles, strays: [{ fromSec: 9.5, toSec: 9.9 }] } as any);
 }
 
 const trouble = (kind: string, fromSec: number, toSec: number) => ({ kind, fromSec, toSec });

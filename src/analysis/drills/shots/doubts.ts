@@ -35,9 +35,9 @@ function mayHideShots(spell: Trouble, strays: readonly Span[], clip: Span): bool
 }
 
 /** Each spell without a view may hide one shot, or as many as the athlete's pace fits into it. */
-function unseenShots({ shots, strays, log }: Session): Doubt[] {
+function unseenShots({ shots, strays, troubles, log }: Session): Doubt[] {
   const clip = spanOf(log.frames);
-  const spells = log.troubles().filter((spell) => mayHideShots(spell, strays, clip));
+  const spells = troubles.filter((spell) => mayHideShots(spell, strays, clip));
   const pace = shots.length / Math.max(1, lengthOf(clip) - sum(spells, lengthOf));
   const hiddenBy = (spell: Trouble): number =>
     Math.ceil(pace * lengthOf(spell)) -

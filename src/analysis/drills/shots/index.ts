@@ -44,6 +44,8 @@ async function tallyShots(context: DrillContext, arc?: Point[]): Promise<Tally> 
     three: placing?.three ?? false,
     rangeUnknown,
   }));
+  // A fault of the setup comes first, since it is what leaves shots in doubt.
+  const [first, ...others] = [...evidenceOfSetup(rim, clip, session), evidenceOfShots(session)];
   const made = shots.filter((shot) => shot.made);
   return {
     value: shootingPercent(made.length, shots.length),
@@ -54,8 +56,7 @@ async function tallyShots(context: DrillContext, arc?: Point[]): Promise<Tally> 
       highlightSec: (made[0] ?? shots[0]).atSec,
       foundMarks: { rim: endsOf(rim), arc },
     },
-    // A fault of the setup comes first, since it is what leaves shots in doubt.
-    evidence: [...evidenceOfSetup(rim, clip, session), evidenceOfShots(session)] as Tally['evidence'],
+    evidence: [first, ...others],
   };
 }
 

@@ -115,6 +115,13 @@ describe('free throws', { timeout: 120_000 }, () => {
     expect(result.confidence).toBe('high');
   });
 
+  test('a knock that repeating scenery disguises is never trusted with a shot missing', async () => {
+    const shiftAt = (sec) => ({ x: sec > 2.9 ? -48 : 0, y: 0 });
+    const result = await measure({ ...MIXED, shiftAt, repeatingScenery: true });
+    const outcome = result.confidence === 'low' ? result.details.weakest.finding : runOf(result);
+    expect(outcome).toMatch(/^(The phone moved|make miss make$)/);
+  });
+
   test('a knock as the ball arrives leaves that shot unclear, and says that the phone moved', async () => {
     const result = await measure({ ...MIXED, shiftAt: (sec) => ({ x: sec > 4.6 ? -12 : 0, y: 0 }) });
     expect(result.details.shots.map(({ unclear }) => unclear)).toEqual([false, true, false]);

@@ -1,10 +1,10 @@
 import { bisectLeft } from 'd3-array';
 import type { Box, Picture } from '../../frames/types';
-import type { Span } from '../../maths/series';
+import { sharedSec, type Span } from '../../maths/series';
 import { Recent } from '../../vision/recent';
 import { Watch } from '../../vision/watch';
 import { OPENING_SEC, type PictureLog } from '../../vision/watch/pictureLog';
-import type { TroubleKind } from '../../vision/watch/troubles';
+import type { Trouble, TroubleKind } from '../../vision/watch/troubles';
 import type { DrillContext } from '../types';
 import { type Arc, ArcLinker } from './arcs';
 import { AttemptLog } from './attempts';
@@ -12,6 +12,7 @@ import type { Court } from './court';
 import type { Snapshot } from './flight';
 import { boxInPixels, isCloseUp } from './hoop';
 import { type Glimpse, HoopWatcher } from './hoopWatcher';
+import { type Presence, withAbsences } from './presence';
 import type { Rim } from './rim';
 import { findShooter, type Placing, placeToes, type Shooter } from './shooter';
 import { judge, type NetSample, type Verdict } from './verdict';
@@ -40,6 +41,7 @@ export interface Session {
   approaches: Arc[];
   /** When something flew near the hoop that was no shot. */
   strays: Span[];
+  troubles: Trouble[];
   log: PictureLog;
 }
 
@@ -53,12 +55,12 @@ export async function watchShots(context: DrillContext, hoop: Rim, court?: Court
   const linker = new ArcLinker();
   const log = new AttemptLog(closeUp);
   const recent = new Recent<Snapshot>(HISTORY.sec, HISTORY.hz);
-  const net: NetSample[] = [];
+  const samples: (NetSample & Presence)[] = [];
   const shooters = new Map<number, Shooter | undefined>();
 
-  function link({ timeSec, sightings, netStir }: Glimpse): Arc[] {
-    net.push({ timeSec, netStir });
-    return linker.add(timeSec, sightings);
+  function link({ sightings, ...sample }: Glimpse): Arc[] {
+    samples.push(sample);
+    return linker.add(sample.timeSec, sightings);
   }
 
   async function record(arcs: Arc[]): Promise<void> {
@@ -93,10 +95,11 @@ export async function watchShots(context: DrillContext, hoop: Rim, court?: Court
   }
   await record([...watcher.finish().flatMap(link), ...linker.finish()]);
 
+  const troubles = withAbsences(watch.log.troubles(), samples);
   const shots: WatchedShot[] = [];
-  for (const shot of judge(log.attempts, net, closeUp)) {
+  for (const shot of judge(log.attempts, samples, closeUp)) {
     const placing = await placingAt(shot.atSec);
-    const trouble = watch.log.troubles(shot.decisive).at(0)?.kind;
+    const trouble = troubles.find((spell) => sharedSec(spell, shot.decisive) >= 0)?.kind;
     const unclear = shot.unclear || trouble !== undefined;
     shots.push({ ...shot, unclear, trouble, placing, rangeUnknown: court !== undefined && !placing });
   }
@@ -104,6 +107,7 @@ export async function watchShots(context: DrillContext, hoop: Rim, court?: Court
     shots,
     approaches: log.attempts.flatMap(({ approach }) => (approach ? [approach] : [])),
     strays: log.strays,
+    troubles,
     log: watch.log,
   };
 }
