@@ -80,3 +80,7 @@ export const evenlyChosen = <Item>(items: readonly Item[], most: number): Item[]
   items.length <= most
     ? [...items]
     : range(most).map((i) => items[Math.floor(((i + 0.5) * items.length) / most)]);
+
+/** The median, or NaN of nothing. In pixel loops, it is several times faster than d3's. */
+export const middleOf = (values: ArrayLike<number>): number =>
+  new Float32Array(values).sort()[values.length >> 1] ?? NaN;

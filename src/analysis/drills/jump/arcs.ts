@@ -66,6 +66,9 @@ function followers(step: MotionStep, { apexSec, bodyHeight }: Guess, blockSide: 
   return step.movers.filter(({ upSpeed }) => follows(upSpeed, expected, resolutionOf(step, blockSide)));
 }
 
+const minVotesFor = (bodyHeight: number, blockSide: number): number =>
+  Math.max(MIN_VOTES_EACH_WAY, (MIN_VOTES_PER_BLOCK * bodyHeight) / blockSide);
+
 const around = (steps: MotionStep[], atSec: number, withinSec: number): MotionStep[] =>
   during(steps, spanAround(atSec, withinSec));
 
@@ -83,8 +86,9 @@ function bestGuessAt(apexSec: number, { steps, blockSide }: Motion, frame: Size)
   }
   const votes = rising.map((up, size) => Math.min(up, falling[size]) + Math.max(up, falling[size]) / 4);
   const best = maxIndex(votes);
-  const hasBoth = Math.min(rising[best], falling[best]) >= MIN_VOTES_EACH_WAY;
-  return { apexSec, bodyHeight: BODY_SHARES[best] * frame.height, votes: hasBoth ? votes[best] : 0 };
+  const bodyHeight = BODY_SHARES[best] * frame.height;
+  const hasBoth = Math.min(rising[best], falling[best]) >= minVotesFor(bodyHeight, blockSide);
+  return { apexSec, bodyHeight, votes: hasBoth ? votes[best] : 0 };
 }
 
 function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
@@ -99,24 +103,24 @@ function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
   );
   const x = median(crowd ?? [], (mover) => mover.x) ?? 0;
 
-  const column = around(steps, apexSec, MAX_RISE_SEC).map((step) => {
-    const following = near(followers(step, guess, blockSide), x);
-    return { ...step, movers: near(step.movers, x), following, offsetSec: step.timeSec - apexSec };
-  });
-  const core = column.filter(
-    ({ offsetSec }) => Math.abs(offsetSec) <= CORE_SEC && Math.abs(offsetSec) > HANG_SEC,
-  );
-  const halves = [-1, 1].map((side) => core.filter(({ offsetSec }) => side * offsetSec > 0));
-  const minVotes = Math.max(MIN_VOTES_EACH_WAY, (MIN_VOTES_PER_BLOCK * bodyHeight) / blockSide);
-  const holds = halves.every((half) => {
-    const votes = sum(half, ({ following }) => following.length);
-    return votes >= minVotes && votes >= MIN_FOLLOWING * sum(half, ({ movers }) => movers.length);
-  });
-  const flight = column.filter(
+  const columnWithin = (withinSec: number): { movers: Mover[]; following: Mover[]; offsetSec: number }[] =>
+    around(steps, apexSec, withinSec).map((step) => ({
+      movers: near(step.movers, x),
+      following: near(followers(step, guess, blockSide), x),
+      offsetSec: step.timeSec - apexSec,
+    }));
+  const core = columnWithin(CORE_SEC);
+  for (const side of [-1, 1]) {
+    const half = core.filter(({ offsetSec }) => side * offsetSec > HANG_SEC);
+    const needed = MIN_FOLLOWING * sum(half, ({ movers }) => movers.length);
+    if (sum(half, ({ following }) => following.length) < Math.max(needed, minVotesFor(bodyHeight, blockSide)))
+      return undefined;
+  }
+  const flight = columnWithin(MAX_RISE_SEC).filter(
     ({ following, movers }) => following.length > Math.max(1, MIN_FOLLOWING * movers.length),
   );
   const [top = 0, bottom = 0] = extent(flight.flatMap(({ following }) => following.map(({ y }) => y)));
-  if (!holds || bottom - top < MIN_SWEEP * bodyHeight) return undefined;
+  if (bottom - top < MIN_SWEEP * bodyHeight) return undefined;
   const riseSec = Math.max(...flight.map(({ offsetSec }) => Math.abs(offsetSec)));
   if (bottom - top > MAX_SWEEP * bodyHeight && riseSec < MIN_SLOW_RISE_SEC) return undefined;
   return { apexSec, riseSec, bodyHeight, x, top, bottom };

@@ -94,23 +94,23 @@ function judged(leap: Leap, stances: Body[], timing: FlightTiming): Jump | Misse
   return { ...jump, takeoffSec: apexSec - rise.fromApexSec, landingSec: apexSec + drop.fromApexSec };
 }
 
-/** A jump that is lower than the best and lands where it did needs no more poses, which keeps a set of jumps quick. */
-function repeatOf(leap: Leap, best: Jump): Jump | undefined {
-  if (!best.stances.every((stance) => cameDownTo(leap, stance))) return undefined;
-  const timing = timeFlight(leap, best.stances, leap.apex.sole.x - best.apex.sole.x);
+/** A jump that leaves and meets the floor where an earlier one did needs no more poses, which keeps a set of jumps quick. */
+function repeatOf(leap: Leap, earlier: Jump): Jump | undefined {
+  if (!earlier.stances.every((stance) => cameDownTo(leap, stance))) return undefined;
+  const timing = timeFlight(leap, earlier.stances, leap.apex.sole.x - earlier.apex.sole.x);
   const floorChanges = timing.contacts.map((contact, i) =>
-    Math.abs((contact?.floorY ?? Infinity) - (best.contacts[i]?.floorY ?? -Infinity)),
+    Math.abs((contact?.floorY ?? Infinity) - (earlier.contacts[i]?.floorY ?? -Infinity)),
   );
   if ((max(floorChanges) ?? 0) > SAME_FLOOR * leap.apex.height) return undefined;
-  const jump = judged(leap, best.stances, timing);
-  return jump && !('miss' in jump) && flightSecOf(jump) < flightSecOf(best) ? jump : undefined;
+  const jump = judged(leap, earlier.stances, timing);
+  return jump && !('miss' in jump) ? jump : undefined;
 }
 
 /** Says what an arc was: a jump, a jump that cannot be measured, or nothing. */
-export async function examine(leap: Leap, best?: Jump): Promise<Jump | MissedJump | undefined> {
+export async function examine(leap: Leap, earlier?: Jump): Promise<Jump | MissedJump | undefined> {
   const { arc, apex } = leap;
   if (arc.bodyHeight / apex.height < MIN_GRAVITY_SHARE) return explainSlowArc(leap);
-  const repeat = best && repeatOf(leap, best);
+  const repeat = earlier && repeatOf(leap, earlier);
   if (repeat) return repeat;
   const stances: Body[] = [];
   for (const side of SIDES) {

@@ -10,7 +10,7 @@ import { flightSecOf } from './examine';
 import { appraise } from './margin';
 import { refusalFor } from './refusals';
 import { surveyJumps } from './survey';
-import { doubtsOfBest } from './unseen';
+import { doubtsOfBest, troublesHidingAny } from './unseen';
 
 /** With frames any further apart, a flight has too few to show as an arc. */
 const MAX_FRAME_GAP_SEC = 1 / 12;
@@ -34,8 +34,12 @@ export const measureJump: Drill<'vertical_jump'> = async (context) => {
   const { own, doubtful, missed } = survey;
   const jumps = own.length > 0 ? own : doubtful;
   const best = greatest(jumps, flightSecOf);
-  if (!best && missed.length > 0) throw log.blame(refusalFor(missed.map(({ miss }) => miss)), missed);
-  if (!best) throw log.blame(refusalFor([await explainNoJump(loadModel, clip, watch)]));
+  if (!best) {
+    const misses = missed.map(({ miss }) => miss);
+    if (misses.length > 0) throw log.blame(refusalFor(misses), missed);
+    const refusal = refusalFor([await explainNoJump(loadModel, clip, watch)]);
+    throw log.blame(refusal, troublesHidingAny(survey.motion, log));
+  }
 
   const { margin, doubts } = appraise(best);
   const findings = {

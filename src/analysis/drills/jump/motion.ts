@@ -1,7 +1,8 @@
-import { cross, median, range } from 'd3-array';
+import { cross, range } from 'd3-array';
 import type { Point } from '../../contract';
 import { wholeFrame } from '../../frames/select';
 import type { Frame, Plane, Size } from '../../frames/types';
+import { middleOf } from '../../maths/series';
 import { brightnessOf, type Grid, gridOver, toPixel } from '../../vision/view';
 
 /**
@@ -139,7 +140,7 @@ export class MotionScan implements Motion {
     const { blocks, grid } = this;
     const changes = blocks.map((block) => mismatch(now, before, block, STILL));
     // Most of the picture is scenery, which changes only by its noise.
-    const noise = median(changes) ?? 0;
+    const noise = middleOf(changes);
     const reach = Math.floor((MAX_RISE_SPEED * now.height * Math.min(durationSec, MAX_SEARCHED_SEC)) / 2);
     const shifts = (this.shifts[reach] ??= shiftsWithin(reach));
     return blocks.flatMap((block, i) => {

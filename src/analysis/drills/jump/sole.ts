@@ -1,6 +1,7 @@
 import { cumsum, extent, max, maxIndex, median, sort, sum, transpose } from 'd3-array';
 import type { Picture } from '../../frames/types';
 import { clamp } from '../../maths/geometry';
+import { middleOf } from '../../maths/series';
 import { gridOver, viewOf } from '../../vision/view';
 import { type Contact, fitContact, type Lift } from './contact';
 import { emptyFloorOf, floorLevels, hueContrasts, rowContrasts } from './floor';
@@ -110,8 +111,8 @@ export function timeSole(scene: SoleScene): SoleContact | undefined {
   function read(rows: number[][]): SoleContact[] {
     const planted = rows.filter((_, i) => near[i].fromApexSec > roughSec);
     const toeRow = Math.max(0, floorRow - inCells(FLOOR_ERROR + TOE));
-    const foot = median(planted, (contrasts) => median(contrasts.slice(toeRow, floorRow))) ?? 0;
-    const clutter = median(rows, (contrasts, i) => median(contrasts.slice(near[i].clearFromRow))) ?? 0;
+    const foot = median(planted, (contrasts) => middleOf(contrasts.slice(toeRow, floorRow))) ?? 0;
+    const clutter = median(rows, (contrasts, i) => middleOf(contrasts.slice(near[i].clearFromRow))) ?? 0;
     if (foot < MIN_CLARITY * (clutter + 1)) return [];
     const lifts = rows.flatMap((contrasts, i): Lift[] => {
       const edge = edgeOf(contrasts, clutter, foot);

@@ -1,11 +1,10 @@
-import { greatest } from 'd3-array';
 import { during, nearestInTime, type Span, spanAround } from '../../maths/series';
 import { Recent } from '../../vision/recent';
 import type { Watch } from '../../vision/watch';
 import type { DrillContext } from '../types';
 import { type Arc, ArcFinder } from './arcs';
 import { type Company, companyAt, rivalryOf } from './company';
-import { examine, flightSecOf, type Jump, type MissedJump } from './examine';
+import { examine, type Jump, type MissedJump } from './examine';
 import { type Motion, MotionScan } from './motion';
 import type { Still } from './stance';
 
@@ -33,6 +32,8 @@ export async function surveyJumps({ clip, loadModel }: DrillContext, watch: Watc
   const recent = new Recent<Still>(2 * REACH_SEC, MAX_HZ);
   const survey: JumpSurvey = { own: [], doubtful: [], missed: [], motion };
   let athlete: Company | undefined;
+  /** The athlete's last jump whose stances were seen, and not borrowed. */
+  let posed: Jump | undefined;
 
   async function visit(arc: Arc): Promise<void> {
     const span = spanAround(arc.apexSec, REACH_SEC);
@@ -41,7 +42,7 @@ export async function surveyJumps({ clip, loadModel }: DrillContext, watch: Watc
     const company = top && (await companyAt(loadModel, arc, top, athlete));
     if (!top || !company) return;
     const leap = { arc, stills, top, apex: company.jumper, loadModel };
-    const found = await examine(leap, greatest(survey.own, flightSecOf));
+    const found = await examine(leap, posed);
     if (!found) return;
     const rivalry = rivalryOf(company, clip);
     if (rivalry > BYSTANDER_RIVALRY) survey.missed.push({ miss: 'bystander', ...span });
@@ -50,6 +51,7 @@ export async function surveyJumps({ clip, loadModel }: DrillContext, watch: Watc
     else {
       survey.own.push(found);
       athlete = company;
+      if (found.stances !== posed?.stances) posed = found;
     }
   }
 

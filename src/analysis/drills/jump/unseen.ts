@@ -1,9 +1,10 @@
 // The best jump that was measured is the result only if no better one went unseen.
 import type { Evidence } from '../../evidence';
-import { during, spanAround, spanOf } from '../../maths/series';
+import { during, type Span, spanAround, spanOf } from '../../maths/series';
 import { OPENING_SEC, type PictureLog } from '../../vision/watch/pictureLog';
 import type { Trouble } from '../../vision/watch/troubles';
 import { flightSecOf, type Jump } from './examine';
+import type { Motion, Mover } from './motion';
 import type { JumpSurvey } from './survey';
 
 /** The stills this near a contact decide its time. */
@@ -21,6 +22,15 @@ const JUMP_MISSED: Evidence = {
   advice: 'Keep your feet in view for every jump, and keep recording until you have landed.',
 };
 
+const moversAround = ({ fromSec, toSec }: Span, { steps }: Motion): Mover[] =>
+  during(steps, { fromSec: fromSec - STIR_WITHIN_SEC, toSec: toSec + STIR_WITHIN_SEC }).flatMap(
+    ({ movers }) => movers,
+  );
+
+/** The troubles that may be why no jump was seen at all. A stall with nothing moving near it hid nothing. */
+export const troublesHidingAny = (motion: Motion, log: PictureLog): Trouble[] =>
+  log.troubles().filter((one) => one.kind !== 'stalled' || moversAround(one, motion).length >= STIR.blocks);
+
 /** What speaks against the best jump being well seen, and against its being the best. */
 export function doubtsOfBest(
   best: Jump,
@@ -36,15 +46,10 @@ export function doubtsOfBest(
     // Walking from the phone, and back to it, blocks and blurs and shakes its view.
     const isWalk = toSec < filmed.fromSec + OPENING_SEC || fromSec > filmed.toSec - OPENING_SEC;
     if (isWalk && kind !== 'stalled') return false;
-    const stirring = during(motion.steps, {
-      fromSec: fromSec - STIR_WITHIN_SEC,
-      toSec: toSec + STIR_WITHIN_SEC,
-    })
-      .flatMap(({ movers }) => movers)
-      .filter(
-        ({ x, upSpeed }) =>
-          Math.abs(x - hips.x) < STIR.reach * height && Math.abs(upSpeed) > STIR.speed * height,
-      );
+    const stirring = moversAround({ fromSec, toSec }, motion).filter(
+      ({ x, upSpeed }) =>
+        Math.abs(x - hips.x) < STIR.reach * height && Math.abs(upSpeed) > STIR.speed * height,
+    );
     return stirring.length >= STIR.blocks;
   }
 
