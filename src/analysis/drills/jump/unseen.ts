@@ -1,9 +1,11 @@
 // The best jump that was measured is the result only if no better one went unseen.
+import { sum } from 'd3-array';
 import type { Evidence } from '../../evidence';
 import { during, type Span, spanAround, spanOf } from '../../maths/series';
 import { OPENING_SEC, type PictureLog } from '../../vision/watch/pictureLog';
 import type { Trouble } from '../../vision/watch/troubles';
 import { flightSecOf, type Jump } from './examine';
+import { GRAVITY } from './gravity';
 import type { Motion, Mover } from './motion';
 import type { JumpSurvey } from './survey';
 
@@ -11,10 +13,12 @@ import type { JumpSurvey } from './survey';
 const DECISIVE_SEC = 0.1;
 /** A flight that was guessed, or timed in a troubled picture, can be this much too short. */
 const ROUGH_ERROR_SEC = 0.08;
-/** A crouch or a landing shows this near whatever hid its jump. */
+/** A push or a landing shows this near whatever hid the rest of its jump. */
 const STIR_WITHIN_SEC = 0.3;
-/** It shows as this many blocks, within this many body heights of the athlete, at this many body heights a second. */
-const STIR = { blocks: 6, reach: 0.4, speed: 0.3 };
+/** It shows as this many more blocks going one way than the other, at this share of the jump's take-off speed. */
+const STIR = { blocks: 6, speedShare: 0.35 };
+/** In body heights: the athlete's jumps are this near each other. */
+const SAME_COLUMN = 0.4;
 
 const JUMP_MISSED: Evidence = {
   confidence: 'low',
@@ -22,14 +26,21 @@ const JUMP_MISSED: Evidence = {
   advice: 'Keep your feet in view for every jump, and keep recording until you have landed.',
 };
 
-const moversAround = ({ fromSec, toSec }: Span, { steps }: Motion): Mover[] =>
-  during(steps, { fromSec: fromSec - STIR_WITHIN_SEC, toSec: toSec + STIR_WITHIN_SEC }).flatMap(
-    ({ movers }) => movers,
+/** Whether enough blocks of some kind moved up or down together in a span, or just outside it. */
+function stirsAround(
+  { fromSec, toSec }: Span,
+  { steps }: Motion,
+  counts: (mover: Mover) => boolean,
+): boolean {
+  const near = during(steps, { fromSec: fromSec - STIR_WITHIN_SEC, toSec: toSec + STIR_WITHIN_SEC });
+  return near.some(
+    ({ movers }) => Math.abs(sum(movers.filter(counts), ({ upSpeed }) => Math.sign(upSpeed))) >= STIR.blocks,
   );
+}
 
 /** The troubles that may be why no jump was seen at all. A stall with nothing moving near it hid nothing. */
 export const troublesHidingAny = (motion: Motion, log: PictureLog): Trouble[] =>
-  log.troubles().filter((one) => one.kind !== 'stalled' || moversAround(one, motion).length >= STIR.blocks);
+  log.troubles().filter((trouble) => trouble.kind !== 'stalled' || stirsAround(trouble, motion, () => true));
 
 /** What speaks against the best jump being well seen, and against its being the best. */
 export function doubtsOfBest(
@@ -46,11 +57,14 @@ export function doubtsOfBest(
     // Walking from the phone, and back to it, blocks and blurs and shakes its view.
     const isWalk = toSec < filmed.fromSec + OPENING_SEC || fromSec > filmed.toSec - OPENING_SEC;
     if (isWalk && kind !== 'stalled') return false;
-    const stirring = moversAround({ fromSec, toSec }, motion).filter(
-      ({ x, upSpeed }) =>
-        Math.abs(x - hips.x) < STIR.reach * height && Math.abs(upSpeed) > STIR.speed * height,
+    // A better jump outlasts any shorter trouble, and so shows its speed on one side of it.
+    const takeoffSpeed = (GRAVITY * height * flightSecOf(best)) / 2;
+    const minSpeed = toSec - fromSec > flightSecOf(best) ? 0 : STIR.speedShare * takeoffSpeed;
+    return stirsAround(
+      { fromSec, toSec },
+      motion,
+      ({ x, upSpeed }) => Math.abs(x - hips.x) < SAME_COLUMN * height && Math.abs(upSpeed) > minSpeed,
     );
-    return stirring.length >= STIR.blocks;
   }
 
   const contacts = jumps
