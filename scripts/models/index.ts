@@ -15,7 +15,6 @@ const pose = (size: string): Uint8Array =>
 /** How each binary file that the analysis page reads is made from the installed packages. */
 export const ASSET_MAKERS: Record<AssetKey, () => Uint8Array> = {
   runtime: () => packageFile(`${LITERT_BUILD}.wasm`),
-  personDetector: () => packageFile('@mediapipe/pose/pose_solution_packed_assets.data'),
   poseLite: () => pose('lite'),
   poseFull: () => pose('full'),
   objectDetector,

@@ -4,7 +4,6 @@ import type { AssetKey } from '@/analysis/models/runtime';
 /** The files that the accuracy figures were measured with. Score the footage again before changing one. */
 const SHA256: Record<AssetKey, string> = {
   runtime: '5255c8ad06eabdbd2522cdebf6b22fc10faf74625c23a49b9e072570cd1fa41c',
-  personDetector: 'a63c614bef30d35947f13be361820b1e4e3bec9cfeebf4d11216a18373108e85',
   poseLite: 'e44d50e6d0fb4b2efc55318671bc6967c35f1517ec32fe49bdfa6fc71f59e092',
   poseFull: 'ea92c17353ed2b788781322fe8a60fe1d1d72483ec96d0b0447846ccdefe0e74',
   objectDetector: 'bef9328090419819753771eb78ae81a8b4f331ffb41ec92f85e85fea1390c092',

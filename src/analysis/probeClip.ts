@@ -2,7 +2,7 @@ import { frameIndices } from './frames/select';
 import type { TurnedBox } from './frames/types';
 import type { Workbench } from './measureClip';
 import { squareAroundFrame } from './models/crop';
-import { peopleFrom } from './models/people';
+import { estimatePose } from './models/pose';
 
 /** Work on every frame that measures the device, not a drill: the benchmark's baselines, and the phone check. */
 export interface ProbeRequest {
@@ -24,7 +24,6 @@ const MIN_PRESENCE = 0.5;
 
 export async function probeClip({ probe, toSec }: ProbeRequest, workbench: Workbench): Promise<ProbeReport> {
   const { clip, loadModel, onProgress } = workbench;
-  const people = peopleFrom(loadModel);
   const indices = frameIndices(clip, { toSec });
   const untimedFrames = indices.length >> 1;
 
@@ -34,7 +33,7 @@ export async function probeClip({ probe, toSec }: ProbeRequest, workbench: Workb
   let lastFrameSec = 0;
   for await (const { picture, timeSec } of clip.frames(indices)) {
     if (probe === 'pose') {
-      const pose = await people.pose(picture, crop, 'full');
+      const pose = await estimatePose(await loadModel('poseFull'), picture, crop);
       crop = pose.presence > MIN_PRESENCE ? pose.nextCrop : squareAroundFrame(clip);
     }
     lastFrameSec = timeSec;

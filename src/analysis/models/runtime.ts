@@ -3,7 +3,7 @@ import type { Model, ModelKey, ModelLoader } from './types';
 
 export type AssetKey = ModelKey | 'runtime';
 
-/** Every model that is compiled ahead takes a 256 px square of red, green and blue. */
+/** Every model takes a 256 px square of red, green and blue. */
 export const MODEL_INPUT_LENGTH = 3 * 256 * 256;
 
 function startRuntime(wasmBinary: Uint8Array): Promise<LiteRt> {
@@ -29,7 +29,7 @@ async function compile(runtime: LiteRt, bytes: Uint8Array): Promise<Model> {
   };
 }
 
-/** Starts LiteRT and compiles each model only when a drill first asks for it. */
+/** Starts LiteRT and compiles each model when it is first asked for. */
 export function modelLoader(readAsset: (key: AssetKey) => Promise<Uint8Array>): ModelLoader {
   let runtime: Promise<LiteRt> | undefined;
   const models: Partial<Record<ModelKey, Promise<Model>>> = {};

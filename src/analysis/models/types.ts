@@ -1,7 +1,7 @@
 import type { Point } from '../contract';
 import type { Picture, TurnedBox } from '../frames/types';
 
-export type ModelKey = 'personDetector' | 'poseLite' | 'poseFull' | 'objectDetector';
+export type ModelKey = 'poseLite' | 'poseFull' | 'objectDetector';
 
 /**
  * Runs a model on one input and returns its outputs in order. The input is copied before the call returns, and
@@ -26,15 +26,7 @@ export interface Pose {
   nextCrop: TurnedBox;
 }
 
-export interface Person {
-  score: number;
-  /** The crop to give `pose`. */
-  crop: TurnedBox;
-}
-
 export interface People {
-  /** Everyone whose face the detector finds in a square crop (by default, around the frame), surest first. */
-  find(picture: Picture, within?: TurnedBox): Promise<Person[]>;
   /** The pose in a square crop that is centred on the hips and about 1.4 body heights wide. */
   pose(picture: Picture, crop: TurnedBox, quality: 'lite' | 'full'): Promise<Pose>;
 }

@@ -1,7 +1,6 @@
 import type { AssetKey } from '@/analysis/models/runtime';
 import page from '@/assets/generated/analysis.html';
 import objectDetector from '@/assets/generated/objectDetector.tflite';
-import personDetector from '@/assets/generated/personDetector.tflite';
 import poseFull from '@/assets/generated/poseFull.tflite';
 import poseLite from '@/assets/generated/poseLite.tflite';
 import runtime from '@/assets/generated/runtime.wasm';
@@ -10,7 +9,6 @@ export const PAGE_ASSET: number = page;
 
 const MODEL_ASSETS: Record<AssetKey, number> = {
   runtime,
-  personDetector,
   poseLite,
   poseFull,
   objectDetector,

@@ -3,7 +3,7 @@ import type { ProbeReport, ProbeRequest } from '@/analysis/probeClip';
 import testPattern from '@/assets/phoneCheck.mp4';
 import { TaskRunner } from './taskRunner';
 
-/** A white square crossing a grey frame. docs/analysis-page.md has the command that draws it. */
+/** A white square crossing a grey frame. docs/testing.md has the command that draws it. */
 const TEST_PATTERN = { frames: 60, width: 1280, height: 720, lastFrameSec: 59 / 30 };
 
 async function probe(request: ProbeRequest): Promise<ProbeReport> {
