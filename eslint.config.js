@@ -35,6 +35,19 @@ module.exports = defineConfig([
       'max-lines': ['error', 300],
     },
   },
+  {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A browser ignores this space, but on a phone text outside <Text> is an error.',
+        },
+      ],
+    },
+  },
   layers,
   clipOwnership,
 ]);

@@ -24,7 +24,6 @@ export function LongList<Row extends { id: string | number }>({
 }: LongListProps<Row>): ReactElement {
   return (
     <PausedWhileHidden>
-      {' '}
       <WhenRead query={list.query} padded>
         {(rows) => (
           <FlashList
