@@ -3,7 +3,7 @@ import type { Point } from '../../contract';
 import type { Plane } from '../../frames/types';
 import { fitPolynomial } from '../../maths/fit';
 import { midpoint } from '../../maths/geometry';
-import { matchPatch } from '../../tracking/match';
+import { matchPatch } from '../../vision/match';
 import type { Body } from '../../vision/athlete/body';
 import { brightnessOf, gridOver } from '../../vision/view';
 import { dropIn, GRAVITY } from './gravity';

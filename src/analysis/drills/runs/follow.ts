@@ -1,5 +1,5 @@
 import type { Point } from '../../contract';
-import { peakOffset } from '../../tracking/match';
+import { peakOffset } from '../../vision/match';
 import type { View } from '../../vision/view';
 
 /** A cell this unlike its original has been covered or has changed shape, and counts no further. */

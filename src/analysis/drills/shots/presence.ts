@@ -1,7 +1,7 @@
 // Scenery that repeats, such as brick or seating, can steady a knocked phone to the wrong place. The hoop cannot.
 import type { Box, Plane } from '../../frames/types';
 import { lengthOf, sharedSec, spanOf, stretchesWhere } from '../../maths/series';
-import { matchPatch } from '../../tracking/match';
+import { matchPatch } from '../../vision/match';
 import type { Trouble } from '../../vision/watch/troubles';
 
 /** Correlation with how the hoop last looked: above the first it is learned again, and under the second it is gone. */

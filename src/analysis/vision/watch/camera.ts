@@ -3,7 +3,7 @@ import type { Point } from '../../contract';
 import { wholeFrame } from '../../frames/select';
 import type { Box, Picture, Plane } from '../../frames/types';
 import { centreOf, clamp, distance, minus, plus, shifted, times } from '../../maths/geometry';
-import { matchPatch } from '../../tracking/match';
+import { matchPatch } from '../match';
 import { brightnessOf, gridOver } from '../view';
 import { cornersIn, type Landmark, landmarksIn, matchLandmark } from './landmarks';
 

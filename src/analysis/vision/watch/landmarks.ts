@@ -4,7 +4,7 @@ import type { Point } from '../../contract';
 import { wholeFrame } from '../../frames/select';
 import type { Box, Picture, Plane } from '../../frames/types';
 import { centreOf, minus, shifted, times } from '../../maths/geometry';
-import { patternOf } from '../../tracking/match';
+import { patternOf } from '../match';
 import { brightnessOf, gridOver, toPixel } from '../view';
 
 /** In samples. */
