@@ -36,6 +36,8 @@ async function untilDriverAnswers() {
 
 export async function launchWebKit() {
   const driver = spawn('xvfb-run', ['-a', 'WebKitWebDriver', `--port=${DRIVER_PORT}`], {
+    // The page draws nothing, and a software OpenGL would only add its libraries to the memory measured.
+    env: { ...process.env, WEBKIT_DISABLE_COMPOSITING_MODE: '1', WEBKIT_DISABLE_DMABUF_RENDERER: '1' },
     detached: true,
     stdio: 'ignore',
   });

@@ -1,10 +1,13 @@
+import { Semaphore } from 'async-mutex';
 import { range } from 'd3-array';
 import { type ByteRange, type PageFile, RANGE_BYTES } from '../protocol';
 
 export type RangeReader = (file: PageFile, range: ByteRange) => Promise<Uint8Array>;
 type Base64Reader = (range: ByteRange) => Promise<string>;
 
-/** Asks for every piece at once, so that the host reads one while another crosses the bridge. */
+/** Enough for the host to read one piece while another crosses the bridge. Each is copied several times on its way. */
+const piecesUnderWay = new Semaphore(3);
+
 async function readThroughHost(askHost: Base64Reader, { key, start, end }: ByteRange): Promise<Uint8Array> {
   const bytes = new Uint8Array(end - start);
   async function readPiece(from: number): Promise<void> {
@@ -14,7 +17,9 @@ async function readThroughHost(askHost: Base64Reader, { key, start, end }: ByteR
     const piece = bytes.subarray(from - start);
     for (let i = 0; i < text.length; i++) piece[i] = text.charCodeAt(i);
   }
-  await Promise.all(range(start, end, RANGE_BYTES).map(readPiece));
+  await Promise.all(
+    range(start, end, RANGE_BYTES).map((from) => piecesUnderWay.runExclusive(() => readPiece(from))),
+  );
   return bytes;
 }
 
