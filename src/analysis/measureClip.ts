@@ -3,7 +3,6 @@ import { DRILL_ANALYSES } from './drills';
 import type { DrillContext } from './drills/types';
 import { marksProblem, scaleMarks } from './marks';
 import { usualGapSec } from './maths/series';
-import { peopleFrom } from './models/people';
 import { Refusal } from './refusal';
 
 export type Workbench = Pick<DrillContext, 'clip' | 'loadModel' | 'onProgress'>;
@@ -14,14 +13,14 @@ const SAME_SHAPE = 0.02;
 /** Throws a `Refusal` when there is nothing to measure. */
 export async function measureClip(request: AnalysisRequest, workbench: Workbench): Promise<Measurement> {
   const { drill, marks, previewAspect } = request;
-  const { clip, loadModel } = workbench;
+  const { clip } = workbench;
   const problem = marksProblem(drill, marks);
   if (problem) throw new Refusal('bad_marks', problem);
   if (previewAspect && Math.abs(clip.width / clip.height / previewAspect - 1) > SAME_SHAPE) {
     throw new Refusal('phone_turned', 'The phone was turned after the marks were placed. Place them again.');
   }
   const analyse = DRILL_ANALYSES[drill];
-  const context = { ...workbench, marks: scaleMarks(marks, clip), people: peopleFrom(loadModel) };
+  const context = { ...workbench, marks: scaleMarks(marks, clip) };
   const { details, ...measurement } = await analyse(context);
   const inFractions = { width: 1 / clip.width, height: 1 / clip.height };
   return {

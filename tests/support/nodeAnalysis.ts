@@ -6,7 +6,6 @@ import type { AnalysisRequest, Outcome } from '@/analysis/contract';
 import { YuvPicture } from '@/analysis/frames/picture';
 import type { Clip, Frame } from '@/analysis/frames/types';
 import { packedI420 } from '@/analysis/frames/yuvLayout';
-import { peopleFrom } from '@/analysis/models/people';
 import { modelLoader } from '@/analysis/models/runtime';
 import { Refusal } from '@/analysis/refusal';
 import { ASSET_MAKERS, LITERT_BUILD } from '../../scripts/models';
@@ -24,7 +23,6 @@ const { warn } = console;
 console.warn = (...parts) => (String(parts[0]).includes('WebGPU') ? undefined : warn(...parts));
 
 export const loadModel = modelLoader(async (key) => ASSET_MAKERS[key]());
-export const people = peopleFrom(loadModel);
 
 export function ffmpegClip(path: string): Clip {
   const entries = 'stream=width,height:stream_side_data=rotation:packet=pts_time,flags';

@@ -8,7 +8,6 @@ import type { Box, Clip, Picture } from '@/analysis/frames/types';
 import { packedI420 } from '@/analysis/frames/yuvLayout';
 import { centreOf, clamp, distance, lerp, plus, shifted, times } from '@/analysis/maths/geometry';
 import { JOINT } from '@/analysis/models/joints';
-import { peopleFrom } from '@/analysis/models/people';
 import type { Model } from '@/analysis/models/types';
 import { Canvas, type Colour, steadyTimes } from './paintedClip';
 import { type Figure, landmarksOf, type Spot, type Stroke, strokesOf } from './runFigure';
@@ -266,7 +265,6 @@ export function paintedRun(scene: RunScene): DrillContext {
   return {
     clip,
     marks: { markers: [first, second] },
-    people: peopleFrom(loadModel),
     loadModel,
     onProgress: () => undefined,
   };

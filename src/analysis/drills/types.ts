@@ -1,13 +1,12 @@
 import type { DrillCode } from '@/lib/drills';
 import type { Marks, Measurement } from '../contract';
 import type { Clip } from '../frames/types';
-import type { ModelLoader, People } from '../models/types';
+import type { ModelLoader } from '../models/types';
 
 export interface DrillContext {
   clip: Clip;
   /** Checked for this drill, and in upright pixels. */
   marks: Marks;
-  people: People;
   loadModel: ModelLoader;
   /** From 0 to 1, in step with the time spent. Call it on every frame: hosts take silence for a hang. */
   onProgress: (fraction: number) => void;

@@ -36,6 +36,7 @@ function refine(rough: Point, landmark: number, heatmap: Float32Array): Point {
   return { x: mass.x / mass.total / HEATMAP_SIDE, y: mass.y / mass.total / HEATMAP_SIDE };
 }
 
+/** The pose in a square crop that is centred on the hips and about 1.4 body heights wide. */
 export async function estimatePose(model: Model, picture: Picture, crop: TurnedBox): Promise<Pose> {
   const [values, [presence], heatmap] = await model(modelInput(picture, crop, INPUT_SIDE));
   const landmarkAt = (landmark: number): Landmark => {

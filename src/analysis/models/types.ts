@@ -1,5 +1,5 @@
 import type { Point } from '../contract';
-import type { Picture, TurnedBox } from '../frames/types';
+import type { TurnedBox } from '../frames/types';
 
 export type ModelKey = 'poseLite' | 'poseFull' | 'objectDetector';
 
@@ -24,9 +24,4 @@ export interface Pose {
   presence: number;
   /** Where to look for the same person in a nearby frame. */
   nextCrop: TurnedBox;
-}
-
-export interface People {
-  /** The pose in a square crop that is centred on the hips and about 1.4 body heights wide. */
-  pose(picture: Picture, crop: TurnedBox, quality: 'lite' | 'full'): Promise<Pose>;
 }
