@@ -74,8 +74,10 @@ export async function launchWebKit() {
   });
 
   async function close() {
-    await drive('DELETE', session).finally(() => process.kill(-group));
+    // The driver can drop a request to end its session while the page's last exchange is under way.
     server.close();
+    process.kill(-group);
+    await once(driver, 'exit');
   }
 
   async function pageProcesses() {
