@@ -4,23 +4,34 @@ import { button, expect, setStandIn, shown, test } from './support/app';
 import {
   film,
   keepSwitch,
+  marksPicture,
   openCamera,
   openLatestAttempt,
   recordAndSave,
+  refuseClips,
   save,
+  setVisibility,
   startRecording,
   storedFiles,
   storedFolders,
 } from './support/record';
 import { breakFiles, kill } from './support/storageFaults';
 
-const KILLED_WHILE: Record<string, (page: Page) => Promise<void>> = {
+type Moments = Record<string, (page: Page) => Promise<void>>;
+
+const KILLED_WHILE: Moments = {
   recording: startRecording,
   async analysing(page) {
     await setStandIn(page, 'analyser', { hold: true });
     await startRecording(page);
     await button(page, 'Stop').click();
     await expect(page.getByRole('progressbar')).toBeVisible();
+  },
+  async 'moving the marks of a failed attempt'(page) {
+    await refuseClips(page);
+    await film(page);
+    await button(page, 'Move marks').click();
+    await expect(marksPicture(page)).toBeVisible();
   },
   async 'saving, after the move and before the row'(page) {
     await film(page);
@@ -31,16 +42,38 @@ const KILLED_WHILE: Record<string, (page: Page) => Promise<void>> = {
   },
 };
 
-test('the next launch removes what a killed page left, and spares the kept clip', async ({ page: first }) => {
+const ALSO_KILLED_WHILE: Moments = {
+  async 'a failure is shown'(page) {
+    await refuseClips(page);
+    await film(page);
+  },
+  'a result is replayed': film,
+  async 'measuring again'(page) {
+    await film(page);
+    await setStandIn(page, 'analyser', { hold: true });
+    await button(page, 'Move marks').click();
+    await button(page, 'Measure again').click();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+  },
+  async 'an interrupted session is measured'(page) {
+    await setStandIn(page, 'analyser', { hold: true });
+    await startRecording(page);
+    await setVisibility(page, 'hidden');
+    await expect(page.getByRole('progressbar')).toBeVisible();
+  },
+};
+
+/** Keeps one clip, then kills the page at each moment. Resolves with the last page, and the kept clip's file. */
+async function killAtEach(first: Page, moments: Moments) {
   let page = first;
   await openAsAdult(page);
   await recordAndSave(page, 'juggles', { keep: true });
   await expect.poll(() => storedFolders(page)).toEqual(['kept']);
   const kept = await storedFiles(page);
 
-  for (const [moment, reach] of Object.entries(KILLED_WHILE)) {
+  for (const [moment, reach] of Object.entries(moments)) {
     await test.step(`killed while ${moment}`, async () => {
-      await openCamera(page, 'vertical_jump');
+      await openCamera(page, 'free_throws');
       await reach(page);
       page = await kill(page);
       expect((await storedFolders(page)).length).toBeGreaterThan(1);
@@ -50,6 +83,33 @@ test('the next launch removes what a killed page left, and spares the kept clip'
       await expect(page.getByRole('button')).toHaveText([/Juggles/]);
     });
   }
+  return { page, kept };
+}
+
+test('a page that is killed with a clip on screen leaves nothing after the next launch @full', async ({
+  page,
+}) => {
+  await killAtEach(page, ALSO_KILLED_WHILE);
+});
+
+test('a page that is killed while going again leaves only the saved result @full', async ({
+  page: first,
+}) => {
+  await openAsAdult(first);
+  await openCamera(first, 'dash_10m');
+  await film(first);
+  await breakFiles(first, 'removeEntry', 'wait');
+  await button(first, 'Save and go again').click();
+  await expect(first.getByRole('timer')).toBeVisible();
+  const page = await kill(first);
+  expect(await storedFolders(page)).toContain('camera');
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: /10 m dash.*2\.15 s/ })).toBeVisible();
+  expect(await storedFiles(page)).toEqual({});
+});
+
+test('the next launch removes what a killed page left, and spares the kept clip', async ({ page: first }) => {
+  let { page, kept } = await killAtEach(first, KILLED_WHILE);
 
   await test.step('a database that will not open still lets the caches be swept', async () => {
     await openCamera(page, 'vertical_jump');

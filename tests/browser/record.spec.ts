@@ -9,6 +9,7 @@ import {
   save,
   setVisibility,
   startRecording,
+  storedFolders,
 } from './support/record';
 import { runSql } from './support/results';
 import { breakFiles, reportFreeSpace } from './support/storageFaults';
@@ -45,6 +46,28 @@ test('marks carry over to a retake, but not to the other camera', async ({ page 
   await expect(button(page, 'Record')).toBeDisabled();
 });
 
+test('closing the camera or cancelling asks first once the clip is over 30 s', async ({ page }) => {
+  await page.clock.install();
+  await openAsAdult(page);
+  await openCamera(page, 'juggles');
+  await expect(shown(page, 'Head below here')).toBeVisible();
+  await expect(shown(page, 'Floor here')).toBeVisible();
+  await setStandIn(page, 'analyser', { hold: true });
+  await startRecording(page);
+  await page.clock.fastForward(31_000);
+  await expect(shown(page, /^0:[3-5]\d$/)).toBeVisible();
+  await button(page, 'Close camera').click();
+  await dialogButton(page, 'Stay').click();
+  await button(page, 'Stop').click();
+  await button(page, 'Cancel').click();
+  await dialogButton(page, 'Stay').click();
+  expect(await storedFolders(page)).toEqual(['camera']);
+  await button(page, 'Cancel').click();
+  await dialogButton(page, 'Discard and retake').click();
+  await expect(button(page, 'Record')).toBeEnabled();
+  await expectNothingStored(page);
+});
+
 test('low space blocks, then shortens, then stops a recording', async ({ page }) => {
   await openAsAdult(page);
   await openCamera(page, 'free_throws');
@@ -56,7 +79,7 @@ test('low space blocks, then shortens, then stops a recording', async ({ page })
   await startRecording(page);
   await reportFreeSpace(page, 90e6);
   await expect(
-    shown(page, 'The recording stopped early because the phone was running out of space.'),
+    shown(page, /^The recording stopped early, at 0:\d\d, because the phone ran out of space\.$/),
   ).toBeVisible();
 });
 

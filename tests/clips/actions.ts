@@ -1,5 +1,6 @@
 import type { Outcome } from '@/analysis/contract';
 import type { RecordAction } from '@/features/record/flow/state';
+import type { DrillCode } from '@/lib/drills';
 import type { World } from './world';
 
 const MEASURED: Outcome = {
@@ -22,6 +23,20 @@ function closePoster(world: World) {
   world.poster = undefined;
 }
 
+const openCamera = (drill: DrillCode) => (world: World) => {
+  closePoster(world);
+  if (stepOf(world) === 'closed') world.openFlow(drill);
+};
+
+const saveTwice = (goAgain: boolean) => (world: World) => {
+  if (isEditable(world)) {
+    world.story!.pressedSave = true;
+    world.story!.pressedSaveWithKeep ||= world.story!.keepIsOn;
+  }
+  world.flow?.send({ type: 'save', goAgain });
+  world.flow?.send({ type: 'save', goAgain });
+};
+
 function deleteClips(world: World, id?: string) {
   for (const story of world.promises.stories.values()) {
     if (story.userId === world.userId && (id ?? story.id) === story.id) story.askedToDeleteClip = true;
@@ -38,11 +53,12 @@ function deleteClips(world: World, id?: string) {
 
 /** Everything that an athlete, a library or the phone can do. Each is harmless where it does not apply. */
 export const ACTIONS = {
-  openCamera(world: World) {
-    closePoster(world);
-    if (stepOf(world) === 'closed') world.openFlow();
-  },
-  record: send({ type: 'record', marks: {}, previewAspect: 9 / 16 }),
+  // A run is lost to an interruption, and a session of shots outlives one. Both have marks to move.
+  openCameraForARun: openCamera('dash_10m'),
+  openCameraForShots: openCamera('free_throws'),
+  record: send({ type: 'record', marks: {}, previewAspect: 16 / 9, countdownSec: 10 }),
+  moveMarks: send({ type: 'moveMarks' }),
+  measureAgain: send({ type: 'measureAgain', marks: {} }),
   skipCountdown: send({ type: 'skipCountdown' }),
   stop: send({ type: 'stop' }),
   cancel: send({ type: 'cancel' }),
@@ -55,14 +71,8 @@ export const ACTIONS = {
     world.story!.keepIsOn = !world.story!.keepIsOn;
     world.flow!.send({ type: 'keepChanged', keep: world.story!.keepIsOn });
   },
-  saveTwice(world: World) {
-    if (isEditable(world)) {
-      world.story!.pressedSave = true;
-      world.story!.pressedSaveWithKeep ||= world.story!.keepIsOn;
-    }
-    world.flow?.send({ type: 'save' });
-    world.flow?.send({ type: 'save' });
-  },
+  saveTwice: saveTwice(false),
+  saveAndGoAgainTwice: saveTwice(true),
   timePasses(world: World) {
     world.nowMs += 15_000;
     [...world.tickers].forEach((tick) => tick());
@@ -71,7 +81,8 @@ export const ACTIONS = {
   oldRecordingArrives: (world: World) => world.recordings.shift()?.answer(true),
   recordingFails: (world: World) => world.recordings.shift()?.answer(false),
   analysisSucceeds: (world: World) => world.analyses.pop()?.(MEASURED),
-  analysisFails: (world: World) => world.analyses.shift()?.(REFUSED),
+  analysisFails: (world: World) => world.analyses.pop()?.(REFUSED),
+  oldAnalysisFails: (world: World) => world.analyses.shift()?.(REFUSED),
   diskFillsOrEmpties(world: World) {
     world.disk.free = world.disk.free! > 1e9 ? 1e6 : 10e9;
     [...world.tickers].forEach((tick) => tick());
@@ -121,6 +132,8 @@ const BROWSING: ActionName[] = [
   'deleteAllClips',
   'deleteResult',
 ];
+const OPENING: ActionName[] = ['openCameraForARun', 'openCameraForShots'];
+const SAVING: ActionName[] = ['saveTwice', 'saveAndGoAgainTwice'];
 const ANYWHERE = (Object.keys(ACTIONS) as ActionName[]).filter((name) => !BROWSING.includes(name));
 
 /** What an athlete would do next. Purely random actions would almost never get as far as Save. */
@@ -133,17 +146,19 @@ function nextOnTheWay(world: World): ActionName[] {
     case 'countdown':
       return ['skipCountdown', 'skipCountdown', 'timePasses'];
     case 'recording':
-      return stage.stop ? ['recordingArrives'] : ['stop', 'stop', 'timePasses'];
+      return stage.stop ? ['recordingArrives'] : ['stop', 'stop', 'stop', 'timePasses', 'background'];
     case 'analysing':
-      return ['analysisSucceeds'];
+      return ['analysisSucceeds', 'analysisSucceeds', 'analysisSucceeds', 'analysisFails'];
     case 'result':
-      return stage.keep ? ['saveTwice'] : ['saveTwice', 'toggleKeep', 'toggleKeep'];
+      return stage.take.keep
+        ? [...SAVING, ...SAVING, 'moveMarks']
+        : [...SAVING, 'toggleKeep', 'toggleKeep', 'toggleKeep', 'moveMarks'];
     case 'failed':
-      return ['retake'];
+      return ['retake', 'moveMarks', 'moveMarks'];
+    case 'marking':
+      return ['measureAgain', 'measureAgain', 'cancel'];
     default:
-      return ownRows(world).length > 0
-        ? [...BROWSING, 'viewKeptClip', 'openCamera', 'openCamera']
-        : ['openCamera'];
+      return ownRows(world).length > 0 ? [...BROWSING, 'viewKeptClip', ...OPENING] : OPENING;
   }
 }
 

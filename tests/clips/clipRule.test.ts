@@ -47,7 +47,7 @@ const moves = (fault: fc.Arbitrary<Move['fault']>) =>
         operations: sometimes(fc.nat(6), 5),
         fault,
       }),
-      { maxLength: 28, size: 'max' },
+      { maxLength: 32, size: 'max' },
     ),
   );
 
@@ -92,6 +92,14 @@ const MUST_REACH = [
   ...['launching', 'recording', 'analysing', 'result', 'saving', 'closed'].flatMap((step) =>
     FAULTS.map((fault) => `${fault} while ${step}`),
   ),
+  ...['result', 'failed', 'marking'].map((step) => `replayed while ${step}`),
+  ...['marking', 'framing', 'closed'].flatMap((step) => [`result to ${step}`, `failed to ${step}`]),
+  ...['analysing', 'result', 'failed', 'closed'].map((step) => `marking to ${step}`),
+  'went again',
+  'measured after backgrounded',
+  'measured after cameraError',
+  'killed while failed',
+  'killed while marking',
   'late recording',
   'stuck file shown',
   'database failed to open',

@@ -7,9 +7,14 @@ import type { ClipFileSystem } from '@/services/clips/fileSystem';
 import type { HeldClip } from '@/features/clips/store/heldClip';
 import { openStorage } from '@/features/clips/store/openStorage';
 import { RecordFlow, type Ending } from '@/features/record/flow/recordFlow';
+import type { Stage } from '@/features/record/flow/state';
+import type { DrillCode } from '@/lib/drills';
 import { MemoryFiles } from '../support/memoryFiles';
 import { Process, type Fault } from './faultyDevice';
 import { attemptOf, CLIP_BYTES, Promises, type Story } from './promises';
+
+/** Listed here, and not read from the app, so that the app is held to it. */
+const STEPS_WITH_A_CLIP = ['recording', 'analysing', 'result', 'failed', 'marking'];
 
 /** What `deviceFiles` is, for the process that is running. */
 export const running = {} as { files: ClipFileSystem };
@@ -52,6 +57,7 @@ export class World {
 
   /** Kills the process, wherever it is, and starts another. */
   relaunch() {
+    if (this.stage) this.note(`killed while ${this.stage.step}`);
     if (this.sqlite.inTransaction) this.sqlite.exec('rollback');
     Object.assign(this, { clips: undefined, flow: undefined, story: undefined, poster: undefined });
     Object.assign(this, { recordings: [], analyses: [], tickers: new Set(), faults: 0 });
@@ -64,10 +70,10 @@ export class World {
     );
   }
 
-  openFlow() {
+  openFlow(drill: DrillCode) {
     const { userId } = this;
     const stories: Story[] = [];
-    const flow = new RecordFlow('vertical_jump', {
+    const flow = new RecordFlow(drill, {
       userId,
       clips: this.clips!,
       camera: { record: () => this.film(this.story!.id), stop: () => undefined },
@@ -89,9 +95,11 @@ export class World {
           stories.find(({ id }) => id === ending.id)!,
         ),
     });
-    flow.state.subscribe(() => {
-      const { stage } = flow.state.getState();
-      if (stage.step === 'closed' && stage.saved) stories.at(-1)!.toldSaved = true;
+    flow.state.subscribe(({ stage }, before) => {
+      if (stage.step === before.stage.step) return;
+      this.noteArrival(stage, before.stage);
+      const saved = stage.step === 'closed' ? stage.saved : stage.step === 'framing' && stage.goingAgain;
+      if (saved) stories.at(-1)!.toldSaved = true;
     });
     this.flow = flow;
   }
@@ -115,15 +123,21 @@ export class World {
     await setImmediate();
     assert.deepEqual(this.breaches, []);
     this.promises.assertNothingLost();
-    const step = this.stage?.step;
-    const inAttempt = ['countdown', 'recording', 'analysing', 'result'].includes(step ?? '');
+    const { stage } = this;
+    const step = stage?.step;
+    const inAttempt = ['countdown', ...STEPS_WITH_A_CLIP].includes(step ?? '');
     assert.equal(this.openAnalysers.size, Number(inAttempt), `open analysers while ${step}`);
-    if (step === 'analysing' || step === 'result') {
+    if (stage && 'take' in stage) {
       const name = `${this.story!.id}.mp4`;
       const exists = ['camera', 'kept'].some(
         (folder) => this.disk.sizes.get(`${folder}/${name}`) === CLIP_BYTES,
       );
       assert(exists || this.story!.lostOutsideTheApp, 'the clip on screen was deleted');
+      for (const uri of [stage.take.uri, stage.take.stillUri]) {
+        assert(!uri || uri.includes(`/${name}`), `${uri} is replayed for ${name}`);
+      }
+      const stills = this.disk.paths().filter((path) => path.startsWith(`stills/${name}`));
+      assert(stills.length <= 1 || this.postered.has(this.story!.id), `${stills} were made of one clip`);
     }
     if (this.process.waiting.length === 0) this.assertRuleHolds();
   }
@@ -145,7 +159,7 @@ export class World {
   private isOnScreenOrUnnamed(path: string) {
     const id = attemptOf(path);
     const step = this.stage?.step ?? '';
-    if (id === this.story?.id && ['recording', 'analysing', 'result'].includes(step)) return true;
+    if (id === this.story?.id && STEPS_WITH_A_CLIP.includes(step)) return true;
     if (path.startsWith('stills/'))
       return id === this.poster?.id && this.promises.keptPaths().includes(`kept/${id}.mp4`);
     // A camera that fails never names its file, so it cannot be told from a recording that is running.
@@ -178,6 +192,14 @@ export class World {
       };
       this.recordings.push({ id, answer });
     });
+  }
+
+  private noteArrival(stage: Stage, before: Stage) {
+    this.note(`${before.step} to ${stage.step}`);
+    if (before.step === 'framing' && before.goingAgain) this.note('went again');
+    if (stage.step === 'result' && stage.take.stoppedBy) this.note(`measured after ${stage.take.stoppedBy}`);
+    if (stage.step !== 'analysing' && 'take' in stage && stage.take.uri)
+      this.note(`replayed while ${stage.step}`);
   }
 
   private hear({ saved, cleanup }: Ending, story: Story) {

@@ -1,6 +1,6 @@
 // What a phone would supply, for tests that render the whole app. Import this before the app.
 import { execFileSync } from 'node:child_process';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
 import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
@@ -56,6 +56,8 @@ jest.mock('@/services/analyser/analyse', () => ({ openAnalyser: jest.fn() }));
 jest.mock('@/services/analyser/AnalyserHost', () => ({ AnalyserHost: () => null }));
 jest.mock('@/services/camera/beep', () => ({ beep: async () => {} }));
 
+jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], speak() {}, stop() {} }));
+
 jest.mock('@/services/health/store', () => ({
   healthStore: {
     isAvailable: async () => true,
@@ -84,7 +86,10 @@ jest.mock('expo-camera', () => {
   };
 });
 
-jest.mock('expo-video', () => ({ useVideoPlayer: () => ({ play() {} }), VideoView: 'VideoView' }));
+// jest-expo's image loader takes callbacks, and React Native's own now returns a promise.
+jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSize) => onSize?.(1280, 720));
+
+jest.mock('expo-video', () => jest.requireActual('./videoPlayer'));
 
 // Skia needs a graphics surface. The browser tests draw the charts.
 jest.mock('@shopify/react-native-skia', () => ({ useFont: () => null }));

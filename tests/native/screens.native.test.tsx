@@ -146,7 +146,7 @@ test('a dash is marked, filmed, retaken, saved with its clip, and found in Histo
   await chooseDrill('dash_10m');
   turnPhone(844, 390);
   await tap('Open camera');
-  const picture = await labelled('Marks on the camera picture');
+  const picture = await labelled('Marks on the picture');
   expect(topScreen().props.gestureEnabled).toBe(false);
   const viewfinder = screen.UNSAFE_getByProps({ aspect: 16 / 9 }).findAll((node) => node.props.onLayout)[0];
   fireEvent(viewfinder, 'layout', { nativeEvent: { layout: { width: 640, height: 390 } } });
@@ -179,6 +179,7 @@ test('a dash is marked, filmed, retaken, saved with its clip, and found in Histo
   await see('Personal best');
   await see('Clip');
   await tapText('Personal best');
+  await waitFor(() => expect(screen.getByLabelText('Play clip')).toBeEnabled(), WAIT);
   await tap('Play clip');
   await tap('Delete attempt');
   await tap('Cancel');

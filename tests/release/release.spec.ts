@@ -16,6 +16,7 @@ test('the release signs a user up, and refuses a clip with nobody in it', async 
   await button(page, 'Stop').click();
   await expect(shown(page, 'Not measured')).toBeVisible({ timeout: 120_000 });
   await expect(page.getByRole('alert')).toContainText(/Nobody was in view/);
+  await button(page, 'Back').click();
   await expectNothingStored(page);
 });
 

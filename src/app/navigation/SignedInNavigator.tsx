@@ -22,7 +22,12 @@ export function SignedInNavigator(): ReactElement {
           // From iOS 26 a drag to the right goes back from anywhere, so moving a mark would close the camera.
           options={{ headerShown: false, gestureEnabled: false }}
         />
-        <Stack.Screen name="Attempt" component={AttemptScreen} options={TITLE_IN_PAGE} />
+        <Stack.Screen
+          name="Attempt"
+          component={AttemptScreen}
+          // Only a drag from the edge goes back, so that one along a clip's timeline does not.
+          options={{ ...TITLE_IN_PAGE, fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="ParentInfo" component={ParentInfoScreen} options={{ title: 'Parent Info' }} />
         {logScreens}
       </Stack.Navigator>

@@ -2,68 +2,62 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { DoubleTapShield } from '@/components/common/DoubleTapShield';
+import { AttemptSteps } from '@/features/record/components/AttemptSteps';
+import type { Stage } from '@/features/record/flow/state';
+import { useFilmingChoices } from '@/features/record/hooks/useFilmingChoices';
+import { useRecordFlow } from '@/features/record/hooks/useRecordFlow';
+import { risksALongClip } from '@/features/record/rules/interruptions';
 import { useClosingWarning } from '@/lib/react/useClosingWarning';
 import type { ScreenProps } from '../navigation/routes';
-import { AnalyzingScreen } from '@/features/record/components/AnalyzingScreen';
-import { CameraGate } from '@/features/record/components/CameraGate';
-import { FailedScreen } from '@/features/record/components/FailedScreen';
-import { ResultScreen } from '@/features/record/components/ResultScreen';
-import { useFraming, type Framing } from '@/features/record/hooks/useFraming';
-import { useRecordFlow, type LiveFlow } from '@/features/record/hooks/useRecordFlow';
 
-interface StepProps {
-  flow: LiveFlow;
-  framing: Framing;
-  onBack: () => void;
-  onRetake: () => void;
-}
+const CONFIRM_LABELS = {
+  leave: 'Discard and leave',
+  retake: 'Discard and retake',
+  cancel: 'Discard and retake',
+};
 
-function Step({ flow, framing, onBack, onRetake }: StepProps): ReactElement | null {
-  const { setup, stage, send } = flow;
-  switch (stage.step) {
-    case 'framing':
-    case 'countdown':
-    case 'recording':
-      return <CameraGate flow={flow} framing={framing} onBack={onBack} />;
-    case 'analysing':
-      return <AnalyzingScreen drill={setup.drill} stage={stage} onCancel={() => send({ type: 'cancel' })} />;
-    case 'result':
-      return (
-        <ResultScreen drill={setup.drill} stage={stage} send={send} onBack={onBack} onRetake={onRetake} />
-      );
-    case 'failed':
-      return <FailedScreen reason={stage.reason} onRetake={() => send({ type: 'retake' })} onBack={onBack} />;
-    case 'closed':
-      return null;
-  }
-}
+const holdsWork = ({ step }: Stage): boolean =>
+  step === 'analysing' || step === 'result' || step === 'marking';
 
-/** One route for the whole attempt, so that the navigation history can never hold a screen whose clip is gone. */
+/** One route for every attempt, so that the navigation history can never hold a screen whose clip is gone. */
 export function RecordFlowScreen({ navigation, route }: ScreenProps<'RecordFlow'>): ReactElement | null {
   const flow = useRecordFlow(route.params.drill);
-  const framing = useFraming();
-  const [asking, setAsking] = useState<'leave' | 'retake'>();
+  const filming = useFilmingChoices();
+  const [asking, setAsking] = useState<keyof typeof CONFIRM_LABELS>();
   const stage = flow?.stage;
-  const unsaved = stage?.step === 'analysing' || stage?.step === 'result';
-  const saving = stage?.step === 'result' && stage.save === 'saving';
+  const unsaved = stage !== undefined && (holdsWork(stage) || risksALongClip(stage));
 
-  usePreventRemove(unsaved, () => saving || setAsking('leave'));
+  // The analysis can finish, and the recording can be lost, while the question is up.
+  if (asking && (!unsaved || (asking === 'cancel' && stage.step !== 'analysing'))) setAsking(undefined);
+
+  usePreventRemove(unsaved, () => {
+    if (stage?.step === 'marking') flow?.send({ type: 'cancel' });
+    else if (stage?.step !== 'result' || stage.save !== 'saving') setAsking('leave');
+  });
   useClosingWarning(unsaved || stage?.step === 'recording');
   useEffect(() => {
     if (stage?.step === 'closed') navigation.popTo('Tabs', stage.saved ? { screen: 'Home' } : undefined);
   }, [navigation, stage]);
 
-  if (!flow) return null;
+  if (!flow || !filming || flow.stage.step === 'closed') return null;
   return (
     <>
-      <Step flow={flow} framing={framing} onBack={navigation.goBack} onRetake={() => setAsking('retake')} />
-      {flow.stage.step !== 'framing' && <DoubleTapShield key={flow.stage.step} />}
+      <AttemptSteps
+        flow={flow}
+        filming={filming}
+        onBack={navigation.goBack}
+        onRetake={() => setAsking('retake')}
+        onCancelAnalysis={() =>
+          risksALongClip(flow.stage) ? setAsking('cancel') : flow.send({ type: 'cancel' })
+        }
+      />
+      {(flow.stage.step !== 'framing' || flow.stage.goingAgain) && <DoubleTapShield key={flow.stage.step} />}
       {asking && (
         <ConfirmDialog
-          open={stage?.step !== 'closed'}
+          open
           title="Discard this attempt?"
           message="It has not been saved. Its clip will be deleted."
-          confirmLabel={asking === 'leave' ? 'Discard and leave' : 'Discard and retake'}
+          confirmLabel={CONFIRM_LABELS[asking]}
           cancelLabel="Stay"
           onConfirm={() => {
             setAsking(undefined);

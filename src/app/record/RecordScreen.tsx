@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import { CameraAccessNotice } from '@/features/record/components/CameraAccessNotice';
+import { CameraAccessNotice } from '@/features/record/components/camera/CameraAccessNotice';
 import { Screen } from '@/components/common/Screen';
 import { DrillPicker } from '@/features/record/components/setup/DrillPicker';
 import { SetupCard } from '@/features/record/components/setup/SetupCard';

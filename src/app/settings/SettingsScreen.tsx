@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DeleteAllRow } from '@/features/account/components/DeleteAllRow';
 import { SignOutRow } from '@/features/account/components/SignOutRow';
 import { KeptClipsRow } from '@/features/clips/components/KeptClipsRow';
+import { FilmingRows } from '@/features/record/components/FilmingRows';
 import { EstimateNotice } from '@/components/common/EstimateNotice';
 import { Screen } from '@/components/common/Screen';
 import { SettingsRow } from '@/components/common/SettingsRow';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
         <SettingsRow label="Units">
           <Segments label="Units" options={UNIT_OPTIONS} value={units} onChange={setUnits} />
         </SettingsRow>
+        <FilmingRows />
         <KeptClipsRow />
         <SettingsRow
           label="Parent Info"

@@ -1,13 +1,31 @@
-const TONES = { tick: { hertz: 880, seconds: 0.12 }, go: { hertz: 1320, seconds: 0.5 } };
+import type { Sound } from './camera';
+
+/** Each sound's notes, in order. */
+const NOTES: Record<Sound, [hertz: number, seconds: number][]> = {
+  tick: [[880, 0.12]],
+  go: [[1320, 0.5]],
+  result: [
+    [880, 0.15],
+    [1100, 0.15],
+    [1320, 0.3],
+  ],
+  refusal: [
+    [660, 0.3],
+    [440, 0.5],
+  ],
+};
 
 let audio: AudioContext | undefined;
 
 /** Synthesised, so that it needs no download. */
-export async function beep(sound: 'tick' | 'go'): Promise<void> {
+export async function beep(sound: Sound): Promise<void> {
   audio ??= new AudioContext();
-  const { hertz, seconds } = TONES[sound];
-  const tone = new OscillatorNode(audio, { frequency: hertz });
-  tone.connect(audio.destination);
-  tone.start();
-  tone.stop(audio.currentTime + seconds);
+  let atSec = audio.currentTime;
+  for (const [frequency, seconds] of NOTES[sound]) {
+    const tone = new OscillatorNode(audio, { frequency });
+    tone.connect(audio.destination);
+    tone.start(atSec);
+    atSec += seconds;
+    tone.stop(atSec);
+  }
 }

@@ -19,3 +19,6 @@ export interface CameraPreviewProps {
 }
 
 export type CameraAccess = 'granted' | 'denied' | 'unasked';
+
+/** For an athlete who is too far away to read the screen. A result rises, and a refusal falls. */
+export type Sound = 'tick' | 'go' | 'result' | 'refusal';

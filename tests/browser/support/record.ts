@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Marks, Point } from '@/analysis/contract';
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { homeTab } from './account';
-import { button, expect, openTab, shown } from './app';
+import { button, expect, openTab, setStandIn, shown } from './app';
 
 const SPORT_TABS = { combine: 'Combine', basketball: 'Basketball', football: 'Football' };
 
@@ -34,7 +34,12 @@ const ANY_MARKS: Record<string, Marks> = {
 };
 
 export const keepSwitch = (page: Page) => page.getByRole('switch', { name: 'Keep clip' });
-export const marksPicture = (page: Page) => page.getByRole('img', { name: 'Marks on the camera picture' });
+export const marksPicture = (page: Page) => page.getByRole('img', { name: 'Marks on the picture' });
+export const clipPicture = (page: Page) => page.getByRole('img', { name: 'The clip', exact: true });
+
+/** Where the clip on screen has got to. */
+export const clipTime = (page: Page) =>
+  page.locator('video').evaluate(({ currentTime }: HTMLVideoElement) => currentTime);
 
 /** Every file in the origin's private file system apart from the database, by path, with its size. */
 export function storedFiles(page: Page): Promise<Record<string, number>> {
@@ -114,11 +119,16 @@ export async function startRecording(page: Page) {
   await expect(shown(page, /^0:(?!00)\d\d$/)).toBeVisible();
 }
 
-/** From the camera to the Result screen, with its still. */
+/** From the camera to the Result screen or a failure, with its clip open. */
 export async function film(page: Page) {
   await startRecording(page);
   await button(page, 'Stop').click();
-  await expect(page.getByRole('img', { name: 'A frame of the clip' }).first()).toBeVisible();
+  await expect(clipPicture(page)).toHaveAttribute('aria-busy', 'false');
+}
+
+/** Makes the fixed-value analyser refuse every clip. */
+export function refuseClips(page: Page, reason = 'No run found') {
+  return setStandIn(page, 'analyser', { outcome: { status: 'failed', code: 'refused', reason } });
 }
 
 export async function save(page: Page, { keep = false } = {}) {

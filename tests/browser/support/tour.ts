@@ -68,6 +68,9 @@ async function recording(page: Page, stop: Stop) {
   const outcome = { status: 'failed', code: 'no_shots', reason: 'No shots detected' };
   await setStandIn(page, 'analyser', { outcome });
   await stop('failed', outcome.reason);
+  await button(page, 'Move marks').click();
+  await stop('move-marks', 'Measure again');
+  await button(page, 'Cancel').click();
   await setStandIn(page, 'analyser', {});
   await button(page, 'Retake').click();
   await film();
@@ -75,7 +78,7 @@ async function recording(page: Page, stop: Stop) {
   await save(page, { keep: true });
   await open(page, 'Shootaround');
   await open(page, /^70\.0/);
-  await stop('attempt-with-clip', 'Play clip');
+  await stop('attempt-with-clip', 'Delete clip');
   await goBack(page);
   await goBack(page);
 }

@@ -18,7 +18,7 @@ export function parentInfo(operatorContact: string | undefined): InfoSection[] {
       heading: 'What is recorded',
       points: [
         'Drill results with their dates, and the games, sleep, injuries, rehab sessions, height and weight that the athlete logs. These are on this phone only. They are left out of its backups, so they do not move to a new phone.',
-        'Silent video of a drill, which is measured on the phone. It is deleted when the result is saved or discarded, unless the athlete turns on Keep clip. Anything left by a crash or a failed delete is removed the next time the app starts.',
+        'Silent video of a drill, which is measured on the phone. It is deleted when the result is saved or discarded, unless the athlete turns on Keep clip. Video that could not be measured is deleted when the athlete leaves that attempt. Anything left by a crash or a failed delete is removed the next time the app starts.',
         'Kept clips, in the app’s private storage and never in the photo library.',
         'If the athlete connects the phone’s health store, sleep, steps and active energy are read to be shown. They are never stored or sent. The app notes only that it is connected, and when it last read.',
         'The date of birth and the guardian’s consent, on this phone and on our server.',

@@ -1,4 +1,3 @@
-import Play from 'lucide-react-native/icons/play';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,9 +10,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { announceDeletion } from '../hooks/announceDeletion';
-import { ClipPlayer } from './ClipPlayer';
-import { PrivatePicture } from './PrivatePicture';
-import { Still } from './Still';
+import { ClipReplay } from './replay/ClipReplay';
 import { useKeptClip } from '../hooks/useKeptClip';
 
 function NoClip({ message }: { message: string }): ReactElement {
@@ -30,7 +27,6 @@ function NoClip({ message }: { message: string }): ReactElement {
 function Kept({ result, name }: { result: DrillResult; name: string }): ReactElement | null {
   const clips = useClips();
   const clip = useKeptClip(name, result.details.highlightSec);
-  const [playing, setPlaying] = useState(false);
   const [asking, setAsking] = useState(false);
 
   if (clip === 'loading') return null;
@@ -39,23 +35,13 @@ function Kept({ result, name }: { result: DrillResult; name: string }): ReactEle
 
   const deleteClip = (): void => {
     setAsking(false);
-    setPlaying(false);
     void announceDeletion(clips.deleteKeptClips(result.userId, result.id), 'Clip deleted');
   };
 
   return (
     <View className="gap-2">
       {clip !== 'unreadable' && (
-        <PrivatePicture className="h-64 items-center justify-center rounded-xl">
-          {playing ? (
-            <ClipPlayer uri={clip.uri} />
-          ) : (
-            <>
-              <Still uri={clip.posterUri} />
-              <Button label="Play clip" icon={Play} variant="secondary" onPress={() => setPlaying(true)} />
-            </>
-          )}
-        </PrivatePicture>
+        <ClipReplay drill={result.drillCode} details={result.details} uri={clip.uri} {...clip.poster} />
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="help" className="grow basis-32">

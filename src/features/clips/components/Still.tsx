@@ -1,16 +1,8 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-/** Fills a `PrivatePicture`. React Native's own Image is used because it copies no local file to a disk cache. */
+/** React Native's own Image is used because it copies no local file to a disk cache. */
 export function Still({ uri }: { uri?: string }): ReactElement | null {
   if (!uri) return null;
-  return (
-    <Image
-      accessible
-      aria-label="A frame of the clip"
-      source={{ uri }}
-      resizeMode="contain"
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <Image aria-hidden source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />;
 }

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
@@ -17,13 +16,12 @@ interface AnalyzingScreenProps {
 }
 
 export function AnalyzingScreen({ drill, stage, onCancel }: AnalyzingScreenProps): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percent = Math.floor(stage.progress * 100);
   return (
     <Screen frame="bare" footer={<Button label="Cancel" variant="outline" onPress={onCancel} />}>
       <View className="grow justify-center gap-4">
         <View>
-          <Text variant="help">{DRILLS[drill].name}</Text>
+          <Text variant="overline">{DRILLS[drill].name}</Text>
           <Text variant="title">Analyzing</Text>
         </View>
         <View
@@ -45,10 +43,10 @@ export function AnalyzingScreen({ drill, stage, onCancel }: AnalyzingScreenProps
           />
         </View>
         <View className="flex-row justify-between">
-          <Text variant="label">{percent}%</Text>
+          <Text variant="figure">{percent}%</Text>
           {stage.secondsLeft !== undefined && <Text variant="help">{formatTimeLeft(stage.secondsLeft)}</Text>}
         </View>
-        <Text variant="help">The clip is measured on this phone and is not uploaded. Cancel deletes it.</Text>
+        <Text variant="help">{`The clip is measured on this phone and is not uploaded. Cancel ${stage.earlier ? 'goes back to the last measurement' : 'deletes it'}.`}</Text>
       </View>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { Analyser, OpenAnalyser, Outcome } from '@/analysis/contract';
+import type { Analyser, AnalysisRequest, OpenAnalyser, Outcome } from '@/analysis/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DrillCode } from '@/lib/drills';
 import { isDiskNearlyFull, type Allowance } from '@/lib/recordingAllowance';
@@ -7,7 +7,7 @@ import type { ClipStore } from '@/features/clips/store/clipStore';
 import type { HeldClip } from '@/features/clips/store/heldClip';
 import type { Cleanup } from '@/features/clips/store/sweeper';
 import { holdsClip, initialState, transition } from './machine';
-import type { RecordAction, RecordEvent, RecordState, Reviewing, Setup, Stage } from './state';
+import type { RecordAction, RecordEvent, RecordState, Reviewing, Stage } from './state';
 import { createTimeLeft } from './timeLeft';
 
 /** How an attempt ended, reported once the disk has been checked. */
@@ -36,6 +36,8 @@ interface Attempt {
   id: string;
   recordedAt: Date;
   clip: HeldClip;
+  /** Made once, however often the clip is measured. Resolves with nothing if it cannot be made. */
+  still?: Promise<string | undefined>;
   saved: Promise<Ending['saved']>;
 }
 
@@ -103,8 +105,11 @@ export class RecordFlow {
     }
     if (stage.step === 'recording') void this.record(work, stage.limit);
     if (!this.attempt || !this.analyser) return;
-    if (stage.step === 'analysing') void this.analyse(work, this.analyser.analyse, this.attempt.clip, setup);
-    if (stage.step === 'result') void this.showStill(work, this.attempt.clip, stage);
+    if (stage.step === 'analysing') {
+      const request = { drill: setup.drill, marks: stage.take.marks, previewAspect: setup.previewAspect };
+      void this.analyse(work, this.analyser.analyse, this.attempt.clip, request);
+    }
+    if (stage.step === 'result') void this.showStill(work, this.attempt, stage);
   }
 
   /** Keeps time, and an eye on the disk, which other apps fill and empty too. */
@@ -136,45 +141,55 @@ export class RecordFlow {
     } catch (error) {
       const overQuota = error instanceof Error && error.name === 'QuotaExceededError';
       const diskFull = overQuota || isDiskNearlyFull(await this.freeBytes());
-      report({ type: 'interrupted', by: diskFull ? 'diskFull' : 'cameraError' });
+      report({ type: 'recordingLost', to: diskFull ? 'diskFull' : 'cameraError' });
     }
   }
 
   private async analyse(
-    { signal, report }: Work,
+    work: Work,
     analyse: Analyser,
     clip: HeldClip,
-    setup: Setup,
+    request: AnalysisRequest,
   ): Promise<void> {
-    const { drill, marks, previewAspect } = setup;
+    const { signal, report } = work;
     const timeLeft = createTimeLeft(this.ports.clock.nowMs);
     const onProgress = (progress: number): void =>
       report({ type: 'progressed', progress, secondsLeft: timeLeft(progress) });
-    const outcome = await clip
-      .uri()
-      .then((clipUri) => analyse({ drill, marks, previewAspect, clipUri, signal, onProgress }))
+    const outcome = await this.locate(work, clip)
+      .then((clipUri) => analyse({ ...request, clipUri, signal, onProgress }))
       .catch(() => UNREADABLE);
     report({ type: 'analysed', outcome });
   }
 
-  private async showStill({ report }: Work, clip: HeldClip, { measurement }: Reviewing): Promise<void> {
+  /** Tells the screen where the clip is, so that it can play it. */
+  private async locate({ report }: Work, clip: HeldClip): Promise<string> {
+    const uri = await clip.uri();
+    report({ type: 'filesReady', files: { uri } });
+    return uri;
+  }
+
+  private async showStill({ report }: Work, attempt: Attempt, { measurement }: Reviewing): Promise<void> {
     // The result stands without its picture.
-    const uri = await clip.still(measurement.details.highlightSec).catch(() => null);
-    if (uri) report({ type: 'stillReady', uri });
+    attempt.still ??= attempt.clip.still(measurement.details.highlightSec).catch(() => undefined);
+    report({ type: 'filesReady', files: { stillUri: await attempt.still } });
   }
 
   private async save(attempt: Attempt, drillCode: DrillCode, stage: Reviewing): Attempt['saved'] {
-    const { report } = this.work();
+    const work = this.work();
+    const { report } = work;
+    const { keep } = stage.take;
     const { id, recordedAt, clip } = attempt;
     const { value, confidence, details } = stage.measurement;
     const result = { id, userId: this.ports.userId, drillCode, recordedAt, value, confidence, details };
     try {
-      const kept = await clip.save(result, stage.keep);
+      const kept = await clip.save(result, keep);
       report({ type: 'saved' });
       if (kept) return 'withClip';
-      return stage.keep ? 'clipNotKept' : 'withoutClip';
+      return keep ? 'clipNotKept' : 'withoutClip';
     } catch {
       report({ type: 'saveFailed' });
+      // Keeping the clip moves it, even if the row is then refused.
+      if (keep) this.locate(work, clip).catch(() => undefined);
       return 'no';
     }
   }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { NO_MARKS, type MarkDraft } from '../rules/markDraft';
+import type { Filming } from './useFilmingChoices';
 
 interface Frame {
-  facing: 'back' | 'front';
   /** Width over height of the preview. Absent until a camera has started. */
   aspect?: number;
   draft: MarkDraft;
@@ -14,15 +14,17 @@ export interface Framing extends Frame {
   setDraft: (draft: MarkDraft) => void;
 }
 
-/** What carries over to a retake. Marks belong to one picture, so another camera or shape clears them. */
-export function useFraming(): Framing {
-  const [frame, setFrame] = useState<Frame>({ facing: 'back', draft: NO_MARKS });
+/** What carries over to the next attempt. Marks belong to one picture, so another camera or shape clears them. */
+export function useFraming({ facing, choose }: Filming): Framing {
+  const [frame, setFrame] = useState<Frame>({ draft: NO_MARKS });
+  const setDraft = (draft: MarkDraft): void => setFrame((now) => ({ ...now, draft }));
   return {
     ...frame,
-    switchCamera: () =>
-      setFrame((now) => ({ ...now, facing: now.facing === 'back' ? 'front' : 'back', draft: NO_MARKS })),
-    setAspect: (aspect) =>
-      setFrame((now) => (aspect === now.aspect ? now : { ...now, aspect, draft: NO_MARKS })),
-    setDraft: (draft) => setFrame((now) => ({ ...now, draft })),
+    switchCamera: () => {
+      choose({ facing: facing === 'back' ? 'front' : 'back' });
+      setDraft(NO_MARKS);
+    },
+    setAspect: (aspect) => setFrame((now) => (aspect === now.aspect ? now : { aspect, draft: NO_MARKS })),
+    setDraft,
   };
 }

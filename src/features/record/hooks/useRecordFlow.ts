@@ -7,8 +7,9 @@ import { useClips } from '@/features/clips/hooks/ClipsContext';
 import { hideToast, showToast } from '@/lib/react/toast';
 import { openAnalyser } from '@/services/analyser/analyse';
 import type { Camera } from '@/services/camera/camera';
+import { holdsClip } from '../flow/machine';
 import { RecordFlow, type Ending } from '../flow/recordFlow';
-import type { RecordAction, RecordState, Stage } from '../flow/state';
+import type { RecordAction, RecordState } from '../flow/state';
 import { systemClock } from '../flow/systemClock';
 import { endingMessage } from '../rules/endingMessage';
 
@@ -16,13 +17,13 @@ export interface LiveFlow extends RecordState {
   send: (action: RecordAction) => void;
   /** For the preview, which is mounted only while the camera is on screen. */
   cameraRef: RefObject<Camera | null>;
+  /** How the attempt before this one ended. The camera shows it beside the picture, which a toast would cover. */
+  lastEnding?: Ending;
 }
 
-/** Over a later attempt, "Clip deleted" would read as news of the wrong clip. */
-function announce(ending: Ending, { step }: Stage): void {
+function toastEnding(ending: Ending): void {
   const message = endingMessage(ending);
-  const betweenAttempts = step === 'framing' || step === 'failed' || step === 'closed';
-  if (message && betweenAttempts) showToast(message, ending.saved === 'clipNotKept' ? 'error' : 'info');
+  if (message) showToast(message, ending.saved === 'clipNotKept' ? 'error' : 'info');
 }
 
 function mountedCamera(ref: RefObject<Camera | null>): Camera {
@@ -41,6 +42,7 @@ export function useRecordFlow(drill: DrillCode): LiveFlow | undefined {
   useEffect(() => {
     const cameraRef = createRef<Camera>();
     const camera = mountedCamera(cameraRef);
+    let lastEnding: Ending | undefined;
     const flow: RecordFlow = new RecordFlow(drill, {
       userId,
       clips,
@@ -48,13 +50,29 @@ export function useRecordFlow(drill: DrillCode): LiveFlow | undefined {
       openAnalyser,
       clock: systemClock,
       newId: randomUUID,
-      onEnding: (ending) => announce(ending, flow.state.getState().stage),
+      onEnding: (ending) => {
+        const { stage } = flow.state.getState();
+        if (stage.step === 'closed') return toastEnding(ending);
+        if (holdsClip(stage)) {
+          // Over a later attempt, "Clip deleted" would read as news of the wrong clip. A loss is still told.
+          if (ending.saved === 'clipNotKept') toastEnding(ending);
+          return;
+        }
+        lastEnding = ending;
+        publish();
+      },
     });
-    const publish = (): void => setLive({ ...flow.state.getState(), send: flow.send, cameraRef });
+    const publish = (): void => {
+      const state = flow.state.getState();
+      if (holdsClip(state.stage)) lastEnding = undefined;
+      setLive({ ...state, send: flow.send, cameraRef, lastEnding });
+    };
     const unsubscribe = flow.state.subscribe(publish);
     const appState = AppState.addEventListener('change', (status) => {
       if (status === 'background') flow.send({ type: 'interrupted', by: 'backgrounded' });
     });
+    // One left by the screen before would lie over the picture.
+    hideToast();
     publish();
     return () => {
       appState.remove();
@@ -62,11 +80,6 @@ export function useRecordFlow(drill: DrillCode): LiveFlow | undefined {
       flow.send({ type: 'leave' });
     };
   }, [clips, drill, userId]);
-
-  const starting = live?.stage.step === 'countdown';
-  useEffect(() => {
-    if (starting) hideToast();
-  }, [starting]);
 
   return live;
 }

@@ -23,7 +23,7 @@ export interface MarkReview {
   /** What to do next, or what is wrong. */
   prompt: string;
   wrong?: boolean;
-  /** Present once recording may start. */
+  /** Present once they can be measured with. */
   marks?: Marks;
 }
 
@@ -40,7 +40,7 @@ const FRAME: PreviewSize = { width: 16, height: 9 };
 /** While the line still takes points, a touch this near to a mark, in screen points, picks it up instead. */
 const GRAB_RADIUS = 24;
 
-const READY = 'Drag a mark or use the arrows to adjust it, then record.';
+const READY = 'Hold a mark to magnify it, and drag to adjust.';
 
 const onPreview = ({ x, y }: Point): Point => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) });
 const widthOf = (points: Point[]): number =>
@@ -124,14 +124,15 @@ function reviewLine(rim: Marks, arc: Point[]): MarkReview {
     return { prompt: 'The points are too close together. Spread them along the line.', wrong: true };
   }
   return {
-    prompt: arc.length < max ? 'Add more points along the line, or record.' : READY,
+    prompt: arc.length < max ? 'Add more points along the line, or hold one to adjust it.' : READY,
     marks: { ...rim, arc },
   };
 }
 
 export function reviewMarks(drill: DrillCode, { points, noThreePointLine }: MarkDraft): MarkReview {
   const needs = DRILLS[drill].marks;
-  if (needs === 'none') return { prompt: '', marks: {} };
+  if (needs === 'none')
+    return { prompt: 'Prop the phone so that you will stand between the lines.', marks: {} };
   if (needs === 'markers') return reviewMarkers(drill, points);
   const rim = reviewRim(points.slice(0, PAIR));
   return needs === 'rim' || noThreePointLine || !rim.marks ? rim : reviewLine(rim.marks, points.slice(PAIR));

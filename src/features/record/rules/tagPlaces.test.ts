@@ -8,19 +8,20 @@ const rim = [
 ];
 
 test('the tags of a rim lean apart, and hang below it near the top', () => {
-  expect(tagPlaces('free_throws', rim, size)).toEqual([
-    { x: 171, y: 143 },
-    { x: 250, y: 143 },
+  const high = rim.map(({ x }) => ({ x, y: 50 }));
+  expect(tagPlaces('free_throws', high, size)).toEqual([
+    { x: 171, y: 92 },
+    { x: 250, y: 92 },
   ]);
 });
 
 test('a tag takes another stalk only when it would hide an earlier one', () => {
   const line = [
-    { x: 72, y: 182 },
-    { x: 180, y: 182 },
+    { x: 72, y: 110 },
+    { x: 180, y: 110 },
   ];
   expect(tagPlaces('shootaround', [...rim, ...line], size).slice(2)).toEqual([
-    { x: 72, y: 140 },
-    { x: 180, y: 117 },
+    { x: 72, y: 68 },
+    { x: 180, y: 91 },
   ]);
 });

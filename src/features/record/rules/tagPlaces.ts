@@ -1,7 +1,6 @@
 import type { Point } from '@/analysis/contract';
 import { clamp } from '@/analysis/maths/geometry';
 import { DRILLS, type DrillCode } from '@/lib/drills';
-import { CONTROLS_DEPTH } from './controlsPlace';
 import { PAIR, type PreviewSize } from './markDraft';
 
 export const TAG = { width: 52, height: 22 };
@@ -19,10 +18,12 @@ export function tagPlaces(drill: DrillCode, spots: Point[], size: PreviewSize): 
     // A rim's ends are close together, so their tags lean apart.
     const lean = hasRim && index < PAIR ? Math.sign(at.x - spots[1 - index].x) : 0;
     const x = clamp(at.x + lean * (TAG.width / 2 + 1), TAG.width / 2, size.width - TAG.width / 2);
-    // Near the top, the tag hangs below its mark, clear of the controls.
-    const way = at.y > CONTROLS_DEPTH.row + LIFTS[0] + TAG.height ? -1 : 1;
+    // Near the top, the tag hangs below its mark.
+    const way = at.y > LIFTS[0] + TAG.height ? -1 : 1;
     const choices = LIFTS.map((lift) => ({ x, y: at.y + way * lift }));
-    places.push(choices.find((place) => !places.some((taken) => overlap(place, taken))) ?? choices[0]);
+    const isFree = (place: Point): boolean =>
+      place.y > TAG.height / 2 && !places.some((taken) => overlap(place, taken));
+    places.push(choices.find(isFree) ?? choices[0]);
   }
   return places;
 }

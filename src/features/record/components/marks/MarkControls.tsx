@@ -6,13 +6,13 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Point } from '@/analysis/contract';
-import { cn } from '@/lib/cn';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { ControlsPlace } from '../../rules/controlsPlace';
-import type { MarkReview } from '../../rules/markDraft';
+import { cn } from '@/lib/cn';
+import { DRILLS } from '@/lib/drills';
+import type { MarkEditor } from '../../hooks/useMarkEditor';
+import { markName, moveMark, PAIR, undoMark, withoutThreePointLine } from '../../rules/markDraft';
 
-/** One screen point a press. */
 const NUDGES = [
   { way: 'left', icon: ArrowLeft, by: { x: -1, y: 0 } },
   { way: 'up', icon: ArrowUp, by: { x: 0, y: -1 } },
@@ -20,90 +20,107 @@ const NUDGES = [
   { way: 'right', icon: ArrowRight, by: { x: 1, y: 0 } },
 ];
 
-// The picture underneath is the point of this screen, so its text grows little.
+/** This many presses cross the picture: two pixels of the clip each, or about one screen point. */
+const NUDGES_ACROSS = 640;
+
+// The picture is the point of this screen, so its text grows little.
 const TEXT_GROWTH = 1.2;
 
-function Key({
-  label,
-  icon: Glyph,
-  onPress,
-}: {
+interface KeyProps {
   label: string;
-  icon?: LucideIcon;
-  onPress: () => void;
-}): ReactElement {
+  /** An icon, or words that are shorter than the label. */
+  face: LucideIcon | string;
+  onPress?: () => void;
+}
+
+function Key({ label, face, onPress }: KeyProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={!onPress}
       onPress={onPress}
-      className="h-11 min-w-11 items-center justify-center rounded-lg bg-control/90 px-3 active:bg-black"
+      className={cn(
+        'h-11 min-w-11 items-center justify-center rounded-lg bg-control px-1.5 active:opacity-60',
+        !onPress && 'opacity-40',
+      )}
     >
-      {Glyph ? (
-        <Glyph aria-hidden color="white" size={20} />
-      ) : (
-        <Text variant="label" className="text-white" maxFontSizeMultiplier={TEXT_GROWTH}>
-          {label}
+      {typeof face === 'string' ? (
+        <Text variant="label" className="text-center text-xs" maxFontSizeMultiplier={TEXT_GROWTH}>
+          {face}
         </Text>
+      ) : (
+        <Icon as={face} />
       )}
     </Pressable>
   );
 }
 
-interface MarkControlsProps {
-  review: MarkReview;
-  place: ControlsPlace;
-  /** Absent until a mark is placed. */
-  selectedName?: string;
-  onNudge: (by: Point) => void;
-  onUndo: () => void;
-  /** Present while the three-point line is being asked for. */
-  onNoLine?: () => void;
+function MarkKeys({
+  editor: { drill, draft, aspect, selected, change },
+}: {
+  editor: MarkEditor;
+}): ReactElement {
+  const edit = selected < 0 ? undefined : change;
+  const name = selected < 0 ? 'the mark' : markName(drill, selected);
+  const grid = { width: NUDGES_ACROSS, height: NUDGES_ACROSS / aspect };
+  const asksForLine =
+    DRILLS[drill].marks === 'rimAndArc' && draft.points.length === PAIR && !draft.noThreePointLine;
+  return (
+    <View className="flex-row flex-wrap justify-center gap-1">
+      {asksForLine && (
+        <Key
+          label="No three-point line"
+          face={'No three-\npoint line'}
+          onPress={edit && (() => edit(withoutThreePointLine(draft)))}
+        />
+      )}
+      {NUDGES.map(({ way, icon, by }) => (
+        <Key
+          key={way}
+          label={`Move ${name} ${way}`}
+          face={icon}
+          onPress={edit && (() => edit(moveMark(draft, selected, by, grid)))}
+        />
+      ))}
+      <Key label="Undo" face={Undo} onPress={edit && (() => edit(undoMark(draft)))} />
+    </View>
+  );
 }
 
-export function MarkControls({
-  review,
-  place,
-  selectedName,
-  onNudge,
-  onUndo,
-  onNoLine,
-}: MarkControlsProps): ReactElement {
+interface MarkControlsProps {
+  editor: MarkEditor;
+  /** What to do next, or news. */
+  lines: string[];
+  wrong?: boolean;
+  /** One row across a landscape screen, instead of two. */
+  wide: boolean;
+}
+
+/** The strip under the picture. It never lies over it, and keeps its height so that the picture stays put. */
+export function MarkControls({ editor, lines, wrong, wide }: MarkControlsProps): ReactElement {
+  const hasKeys = DRILLS[editor.drill].marks !== 'none';
   return (
-    <View
-      pointerEvents="box-none"
-      className={cn(
-        'absolute inset-x-0 flex-row flex-wrap justify-center gap-1 p-2',
-        'bottom' in place ? 'items-end' : 'items-start',
-      )}
-      style={place}
-    >
-      <View pointerEvents="none" className="grow basis-48 items-start">
-        <View
-          className={cn(
-            'min-h-11 justify-center rounded-lg px-3 py-0.5',
-            review.wrong ? 'bg-recording' : 'bg-control/90',
-          )}
-        >
-          <Text variant="label" aria-live="polite" className="text-white" maxFontSizeMultiplier={TEXT_GROWTH}>
-            {review.prompt}
+    <View className={cn('items-center gap-x-3 px-2', wide ? 'flex-row' : hasKeys && 'pb-2')}>
+      <View
+        aria-live="polite"
+        className={cn(
+          'min-h-14 flex-row flex-wrap content-center gap-x-1.5',
+          wide ? 'flex-1 pl-2' : 'justify-center px-2',
+        )}
+      >
+        {lines.map((line) => (
+          <Text
+            key={line}
+            variant="label"
+            maxFontSizeMultiplier={TEXT_GROWTH}
+            className={cn('shrink leading-[18px]', !wide && 'text-center', wrong && 'text-danger')}
+          >
+            {line}
           </Text>
-        </View>
+        ))}
       </View>
-      {selectedName && (
-        <View
-          pointerEvents="box-none"
-          className={cn('items-end gap-1', 'bottom' in place && 'flex-col-reverse')}
-        >
-          <View className="flex-row gap-1">
-            {NUDGES.map(({ way, icon, by }) => (
-              <Key key={way} label={`Move ${selectedName} ${way}`} icon={icon} onPress={() => onNudge(by)} />
-            ))}
-            <Key label="Undo" icon={Undo} onPress={onUndo} />
-          </View>
-          {onNoLine && <Key label="No three-point line" onPress={onNoLine} />}
-        </View>
-      )}
+      {hasKeys && <MarkKeys editor={editor} />}
     </View>
   );
 }

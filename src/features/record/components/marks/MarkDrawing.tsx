@@ -1,45 +1,34 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Rect, Text as SvgText } from 'react-native-svg';
 import type { Point } from '@/analysis/contract';
+import { lineThrough, OutlinedPath, ringAround } from '@/features/clips/components/OutlinedPath';
 import type { DrillCode } from '@/lib/drills';
-import { FONTS } from '@/lib/theme';
-import { markName, PAIR, toScreen, type PreviewSize } from '../../rules/markDraft';
+import { COLORS, FONTS } from '@/lib/theme';
+import { markName, PAIR, type PreviewSize } from '../../rules/markDraft';
 import { TAG, tagPlaces } from '../../rules/tagPlaces';
 
-/** White on a black edge, which shows against any court or sky. */
-function Outlined({ d, dashed }: { d: string; dashed?: boolean }): ReactElement {
-  return (
-    <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeDasharray={dashed ? '4 7' : undefined}>
-      <Path d={d} stroke="black" strokeOpacity={0.7} strokeWidth={3.5} />
-      <Path d={d} stroke="white" strokeWidth={1.5} />
-    </G>
-  );
-}
+const RING = { plain: 5, magnified: 11 };
 
-interface PinProps {
+/** A mark's name, on a stalk so that neither the tag nor a thumb hides the other. */
+function Tag({
+  of,
+  at: { x, y },
+  name,
+  selected,
+}: {
+  of: Point;
   at: Point;
   name: string;
   selected: boolean;
-  tag: Point;
-}
-
-/** A ring on the spot, with its name on a stalk so that neither the tag nor a thumb hides the other. */
-function Pin({ at, name, selected, tag: { x, y } }: PinProps): ReactElement {
-  const way = Math.sign(y - at.y);
-  const [paper, ink] = selected ? ['white', 'black'] : ['black', 'white'];
+}): ReactElement {
+  const [paper, ink] = selected ? [COLORS.lime, COLORS['on-lime']] : ['black', 'white'];
   return (
     <G>
-      <Outlined d={`M${at.x} ${at.y + way * 5}V${y}M${at.x - 5} ${at.y}a5 5 0 1 0 10 0a5 5 0 1 0 -10 0`} />
-      <Circle cx={at.x} cy={at.y} r={1} fill="white" />
-      <Rect
-        x={x - TAG.width / 2}
-        y={y - TAG.height / 2}
-        width={TAG.width}
-        height={TAG.height}
-        rx={6}
-        fill={paper}
-        stroke={ink}
+      <OutlinedPath
+        color={selected ? paper : ink}
+        d={`M${of.x} ${of.y + Math.sign(y - of.y) * RING.plain}V${y}`}
       />
+      <Rect x={x - TAG.width / 2} y={y - TAG.height / 2} {...TAG} rx={6} fill={paper} stroke={ink} />
       <SvgText x={x} y={y + 4} textAnchor="middle" fontFamily={FONTS.semibold} fontSize={12} fill={ink}>
         {name}
       </SvgText>
@@ -49,29 +38,32 @@ function Pin({ at, name, selected, tag: { x, y } }: PinProps): ReactElement {
 
 interface MarkDrawingProps {
   drill: DrillCode;
-  points: Point[];
+  /** In screen points. */
+  spots: Point[];
   selected?: number;
+  /** Leaves out the tags and lines, which would hide what is being aimed at. */
+  magnified: boolean;
   size: PreviewSize;
 }
 
-export function MarkDrawing({ drill, points, selected, size }: MarkDrawingProps): ReactElement {
-  const spots = points.map((point) => toScreen(point, size));
+export function MarkDrawing({ drill, spots, selected, magnified, size }: MarkDrawingProps): ReactElement {
   const lines = [spots.slice(0, PAIR), spots.slice(PAIR)].filter((line) => line.length > 1);
   const tags = tagPlaces(drill, spots, size);
   return (
     <Svg width={size.width} height={size.height}>
-      {lines.map((line, index) => (
-        <Outlined key={index} dashed d={`M${line.map(({ x, y }) => `${x} ${y}`).join('L')}`} />
-      ))}
-      {spots.map((at, index) => (
-        <Pin
-          key={index}
-          at={at}
-          name={markName(drill, index)}
-          selected={index === selected}
-          tag={tags[index]}
-        />
-      ))}
+      {!magnified && lines.map((line, index) => <OutlinedPath key={index} dashed d={lineThrough(line)} />)}
+      {spots.map((at, index) => {
+        const color = index === selected ? COLORS.lime : 'white';
+        return (
+          <G key={index}>
+            <OutlinedPath color={color} d={ringAround(at, magnified ? RING.magnified : RING.plain)} />
+            <Circle cx={at.x} cy={at.y} r={magnified ? 1.5 : 1} fill={color} />
+            {!magnified && (
+              <Tag of={at} at={tags[index]} name={markName(drill, index)} selected={index === selected} />
+            )}
+          </G>
+        );
+      })}
     </Svg>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { CameraDenied } from './CameraAccessNotice';
-import { useCameraAccess } from '../hooks/useCameraAccess';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
 import { askForCameraAccess, readCameraAccess } from '@/services/camera/access';

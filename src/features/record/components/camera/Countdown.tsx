@@ -13,7 +13,7 @@ export function Countdown({ secondsLeft }: { secondsLeft: number }): ReactElemen
       <Text
         role="timer"
         allowFontScaling={false}
-        className="font-semibold text-white"
+        className="font-extrabold text-white"
         style={{ fontSize, lineHeight: fontSize * 1.2, fontVariant: ['tabular-nums'] }}
       >
         {secondsLeft}

@@ -8,7 +8,6 @@ interface PressProps {
   onPress?: () => void;
 }
 
-/** The camera is black in both themes, so its controls take no theme colours. */
 export function CameraButton({
   label,
   icon: Glyph,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { OpenSettingsButton } from '@/components/common/OpenSettingsButton';
-import { useCameraAccess } from '../hooks/useCameraAccess';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
 
 const WHY = 'Drills are measured from video, which stays on this phone.';
 

@@ -1,16 +1,19 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DRILLS } from '@/lib/drills';
 import { cn } from '@/lib/cn';
-import { COUNTDOWN_SEC } from '../flow/machine';
-import type { RecordAction, RecordState } from '../flow/state';
+import type { Filming } from '../../hooks/useFilmingChoices';
+import { nextCountdown } from '../../rules/filmingChoices';
+import type { RecordAction, RecordState } from '../../flow/state';
 import { formatClipTime } from '@/lib/formatMoment';
 import { Text } from '@/components/ui/text';
 import { CameraButton, ShutterButton } from './CameraButtons';
 
 interface ShutterControlsProps {
   state: RecordState;
+  filming: Filming;
   /** A column at the side of a landscape screen, instead of a row at the bottom. */
   wide: boolean;
   send: (action: RecordAction) => void;
@@ -21,10 +24,9 @@ interface ShutterControlsProps {
 function Caption({ text, strong }: { text: string; strong?: boolean }): ReactElement {
   return (
     <Text
-      variant="label"
+      variant="figure"
       maxFontSizeMultiplier={1.3}
-      className={cn('text-center', strong ? 'font-semibold text-lg text-white' : 'text-zinc-300')}
-      style={{ fontVariant: ['tabular-nums'] }}
+      className={cn('text-center', strong ? 'text-xl text-white' : 'text-xs text-ink-soft')}
     >
       {text}
     </Text>
@@ -33,13 +35,14 @@ function Caption({ text, strong }: { text: string; strong?: boolean }): ReactEle
 
 export function ShutterControls({
   state: { setup, stage },
+  filming: { countdownSec, choose },
   wide,
   send,
   onRecord,
 }: ShutterControlsProps): ReactElement {
   const limit = formatClipTime(setup.allowance?.maxSec ?? DRILLS[setup.drill].maxClipSec);
   return (
-    <View className={cn('items-center gap-2 p-2', wide ? 'w-24' : 'h-28 flex-row')}>
+    <View className={cn('items-center gap-2 p-2', wide ? 'w-24' : 'h-24 flex-row')}>
       <View className="flex-1 items-center justify-center">
         {stage.step === 'recording' ? (
           <>
@@ -62,7 +65,16 @@ export function ShutterControls({
       )}
       {stage.step === 'framing' && <ShutterButton label="Record" disabled={!onRecord} onPress={onRecord} />}
       <View className="flex-1 items-center justify-center gap-1">
-        {stage.step === 'framing' && <Caption text={`${COUNTDOWN_SEC} s countdown`} />}
+        {stage.step === 'framing' && (
+          <>
+            <CameraButton
+              label={`Countdown: ${countdownSec} seconds. Change`}
+              icon={Timer}
+              onPress={() => choose({ countdownSec: nextCountdown(countdownSec) })}
+            />
+            <Caption text={`${countdownSec} s`} />
+          </>
+        )}
         {stage.step === 'countdown' && (
           <>
             <CameraButton

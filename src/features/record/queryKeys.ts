@@ -1,0 +1,3 @@
+export const recordKeys = {
+  choices: (userId: string) => ['record', userId, 'choices'] as const,
+};
