@@ -6,7 +6,7 @@ const FEATURES = ['account', 'settings', 'clips', 'progress', 'logs', 'health', 
 const inSource = (...folders) => folders.map((folder) => `./src/${folder}`);
 const inFeatures = (names) => inSource(...names.map((name) => `features/${name}`));
 const ANALYSIS_INSIDES = inSource(
-  ...['drills', 'frames', 'page', 'tracking', 'vision'].map((folder) => `analysis/${folder}`),
+  ...['drills', 'frames', 'page', 'vision'].map((folder) => `analysis/${folder}`),
 );
 
 /** Each folder, and what it may not import. */
