@@ -1,13 +1,11 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { HTTPException } from 'hono/http-exception';
 import { secureHeaders } from 'hono/secure-headers';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
-import type pg from 'pg';
 import { ServerRefusal, type RefusalCode } from '@/lib/accountSchemas';
-import { apiRoutes, signInRequired } from './api';
+import { apiRoutes } from './api';
 import { createAuth } from './auth';
 import type { Config } from './config';
 import type { Database } from './db/connect';
@@ -15,7 +13,6 @@ import { logFailure } from './logFailure';
 import { signInRoutes } from './pages/routes';
 
 const MAX_BODY_KB = 16;
-const FOREIGN_KEY_VIOLATION = '23503';
 
 const STATUSES: Record<RefusalCode, ContentfulStatusCode> = {
   invalid_request: 400,
@@ -26,6 +23,8 @@ const STATUSES: Record<RefusalCode, ContentfulStatusCode> = {
   too_young: 403,
   not_found: 404,
   conflict: 409,
+  already_finished: 409,
+  account_gone: 410,
   too_large: 413,
 };
 
@@ -36,18 +35,11 @@ function refuse(c: Context, { code, message }: ServerRefusal): Response {
 function answerFailure(error: Error, c: Context): Response {
   if (error instanceof ServerRefusal) return refuse(c, error);
   if (error instanceof HTTPException) return error.getResponse();
-  // The account was deleted while this call was under way.
-  if (
-    error instanceof DrizzleQueryError &&
-    (error.cause as pg.DatabaseError).code === FOREIGN_KEY_VIOLATION
-  ) {
-    return refuse(c, signInRequired());
-  }
   logFailure(error);
   return c.json({ code: 'server_error', message: 'The server failed. Try again.' }, 500);
 }
 
-export async function createApp(db: Database, config: Config): Promise<Hono> {
+export async function createApp(db: Database, config: Config, onDeletion: () => void): Promise<Hono> {
   const auth = await createAuth(db, config);
   return new Hono()
     .use(
@@ -72,8 +64,8 @@ export async function createApp(db: Database, config: Config): Promise<Hono> {
         return next();
       },
     )
-    .route('/', apiRoutes(db, auth))
-    .route('/', signInRoutes(auth, config))
+    .route('/', apiRoutes(db, auth, onDeletion))
+    .route('/', signInRoutes(db, auth, config))
     .notFound((c) => refuse(c, new ServerRefusal('not_found', 'There is no such call.')))
     .onError(answerFailure);
 }

@@ -4,7 +4,7 @@ import { createAuthEndpoint, isAPIError } from 'better-auth/api';
 import { betterAuth } from 'better-auth/minimal';
 import { z } from 'zod';
 import { OAUTH_CLIENT_ID, OAUTH_SCOPE } from '@/lib/signIn';
-import type { SessionRequest } from '@/lib/accountSchemas';
+import { ServerRefusal, type SessionRequest } from '@/lib/accountSchemas';
 import type { Config } from './config';
 import type { Database } from './db/connect';
 import * as schema from './db/schema';
@@ -23,6 +23,16 @@ export interface Credentials {
   oauthQuery: string;
 }
 
+/** Whose token a call carries, and from which sign-in. */
+export interface Caller {
+  subject: string;
+  sessionId: string;
+}
+
+export function signInRequired(): ServerRefusal {
+  return new ServerRefusal('sign_in_required', 'Your sign-in has run out. Sign in again.');
+}
+
 /** The parts of better-auth that are in use. It is never given a caller's headers, address or cookies. */
 export interface Auth {
   /** Answers an authorization request with a redirect, to the sign-in page if all is well. */
@@ -32,7 +42,7 @@ export interface Auth {
   signUp(credentials: Credentials): Promise<string>;
   /** These two resolve with null when refused. */
   exchangeCode(grant: SessionRequest): Promise<string | null>;
-  subjectOf(token: string): Promise<string | null>;
+  callerOf(token: string): Promise<Caller | null>;
 }
 
 async function registerApp(db: Database, redirectUris: string[]): Promise<void> {
@@ -49,6 +59,10 @@ async function registerApp(db: Database, redirectUris: string[]): Promise<void> 
     .insert(schema.oauthClient)
     .values(client)
     .onConflictDoUpdate({ target: schema.oauthClient.id, set: client });
+}
+
+export function isWrongPassword(error: unknown): boolean {
+  return isAPIError(error) && error.body?.code === 'INVALID_EMAIL_OR_PASSWORD';
 }
 
 function nullIfRefused(error: unknown): null {
@@ -122,6 +136,9 @@ export async function createAuth(db: Database, config: Config): Promise<Auth> {
           },
         })
         .then((tokens) => tokens.access_token, nullIfRefused),
-    subjectOf: (token) => api.readToken({ body: { token } }).then(({ sub }) => sub ?? null, nullIfRefused),
+    callerOf: (token) =>
+      api
+        .readToken({ body: { token } })
+        .then(({ sub, sid }) => (sub ? { subject: sub, sessionId: String(sid) } : null), nullIfRefused),
   };
 }

@@ -20,8 +20,13 @@ async function main(args: string[]): Promise<void> {
     console.error(USAGE);
     process.exit(2);
   }
-  const { db, close } = await connect(readConfig(process.env));
-  console.log(await runOperatorCommand(db, command, args[1]).finally(close));
+  const { db, scrub, close } = await connect(readConfig(process.env));
+  try {
+    console.log(await runOperatorCommand(db, command, args[1]));
+    await scrub();
+  } finally {
+    await close();
+  }
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {

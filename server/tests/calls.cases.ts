@@ -95,6 +95,16 @@ describe('POST /consents', () => {
     }
   });
 
+  it('takes a correction, and keeps it when the first call arrives late', async () => {
+    const { token } = await athlete(15);
+    const first = consent({ consentedAt: new Date(Date.now() - 20_000).toISOString() });
+    const corrected = consent({ guardianName: 'Corrected', relationship: 'guardian', contactEmail: null });
+    const send = async (body: object) => (await client.call('POST', '/consents', token, body)).json();
+    await send(first);
+    expect((await send(corrected)).consent).toMatchObject(corrected);
+    expect((await send(first)).consent).toMatchObject(corrected);
+  });
+
   it('takes a blank email as none', async () => {
     const response = await client.call(
       'POST',
@@ -117,6 +127,62 @@ it('stores one row and gives one answer for repeated and concurrent calls', asyn
     expect(new Set([...(await together(send)), await send()]).size).toBe(1);
     expect(await countIn(table)).toBe(before + 1);
   }
+});
+
+const codeOf = async (response: Response) => [response.status, (await response.json()).code];
+
+describe('GET /me', () => {
+  it('gives the profile to its owner alone, and tells a deleted account from a dead token', async () => {
+    const [{ token, authSubject, email }, other] = [await athlete(30), await client.signUp()];
+    const ask = (as?: string) => client.call('GET', `/me?subject=${authSubject}`, as);
+    expect(await (await ask(token)).json()).toMatchObject({ authSubject, email, user: { isMinor: false } });
+    expect(await codeOf(await ask(other.token))).toEqual([403, 'wrong_account']);
+    expect(await codeOf(await ask())).toEqual([401, 'sign_in_required']);
+    await client.call('DELETE', '/me', token);
+    expect(await codeOf(await ask(token))).toEqual([410, 'account_gone']);
+  });
+});
+
+describe('DELETE /me/sign-up', () => {
+  const drop = ({ authSubject, token }: { authSubject: string; token?: string }) =>
+    client.call('DELETE', `/me/sign-up?subject=${authSubject}`, token);
+
+  it('drops its owner’s unfinished sign-up, and can be repeated', async () => {
+    const before = await rows();
+    for (const account of [await client.signUp(), await athlete(15)]) {
+      expect((await drop({ authSubject: account.authSubject })).status).toBe(401);
+      expect([(await drop(account)).status, (await drop(account)).status]).toEqual([204, 204]);
+    }
+    expect(await rows()).toEqual(before);
+  });
+
+  it.each([
+    ['/users', () => client.signUp(), adult],
+    ['/consents', () => athlete(15), consent()],
+  ])('spares an account finished by %s, also from the first release’s app', async (path, start, body) => {
+    const leftover = await start();
+    const finisher = await client.enter('sign-in', { email: leftover.email, password: leftover.password });
+    await client.call('POST', path, finisher.token, body);
+    const before = await rows();
+
+    for (const phone of [leftover, finisher]) {
+      expect(await codeOf(await drop(phone))).toEqual([409, 'already_finished']);
+    }
+    const released = await client.call('DELETE', `/me?subject=${leftover.authSubject}`, leftover.token);
+    expect(released.status).toBe(401);
+    expect(await rows()).toEqual(before);
+    expect((await client.call('GET', '/me', finisher.token)).status).toBe(200);
+  });
+
+  it('never both finishes and drops a sign-up', async () => {
+    for (const account of await together(() => athlete(15))) {
+      const answers = await Promise.all([
+        client.call('POST', '/consents', account.token, consent()),
+        drop(account),
+      ]);
+      expect(['200,409', '401,204']).toContain(answers.map(({ status }) => status).join());
+    }
+  });
 });
 
 describe('DELETE /me', () => {
@@ -172,6 +238,7 @@ describe('bad input', async () => {
     ['/users', { ...adult, authSubject: 'someone-else' }, 400, 'authSubject'],
     ['/consents', consent({ guardianName: '  ' }), 400, 'guardianName'],
     ['/consents', consent({ guardianName: 'a\0b' }), 400, 'guardianName'],
+    ['/consents', consent({ guardianName: '\u200b' }), 400, 'guardianName'],
     ['/consents', consent({ contactEmail: 'nobody' }), 400, 'contactEmail'],
     ['/consents', consent({ consented: false }), 400, 'Consent is needed'],
     ['/consents', consent({ consentedAt: '1970-01-01T00:00:00Z' }), 400, 'date on this phone'],

@@ -1,6 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { newPerson } from '../../tests/support/backendClient';
-import { client, rows } from './suite';
+import { runOperatorCommand } from '../src/operator';
+import { credentialsPage } from '../src/pages/views';
+import { client, db, rows } from './suite';
 
 const WEB_APP = 'http://localhost:8081';
 const signedQuery = async () => (await client.authorize()).page.search;
@@ -72,6 +75,24 @@ describe('passwords', () => {
     expect(await rows()).toEqual(before);
   });
 
+  it('makes no account unless the password is typed the same twice', async () => {
+    const before = await rows();
+    const person = newPerson();
+    const response = await client.submit('sign-up', await signedQuery(), {
+      ...person,
+      repeated: `${person.password} `,
+    });
+    expect(response.status).toBe(400);
+    expect(await response.text()).toMatch(/repeated-note[^>]*>\s*The two passwords differ/);
+    expect(await rows()).toEqual(before);
+  });
+
+  it('names no address for a forgotten password when it has none', async () => {
+    const page = String(await credentialsPage({ purpose: 'sign-in', oauthQuery: 'a=b' }));
+    expect(page).toContain('Contact whoever gave you this app.');
+    expect(page).not.toMatch(/Repeat password|>\s*false/);
+  });
+
   it('makes one account from a sign-up that is sent several times', async () => {
     const person = newPerson();
     const entries = await Promise.all([1, 2, 3].map(() => client.enter('sign-up', person)));
@@ -95,6 +116,48 @@ describe('passwords', () => {
     expect((await client.tryPassword({ email: email.toUpperCase(), password })).status).toBe(429);
     expect((await client.submit('sign-up', await signedQuery(), { email, password })).status).toBe(429);
     expect((await client.tryPassword({ email: other.email, password: other.password })).status).toBe(303);
+
+    const told = await runOperatorCommand(db, 'reset-password', email);
+    expect((await client.tryPassword({ email, password: told.split(' ').at(-1)! })).status).toBe(303);
+  });
+
+  it('counts no right password, however many are sent together', async () => {
+    const { email, password } = await client.signUp();
+    const tries = await Promise.all(Array.from({ length: 8 }, () => client.tryPassword({ email, password })));
+    expect(tries.map(({ status }) => status)).toEqual(Array(8).fill(303));
+  });
+});
+
+describe('a fault in the server', () => {
+  const FAILED = 'athletedrills://signed-in?error=server_error&state=state';
+
+  async function withoutTable<Result>(table: string, work: () => Promise<Result>) {
+    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
+    onTestFinished(() => log.mockRestore());
+    await db.execute(sql.raw(`ALTER TABLE ${table} RENAME TO lost`));
+    return work().finally(() => db.execute(sql.raw(`ALTER TABLE lost RENAME TO ${table}`)));
+  }
+
+  it.each(['auth_user', 'auth_password', 'auth_session', 'auth_code'])(
+    'at %s goes back to the app as an error, from either page, and counts as no guess',
+    async (table) => {
+      const [{ email, password }, search] = [await client.signUp(), await signedQuery()];
+      const answers = await withoutTable(table, () =>
+        Promise.all([
+          client.submit('sign-up', search, newPerson()),
+          ...Array.from({ length: 5 }, () => client.submit('sign-in', search, { email, password })),
+        ]),
+      );
+      expect(answers.map(({ headers }) => headers.get('Location'))).toEqual(Array(6).fill(FAILED));
+      expect((await client.tryPassword({ email, password })).headers.get('Location')).toContain('?code=');
+    },
+  );
+
+  it('shows a page when there is no listed address to go back to', async () => {
+    const search = (await signedQuery()).replace('athletedrills', 'other');
+    const response = await withoutTable('auth_user', () => client.submit('sign-in', search, newPerson()));
+    expect([response.status, response.headers.get('Location')]).toEqual([500, null]);
+    expect(await response.text()).toContain('Start again from the app');
   });
 });
 
@@ -104,7 +167,7 @@ it('stores no password, token, IP address or browser name', async () => {
   await fetch(`${client.url}/sign-up${await signedQuery()}`, {
     method: 'POST',
     headers,
-    body: new URLSearchParams({ ...person }),
+    body: new URLSearchParams({ ...person, repeated: person.password }),
     redirect: 'manual',
   });
   const { token } = await client.enter('sign-in', person);

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { wholeYearsBetween } from './age';
 import { UNIT_SYSTEMS } from './units';
+import { hasLetter } from './visibleText';
 
 const OLDEST_AGE = 120;
 const MAX_NAME_LENGTH = 100;
@@ -53,9 +54,9 @@ export const guardianSchema = z.strictObject({
   guardianName: z
     .string()
     .trim()
-    .min(1, 'Enter your name')
+    .refine(hasLetter, 'Enter your name')
     .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`)
-    .regex(/^[^\x00-\x1f]*$/, 'Enter your name on one line'),
+    .regex(/^[^\p{Cc}\p{Zl}\p{Zp}]*$/u, 'Enter your name on one line'),
   relationship: z.enum(RELATIONSHIPS),
   contactEmail: z
     .string()
@@ -74,6 +75,7 @@ export const consentRequestSchema = guardianSchema.extend({
 /** Everything that the server holds about an athlete. Each call that stores something answers with it. */
 export const profileSchema = z.object({
   authSubject: z.string().min(1),
+  email: z.string(),
   user: z
     .object({
       id: z.string(),
@@ -104,6 +106,8 @@ const REFUSAL_CODES = [
   'too_young',
   'wrong_clock',
   'conflict',
+  'already_finished',
+  'account_gone',
   'too_large',
   'not_found',
 ] as const;
@@ -118,6 +122,11 @@ export type Profile = z.infer<typeof profileSchema>;
 export type SessionReply = z.infer<typeof sessionReplySchema>;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
+/** A sign-up ends with the birthdate for an adult, and with consent for a minor. */
+export function isFinished({ user, consent }: Profile): boolean {
+  return user !== null && (!user.isMinor || consent !== null);
+}
+
 /** The server understood a call and turned it down. The message is fit to show. */
 export class ServerRefusal extends Error {
   constructor(
@@ -126,4 +135,8 @@ export class ServerRefusal extends Error {
   ) {
     super(message);
   }
+}
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is ServerRefusal {
+  return error instanceof ServerRefusal && codes.includes(error.code);
 }

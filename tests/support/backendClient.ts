@@ -38,8 +38,12 @@ export class Client {
     return { codeVerifier, page: new URL(response.headers.get('Location')!, this.url) };
   }
 
-  submit(purpose: 'sign-in' | 'sign-up', search: string, person: Person): Promise<Response> {
-    const body = new URLSearchParams({ ...person });
+  submit(
+    purpose: 'sign-in' | 'sign-up',
+    search: string,
+    person: Person & { repeated?: string },
+  ): Promise<Response> {
+    const body = new URLSearchParams({ repeated: person.password, ...person });
     return fetch(`${this.url}/${purpose}${search}`, { method: 'POST', body, redirect: 'manual' });
   }
 

@@ -1,15 +1,17 @@
 import { isAPIError } from 'better-auth/api';
 import { Hono, type Context } from 'hono';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { z } from 'zod';
 import { AUTHORIZE_PATH } from '@/lib/signIn';
 import { emailSchema } from '@/lib/accountSchemas';
-import { PASSWORD_LENGTH, type Auth, type Credentials } from '../auth';
+import { findSubject } from '../accounts';
+import { isWrongPassword, PASSWORD_LENGTH, type Auth, type Credentials } from '../auth';
 import type { Config } from '../config';
+import type { Database } from '../db/connect';
+import { logFailure } from '../logFailure';
+import { limitGuesses, LockedOut } from './limitGuesses';
 import { styleRoutes } from './style';
 import { credentialsPage, problemPage, type FormErrors, type Purpose } from './views';
 
-const GUESS_LIMIT = { guesses: 5, minutes: 15 };
 const WRONG_CREDENTIALS =
   'Wrong email address or password. If you are new, or deleted your account, create one below.';
 
@@ -21,36 +23,41 @@ const FORM_SCHEMAS = {
       .min(1, 'Enter your password')
       .max(PASSWORD_LENGTH.max, WRONG_CREDENTIALS),
   }),
-  'sign-up': z.object({
-    email: emailSchema,
-    password: z
-      .string('Choose a password')
-      .min(PASSWORD_LENGTH.min, `Use at least ${PASSWORD_LENGTH.min} characters`)
-      .max(PASSWORD_LENGTH.max, `Use at most ${PASSWORD_LENGTH.max} characters`),
-  }),
+  'sign-up': z
+    .object({
+      email: emailSchema,
+      password: z
+        .string('Choose a password')
+        .min(PASSWORD_LENGTH.min, `Use at least ${PASSWORD_LENGTH.min} characters`)
+        .max(PASSWORD_LENGTH.max, `Use at most ${PASSWORD_LENGTH.max} characters`),
+      repeated: z.string('Type the password again'),
+    })
+    .refine(({ password, repeated }) => password === repeated, {
+      path: ['repeated'],
+      error: 'The two passwords differ. Type both again.',
+    })
+    .transform(({ email, password }) => ({ email, password })),
 };
 
-/** Counts by email address, in memory, and before the check, so that guesses sent together count too. */
-function limitGuesses(signIn: Auth['signIn']): Auth['signIn'] {
-  const guesses = new RateLimiterMemory({ points: GUESS_LIMIT.guesses, duration: GUESS_LIMIT.minutes * 60 });
-  return async (credentials) => {
-    await guesses.consume(credentials.email);
-    const returnUrl = await signIn(credentials);
-    await guesses.delete(credentials.email);
-    return returnUrl;
-  };
+/** better-auth reports some of its own failures as a 4xx, so a status alone does not blame the caller. */
+function isBadLink(error: unknown): boolean {
+  return isAPIError(error) && error.statusCode === 400 && !error.body?.code?.startsWith('FAILED_TO');
 }
 
-function statusOf(error: unknown): number | undefined {
-  return isAPIError(error) ? error.statusCode : undefined;
+/** Hands the failure to the app. Closing an error page would look to it like a cancelled sign-in. */
+function returnFailure(c: Context, returnUrls: string[]): Response | Promise<Response> {
+  const { redirect_uri: returnUrl, state = '' } = c.req.query();
+  if (!returnUrls.includes(returnUrl)) return c.html(problemPage(), 500);
+  return c.redirect(`${returnUrl}?${new URLSearchParams({ error: 'server_error', state })}`, 303);
 }
 
-export function signInRoutes(auth: Auth, { operatorContact }: Config): Hono {
-  const signIn = limitGuesses(auth.signIn);
+export function signInRoutes(db: Database, auth: Auth, { operatorContact, returnUrls }: Config): Hono {
+  const signIn = limitGuesses(db, auth.signIn);
   // A form that is sent twice finds its own account, so it signs in.
   const signUp = (credentials: Credentials): Promise<string> =>
-    auth.signUp(credentials).catch((error: unknown) => {
-      if (statusOf(error) === 422) return signIn(credentials);
+    auth.signUp(credentials).catch(async (error: unknown) => {
+      const mayBeTaken = isAPIError(error) && error.statusCode === 422;
+      if (mayBeTaken && (await findSubject(db, credentials.email))) return signIn(credentials);
       throw error;
     });
 
@@ -67,15 +74,12 @@ export function signInRoutes(auth: Auth, { operatorContact }: Config): Hono {
     try {
       return c.redirect(await (purpose === 'sign-in' ? signIn : signUp)({ ...form.data, oauthQuery }), 303);
     } catch (error) {
-      if (error instanceof RateLimiterRes) {
-        c.header('Retry-After', String(Math.ceil(error.msBeforeNext / 1000)));
-        return showAgain(
-          { password: [`Too many wrong passwords. Try again in ${GUESS_LIMIT.minutes} minutes.`] },
-          429,
-        );
+      if (error instanceof LockedOut) {
+        c.header('Retry-After', String(error.secondsLeft));
+        return showAgain({ password: [error.message] }, 429);
       }
-      if (statusOf(error) === 400) return c.html(problemPage(), 400);
-      if (statusOf(error) !== 401) throw error;
+      if (isBadLink(error)) return c.html(problemPage(), 400);
+      if (!isWrongPassword(error)) throw error;
       if (purpose === 'sign-in') return showAgain({ password: [WRONG_CREDENTIALS] }, 401);
       return showAgain({ email: ['That email address already has an account. Sign in instead.'] }, 409);
     }
@@ -83,7 +87,14 @@ export function signInRoutes(auth: Auth, { operatorContact }: Config): Hono {
 
   const routes = new Hono()
     .route('/', styleRoutes())
-    .get(AUTHORIZE_PATH, (c) => auth.authorize(c.req.url))
+    .onError((error, c) => {
+      logFailure(error);
+      return returnFailure(c, returnUrls);
+    })
+    .get(AUTHORIZE_PATH, async (c) => {
+      const answer = await auth.authorize(c.req.url);
+      return answer.status >= 500 ? returnFailure(c, returnUrls) : answer;
+    })
     .get('/sign-in-problem', (c) => c.html(problemPage(), 400));
   for (const purpose of ['sign-in', 'sign-up'] as const) {
     routes.post(`/${purpose}`, (c) => submit(c, purpose));

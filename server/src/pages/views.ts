@@ -1,12 +1,12 @@
 // `html` escapes every value that is put into it.
 import { html } from 'hono/html';
-import { APP_NAME } from '@/lib/signIn';
+import { APP_NAME, whomToContact } from '@/lib/signIn';
 import { PASSWORD_LENGTH } from '../auth';
 
 type Html = ReturnType<typeof html>;
 
 export type Purpose = 'sign-in' | 'sign-up';
-export type FormErrors = { email?: string[]; password?: string[] };
+export type FormErrors = Partial<Record<Field['name'], string[]>>;
 
 interface CredentialsPage {
   purpose: Purpose;
@@ -17,7 +17,7 @@ interface CredentialsPage {
 }
 
 interface Field {
-  name: 'email' | 'password';
+  name: 'email' | 'password' | 'repeated';
   label: string;
   autocomplete: string;
   value?: string;
@@ -69,7 +69,7 @@ function field({ name, label, autocomplete, value, help, error }: Field): Html {
     <input
       id="${name}"
       name="${name}"
-      type="${name}"
+      type="${name === 'email' ? 'email' : 'password'}"
       value="${value}"
       autocomplete="${autocomplete}"
       aria-invalid="${String(Boolean(error))}"
@@ -91,12 +91,13 @@ export function credentialsPage({
   const note =
     purpose === 'sign-up'
       ? 'For athletes aged 13 and up. Under 18, you will need a parent or guardian with you.'
-      : `Forgot your password? Contact ${operatorContact ?? 'the address in the app’s Parent Info'}.`;
+      : `Forgot your password? Contact ${whomToContact(operatorContact)}.`;
   return page(
     title,
     html`<form method="post">
         ${field({ name: 'email', label: 'Email', autocomplete: 'username', value: email, error: errors?.email?.[0] })}
         ${field({ name: 'password', label: 'Password', autocomplete, help, error: errors?.password?.[0] })}
+        ${purpose === 'sign-up' && field({ name: 'repeated', label: 'Repeat password', autocomplete, error: errors?.repeated?.[0] })}
         <button>${title}</button>
       </form>
       <a href="/${other}?${oauthQuery}">${otherLabel}</a>
