@@ -8,8 +8,17 @@ const CAMERA_APIS = ['MediaRecorder', 'getUserMedia', 'recordAsync'];
 const STORE_INSIDES = /(^|\/)(deviceFiles|sweepFolder|drawFrame)(\.web)?$/;
 const EXPORTING_LIBRARIES = ['expo-media-library', 'expo-sharing', 'expo-image'];
 
-/** The analyser reads clips in ranges, and can do nothing else to them. */
-const READ_ONLY = { '@dr.pogodin/react-native-fs': ['exists', 'read', 'readFile', 'stat'] };
+/** The few names that a role may take from a library that is otherwise closed to it. */
+const EXCEPTIONS = {
+  // The analyser reads clips in ranges, and can do nothing else to them.
+  reader: { '@dr.pogodin/react-native-fs': ['exists', 'read', 'readFile', 'stat'] },
+  // The backup's adapter takes text, never a path, and shares the file that it wrote.
+  text: {
+    'expo-sharing': ['shareAsync'],
+    'expo-file-system': ['Directory', 'File', 'Paths'],
+    '@dr.pogodin/react-native-fs': ['TemporaryDirectoryPath'],
+  },
+};
 
 const isFrom = (source, libraries) =>
   libraries.some((name) => source === name || source.startsWith(`${name}/`));
@@ -17,7 +26,7 @@ const isFrom = (source, libraries) =>
 const rule = {
   meta: {
     type: 'problem',
-    schema: [{ enum: ['store', 'camera', 'reader'] }],
+    schema: [{ enum: ['store', 'camera', 'reader', 'text'] }],
     messages: {
       files: 'Only the clip store may touch video files. Use it instead of {{name}}.',
       camera: 'Only src/services/camera may use {{name}}, so that all footage reaches the clip store.',
@@ -28,15 +37,15 @@ const rule = {
     const [role] = context.options;
     const report = (node, messageId, name) => context.report({ node, messageId, data: { name } });
 
-    const onlyReads = (node, source) =>
-      role === 'reader' &&
+    const isException = (node, source) =>
       node.type === 'ImportDeclaration' &&
-      node.specifiers.every(({ imported }) => READ_ONLY[source]?.includes(imported?.name));
+      source in (EXCEPTIONS[role] ?? {}) &&
+      node.specifiers.every(({ imported }) => EXCEPTIONS[role][source].includes(imported?.name));
 
     const checkImport = (node, source) => {
-      if (typeof source !== 'string' || node.importKind === 'type') return;
+      if (typeof source !== 'string' || node.importKind === 'type' || isException(node, source)) return;
       const touchesFiles = isFrom(source, FILE_LIBRARIES) || STORE_INSIDES.test(source);
-      if (touchesFiles && role !== 'store' && !onlyReads(node, source)) report(node, 'files', source);
+      if (touchesFiles && role !== 'store') report(node, 'files', source);
       if (isFrom(source, ['expo-camera']) && role !== 'camera') report(node, 'camera', source);
       if (isFrom(source, EXPORTING_LIBRARIES)) report(node, 'copies', source);
     };
@@ -68,4 +77,5 @@ module.exports = [
   within('src/services/clips', 'store'),
   within('src/services/camera', 'camera'),
   within('src/services/analyser', 'reader'),
+  { ...within('src/services/backup', 'text'), files: ['src/services/backup/textFiles.ts'] },
 ];

@@ -20,6 +20,8 @@ test.each([
   ['app', 'new MediaRecorder(stream)'],
   ['services/camera', "import { File } from 'expo-file-system'"],
   ['services/clips', "import { shareAsync } from 'expo-sharing'"],
+  ['services/backup', "import { shareAsync } from 'expo-sharing'"],
+  ['features/backup/hooks', "import { File } from 'expo-file-system'"],
   ['services/analyser', "import { read, unlink } from '@dr.pogodin/react-native-fs'"],
   ['services/analyser', "import * as fs from '@dr.pogodin/react-native-fs'"],
   ['services/analyser', "import { File } from 'expo-file-system'"],
@@ -34,4 +36,11 @@ test.each([
   ['services/analyser', "import { read, stat } from '@dr.pogodin/react-native-fs'"],
 ])('%s may: %s', (folder, code) => {
   expect(complaints(folder, code)).toEqual([]);
+});
+
+test('the backup’s adapter may share, but may not reach the clips’ files', () => {
+  const inAdapter = (code: string) => new Linter().verify(code, config, 'src/services/backup/textFiles.ts');
+  expect(inAdapter("import { shareAsync } from 'expo-sharing'")).toEqual([]);
+  expect(inAdapter("import { deviceFiles } from '@/services/clips/deviceFiles'")).toHaveLength(1);
+  expect(inAdapter("import { copyFile } from '@dr.pogodin/react-native-fs'")).toHaveLength(1);
 });

@@ -4,7 +4,7 @@ import { prepareDatabase, type Connection, type Database, type Migrations } from
 
 export function migrationsOnDisk(): Migrations {
   const journal = JSON.parse(readFileSync('drizzle/meta/_journal.json', 'utf8'));
-  const files = journal.entries.map(({ tag }) => [
+  const files = journal.entries.map(({ tag }: { tag: string }) => [
     `m${tag.slice(0, 4)}`,
     readFileSync(`drizzle/${tag}.sql`, 'utf8'),
   ]);

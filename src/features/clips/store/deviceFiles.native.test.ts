@@ -1,5 +1,6 @@
 import { mkdir } from '@dr.pogodin/react-native-fs';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { disk, putOnDisk } from '../../../../tests/support/nativeDisk';
 import { openTestDatabase } from '../../../../tests/support/testDatabase';
 import { sampleResult } from '../../../../tests/support/sampleResults';
 import { seedAdult } from '../../../../tests/support/users';
@@ -7,70 +8,29 @@ import { openStorage } from './openStorage';
 
 const CACHE = 'file:///app%20data/cache';
 const DOCUMENTS = 'file:///app%20data/documents';
-/** Sizes by URI. A folder is 0, and its URI ends in a slash. */
-const mockDisk = new Map<string, number>();
 
 // Only the native classes are replaced, so expo-file-system's own path handling runs.
 jest.mock('expo-file-system', () => jest.requireActual('../../../../node_modules/expo-file-system/src'));
-jest.mock('../../../../node_modules/expo-file-system/src/ExpoFileSystem', () => {
-  const need = (uri: string) => {
-    if (!mockDisk.has(uri)) throw new Error(`${uri} does not exist`);
-    return mockDisk.get(uri)!;
-  };
-  class FileSystemFile {
-    uri: string;
-    constructor(uri: string) {
-      this.uri = uri;
-    }
-    validatePath() {}
-    get exists() {
-      return mockDisk.has(this.uri);
-    }
-    get size() {
-      return mockDisk.get(this.uri) ?? 0;
-    }
-    delete() {
-      need(this.uri);
-      mockDisk.delete(this.uri);
-    }
-    async move(to: FileSystemFile) {
-      need(to.uri.replace(/[^/]+$/, ''));
-      mockDisk.set(to.uri, need(this.uri));
-      this.delete();
-    }
-  }
-  class FileSystemDirectory extends FileSystemFile {
-    constructor(uri: string) {
-      super(uri.replace(/\/?$/, '/'));
-    }
-    listAsRecords() {
-      need(this.uri);
-      const inside = [...mockDisk.keys()].filter((uri) => uri.startsWith(this.uri) && uri !== this.uri);
-      return inside.map((uri) => ({ uri, isDirectory: false }));
-    }
-  }
-  return {
-    FileSystemFile,
-    FileSystemDirectory,
-    cacheDirectory: 'file:///app%20data/cache/',
-    documentDirectory: 'file:///app%20data/documents/',
-    availableDiskSpace: 5e9,
-  };
-});
+jest.mock(
+  '../../../../node_modules/expo-file-system/src/ExpoFileSystem',
+  () => jest.requireActual('../../../../tests/support/nativeDisk').nativeFileSystem,
+);
 jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/app data/documents/SQLite' }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
-jest.mock('@dr.pogodin/react-native-fs', () => ({
-  mkdir: jest.fn(async (path: string) => mockDisk.set(`file://${encodeURI(path.replace('file://', ''))}`, 0)),
-}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn() }));
+
+jest
+  .mocked(mkdir)
+  .mockImplementation(async (path) => putOnDisk(`file://${encodeURI(path.replace('file://', ''))}`));
 
 function write(uri: string, bytes = 500) {
-  mockDisk.set(uri.replace(/[^/]+$/, ''), 0).set(uri, bytes);
+  putOnDisk(uri, new Uint8Array(bytes));
   return { uri };
 }
-const files = () => [...mockDisk].filter(([, bytes]) => bytes > 0).map(([uri]) => uri);
+const files = () => [...disk].filter(([, contents]) => contents.length > 0).map(([uri]) => uri);
 
 beforeEach(() => {
-  mockDisk.clear();
+  disk.clear();
   jest.clearAllMocks();
 });
 

@@ -1,0 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+export const backupKeys = {
+  hasHistory: (userId: string): QueryKey => ['backup', userId, 'hasHistory'],
+};
