@@ -5,6 +5,7 @@ import { Archivo_800ExtraBold } from '@expo-google-fonts/archivo/800ExtraBold';
 import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
 import { loadAsync } from 'expo-font';
 import { openDatabase } from '@/db/openDatabase';
+import { textFiles } from '@/services/backup/textFiles';
 import { claimStorage } from '@/services/claimStorage';
 import { openStorage, type Storage } from '@/features/clips/store/openStorage';
 
@@ -12,6 +13,7 @@ export type Launch = ({ status: 'ready' } & Storage) | { status: 'openElsewhere'
 
 async function claimAndOpenStorage(): Promise<Launch> {
   if (!(await claimStorage())) return { status: 'openElsewhere' };
+  textFiles.deleteLeftovers();
   return { status: 'ready', ...(await openStorage(openDatabase)) };
 }
 

@@ -41,6 +41,8 @@ jest.mock('@/services/clips/deviceFiles', () => ({
   deviceFiles: new (jest.requireActual('../support/memoryFiles').MemoryFiles)(),
 }));
 
+jest.mock('@/services/backup/textFiles', () => ({ textFiles: { deleteLeftovers() {} } }));
+
 jest.mock('@/services/account', () => {
   const profiles = new Map();
   const storage = {

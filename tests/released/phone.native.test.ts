@@ -66,7 +66,8 @@ beforeAll(async () => {
   await AsyncStorage.multiSet(Object.entries(releasedSettings.asyncStorage));
   ({ db, clips } = await openStorage(openDatabase));
   const onChange = (state) => (account = state);
-  await new AccountFlow({ db, clips, server: {} as never, tokens: tokenStore, onChange }).resume();
+  const server = { readProfile: () => Promise.reject(new Error('Offline')) };
+  await new AccountFlow({ db, clips, server, tokens: tokenStore, onChange }).resume();
 });
 afterAll(() => rmSync(mockDocuments, { recursive: true }));
 

@@ -8,7 +8,8 @@ import { recordHealthLink } from '@/features/health/repositories/healthLinks';
 import { injuryQueries } from '@/features/logs/repositories/injuries';
 import { rehabQueries } from '@/features/logs/repositories/rehabSessions';
 import { sleepQueries } from '@/features/logs/repositories/sleepLogs';
-import { AccountFlow, type AccountState } from '@/features/account/flow/AccountFlow';
+import { AccountFlow } from '@/features/account/flow/AccountFlow';
+import type { AccountNews, AccountState } from '@/features/account/flow/types';
 import { ClipStore } from '@/features/clips/store/clipStore';
 import { userKey } from '@/lib/userKey';
 import { fixedSubjectServer } from '../standIns/fixedSubject';
@@ -33,6 +34,7 @@ export class AccountPhone {
   readonly settings = new Map<string, string>();
   readonly serverRecords = new Map<string, string>();
   readonly server = fixedSubjectServer(() => this.subject, storageIn(this.serverRecords));
+  readonly news: AccountNews[] = [];
   subject = 'first';
   token: string | null = null;
   state: AccountState = { step: 'starting' };
@@ -47,6 +49,7 @@ export class AccountPhone {
     Object.assign(AsyncStorage, this.mortal(storageIn(this.settings)));
     this.db = await prepareDatabase(this.mortal({ run: connectTo(this.sqlite) }).run, migrationsOnDisk());
     this.clips = new ClipStore(this.db, this.files);
+    await this.clips.sweep();
     const tokens = this.mortal({
       read: async () => this.token,
       write: async (token: string) => void (this.token = token),
@@ -59,6 +62,7 @@ export class AccountPhone {
       tokens,
       clips: this.clips,
       onChange,
+      onNews: (news) => this.news.push(news),
     });
     await this.flow.resume();
     return this;

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { WhenRead } from '@/components/common/WhenRead';
 import { Button } from '@/components/ui/button';
+import { RestoreOffer } from '@/features/backup/components/RestoreOffer';
 import { DrillCard } from '@/features/progress/components/DrillCard';
 import { useDrillsProgress } from '@/features/progress/hooks/useProgress';
 import { formatDay } from '@/lib/calendar';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactElement {
           )
         }
       </WhenRead>
+      <RestoreOffer />
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ export function BirthdateScreen(): ReactElement {
 
   return (
     <SignUpStep
+      overline="Sign-up"
       question="When were you born?"
       percentDone={50}
       form={form}

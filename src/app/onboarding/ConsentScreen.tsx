@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { CONSENT_SUMMARY } from '@/features/account/rules/parentInfo';
 import { useAccount } from '@/features/account/hooks/AccountContext';
 import { guardianSchema } from '@/lib/accountSchemas';
+import { hasLetter } from '@/lib/visibleText';
 
 const RELATIONSHIP_OPTIONS = [
   { value: 'parent', label: 'Parent' },
@@ -30,10 +31,11 @@ export function ConsentScreen(): ReactElement {
 
   return (
     <SignUpStep
+      overline="Sign-up · under 18"
       question="Does a parent or guardian consent?"
       percentDone={85}
       form={form}
-      canContinue={consented && name.trim() !== ''}
+      canContinue={consented && hasLetter(name)}
       onContinue={(guardian) => flow.submitConsent(guardian)}
     >
       <Text className="text-ink-faint">

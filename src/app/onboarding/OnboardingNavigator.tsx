@@ -4,6 +4,7 @@ import { stackOptions } from '../navigation/stackOptions';
 import { BirthdateScreen } from './BirthdateScreen';
 import { ConsentScreen } from './ConsentScreen';
 import { ParentInfoScreen } from './ParentInfoScreen';
+import { RemoveDataScreen } from './RemoveDataScreen';
 import { OnboardingStack as Stack } from './routes';
 import { TooYoungScreen } from './TooYoungScreen';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -20,7 +21,7 @@ export function OnboardingNavigator(): ReactElement {
         <Stack.Screen
           name="TooYoung"
           component={TooYoungScreen}
-          initialParams={{ accountDeleted: state.accountDeleted }}
+          initialParams={{ account: state.account }}
           options={{ title: 'Not available' }}
         />
       )}
@@ -30,6 +31,13 @@ export function OnboardingNavigator(): ReactElement {
         component={ParentInfoScreen}
         options={(screen) => ({ ...stackOptions(screen), headerShown: true, title: 'Parent Info' })}
       />
+      {state.step === 'welcome' && (
+        <Stack.Screen
+          name="RemoveData"
+          component={RemoveDataScreen}
+          options={(screen) => ({ ...stackOptions(screen), headerShown: true, title: 'Remove data' })}
+        />
+      )}
     </Stack.Navigator>
   );
 }

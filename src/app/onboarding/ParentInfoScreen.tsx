@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { EstimateNotice } from '@/components/common/EstimateNotice';
 import { Bullets } from '@/features/account/components/Bullets';
 import { Screen } from '@/components/common/Screen';
+import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { parentInfo } from '@/features/account/rules/parentInfo';
 
@@ -11,10 +11,10 @@ export function ParentInfoScreen(): ReactElement {
   return (
     <Screen>
       {parentInfo(Constants.expoConfig?.extra?.operatorContact).map(({ heading, points }) => (
-        <View key={heading} className="gap-2 pb-2">
+        <Card key={heading}>
           <Text variant="heading">{heading}</Text>
           <Bullets points={points} />
-        </View>
+        </Card>
       ))}
       <EstimateNotice />
     </Screen>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Video from 'lucide-react-native/icons/video';
@@ -6,12 +6,16 @@ import { useTransition, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FadingIn } from '@/components/common/FadingIn';
 import { JumpDrawing } from '@/features/account/components/JumpDrawing';
+import { PageTitle } from '@/components/common/PageTitle';
 import { Screen } from '@/components/common/Screen';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/features/account/hooks/AccountContext';
+import { useAthletesOnPhone } from '@/features/account/hooks/useAthletesOnPhone';
+import { APP_NAME } from '@/lib/signIn';
 import { showToast } from '@/lib/react/toast';
+import type { OnboardingRoutes } from './routes';
 
 const PURPOSES = [
   { icon: Video, text: 'Measure jumps, sprints, shots, dribbles and juggles with your camera.' },
@@ -19,9 +23,11 @@ const PURPOSES = [
   { icon: ChartLine, text: 'See your progress, and log games, sleep and injuries.' },
 ];
 
-export function WelcomeScreen(): ReactElement {
+export function WelcomeScreen({
+  navigation,
+}: NativeStackScreenProps<OnboardingRoutes, 'Welcome'>): ReactElement {
   const { flow } = useAccount();
-  const navigation = useNavigation();
+  const holdsData = Boolean(useAthletesOnPhone().data?.length);
   const [signingIn, startSigningIn] = useTransition();
 
   const signIn = async (): Promise<void> => {
@@ -38,16 +44,31 @@ export function WelcomeScreen(): ReactElement {
       footer={
         <>
           <Button label="Sign in" busy={signingIn} onPress={() => startSigningIn(signIn)} />
-          <Button label="Parent Info" variant="ghost" onPress={() => navigation.navigate('ParentInfo')} />
+          <View className="flex-row flex-wrap">
+            <Button
+              label="Parent Info"
+              variant="ghost"
+              className="grow"
+              onPress={() => navigation.navigate('ParentInfo')}
+            />
+            {holdsData && (
+              <Button
+                label="Remove data"
+                variant="ghost"
+                className="grow"
+                onPress={() => navigation.navigate('RemoveData')}
+              />
+            )}
+          </View>
         </>
       }
     >
       <FadingIn className="justify-center gap-4">
         <JumpDrawing />
-        <Text variant="title">Film a drill.{'\n'}Get your number.</Text>
+        <PageTitle overline={APP_NAME} title={'Film a drill.\nGet your number.'} />
         {PURPOSES.map(({ icon, text }) => (
           <View key={text} className="flex-row items-center gap-3">
-            <Icon as={icon} />
+            <Icon as={icon} tone="lime" />
             <Text className="flex-1 text-ink-faint">{text}</Text>
           </View>
         ))}

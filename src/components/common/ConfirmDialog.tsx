@@ -1,5 +1,5 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { Fragment, useEffect, type ReactElement } from 'react';
+import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { DoubleTapShield } from './DoubleTapShield';
@@ -13,6 +13,8 @@ const AboveScreens = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 interface ConfirmDialogProps {
   open: boolean;
   title: string;
+  /** Whom or what the question is about, such as an account. */
+  subject?: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -23,11 +25,14 @@ interface ConfirmDialogProps {
   /** The dialog stays open until the caller closes it. */
   onConfirm: () => void;
   onCancel: () => void;
+  /** Other ways on, between the two buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmDialog({
   open,
   title,
+  subject,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
@@ -35,6 +40,7 @@ export function ConfirmDialog({
   busy,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmDialogProps): ReactElement | null {
   useEffect(() => {
     // The keyboard lies above everything, and would hide the buttons.
@@ -53,6 +59,7 @@ export function ConfirmDialog({
                   <AlertDialog.Title asChild>
                     <Text variant="heading">{title}</Text>
                   </AlertDialog.Title>
+                  {subject && <Text variant="strong">{subject}</Text>}
                   <AlertDialog.Description asChild>
                     <Text className="text-ink-soft">{message}</Text>
                   </AlertDialog.Description>
@@ -63,6 +70,7 @@ export function ConfirmDialog({
                       busy={busy}
                       onPress={onConfirm}
                     />
+                    {children}
                     <AlertDialog.Cancel asChild disabled={busy}>
                       <Button label={cancelLabel} variant="secondary" />
                     </AlertDialog.Cancel>

@@ -3,6 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { ServerRefusal } from '@/lib/accountSchemas';
 import { backendAt } from './backend';
+import { NoAnswer, ServerFault } from './types';
 
 const grant = { code: 'code', codeVerifier: 'verifier', redirectUri: 'athletedrills://signed-in' };
 
@@ -29,7 +30,19 @@ it('takes a Wi-Fi login page for neither a sign-in, a saved user nor a deletion'
   await expect(
     backend.createUser('token', { birthDate: '2000-01-01', today: '2027-01-01', units: 'metric' }),
   ).rejects.toThrow();
-  await expect(backend.deleteAccount('token', 'subject')).rejects.toThrow();
+  await expect(backend.deleteAccount('token', 'subject')).rejects.toThrow(NoAnswer);
+  await expect(backend.dropSignUp('token', 'subject')).rejects.toThrow(NoAnswer);
+  await expect(backend.readProfile('token', 'subject')).rejects.toThrow(NoAnswer);
+});
+
+it('tells a fault in the server from a lost connection', async () => {
+  const deleteAt = async (answer: RequestListener) =>
+    backendAt(await serve(answer), async () => grant).deleteAccount('token', 'subject');
+  const fault = JSON.stringify({ code: 'server_error', message: 'The server failed. Try again.' });
+  await expect(deleteAt((_request, response) => response.writeHead(500).end(fault))).rejects.toThrow(
+    ServerFault,
+  );
+  await expect(deleteAt((request) => request.socket.destroy())).rejects.toThrow(NoAnswer);
 });
 
 it('sends the token as a bearer header, and names a refusal', async () => {

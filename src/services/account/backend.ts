@@ -1,4 +1,5 @@
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { z } from 'zod';
 import { AUTHORIZE_PATH } from '@/lib/signIn';
 import {
   profileSchema,
@@ -7,7 +8,7 @@ import {
   sessionReplySchema,
   type SessionRequest,
 } from '@/lib/accountSchemas';
-import type { AccountServer } from './types';
+import { NoAnswer, ServerFault, type AccountServer } from './types';
 
 const TIMEOUT_MS = 15_000;
 
@@ -18,31 +19,43 @@ function bearer(token: string): Pick<AxiosRequestConfig, 'headers'> {
   return { headers: { Authorization: `Bearer ${token}` } };
 }
 
-function nameRefusal(error: unknown): never {
-  const { data } = refusalSchema.safeParse(isAxiosError(error) && error.response?.data);
-  throw data ? new ServerRefusal(data.code, data.message) : error;
+function nameFailure(cause: Error): never {
+  const response = isAxiosError(cause) ? cause.response : undefined;
+  const { data: refusal } = refusalSchema.safeParse(response?.data);
+  if (refusal) throw new ServerRefusal(refusal.code, refusal.message);
+  throw new (response && response.status >= 500 ? ServerFault : NoAnswer)(cause.message, { cause });
 }
+
+// A Wi-Fi login page answers 200 to anything, which must pass for neither a reply nor a deletion.
+
+function read<Reply>(schema: z.ZodType<Reply>, response: AxiosResponse): Reply {
+  const { data, error } = schema.safeParse(response.data);
+  if (error) throw new NoAnswer('That was not the server’s reply', { cause: error });
+  return data;
+}
+
+const isDeletion = (status: number): boolean => status === 204;
 
 export function backendAt(apiUrl: string, authorize: Authorize): AccountServer {
   const http = create({ baseURL: apiUrl, timeout: TIMEOUT_MS });
-  http.interceptors.response.use(undefined, nameRefusal);
+  http.interceptors.response.use(undefined, nameFailure);
+  const remove = async (path: string, token: string, subject: string): Promise<void> => {
+    await http.delete(path, { ...bearer(token), params: { subject }, validateStatus: isDeletion });
+  };
 
   return {
     async signIn() {
       // The browser has no timeout, and closing its error page would read as a cancel.
       await http.get('/health');
       const grant = await authorize(http.getUri({ url: AUTHORIZE_PATH }));
-      return grant && sessionReplySchema.parse((await http.post('/auth/session', grant)).data);
+      return grant && read(sessionReplySchema, await http.post('/auth/session', grant));
     },
-    async createUser(token, user) {
-      return profileSchema.parse((await http.post('/users', user, bearer(token))).data);
-    },
-    async recordConsent(token, consent) {
-      return profileSchema.parse((await http.post('/consents', consent, bearer(token))).data);
-    },
-    async deleteAccount(token, subject) {
-      // A Wi-Fi login page answers 200 to anything, which must not pass for a deletion.
-      await http.delete('/me', { ...bearer(token), params: { subject }, validateStatus: (s) => s === 204 });
-    },
+    createUser: async (token, user) => read(profileSchema, await http.post('/users', user, bearer(token))),
+    recordConsent: async (token, consent) =>
+      read(profileSchema, await http.post('/consents', consent, bearer(token))),
+    readProfile: async (token, subject) =>
+      read(profileSchema, await http.get('/me', { ...bearer(token), params: { subject } })),
+    dropSignUp: (token, subject) => remove('/me/sign-up', token, subject),
+    deleteAccount: (token, subject) => remove('/me', token, subject),
   };
 }

@@ -30,7 +30,8 @@ export async function openSignInPage(page: Page, buttonName = 'Sign in'): Promis
 
 export async function submitCredentials(popup: Page, action: string, { email, password }: Person) {
   await popup.getByLabel('Email').fill(email);
-  await popup.getByLabel('Password').fill(password);
+  await popup.getByLabel('Password', { exact: true }).fill(password);
+  if (action === 'Create account') await popup.getByLabel('Repeat password').fill(password);
   await button(popup, action).click({ noWaitAfter: true });
 }
 

@@ -7,8 +7,10 @@ export function Bullets({ points }: { points: readonly string[] }): ReactElement
     <View role="list" className="gap-2">
       {points.map((point) => (
         <View key={point} role="listitem" className="flex-row gap-2">
-          <Text aria-hidden>•</Text>
-          <Text selectable className="flex-1">
+          <Text aria-hidden className="text-ink-faint">
+            •
+          </Text>
+          <Text selectable className="flex-1 text-ink-soft">
             {point}
           </Text>
         </View>

@@ -3,13 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { showToast } from '@/lib/react/toast';
-import { ServerRefusal } from '@/lib/accountSchemas';
 import { FadingIn } from '@/components/common/FadingIn';
 import { FormPage } from '@/components/common/form/FormPage';
-import { Text } from '@/components/ui/text';
+import { PageTitle } from '@/components/common/PageTitle';
+import { describeSignUpFailure } from '../rules/wording';
 import { CancelSignUpButton } from './CancelSignUpButton';
 
 interface SignUpStepProps<Values extends FieldValues, Answer> {
+  /** Names the step, above its question. */
+  overline: string;
   question: string;
   percentDone: number;
   form: UseFormReturn<Values, unknown, Answer>;
@@ -19,14 +21,12 @@ interface SignUpStepProps<Values extends FieldValues, Answer> {
   children: ReactNode;
 }
 
-// A toast, because some refusals end on Welcome.
-function showFailure(error: unknown): void {
-  const unanswered = 'That was not saved. Check your connection and try again.';
-  showToast(error instanceof ServerRefusal ? error.message : unanswered, 'error');
-}
+// A toast, because some refusals end on another screen.
+const showFailure = (error: unknown): void => showToast(describeSignUpFailure(error), 'error');
 
 /** One question, under a progress line and above a Continue button. */
 export function SignUpStep<Values extends FieldValues, Answer>({
+  overline,
   question,
   percentDone,
   form,
@@ -60,7 +60,7 @@ export function SignUpStep<Values extends FieldValues, Answer>({
         </View>
       </View>
       <FadingIn className="gap-4">
-        <Text variant="title">{question}</Text>
+        <PageTitle title={question} overline={overline} />
         {children}
       </FadingIn>
     </FormPage>

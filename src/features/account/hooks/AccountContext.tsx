@@ -1,8 +1,12 @@
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import type { User } from '@/db/schema/users';
+import { showToast } from '@/lib/react/toast';
 import { useProvided } from '@/lib/react/useProvided';
 import { accountServer } from '@/services/account';
-import { AccountFlow, type AccountParts, type AccountState } from '../flow/AccountFlow';
+import { AccountFlow } from '../flow/AccountFlow';
+import type { AccountParts, AccountState } from '../flow/types';
+import { describeByDate, NEWS } from '../rules/wording';
 import { tokenStore } from '@/services/account/tokenStore';
 import { useDatabase } from '@/db/DatabaseContext';
 
@@ -30,10 +34,15 @@ export function AccountProvider({ clips, children }: AccountProviderProps): Reac
         tokens: tokenStore,
         clips,
         onChange: setState,
+        onNews: (news) => showToast(NEWS[news], news === 'deletionFailed' ? 'error' : 'info'),
       }),
   );
 
-  useEffect(() => void flow.resume(), [flow]);
+  useEffect(() => {
+    void flow.resume();
+    const returns = AppState.addEventListener('change', (now) => now === 'active' && flow.deletions.settle());
+    return () => returns.remove();
+  }, [flow]);
 
   if (state.step === 'broken') throw state.error;
   return <AccountContext value={{ state, flow }}>{children}</AccountContext>;
@@ -46,4 +55,11 @@ export function useAccount(): Account {
 /** The signed-in athlete. */
 export function useUser(): User {
   return useProvided(UserContext, 'AccountGate');
+}
+
+/** Says who is signed in. */
+export function useAccountName(): string {
+  const { state } = useAccount();
+  const { createdAt } = useUser();
+  return (state.step === 'ready' && state.email) || describeByDate(createdAt);
 }

@@ -7,11 +7,15 @@ export async function findUser(db: Database, authSubject: string): Promise<User 
   return user;
 }
 
-/** Keeps what is already there, so a returning athlete finds their records. */
+/** Keeps a user who is already there, so a returning athlete finds their records. */
 export function storeUser(db: Database, user: User, consent: GuardianConsent | null): Promise<void> {
   return db.transaction(async (tx) => {
     await tx.insert(users).values(user).onConflictDoNothing();
-    if (consent) await tx.insert(guardianConsents).values(consent).onConflictDoNothing();
+    if (!consent) return;
+    await tx
+      .insert(guardianConsents)
+      .values(consent)
+      .onConflictDoUpdate({ target: guardianConsents.userId, set: consent });
   });
 }
 

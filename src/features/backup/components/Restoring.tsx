@@ -34,7 +34,7 @@ export function Restoring({ children }: RestoringProps): ReactElement {
           confirmLabel="Restore"
           destructive={false}
           busy={restore.isPending}
-          onConfirm={() => restore.mutate(chosen.history, { onSuccess: choice.reset })}
+          onConfirm={() => restore.mutate(chosen.history, { onSettled: choice.reset })}
           onCancel={choice.reset}
         />
       ) : (

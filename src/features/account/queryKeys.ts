@@ -1,0 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+export const accountKeys = {
+  athletesOnPhone: (): QueryKey => ['account', 'athletesOnPhone'],
+};
