@@ -109,7 +109,9 @@ export async function timeRuns(context: DrillContext, rules: RunRules): Promise<
     const failure = failures.find(({ reason }) => reason.code !== 'no_athlete');
     if (!failure) throw watch.log.blame(await whyNoRun(scene));
     const { attempt, reason } = failure;
-    throw wasRaced(attempt, people) ? watch.log.blame(refusal('not_alone'), [attempt]) : reason;
+    // Someone who is on their way as the clip opens had no start, whoever ran beside them.
+    const hadRival = attempt.fromSec > clip.times[0] + ROUGH_SEC && wasRaced(attempt, people);
+    throw hadRival ? watch.log.blame(refusal('not_alone'), [attempt]) : reason;
   }
   const lostRun = failures.some(
     ({ attempt }) =>

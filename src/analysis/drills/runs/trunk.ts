@@ -15,8 +15,8 @@ const TRUNK_RADIUS = 0.13;
 const RECUT_AFTER = 0.025;
 /** With less than this share of its cells in view, the trunk is out of frame or hidden. */
 const MIN_SEEN_SHARE = 0.4;
-/** A third of a head and trunk, in square body heights: more than loose clothes or a misplaced arm. */
-const RIVAL_AREA = 0.02;
+/** Half of a head and trunk, in square body heights: more than loose clothes, a misplaced arm or slipped scenery. */
+const RIVAL_AREA = 0.035;
 /** A step in brightness that noise does not make. */
 const EDGE_LEVELS = 16;
 
