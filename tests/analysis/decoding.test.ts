@@ -207,7 +207,7 @@ describe('a decoder like older WebKit’s', () => {
     const page = await pageWith({}, emptyQueue);
     await page.evaluate(`decoded.heldBack = ${heldBack}`);
     expectScene(await watch(clips.make('long.mp4', `${scene(120)} ${H264}`), 1, page), 240);
-    // Unpaced, nearly all 240 are. To pass 36, the decoder would have to stall for minutes.
+    // Unpaced, most of the 240 are. To pass 36, the decoder would have to stall for minutes.
     expect((await page.evaluate('decoded')).most).toBeLessThan(36);
   });
 });
