@@ -1,12 +1,12 @@
 import { median, pairs, sum } from 'd3-array';
 import { clamp } from '../../maths/geometry';
-import { during, lengthOf, sharedSec, type Span } from '../../maths/series';
+import { during, lengthOf, sharedSec, type Span, spanAround } from '../../maths/series';
 import { type Arc, arcsOf } from './flights';
 import { GRAVITY, type Moment } from './trace';
 
 /** What comes between two flights of the ball. Its span runs from the end of one to the start of the next. */
 export interface Contact extends Span, Omit<Moment, 'odds'> {
-  /** It flew up again; it was caught, pushed down or came to rest; or no one rebound explains what went unseen. */
+  /** It flew up again; it was caught or came to rest; or no one rebound explains what went unseen. */
   kind: 'rebound' | 'hold' | 'loss';
   /** In ball widths a second: down before a rebound, and up after it. */
   fall: number;
@@ -23,10 +23,11 @@ const MIN_FLIGHT_SEC = 0.09;
 const TOSS_DIP = { maxSec: 0.15, maxSpeed: 6 };
 /** A foot or thigh carries the ball for less than this; longer is a catch or a stall. */
 export const MAX_CARRY_SEC = 0.25;
+/** While the ball passes a shirt of its own colour, the path may rest on a sleeve for this long. */
+export const MAX_SLIP_SEC = 0.45;
 /** In ball widths a second: the change of speed from the gentlest keep-up is twice this. */
 export const MIN_KICK = 5;
-/** In ball widths a second. A ball that leaves more slowly was brushed, not kept up. */
-const MIN_LIFT = 2;
+
 /** In ball widths. A ball seen to turn this far above where two flights would meet was in the hands. */
 const MAX_CUSHION = 0.5;
 /** The share of gravity by which a fit may be off, which adds up over a gap. */
@@ -100,35 +101,35 @@ function contactBetween(
     lift: 0,
     room: Math.max(0, lowSec / flightSec),
   };
-  if (heldSec >= MAX_CARRY_SEC) return { ...common, ...holds[0].moments[0], kind: 'hold' };
-  if (!down || !up) return lowSec > MIN_FLIGHT_SEC ? { ...common, kind: 'loss' } : undefined;
+  const unexplained: Contact =
+    heldSec >= MAX_CARRY_SEC
+      ? { ...common, ...holds[0].moments[0], kind: 'hold' }
+      : { ...common, kind: 'loss' };
+  if (heldSec >= MAX_SLIP_SEC) return unexplained;
+  if (!down || !up) return lowSec > MIN_FLIGHT_SEC ? unexplained : undefined;
 
   const kick = up.speedAt(fromSec) - down.speed;
   const slack = GRAVITY_ERROR * gravity * lengthOf(gap);
   const isBrief = lengthOf(gap) < MAX_CARRY_SEC;
-  if (kick < -MIN_KICK - slack) return { ...common, kind: isBrief ? 'hold' : 'loss' };
-  if (kick < MIN_KICK + slack && common.room === 0) return undefined;
-  if (kick < MIN_KICK && isBrief) return undefined;
+  if (kick < MIN_KICK + slack) return isBrief || common.room === 0 ? undefined : unexplained;
   // Under one gravity, the two flights close on each other at a steady speed.
   const meetSec = fromSec + (down.rise - up.riseAt(fromSec)) / kick;
   const timeSec = clamp(meetSec, fromSec - FRAME_SEC, toSec + FRAME_SEC);
   const rise = (timeSec - fromSec < toSec - timeSec ? down : up).riseAt(timeSec);
   const height = last.height + rise - last.rise;
-  if (!isBrief && (height < UNDERGROUND || Math.abs(meetSec - timeSec) > MIN_FLIGHT_SEC))
-    return { ...common, kind: 'loss' };
-  if (seen.length > 2 && seen.every((one) => one.rise > rise + MAX_CUSHION))
+  if (!isBrief && (height < UNDERGROUND || Math.abs(meetSec - timeSec) > MIN_FLIGHT_SEC)) return unexplained;
+  const turning = during(seen, spanAround(timeSec, FRAME_SEC));
+  if (turning.length > 1 && turning.every((one) => one.rise > rise + MAX_CUSHION))
     return { ...common, kind: 'hold' };
   const [fall, lift] = [-down.speedAt(timeSec), up.speedAt(timeSec)];
-  return lift < MIN_LIFT ? undefined : { ...common, kind: 'rebound', timeSec, height, rise, fall, lift };
+  return { ...common, kind: 'rebound', timeSec, height, rise, fall, lift };
 }
 
 /** What comes between the ball's flights. A flight's start from a hand or the ground, such as a flick-up, is no rebound. */
 export function contactsOf(trace: Moment[], clip: Span): Contact[] {
   const arcs = arcsOf(trace).filter((arc) => lengthOf(arc) >= MIN_FLIGHT_SEC);
   const isTossDip = (arc: Arc, i: number): boolean =>
-    arcs[i - 1]?.isFlight === false &&
-    lengthOf(arc) < TOSS_DIP.maxSec &&
-    -arc.speedAt(arc.toSec) < TOSS_DIP.maxSpeed;
+    !arcs[i - 1]?.isFlight && lengthOf(arc) < TOSS_DIP.maxSec && -arc.speedAt(arc.toSec) < TOSS_DIP.maxSpeed;
   const flights = arcs.filter((arc, i) => arc.isFlight && !isTossDip(arc, i));
   if (flights.length === 0) return [];
   const holds = arcs.filter(({ isFlight }) => !isFlight).map((arc) => ({ ...arc, timeSec: arc.fromSec }));

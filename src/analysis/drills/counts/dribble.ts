@@ -4,11 +4,11 @@ import { doubtAbout, type Evidence, measured } from '../../evidence';
 import { roundTo } from '../../maths/geometry';
 import { during, lengthOf, type Span, usualGapSec } from '../../maths/series';
 import { Refusal } from '../../refusal';
-import { type Bounce, floorBounces } from './bounces';
+import { floorBounces } from './bounces';
 import { contactsOf } from './contacts';
 import { underControl } from './control';
 import { nothingFound, type Play } from './followBall';
-import { MIN_DRILL, refuseOtherDrill, shareByHand } from './hands';
+import { drillEvidence, MIN_DRILL } from './hands';
 import { COUNT_ERROR, filmingEvidence, wordsForLoss } from './quality';
 import { judged } from './streaks';
 
@@ -45,37 +45,29 @@ function lossesIn(play: Play, eventsSec: number[]): (Span & { missed: number })[
   });
 }
 
-/** Throws if the ball was kept up with no hand on it, or if there were two. Otherwise says how far either is in doubt. */
-async function drillEvidence(play: Play, dribbles: Bounce[]): Promise<Evidence[]> {
-  const others = floorBounces(play.otherTrace).filter(({ seen }) => seen).length;
-  if (others >= Math.max(MIN_DRILL, dribbles.length / 3)) {
+/** Throws if two balls were being dribbled. */
+function otherBallEvidence({ otherTrace }: Play, count: number): Evidence[] {
+  const others = floorBounces(otherTrace).filter(({ seen }) => seen).length;
+  if (others < MIN_DRILL) return [];
+  if (others >= count / 3) {
     throw new Refusal(
       'two_balls',
       'Two balls were being bounced, and only one can be counted. Dribble one ball at a time.',
     );
   }
-  await refuseOtherDrill('freestyle_dribble', play, dribbles, judged(contactsOf(play.trace, play), play));
-  const byHand = await shareByHand(play, dribbles);
-  return [
-    ...doubtAbout(others < MIN_DRILL ? 0 : others / dribbles.length, COUNT_ERROR, {
-      finding: 'A second ball was bouncing near you.',
-      advice: 'Dribble one ball, away from other players.',
-    }),
-    ...doubtAbout(
-      1 - (byHand ?? 1),
-      { high: 1 / 2, medium: 3 / 4 },
-      {
-        finding: 'Your hand was seldom seen on the ball.',
-        advice: 'Face the camera, in good light.',
-      },
-    ),
-  ];
+  return doubtAbout(others / count, COUNT_ERROR, {
+    finding: 'A second ball was bouncing near you.',
+    advice: 'Dribble one ball, away from other players.',
+  });
 }
 
 export async function countDribbles(play: Play): Promise<Measurement<'freestyle_dribble'>> {
   const dribbles = underControl(floorBounces(play.trace), play.trace);
-  const ofDrill = await drillEvidence(play, dribbles);
   const count = dribbles.length;
+  const ofDrill = [
+    ...otherBallEvidence(play, count),
+    ...(await drillEvidence('dribbling', play, dribbles, judged(contactsOf(play.trace, play), play))),
+  ];
   if (count === 0)
     throw nothingFound(
       play,

@@ -6,7 +6,7 @@ import { Watch } from '../../vision/watch';
 import type { PictureLog } from '../../vision/watch/pictureLog';
 import { refusalOfTrouble } from '../../vision/watch/troubles';
 import type { DrillContext } from '../types';
-import { BallTracker, STRETCH_SEC } from './ball/tracker';
+import { BallTracker, HISTORY_SEC } from './ball/tracker';
 import { type ReachFinder, reachFinder } from './reach';
 import { Scout } from './scout';
 import { type Moment, traceOf } from './trace';
@@ -47,7 +47,7 @@ export async function followBall(context: DrillContext): Promise<Play> {
     if (scout.sinceSec === frame.timeSec) {
       // The seconds so far were spent searching, or watching someone else.
       tracker = new BallTracker(log);
-      const missed = { fromSec: frame.timeSec - STRETCH_SEC, toSec: frame.timeSec, maxHz: TRACKING_HZ };
+      const missed = { fromSec: frame.timeSec - HISTORY_SEC, toSec: frame.timeSec, maxHz: TRACKING_HZ };
       for await (const { timeSec, picture } of watch.revisit(frameIndices(clip, missed).slice(0, -1))) {
         tracker.add(timeSec, picture, stance);
       }

@@ -1,5 +1,8 @@
-// A low keep-up and a dribble trace much the same path. Only a dribbled ball meets a hand at the top of each hop.
-import { greatest, mean, median, pairs, sum } from 'd3-array';
+// A low keep-up and a dribble trace much the same path. But a bounce loses speed where a run of kicks loses none,
+// and a dribbled ball meets a hand at the top of each hop.
+import { greatest, median, pairs, sum } from 'd3-array';
+import { doubtAbout, type Evidence } from '../../evidence';
+import { clamp } from '../../maths/geometry';
 import { during, evenlyChosen, lengthOf } from '../../maths/series';
 import { Refusal } from '../../refusal';
 import type { Bounce } from './bounces';
@@ -9,52 +12,70 @@ import { KICKED } from './surfaces';
 
 /** In ball widths: a hand on the ball lies this near its top or its underside, with the pose's error. */
 export const TOUCHING = 0.7;
+/** Fewer bounces or touches are how anyone starts, and are no drill. */
+export const MIN_DRILL = 3;
 /** Each costs a run of the pose model. */
 const HOPS_LOOKED_AT = 7;
 /** Bounces further apart than this are not one hop. */
 const MAX_HOP_SEC = 1.5;
 /** Low touches pass for bounces, and bounces for touches, but seldom this large a share of them. */
-const KEPT_UP_SHARE = 0.75;
-/** The share of hops that must meet a hand. A juggler's hang near the ball now and then, but kicks lose no speed as bounces do. */
-const BY_HAND = { dead: 0.4, lively: 0.8 };
-/** Fewer bounces or touches are how anyone starts, and are no drill. */
-export const MIN_DRILL = 3;
+const MISTAKEN_SHARE = 0.75;
+/** Log odds of dribbling: for a hand at every top, for speed lost, and the most that speed can say either way. */
+const ODDS = { byHand: 6, perLiveliness: 25, lively: -2.5, dead: 1.5 };
+/** Log odds of the other drill that each confidence allows, and over which the clip is refused. */
+const OTHER_DRILL = { high: -1, medium: -0.3, refused: 1 };
 
-/** Of a few hops between these bounces, the share at whose top a hand is on the ball. Undefined if none was seen. */
-export async function shareByHand({ trace, reachAt }: Play, bounces: Bounce[]): Promise<number | undefined> {
+const LOOKS_LIKE = {
+  juggles: 'This looks like juggling: the ball was kept off the floor. Choose Juggles to count it.',
+  dribbling: 'This looks like dribbling: the ball was bounced by hand. Choose Freestyle dribble to count it.',
+};
+
+async function oddsOfDribbling(
+  { trace, reachAt }: Play,
+  bounces: Bounce[],
+  contacts: JudgedContact[],
+  isKeptUp: boolean,
+): Promise<number> {
   const hops = pairs(bounces, (a, b) => ({ fromSec: a.timeSec, toSec: b.timeSec })).filter(
     (hop) => lengthOf(hop) < MAX_HOP_SEC,
   );
-  const topsSec = evenlyChosen(hops, HOPS_LOOKED_AT).flatMap(
-    (hop) => greatest(during(trace, hop), ({ rise }) => rise)?.timeSec ?? [],
+  const reaches = await reachAt(
+    evenlyChosen(hops, HOPS_LOOKED_AT).flatMap(
+      (hop) => greatest(during(trace, hop), ({ rise }) => rise)?.timeSec ?? [],
+    ),
   );
-  return mean(await reachAt(topsSec), ({ over }) => Number(over < TOUCHING));
+  // A juggler's hands hang near the ball now and then, so a few looks say less than many.
+  const byHand = sum(reaches, ({ over }) => (over < TOUCHING ? 0.5 : -0.5)) / (reaches.length + 1);
+  const liveliness =
+    median(contacts, ({ kind, lift, fall }) => (kind === 'rebound' ? lift / fall : undefined)) ?? 0;
+  return (
+    ODDS.byHand * byHand +
+    clamp(ODDS.perLiveliness * (KICKED - liveliness), isKeptUp ? ODDS.lively : 0, ODDS.dead)
+  );
 }
 
-/** Throws if the clip shows the other ball drill. */
-export async function refuseOtherDrill(
-  asked: 'juggles' | 'freestyle_dribble',
+/** Throws if the clip shows the other ball drill, and otherwise says how far that is in doubt. */
+export async function drillEvidence(
+  asked: keyof typeof LOOKS_LIKE,
   play: Play,
   dribbles: Bounce[],
   contacts: JudgedContact[],
-): Promise<void> {
+): Promise<Evidence[]> {
   const touches = sum(contacts, (one) => one.touches);
-  const isKeptUp = longestOf(contacts) >= MIN_DRILL && touches >= KEPT_UP_SHARE * dribbles.length;
-  const liveliness =
-    median(contacts, ({ kind, lift, fall }) => (kind === 'rebound' ? lift / fall : undefined)) ?? 0;
-  const isByHand = async (): Promise<boolean> =>
-    dribbles.length >= Math.max(MIN_DRILL, KEPT_UP_SHARE * touches) &&
-    ((await shareByHand(play, dribbles)) ?? 0) >= (liveliness > KICKED ? BY_HAND.lively : BY_HAND.dead);
-  if (asked === 'juggles' && (await isByHand())) {
-    throw new Refusal(
-      'other_drill',
-      'This looks like dribbling: the ball was bounced by hand. Choose Freestyle dribble to count it.',
-    );
-  }
-  if (asked === 'freestyle_dribble' && isKeptUp && !(await isByHand())) {
-    throw new Refusal(
-      'other_drill',
-      'This looks like juggling: the ball was kept off the floor. Choose Juggles to count it.',
-    );
-  }
+  const mayBe = {
+    juggles: longestOf(contacts) >= MIN_DRILL && touches >= MISTAKEN_SHARE * dribbles.length,
+    dribbling: dribbles.length >= Math.max(MIN_DRILL, MISTAKEN_SHARE * touches),
+  };
+  if (asked === 'juggles' && !mayBe.dribbling) return [];
+  const dribbling =
+    mayBe.juggles && !mayBe.dribbling
+      ? -Infinity
+      : await oddsOfDribbling(play, dribbles, contacts, mayBe.juggles);
+  const [other, odds] =
+    asked === 'juggles' ? (['dribbling', dribbling] as const) : (['juggles', -dribbling] as const);
+  if (mayBe[other] && odds > OTHER_DRILL.refused) throw new Refusal('other_drill', LOOKS_LIKE[other]);
+  return doubtAbout(odds, OTHER_DRILL, {
+    finding: 'It was hard to tell whether a hand or a foot was playing the ball.',
+    advice: 'Face the camera, in good light.',
+  });
 }

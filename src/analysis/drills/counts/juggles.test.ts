@@ -60,6 +60,12 @@ describe('countJuggles', () => {
     expect((await count(start().juggle(1).keepUp(20, 0.2, 0.12).endStreak('catch'))).value).toBe(21);
   });
 
+  it('says so when headers are too small to count', async () => {
+    const script = start().juggle(1);
+    for (let run = 0; run < 6; run++) script.keepUp(3, 1.75, 0.2).keepUp(6, 1.75, 0.01);
+    await expect(count(script.endStreak('catch'))).rejects.toMatchObject({ code: 'small_headers' });
+  });
+
   it('ends a streak at a tap with the hand', async () => {
     const result = await count(start().juggle(7).tapByHand().juggle(4).endStreak('catch'));
     expect(lengthsOf(result)).toEqual([7, 4]);

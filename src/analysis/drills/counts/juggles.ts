@@ -1,22 +1,23 @@
-import { greatest, sort, sum } from 'd3-array';
+import { greatest, median, sort, sum } from 'd3-array';
 import type { Measurement } from '../../contract';
 import { doubtAbout, type Evidence, measured } from '../../evidence';
 import { roundTo } from '../../maths/geometry';
 import { nearestInTime, splitWhere } from '../../maths/series';
+import { Refusal } from '../../refusal';
 import { floorBounces } from './bounces';
-import { contactsOf } from './contacts';
+import { contactsOf, MAX_CARRY_SEC } from './contacts';
 import { underControl } from './control';
 import { nothingFound, type Play } from './followBall';
-import { refuseOtherDrill, TOUCHING } from './hands';
+import { drillEvidence, TOUCHING } from './hands';
 import { COUNT_ERROR, filmingEvidence, wordsForLoss } from './quality';
-import { AGAINST, judged, type JudgedContact, swingOf, touchesSec } from './streaks';
+import { AGAINST, HEAD_HEIGHT, judged, type JudgedContact, swingOf, touchesSec } from './streaks';
 
 /** In ball widths: no lower ball is above anyone's hips. */
 const LOWEST_HAND = 3;
 /** Each costs a run of the pose model. */
 const MOST_HAND_CHECKS = 16;
 /** In ball widths above the hips: a foot or a thigh plays the ball lower, often beside a hanging hand. */
-const ABOVE_THIGHS = 0.7;
+const ABOVE_THIGHS = 1.2;
 
 /** Log odds against an account under which it is likely, and under which it is possible. */
 const LIKELY = 0.8;
@@ -49,7 +50,7 @@ function streakEvidence(contacts: JudgedContact[], count: number, play: Play): E
   const swing = swingOf(contacts, LIKELY) / count;
   const odds = swing > COUNT_ERROR.medium ? LIKELY : POSSIBLE;
   const isUnseen = ({ kind, fromSec, toSec }: JudgedContact): boolean =>
-    kind === 'loss' || toSec - fromSec > 0.2;
+    kind === 'loss' || toSec - fromSec > MAX_CARRY_SEC;
   const wereAllSeen = contacts.map((one) => (isUnseen(one) ? { ...one, doubts: [] } : one));
   const words =
     swingOf(wereAllSeen, odds) < swingOf(contacts, odds)
@@ -65,9 +66,25 @@ function streakEvidence(contacts: JudgedContact[], count: number, play: Play): E
   );
 }
 
+/** Headers that lift the ball by less than half its width are lost in its jitter, and split a streak many times over. */
+function refuseSmallHeaders(contacts: JudgedContact[], count: number): void {
+  const areHeaders = (median(contacts, ({ height }) => height) ?? 0) > HEAD_HEIGHT;
+  if (areHeaders && swingOf(contacts, LIKELY) > count) {
+    throw new Refusal(
+      'small_headers',
+      'The headers were too small and quick to count. Head the ball higher, against a plain background.',
+    );
+  }
+}
+
 export async function countJuggles(play: Play): Promise<Measurement<'juggles'>> {
   const byPath = judged(contactsOf(play.trace, play), play);
-  await refuseOtherDrill('juggles', play, underControl(floorBounces(play.trace), play.trace), byPath);
+  const ofDrill = await drillEvidence(
+    'juggles',
+    play,
+    underControl(floorBounces(play.trace), play.trace),
+    byPath,
+  );
   const contacts = await withoutHands(byPath, play);
   const streaks = streaksOf(contacts).map((streak) => streak.flatMap(touchesSec).map(inMs));
   const best = greatest(streaks, ({ length }) => length);
@@ -77,6 +94,7 @@ export async function countJuggles(play: Play): Promise<Measurement<'juggles'>> 
       'no_juggles',
       'No keep-ups were found. Keep the ball and your feet in the picture.',
     );
+  refuseSmallHeaders(contacts, best.length);
   const findings = {
     eventsSec: streaks.flat(),
     groundSec: contacts.filter(({ isGround }) => isGround).map(({ timeSec }) => inMs(timeSec)),
@@ -91,5 +109,6 @@ export async function countJuggles(play: Play): Promise<Measurement<'juggles'>> 
     { confidence: 'high', finding: 'The ball was followed from touch to touch.' },
     ...streakEvidence(contacts, best.length, play),
     ...filmingEvidence(play, best),
+    ...ofDrill,
   ]);
 }

@@ -6,6 +6,7 @@ import { type Body, bodyNear, cropAround } from '../../vision/athlete/body';
 import { outlineOf, type Stance } from '../../vision/athlete/track';
 import type { Watch } from '../../vision/watch';
 import type { DrillContext } from '../types';
+import { leashed } from './scout';
 import type { BallFix } from './trace';
 
 /** Where the athlete is against the ball at one moment, in ball widths. */
@@ -46,17 +47,13 @@ export function reachFinder(
     for await (const { timeSec, picture } of watch.revisit(
       balls.map((one) => bisectLeft(clip.times, one.timeSec)),
     )) {
+      const ball = nearestInTime(balls, timeSec) as BallFix;
       const [x, floorY, height] = (['x', 'floorY', 'height'] as const).map((key) =>
         valueAt(stances, timeSec, (one) => one[key]),
       );
-      const body = await bodyNear(
-        loadModel,
-        picture,
-        cropAround(outlineOf({ x, floorY, height })),
-        'poseLite',
-      );
-      const ball = nearestInTime(balls, timeSec);
-      if (body && ball) reaches.push(reachOf(body, ball));
+      const crop = cropAround(outlineOf(leashed({ x, floorY, height }, ball)));
+      const body = await bodyNear(loadModel, picture, crop, 'poseLite');
+      if (body) reaches.push(reachOf(body, ball));
     }
     return reaches;
   };

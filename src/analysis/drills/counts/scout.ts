@@ -8,7 +8,7 @@ import { type Body, cropAround } from '../../vision/athlete/body';
 import { isPerson, peopleIn } from '../../vision/athlete/find';
 import { AthleteFollower } from '../../vision/athlete/follow';
 import { outlineOf, type Stance } from '../../vision/athlete/track';
-import { EXAMPLES } from './ball/lessons';
+import { EXAMPLES, type SeenBall } from './ball/lessons';
 import type { BallTracker } from './ball/tracker';
 
 /** Which crop shows the detector a ball best differs by scene, so looks take these in turn: body heights wide, and up from the floor. */
@@ -34,6 +34,18 @@ const POSE_WAIT_SEC = 0.6;
 /** In body heights: a ball in play stays within this of the hips, so one that goes further takes the athlete along. */
 const LEASH = 0.4;
 
+/** A pose from a crop that has missed the athlete is this many times too short or too tall. */
+const MISFIT = 1.3;
+
+export const leashed = <Place extends Omit<Stance, 'timeSec'>>(place: Place, ball: Point): Place => ({
+  ...place,
+  x: clamp(place.x, ball.x - LEASH * place.height, ball.x + LEASH * place.height),
+});
+
+const usualHeightOf = (stances: readonly Stance[]): number => median(stances, ({ height }) => height) ?? 0;
+const fitsAmong = ({ height }: Stance, others: readonly Stance[]): boolean =>
+  Math.abs(Math.log(height / usualHeightOf(others))) < Math.log(MISFIT);
+
 /** Off the floor by half its width. A ball on the floor may be a spare, so it says nothing about who is playing. */
 const isInPlay = (ball: Box, floorY: number): boolean => ball.y + 1.5 * ball.height < floorY;
 
@@ -52,7 +64,7 @@ export class Scout {
   stance: Stance | undefined;
   /** When it first saw the one that it follows, or turned to them before the ball was known. */
   get sinceSec(): number | undefined {
-    return this.stances[0]?.timeSec;
+    return this.follower.stances[0]?.timeSec;
   }
   private follower: AthleteFollower;
   private pending?: Promise<Body | undefined>;
@@ -64,15 +76,17 @@ export class Scout {
     this.follower = new AthleteFollower(loadModel, 'poseLite');
   }
 
-  get stances(): readonly Stance[] {
-    return this.follower.stances;
+  get stances(): Stance[] {
+    return this.follower.stances.filter((stance, i, all) =>
+      fitsAmong(stance, all.slice(Math.max(0, i - 2), i + 3)),
+    );
   }
 
   /** Returns the balls that this frame showed, if it was looked at: the one in play first. */
-  async visit(frame: Frame, tracker: BallTracker): Promise<Detection[]> {
+  async visit(frame: Frame, tracker: BallTracker): Promise<SeenBall[]> {
     const { timeSec } = frame;
     if (timeSec >= this.lastSec.pose + POSE_WAIT_SEC) await this.finishPose();
-    if (this.stance && tracker.latest) this.dragAfter(this.stance, tracker.latest);
+    if (this.stance && tracker.latest) this.stance = leashed(this.stance, tracker.latest);
     if (tracker.knowsBall && timeSec >= this.lastSec.pose + POSE_GAP_SEC) {
       this.posed = frame.picture.copy(this.posed);
       this.startPose({ ...frame, picture: this.posed });
@@ -88,22 +102,18 @@ export class Scout {
     const body = await this.pending;
     this.pending = undefined;
     // Bending shortens the limbs in one picture.
-    const recent = this.stances.slice(-5);
-    if (body)
-      this.stance = { ...recent[recent.length - 1], height: median(recent, ({ height }) => height) ?? 0 };
+    const recent = this.follower.stances.slice(-5);
+    const last = recent[recent.length - 1];
+    if (body && (!this.stance || fitsAmong(last, recent)))
+      this.stance = { ...last, height: usualHeightOf(recent) };
     return body;
   }
 
   private startPose(frame: Frame): void {
     const { follower, stance } = this;
-    if (stance && stance.x !== (this.stances.at(-1) ?? stance).x) follower.moveTo(outlineOf(stance));
+    if (stance && stance.x !== (follower.stances.at(-1) ?? stance).x) follower.moveTo(outlineOf(stance));
     this.lastSec.pose = frame.timeSec;
     this.pending = follower.look(frame);
-  }
-
-  private dragAfter(stance: Stance, ball: Point): void {
-    const x = clamp(stance.x, ball.x - LEASH * stance.height, ball.x + LEASH * stance.height);
-    this.stance = { ...stance, x };
   }
 
   private lookGapSec({ knowsBall, isFollowing }: BallTracker): number {
@@ -121,7 +131,7 @@ export class Scout {
     return findObjects(await this.loadModel('objectDetector'), picture, crop);
   }
 
-  private async look(frame: Frame, stance: Stance, tracker: BallTracker, posed?: Body): Promise<Detection[]> {
+  private async look(frame: Frame, stance: Stance, tracker: BallTracker, posed?: Body): Promise<SeenBall[]> {
     const { tally } = this;
     const { x, floorY, height } = stance;
     this.lastSec.look = frame.timeSec;
@@ -136,8 +146,11 @@ export class Scout {
     });
     const body = posed ?? (sized.length > 0 ? await this.poseIn(frame) : undefined);
     const plausible = sized.filter((one) => body && !isPartOf(body, one));
-    const seen = sort(plausible, (one) => !isInPlay(one, floorY));
-    const inPlay = seen.find((one) => isInPlay(one, floorY));
+    const seen = sort(
+      plausible.map((one) => ({ ...one, isInPlay: isInPlay(one, floorY) })),
+      (one) => !one.isInPlay,
+    );
+    const inPlay = seen.find((one) => one.isInPlay);
     tally.inPlay += inPlay ? 1 : 0;
     tally.misses = inPlay || tracker.isFollowing ? 0 : tally.misses + 1;
     const isStuck = tally.misses % LOOKS_PER_PERSON === LOOKS_PER_PERSON - 1;

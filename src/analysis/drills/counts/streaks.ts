@@ -1,99 +1,119 @@
 import { max, min, range } from 'd3-array';
 import { lerp } from '../../maths/geometry';
 import { lengthOf } from '../../maths/series';
-import { type Contact, MAX_CARRY_SEC, MIN_KICK } from './contacts';
+import { type Contact, MAX_CARRY_SEC, MAX_SLIP_SEC, MIN_KICK } from './contacts';
 import type { Play } from './followBall';
-import { groundOdds, MAX_GROUND_HEIGHT, MAX_REACH } from './surfaces';
+import { groundOdds } from './surfaces';
 
 /** One account of a contact. The touches of one that ends a streak may have come before the end or after it. */
-export interface Reading {
+interface Account {
   touches: number;
   ends: boolean;
 }
 
-export interface JudgedContact extends Contact, Reading {
+/** The likeliest account, and the others, each with the log odds against it. */
+interface Accounts extends Account {
+  doubts: (Account & { against: number })[];
+}
+
+export interface JudgedContact extends Contact, Accounts {
   isGround: boolean;
-  /** The other accounts, each with the log odds against it. */
-  doubts: (Reading & { against: number })[];
+}
+
+interface Setting {
+  /** Touches in the streak so far. */
+  run: number;
+  /** Whether a touch comes next. */
+  goesOn: boolean;
+  /** False at the clip's two ends. */
+  isWithin: boolean;
+  /** Whether the picture had a trouble that can hide a ball. */
+  isHidden: boolean;
 }
 
 /** Log odds against an account that is about as likely as not, and against one that is only possible. */
 export const AGAINST = { even: 0.5, slight: 1.5 };
-/** A ball that drops is not back in the air this soon, so a shorter loss in the middle of play was play. */
+/** A ball that is dropped or caught is not back in play this soon. */
 const MAX_BRIDGED_SEC = 1.1;
+/** After this many touches, a momentary hold is likelier the path slipping onto a shoe or a hand. */
+const FLOWING = 2;
+/** In ball widths a second. A ball that leaves more slowly was deadened. */
+const MIN_LIFT = 2;
 /** A ball kept up in a clear view is found again by then. */
 const BREAK_SEC = 3;
 /** The quickest keep-up lasts this share of the usual one. */
 const MIN_ROOM = 0.55;
 /** A ball seen at rest for this much longer than a carry is, by one in log odds, more surely caught. */
 const HOLD_SEC_PER_ODDS = 0.1;
+/** In ball widths: no one holds a ball above their shoulders, but the smallest headers look so. */
+export const HEAD_HEIGHT = 6;
+/** In ball widths: a ball at rest under this is on the ground, and one lost further aside than a leg's length was out of play. */
+const RESTING_HEIGHT = 0.75;
+const MAX_REACH = 5;
 
-/** In ball widths: no one holds a ball above their shoulders. */
-const HEAD_HEIGHT = 6;
-
-const TOUCH = { touches: 1, ends: false };
 const END = { touches: 0, ends: true };
+const going = (touches: number): Account => ({ touches, ends: false });
 
-function ofRebound({ fall, lift, room }: Contact, odds: number): Omit<JudgedContact, keyof Contact> {
-  const doubts = [{ ...(odds > 0 ? TOUCH : END), against: Math.abs(odds) }];
-  if (room > MIN_ROOM) doubts.push({ touches: 1 + Math.round(room), ends: false, against: AGAINST.slight });
-  if (fall + lift < 1.5 * MIN_KICK) doubts.push({ touches: 0, ends: false, against: AGAINST.slight });
-  return { ...(odds > 0 ? END : TOUCH), isGround: odds > 0, doubts };
+function ofRebound({ fall, lift, room, heldSec }: Contact, odds: number, { goesOn }: Setting): Accounts {
+  if (odds > 0) return { ...END, doubts: [{ ...going(1), against: odds }] };
+  // A touch that deadens the ball keeps it up only if another follows.
+  const touches = lift >= MIN_LIFT || goesOn ? 1 : 0;
+  const doubts = [{ ...END, against: heldSec < MAX_CARRY_SEC ? -odds : Math.min(-odds, AGAINST.slight) }];
+  if (room > MIN_ROOM) doubts.push({ ...going(1 + Math.round(room)), against: AGAINST.slight });
+  if (lift < MIN_LIFT || fall + lift < 1.5 * MIN_KICK)
+    doubts.push({ ...going(1 - touches), against: AGAINST.slight });
+  return { ...going(touches), doubts };
 }
 
-const isHidden = (contact: Contact, { log }: Play): boolean =>
-  log.troubles(contact).some(({ kind }) => kind !== 'shaken');
-const isWithin = (contact: Contact, play: Play): boolean =>
-  contact.fromSec > play.fromSec && contact.toSec < play.toSec;
-
-/** The path slipping onto a shoe for a moment looks like a brief hold, and the smallest headers like a long one. */
-function ofHold(contact: Contact, play: Play): Omit<JudgedContact, keyof Contact> {
+function ofHold(contact: Contact, { run, goesOn, isWithin, isHidden }: Setting): Accounts {
   const { heldSec, height, room } = contact;
-  const against = height > HEAD_HEIGHT ? AGAINST.even : (heldSec - MAX_CARRY_SEC) / HOLD_SEC_PER_ODDS;
-  const unseen = room > MIN_ROOM ? Math.round(room) + 1 : 0;
-  const doubts = [
-    { touches: unseen, ends: true, against: isHidden(contact, play) ? AGAINST.even : AGAINST.slight },
-  ];
-  if (isWithin(contact, play)) doubts.push({ touches: Math.max(1, unseen), ends: false, against });
-  return { ...END, isGround: height < MAX_GROUND_HEIGHT / 2, doubts };
-}
-
-function ofLoss(contact: Contact, isInPlay: boolean, play: Play): Omit<JudgedContact, keyof Contact> {
-  const unseen = { touches: 1 + Math.round(contact.room), ends: false };
-  if (isInPlay && isWithin(contact, play) && lengthOf(contact) <= MAX_BRIDGED_SEC) {
+  if (run >= FLOWING && goesOn && lengthOf(contact) < MAX_SLIP_SEC) {
+    const isCushioned = heldSec < MAX_CARRY_SEC;
     return {
-      ...unseen,
-      isGround: false,
-      doubts: [
-        { ...END, against: AGAINST.even },
-        { ...unseen, touches: unseen.touches + 1, against: AGAINST.even },
-      ],
+      ...going(1),
+      doubts: [{ ...END, against: AGAINST[isCushioned ? 'slight' : 'even'] }],
     };
   }
-  const mayGoOn = isHidden(contact, play) || lengthOf(contact) < BREAK_SEC;
-  const doubt = mayGoOn
-    ? {
-        ...unseen,
-        against: isHidden(contact, play) || isWithin(contact, play) ? AGAINST.even : AGAINST.slight,
-      }
-    : { touches: 1, ends: true, against: AGAINST.slight };
-  return { ...END, isGround: false, doubts: contact.aside > MAX_REACH ? [] : [doubt] };
+  const unseen = room > MIN_ROOM ? 1 + Math.round(room) : 0;
+  const doubts = [{ touches: unseen, ends: true, against: isHidden ? AGAINST.even : AGAINST.slight }];
+  const against = height > HEAD_HEIGHT ? AGAINST.even : (heldSec - MAX_CARRY_SEC) / HOLD_SEC_PER_ODDS;
+  if (isWithin) doubts.push({ ...going(Math.max(1, unseen)), against });
+  return { ...END, doubts };
+}
+
+function ofLoss(contact: Contact, { run, isWithin, isHidden }: Setting): Accounts {
+  const touches = 1 + Math.round(contact.room);
+  if (contact.aside > MAX_REACH) return { ...END, doubts: [] };
+  if (run > 0 && isWithin && lengthOf(contact) <= MAX_BRIDGED_SEC) {
+    return {
+      ...going(touches),
+      doubts: [END, going(touches + 1)].map((one) => ({ ...one, against: AGAINST.even })),
+    };
+  }
+  const mayGoOn = isHidden || lengthOf(contact) < BREAK_SEC;
+  const against = isHidden || (mayGoOn && isWithin) ? AGAINST.even : AGAINST.slight;
+  return { ...END, doubts: [{ ...(mayGoOn ? going(touches) : { ...END, touches: 1 }), against }] };
 }
 
 /** Says what each contact does to a streak, and what else it might do. */
 export function judged(contacts: Contact[], play: Play): JudgedContact[] {
   const odds = groundOdds(contacts);
-  let isInPlay = false;
+  let run = 0;
   return contacts.map((contact, index) => {
-    const { kind } = contact;
-    const verdict =
+    const { kind, height } = contact;
+    const setting = {
+      run,
+      goesOn: contacts[index + 1]?.kind === 'rebound' && odds[index + 1] <= 0,
+      isWithin: contact.fromSec > play.fromSec && contact.toSec < play.toSec,
+      isHidden: kind !== 'rebound' && play.log.troubles(contact).some((one) => one.kind !== 'shaken'),
+    };
+    const accounts =
       kind === 'rebound'
-        ? ofRebound(contact, odds[index])
-        : kind === 'hold'
-          ? ofHold(contact, play)
-          : ofLoss(contact, isInPlay, play);
-    isInPlay = !verdict.ends;
-    return { ...contact, ...verdict };
+        ? ofRebound(contact, odds[index], setting)
+        : (kind === 'loss' ? ofLoss : ofHold)(contact, setting);
+    run = accounts.ends ? 0 : run + accounts.touches;
+    const isGround = odds[index] > 0 || (kind === 'hold' && accounts.ends && height < RESTING_HEIGHT);
+    return { ...contact, ...accounts, isGround };
   });
 }
 
@@ -101,9 +121,9 @@ export function judged(contacts: Contact[], play: Play): JudgedContact[] {
 export const touchesSec = ({ kind, touches, timeSec, fromSec, toSec }: JudgedContact): number[] =>
   range(touches).map((i) => (kind === 'rebound' ? timeSec : lerp(fromSec, toSec, (i + 0.5) / touches)));
 
-export function longestOf(readings: Reading[]): number {
+export function longestOf(accounts: Account[]): number {
   let [longest, run] = [0, 0];
-  for (const { touches, ends } of readings) {
+  for (const { touches, ends } of accounts) {
     longest = Math.max(longest, run + touches);
     run = ends ? touches : run + touches;
   }
@@ -111,11 +131,11 @@ export function longestOf(readings: Reading[]): number {
 }
 
 /** The most touches by which the longest streak could move, if any account with less than these odds against it were true. */
-export function swingOf(contacts: JudgedContact[], odds: number): number {
-  const accounts = contacts.map((one) => [one, ...one.doubts.filter(({ against }) => against < odds)]);
+export function swingOf(contacts: Accounts[], odds: number): number {
+  const open = contacts.map((one) => [one, ...one.doubts.filter(({ against }) => against < odds)]);
   const extreme = (pick: typeof max, ending: 'some' | 'every'): number =>
     longestOf(
-      accounts.map((some) => ({
+      open.map((some) => ({
         touches: pick(some, (one) => one.touches) ?? 0,
         ends: some[ending]((one) => one.ends),
       })),

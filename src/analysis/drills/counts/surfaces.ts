@@ -11,10 +11,6 @@ export const KICKED = 0.92;
 const EVEN_LIVELINESS = 0.8;
 /** In ball widths above the soles: as many touches as bounces look this high. The ball is often nearer the lens than the feet. */
 const EVEN_HEIGHT = 0.15;
-/** In ball widths: above the knee, nothing is the ground. */
-export const MAX_GROUND_HEIGHT = 1.5;
-/** In ball widths: a little more than a leg's length. */
-export const MAX_REACH = 5;
 /** In ball widths: contacts closer than this in height are on one level, and a foot is thicker. */
 const SAME_LEVEL = 0.25;
 /** The athlete and the camera stay about where they are for this long. */
@@ -24,7 +20,7 @@ const FADED_LIFT = 6.5;
 /** A rebound that is hidden for this long is placed half as well. */
 const BLURRING_SEC = 0.35;
 /** Each sign's weight, in log odds of the ground. */
-const ODDS = { perBallWidth: 6, perLiveliness: 15, deadness: 0.7, sure: 5 };
+const ODDS = { perBallWidth: 6, perLiveliness: 15, deadness: 0.7, amidPlay: 0.8, sure: 5 };
 
 const livelinessOf = ({ fall, lift }: Contact): number => (fall > 0 ? lift / fall : Infinity);
 const isKicked = (contact: Contact): boolean => contact.kind === 'rebound' && livelinessOf(contact) > KICKED;
@@ -48,27 +44,25 @@ function evenHeightAt(contacts: Contact[], contact: Contact): number {
   return Math.min(EVEN_HEIGHT, (min(kicks, ({ height }) => height) ?? Infinity) - SAME_LEVEL);
 }
 
-/** For each rebound, the log odds that it was off the ground. */
+function oddsAt(contacts: Contact[], index: number, lastOdds: number): number {
+  const [last, contact, next] = [contacts[index - 1], contacts[index], contacts[index + 1]];
+  if (contact.kind !== 'rebound') return -Infinity;
+  const low = ODDS.perBallWidth * (evenHeightAt(contacts, contact) - contact.height);
+  const dead = ODDS.perLiveliness * (EVEN_LIVELINESS - livelinessOf(contact));
+  const seen =
+    (Math.min(low, ODDS.sure) + clamp(dead, -ODDS.sure, ODDS.deadness)) /
+    (1 + (lengthOf(contact) / BLURRING_SEC) ** 2);
+  // Small hops are measured too roughly to judge by liveliness.
+  const bouncesOn =
+    lastOdds > 0 && areLevel(last, contact) && (!isKicked(contact) || contact.lift < FADED_LIFT);
+  if (bouncesOn) return Math.max(lastOdds, seen);
+  if (fadesOut(contacts, index)) return seen + ODDS.sure;
+  const isAmidPlay = last?.kind === 'rebound' && lastOdds < 0 && next?.kind === 'rebound';
+  return seen - (isAmidPlay ? ODDS.amidPlay : 0);
+}
+
+/** For each rebound, the log odds that it was a bounce on the ground. */
 export function groundOdds(contacts: Contact[]): number[] {
-  let lastOdds = -Infinity;
-  return contacts.map((contact, index) => {
-    const bouncesOn =
-      lastOdds > 0 &&
-      areLevel(contacts[index - 1], contact) &&
-      (!isKicked(contact) || contact.lift < FADED_LIFT);
-    const height = ODDS.perBallWidth * (evenHeightAt(contacts, contact) - contact.height);
-    const deadness = clamp(
-      ODDS.perLiveliness * (EVEN_LIVELINESS - livelinessOf(contact)),
-      -ODDS.sure,
-      ODDS.deadness,
-    );
-    const seen =
-      (clamp(height, -ODDS.sure, ODDS.sure) + deadness) / (1 + (lengthOf(contact) / BLURRING_SEC) ** 2);
-    if (contact.kind !== 'rebound') lastOdds = -Infinity;
-    else if (contact.aside > MAX_REACH) lastOdds = ODDS.sure;
-    else if (contact.height > MAX_GROUND_HEIGHT) lastOdds = -ODDS.sure;
-    else if (bouncesOn) lastOdds = Math.max(lastOdds, seen);
-    else lastOdds = seen + (fadesOut(contacts, index) ? ODDS.sure : 0);
-    return lastOdds;
-  });
+  let odds = -Infinity;
+  return contacts.map((_, index) => (odds = oddsAt(contacts, index, odds)));
 }

@@ -28,16 +28,17 @@ export interface Moment extends Pick<BallFix, 'timeSec' | 'odds'> {
 }
 
 export function traceOf(fixes: readonly BallFix[], stances: readonly Stance[]): Moment[] {
-  // The ball is sized by the athlete, whose height in any one pose is rough.
-  const steady = stances.map(({ timeSec }) => ({
+  // Any one pose is rough, and the ball is sized by it.
+  const steady = stances.map(({ timeSec }, i) => ({
     timeSec,
+    floorY: median(stances.slice(Math.max(0, i - 1), i + 2), ({ floorY }) => floorY) ?? 0,
     width: median(during(fixes, spanAround(timeSec, SIZING_SEC)), ({ width }) => width) ?? fixes[0]?.width,
   }));
   let rise = 0;
   return fixes.map(({ timeSec, x, y, odds }, index) => {
     const width = valueAt(steady, timeSec, (one) => one.width);
     rise += ((fixes[index - 1]?.y ?? y) - y) / width;
-    const height = (valueAt(stances, timeSec, ({ floorY }) => floorY) - y) / width - 0.5;
+    const height = (valueAt(steady, timeSec, ({ floorY }) => floorY) - y) / width - 0.5;
     return {
       timeSec,
       odds,

@@ -13,9 +13,9 @@ const REACH = { side: 0.85, above: 1.45, below: 0.3 };
 /** In body heights. The frame's edge repeats this far, so that a ball half out of it is still found. */
 const BORDER = 0.14;
 /** In body heights: the grid stays until the athlete moves or grows this much, so that its background stays too. */
-const REGRID_AFTER = 0.1;
+const REGRID_AFTER = 0.15;
 /** Uneven against any rhythm of play, and long enough that the ball is in no place for half of them. */
-const BACKGROUND = { samples: 7, everySec: 0.37, keptSec: 0.75 };
+const BACKGROUND = { samples: 7, everySec: 0.37, keptSec: 1.2 };
 /** A cell is as likely moving as not when it changes by this many levels, or this many times the view's usual change. */
 const EVEN_CHANGE = { levels: 14, usual: 2 };
 
@@ -97,7 +97,7 @@ export class Glimpses {
   }
 
   add(timeSec: number, picture: Picture, stance: Omit<Stance, 'timeSec'>): Glimpse {
-    const isOff = (key: keyof typeof stance): boolean =>
+    const isOff = (key: 'x' | 'floorY' | 'height'): boolean =>
       Math.abs(stance[key] - (this.aim?.stance[key] ?? 0)) > REGRID_AFTER * stance.height;
     if (!this.aim || isOff('x') || isOff('floorY') || isOff('height')) {
       this.aim = { stance, grid: gridAround(stance, picture) };

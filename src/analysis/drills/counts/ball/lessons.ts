@@ -8,7 +8,7 @@ import { GRAVITY } from '../trace';
 import { agreeing, type Appearance, learnAppearance, UNKNOWN_BALL } from './appearance';
 import type { Example } from './colours';
 import type { Glimpse } from './glimpses';
-import { type Candidate, MOVE_SEC, PLAYING_SPEED } from './path';
+import { type Candidate, MOVE_SEC, movingOn } from './path';
 import { settled } from './search';
 import { movementOf, outlineAt } from './traits';
 
@@ -18,10 +18,15 @@ export const EXAMPLES = { fewest: 2, enough: 6, most: 16 };
 const USUAL_SIZE = 0.135;
 /** The detector seldom gives this score to anything else. */
 const SURE_SCORE = 0.3;
-/** No hand or foot falls freely for this long, this often in a few seconds. */
-const PLAIN_FLIGHTS = { count: 4, minSec: 0.25, gravityError: 0.35 };
+/** No hand, foot or runner's head falls freely for this long, this often in a few seconds. */
+const PLAIN_FLIGHTS = { count: 4, minSec: 0.35, gravityError: 0.35 };
 /** In log odds: what a candidate earns for being there, for its looks at the most, and for moving; and the least worth keeping. */
 const REWARD = { base: 0.3, maxOdds: 3, moving: 4, least: -1 };
+
+export interface SeenBall extends Detection {
+  /** A ball on the floor may be a spare, of another colour. */
+  isInPlay: boolean;
+}
 
 export type Spot = Candidate & Example;
 
@@ -31,7 +36,7 @@ const examplesOf = (spots: Spot[]): Example[] =>
 
 /** What is known of the ball's looks: from the detector's sightings, which are few but sure, and from its own path. */
 export class Lessons {
-  sightings: (Example & { score: number })[] = [];
+  sightings: (Example & Pick<SeenBall, 'score' | 'isInPlay'>)[] = [];
   /** Whether a second ball has been seen near the athlete. */
   hasTwin = false;
   private followed: Example[] = [];
@@ -40,15 +45,17 @@ export class Lessons {
   private lastLearned?: Example;
 
   /** The ball in play comes first. */
-  sight(glimpse: Glimpse, [seen, ...others]: Detection[]): void {
+  sight(glimpse: Glimpse, [seen, ...others]: SeenBall[]): void {
     this.hasTwin ||= others.some(
       (one) => one.score >= SURE_SCORE && distance(centreOf(one), centreOf(seen)) > seen.width,
     );
     const { view } = glimpse;
     const rough = { ...toCell(view, centreOf(seen)), width: Math.min(seen.width, seen.height) / view.step };
     const disc = settled(rough, (one) => outlineAt(glimpse, one));
-    const sighting = { glimpse: structuredClone(glimpse), disc, score: seen.score };
-    this.sightings = [...this.sightings, sighting].slice(-EXAMPLES.most);
+    const sighting = { glimpse: structuredClone(glimpse), disc, score: seen.score, isInPlay: seen.isInPlay };
+    const all = [...this.sightings, sighting];
+    const inPlay = all.filter(({ isInPlay }) => isInPlay);
+    this.sightings = (inPlay.length > EXAMPLES.fewest ? inPlay : all).slice(-EXAMPLES.most);
   }
 
   /** The detector misses a ball that is the colour of what lies behind it, but a round thing that keeps flying is one. */
@@ -65,17 +72,13 @@ export class Lessons {
     this.sightings = examplesOf(trace.filter((spot) => flying.has(spot))).map((one) => ({
       ...one,
       score: 0,
+      isInPlay: true,
     }));
   }
 
-  /** Keeps the spots where the ball was moving. The detector sees mostly a slow, sharp ball in one light. False if there is nothing new to learn. */
+  /** The detector sees mostly a slow, sharp ball in one light, so the path adds the moving one. False if there is nothing new to learn. */
   follow(path: Spot[]): boolean {
-    const moving = path.filter((spot, i) =>
-      [path[i - 1], path[i + 1]].every((other) => {
-        const elapsedSec = Math.abs(other?.timeSec - spot.timeSec);
-        return elapsedSec < MOVE_SEC && distance(other, spot) / spot.width / elapsedSec > PLAYING_SPEED;
-      }),
-    );
+    const moving = movingOn(path);
     this.followed = [...this.followed, ...examplesOf(moving)].slice(-EXAMPLES.most);
     return moving.length > 0 || this.sightings.at(-1) !== this.lastLearned;
   }

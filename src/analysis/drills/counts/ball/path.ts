@@ -1,4 +1,3 @@
-import { quantile } from 'd3-array';
 import { distance } from '../../../maths/geometry';
 import { nearestInTime, splitWhere } from '../../../maths/series';
 import { bestPath } from '../../../vision/bestPath';
@@ -13,9 +12,11 @@ export interface Candidate extends BallFix {
 /** A ball in play has left its place after this long. */
 export const MOVE_SEC = 0.13;
 /** In ball widths a second. Heads, shoes and spare balls are mostly slower. */
-export const PLAYING_SPEED = 3;
+const PLAYING_SPEED = 3;
 /** However like the ball a slow thing looks, it earns no more: enough to follow a held ball, and less than a faint flying one. */
 const SLOW_REWARD = 1;
+/** A stretch of path is the ball's if it looks like it in this share of its frames, or in this many. */
+const PLAIN = { share: 0.3, frames: 6 };
 /** A ball hidden for longer than this is looked for afresh. */
 const MAX_HIDDEN_SEC = 0.4;
 /** About two clear frames' worth, so that a stray match does not start a stretch. */
@@ -26,8 +27,8 @@ const BRISK_SPEED = 25;
 const PLACING_ERROR = 0.2;
 /** In ball widths a second squared: gravity and a pushing hand. */
 const USUAL_ACCELERATION = 120;
-/** A bounce or a touch breaks the prediction at no more than this cost. */
-const REBOUND_COST = 2;
+/** A turn upwards, as at a bounce or a touch, breaks the prediction at no more than the first cost. Nothing else is as sudden. */
+const TURN_COST = { up: 2, other: 6 };
 
 function stepCost(from: BallFix, to: BallFix, before: BallFix = from): number {
   const elapsedSec = to.timeSec - from.timeSec;
@@ -38,14 +39,14 @@ function stepCost(from: BallFix, to: BallFix, before: BallFix = from): number {
   // A hidden ball seldom keeps going one way for long, so its reach grows ever more slowly.
   const reach = PLACING_ERROR + (BRISK_SPEED * elapsedSec) / (1 + 6 * elapsedSec);
   const cost = (dx * dx + dy * dy) / (2 * reach * reach);
-  if (before === from) return cost + REBOUND_COST / 2;
+  if (before === from) return cost + TURN_COST.up / 2;
   const onward = elapsedSec / (from.timeSec - before.timeSec);
   const leeway = PLACING_ERROR + (USUAL_ACCELERATION * elapsedSec * elapsedSec) / 2;
-  const miss = ((dx - lastX * onward) ** 2 + (dy - lastY * onward) ** 2) / (2 * leeway * leeway);
-  return (
-    cost +
-    (miss > REBOUND_COST ? REBOUND_COST : Math.min(REBOUND_COST, miss + Math.log(leeway / PLACING_ERROR)))
-  );
+  const missX = dx - lastX * onward;
+  const missY = dy - lastY * onward;
+  const miss = (missX * missX + missY * missY) / (2 * leeway * leeway);
+  const turn = miss + Math.min(TURN_COST.up, Math.log(leeway / PLACING_ERROR));
+  return cost + Math.min(turn, missY < 0 ? TURN_COST.up : TURN_COST.other);
 }
 
 /** Those that have hardly moved for two moments running, which is longer than the top of a flight lasts. */
@@ -66,6 +67,15 @@ function slowAmong(frames: BallFix[][]): Set<BallFix> {
   return slow;
 }
 
+/** Where a path moves as a ball in play does. */
+export const movingOn = <One extends BallFix>(path: One[]): One[] =>
+  path.filter((fix, i) =>
+    [path[i - 1], path[i + 1]].every((other) => {
+      const elapsedSec = Math.abs(other?.timeSec - fix.timeSec);
+      return elapsedSec < MOVE_SEC && distance(other, fix) / fix.width / elapsedSec > PLAYING_SPEED;
+    }),
+  );
+
 function breaks(from: BallFix, to: BallFix): boolean {
   const elapsedSec = to.timeSec - from.timeSec;
   return elapsedSec > MOVE_SEC || distance(from, to) / to.width > 3 * BRISK_SPEED * elapsedSec;
@@ -85,7 +95,8 @@ export function ballPath<One extends Candidate>(frames: One[][], last?: BallFix)
     const isNear = (fix?: BallFix): boolean => !!fix && distance(fix, run[0]) < fix.width;
     const lingers = run[run.length - 1].timeSec - run[0].timeSec > MOVE_SEC && run.every(isNear);
     const isElsewhere = lingers && !isNear(kept.at(-1) ?? last);
-    if (!isElsewhere && (quantile(run, 0.7, ({ odds }) => odds) ?? 0) > 0) kept.push(...run);
+    const plain = run.filter(({ odds }) => odds > 0).length;
+    if (!isElsewhere && plain >= Math.min(PLAIN.frames, PLAIN.share * run.length)) kept.push(...run);
   }
   return kept;
 }

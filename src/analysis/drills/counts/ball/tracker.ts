@@ -2,20 +2,21 @@ import { greatest } from 'd3-array';
 import type { Picture } from '../../../frames/types';
 import { distance } from '../../../maths/geometry';
 import { nearestInTime } from '../../../maths/series';
-import type { Detection } from '../../../models/objects';
 import type { Stance } from '../../../vision/athlete/track';
 import type { PictureLog } from '../../../vision/watch/pictureLog';
 import type { BallFix } from '../trace';
 import { type Glimpse, Glimpses } from './glimpses';
-import { EXAMPLES, Lessons, type Spot } from './lessons';
-import { ballPath, MOVE_SEC } from './path';
+import { EXAMPLES, Lessons, type SeenBall, type Spot } from './lessons';
+import { ballPath, MOVE_SEC, movingOn } from './path';
 
-/** The path is settled this often. Frames are kept for twice as long, while the ball is still unknown. */
-export const STRETCH_SEC = 4;
+/** The path is settled this often. */
+const STRETCH_SEC = 4;
+/** The first lesson waits this long for enough sightings, and is then applied to all of it. */
+export const HISTORY_SEC = 8;
 /** The ball's looks are learned again this often, as the light and its place change. */
 const LESSON_SEC = 15;
-/** A stretch in which the ball is found less than this is searched again, with what it has taught. */
-const MIN_FOUND_SHARE = 0.85;
+/** A stretch in which the ball is found, or moving, for less than this share is searched again with what it has taught. */
+const SHARE = { found: 0.75, moving: 0.25 };
 /** A reward that only the ball in play earns. */
 const PLAIN_REWARD = 4;
 
@@ -28,9 +29,9 @@ export class BallTracker {
   readonly otherFixes: BallFix[] = [];
   /** The ball in the latest frame, where that is plain without waiting for the path. */
   latest: BallFix | undefined;
-  /** Whether the ball was found in most of the last stretch. */
+  /** Whether the ball was in play in the last stretch. A path that only rests may be on the wrong thing. */
   isFollowing = false;
-  private readonly glimpses = new Glimpses(2 * STRETCH_SEC + 1);
+  private readonly glimpses = new Glimpses(HISTORY_SEC + 1);
   private readonly lessons = new Lessons();
   private learnedSec: number | undefined;
   private settledSec: number | undefined;
@@ -43,7 +44,7 @@ export class BallTracker {
   }
 
   /** `seen` is what the detector took for balls in this frame. */
-  add(timeSec: number, picture: Picture, stance: Omit<Stance, 'timeSec'>, seen: Detection[] = []): void {
+  add(timeSec: number, picture: Picture, stance: Omit<Stance, 'timeSec'>, seen: SeenBall[] = []): void {
     const glimpse = this.glimpses.add(timeSec, picture, stance);
     if (this.knowsBall) {
       this.glimpses.findMotion(glimpse);
@@ -56,7 +57,7 @@ export class BallTracker {
     }
     if (seen.length > 0) this.lessons.sight(glimpse, seen);
     const isReady = this.knowsBall || this.lessons.sightings.length >= EXAMPLES.enough;
-    if (timeSec - (this.settledSec ??= timeSec) >= (isReady ? 1 : 2) * STRETCH_SEC) this.settle();
+    if (timeSec - (this.settledSec ??= timeSec) >= (isReady ? STRETCH_SEC : HISTORY_SEC)) this.settle();
   }
 
   /** Finds the path through the frames since it was last called. */
@@ -65,14 +66,15 @@ export class BallTracker {
     const nowSec = (this.settledSec = this.glimpses.kept.at(-1)?.timeSec ?? 0);
     if (!knowsBall && !this.learnFromHistory()) return;
     let path = knowsBall ? this.path() : this.searchAgain();
-    const isRough = !knowsBall || path.length < MIN_FOUND_SHARE * this.stretch.length;
+    const isInPlay = (): boolean => movingOn(path).length > SHARE.moving * this.stretch.length;
+    const isRough = !knowsBall || !isInPlay() || path.length < SHARE.found * this.stretch.length;
     if (isRough || nowSec - (this.learnedSec ?? 0) >= LESSON_SEC) {
       const hasNews = lessons.follow(path);
       this.learnedSec = nowSec;
       if (hasNews) lessons.learn();
       if (hasNews && isRough) path = this.searchAgain();
     }
-    this.isFollowing = path.length > this.stretch.length / 2;
+    this.isFollowing = isInPlay();
     this.fixes.push(...path.map(fixOf));
     if (lessons.hasTwin) this.otherFixes.push(...this.pathBeside(path).map(fixOf));
     this.stretch = [];
@@ -84,7 +86,8 @@ export class BallTracker {
     for (const glimpse of [...glimpses.kept, ...lessons.sightings.map((one) => one.glimpse)])
       glimpses.findMotion(glimpse);
     this.stretch = glimpses.kept.map((glimpse) => ({ timeSec: glimpse.timeSec, glimpse, spots: [] }));
-    if (lessons.sightings.length < EXAMPLES.enough) lessons.sightFlights(this.searchAgain());
+    if (lessons.sightings.filter(({ isInPlay }) => isInPlay).length < EXAMPLES.fewest)
+      lessons.sightFlights(this.searchAgain());
     if (lessons.sightings.length < EXAMPLES.fewest) return false;
     lessons.learn();
     return true;
