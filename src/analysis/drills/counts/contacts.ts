@@ -19,6 +19,8 @@ export interface Contact extends Span, Omit<Moment, 'odds'> {
 
 /** Anything briefer is the contact itself, or a glitch. */
 const MIN_FLIGHT_SEC = 0.09;
+/** So few points fit a flight by chance, so most of them must look like the ball. */
+const CHANCE_POINTS = 4;
 /** Hands that dip to toss the ball can pass for a flight this brief and this slow (ball widths a second). */
 const TOSS_DIP = { maxSec: 0.15, maxSpeed: 6 };
 /** A foot or thigh carries the ball for less than this; longer is a catch or a stall. */
@@ -63,6 +65,9 @@ class Onward {
     return this.timeSec + (this.speed + way * speed) / this.gravity;
   }
 }
+
+const isSeen = ({ moments }: Arc): boolean =>
+  moments.length > CHANCE_POINTS || moments.filter(({ odds }) => odds > 0).length > moments.length / 2;
 
 interface Rhythm {
   gravity: number;
@@ -130,7 +135,7 @@ export function contactsOf(trace: Moment[], clip: Span): Contact[] {
   const arcs = arcsOf(trace).filter((arc) => lengthOf(arc) >= MIN_FLIGHT_SEC);
   const isTossDip = (arc: Arc, i: number): boolean =>
     !arcs[i - 1]?.isFlight && lengthOf(arc) < TOSS_DIP.maxSec && -arc.speedAt(arc.toSec) < TOSS_DIP.maxSpeed;
-  const flights = arcs.filter((arc, i) => arc.isFlight && !isTossDip(arc, i));
+  const flights = arcs.filter((arc, i) => arc.isFlight && isSeen(arc) && !isTossDip(arc, i));
   if (flights.length === 0) return [];
   const holds = arcs.filter(({ isFlight }) => !isFlight).map((arc) => ({ ...arc, timeSec: arc.fromSec }));
   const whole = flights.filter((arc) => lengthOf(arc) > MAX_CARRY_SEC);
