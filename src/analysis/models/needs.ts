@@ -7,7 +7,7 @@ export const MODELS_FOR: Record<TaskKind, readonly ModelKey[]> = {
   dash_10m: ['poseFull'],
   shuttle_5105: ['poseFull'],
   free_throws: [],
-  shootaround: ['objectDetector', 'poseLite'],
+  shootaround: ['objectDetector'],
   freestyle_dribble: ['objectDetector', 'poseLite'],
   juggles: ['objectDetector', 'poseLite'],
   decode: [],
