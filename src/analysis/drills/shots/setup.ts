@@ -1,5 +1,5 @@
 // Whether the hoop that was watched is the real one, and filmed as guided.
-import { median } from 'd3-array';
+import { median, quantile } from 'd3-array';
 import type { WeakestEvidence } from '../../contract';
 import { doubtAbout, type Evidence } from '../../evidence';
 import type { Size } from '../../frames/types';
@@ -17,7 +17,7 @@ const SMALL_RIM_PIXELS = 18;
 /** Seconds between sightings of the ball. Past the first, a swish can pass the net unseen; past the second, a shot. */
 const UNSEEN_SEC = { high: 1 / 19, medium: 1 / 14 };
 /** At a true rim, blur makes a ball look this much wider, and a view from below makes its fall this much slower. */
-const USUAL = { width: 1.1 * BALL_WIDTH, gravity: 0.85 * GRAVITY };
+const USUAL = { width: 1.15 * BALL_WIDTH, gravity: 0.85 * GRAVITY };
 /** The end of a flight, where the ball is about as far from the camera as the hoop is. */
 const ARRIVING_SEC = 0.5;
 /** Perspective alone does not put both the ball's size and its fall out by these ratios. */
@@ -43,7 +43,8 @@ function gravityIn(flight: Arc): number | undefined {
 /** A ball's width and its fall are both rulers. Either may mislead, so the rim's width is wrong only when both say so. */
 function isOutOfScale(approaches: readonly Arc[]): boolean {
   const arrivals = approaches.map(arrivalOf);
-  const bySize = (median(arrivals.flat(), ({ width }) => width) ?? USUAL.width) / USUAL.width;
+  // The edge of the frame or the board can only take from a ball's width.
+  const bySize = (quantile(arrivals.flat(), 0.75, ({ width }) => width) ?? USUAL.width) / USUAL.width;
   const byFall = (median(arrivals, gravityIn) ?? USUAL.gravity) / USUAL.gravity;
   return Math.min(bySize, byFall) > SCALE.most || Math.max(bySize, byFall) < SCALE.least;
 }
