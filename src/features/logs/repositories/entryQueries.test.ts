@@ -44,6 +44,7 @@ const KINDS = [
     broken: [
       { painLevel: 11 },
       { bodyArea: ' ' },
+      { bodyArea: '\u200b' },
       { status: 'returned' },
       { status: 'returned', returnedDate: '2024-05-09' },
       { status: 'returned', returnedDate: '2999-01-01' },

@@ -8,6 +8,7 @@ import {
 } from '@/lib/logTerms';
 import { formatDay, today } from '@/lib/calendar';
 import { parseCount } from '@/lib/parseNumber';
+import { hasLetter } from '@/lib/visibleText';
 import { checkedBy, dayProblem, isDay, painScore, pastDay, type Setting, shortText } from './fieldRules';
 
 /** Soreness often clears with no rehab, so active may go straight to returned. */
@@ -57,7 +58,10 @@ export function injuryRule(setting: InjurySetting = {}): z.ZodType<InjuryEntry, 
   const { before, birthDate, sessions } = setting;
   return z
     .object({
-      bodyArea: shortText(60).min(1, 'Enter the body area'),
+      bodyArea: shortText(60).refine(
+        (area) => hasLetter(area) || (area !== '' && area === before?.bodyArea),
+        'Enter the body area',
+      ),
       side: z.enum(INJURY_SIDES),
       description: shortText(1000),
       onsetDate: pastDay(before?.onsetDate, birthDate),
