@@ -129,6 +129,8 @@ test('a second tab deletes nothing, and a kept clip that goes missing leaves its
   await openAsAdult(page);
   await openCamera(page, 'vertical_jump');
   await film(page);
+  // The still is written while the replay opens, and has no size until it is whole.
+  await expect.poll(async () => Object.values(await storedFiles(page)).map(Boolean)).toEqual([true, true]);
   const onScreen = await storedFiles(page);
 
   const second = await context.newPage();

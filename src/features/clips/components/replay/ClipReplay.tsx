@@ -54,8 +54,8 @@ export function ClipReplay(props: ClipReplayProps): ReactElement {
         style={fill ? undefined : upright ? { height } : { aspectRatio: shape }}
       >
         <View
-          className={beside ? 'max-w-[60%]' : 'flex-1'}
-          style={beside ? { width: height * shape } : undefined}
+          className={beside && !fill ? 'max-w-[60%]' : 'flex-1'}
+          style={beside && !fill ? { width: height * shape } : undefined}
         >
           <FittedPicture aspect={shape} className="rounded-xl">
             {(size) => (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Platform, Pressable, ScrollView } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import type { Replay } from '../../hooks/useReplay';
@@ -59,6 +59,8 @@ export function MomentList({ replay, moments, column }: MomentListProps): ReactE
     <ScrollView
       horizontal={!column}
       nestedScrollEnabled
+      // Lets a keyboard scroll it while its keys are disabled.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       className={column ? 'flex-1' : 'shrink-0 grow-0'}
       contentContainerClassName="gap-1.5"
     >

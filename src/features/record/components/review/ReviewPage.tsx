@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FootBar } from '@/components/common/FootBar';
 import { Button } from '@/components/ui/button';
@@ -62,7 +62,11 @@ export function ReviewPage(props: ReviewPageProps): ReactElement {
           </Text>
           {aside}
         </View>
-        <ScrollView className="flex-1" contentContainerClassName="gap-3 px-4 pb-4">
+        <ScrollView
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          className="flex-1"
+          contentContainerClassName="gap-3 px-4 pb-4"
+        >
           {headline}
           {stoppedEarly && <Text variant="label">{stoppedEarly}</Text>}
           {!beside && replay}
