@@ -1,11 +1,11 @@
 import { extent, greatest, maxIndex, median, range, sum } from 'd3-array';
 import type { Size } from '../../frames/types';
 import { during, spanAround } from '../../maths/series';
-import type { Motion, MotionStep, Mover } from './motion';
+import type { Motion, MotionStep, MovingBlock } from './motion';
 import { GRAVITY } from './gravity';
 
 /** Something that rose and fell as if under gravity. It may yet prove to be an arm swing or a squat. */
-export interface Arc {
+export interface JumpArc {
   apexSec: number;
   /** Roughly how long it rose, and so how long it fell. */
   riseSec: number;
@@ -61,7 +61,7 @@ const follows = (upSpeed: number, expected: number, resolution: number): boolean
 const resolutionOf = ({ durationSec }: MotionStep, blockSide: number): number =>
   (SPEED_RESOLUTION * blockSide) / durationSec;
 
-function followers(step: MotionStep, { apexSec, bodyHeight }: Guess, blockSide: number): Mover[] {
+function followers(step: MotionStep, { apexSec, bodyHeight }: Guess, blockSide: number): MovingBlock[] {
   const expected = GRAVITY * bodyHeight * (apexSec - step.timeSec);
   return step.movers.filter(({ upSpeed }) => follows(upSpeed, expected, resolutionOf(step, blockSide)));
 }
@@ -91,10 +91,10 @@ function bestGuessAt(apexSec: number, { steps, blockSide }: Motion, frame: Size)
   return { apexSec, bodyHeight, votes: hasBoth ? votes[best] : 0 };
 }
 
-function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
+function arcFrom(guess: Guess, { steps, blockSide }: Motion): JumpArc | undefined {
   const { apexSec, bodyHeight } = guess;
   const reach = Math.max(HALF_WIDTH * bodyHeight, blockSide);
-  const near = (movers: Mover[], x: number): Mover[] =>
+  const near = (movers: MovingBlock[], x: number): MovingBlock[] =>
     movers.filter((mover) => Math.abs(mover.x - x) <= reach);
   const all = around(steps, apexSec, CORE_SEC).flatMap((step) => followers(step, guess, blockSide));
   const crowd = greatest(
@@ -103,7 +103,9 @@ function arcFrom(guess: Guess, { steps, blockSide }: Motion): Arc | undefined {
   );
   const x = median(crowd ?? [], (mover) => mover.x) ?? 0;
 
-  const columnWithin = (withinSec: number): { movers: Mover[]; following: Mover[]; offsetSec: number }[] =>
+  const columnWithin = (
+    withinSec: number,
+  ): { movers: MovingBlock[]; following: MovingBlock[]; offsetSec: number }[] =>
     around(steps, apexSec, withinSec).map((step) => ({
       movers: near(step.movers, x),
       following: near(followers(step, guess, blockSide), x),
@@ -139,7 +141,7 @@ export class ArcFinder {
   ) {}
 
   /** The arcs not yet given whose apex is before this time. The motion must reach `MAX_RISE_SEC` past it, or have ended. */
-  until(untilSec: number): Arc[] {
+  until(untilSec: number): JumpArc[] {
     const { motion, guesses } = this;
     const lastSec = Math.min(untilSec + MIN_APART_SEC, motion.steps.at(-1)?.timeSec ?? -Infinity);
     this.nextSec ??= motion.steps.at(0)?.timeSec;
@@ -162,4 +164,4 @@ export class ArcFinder {
 }
 
 /** Slow motion understates the height that gravity gives, and plain clothes the height swept. */
-export const likelyHeight = (arc: Arc): number => Math.max(arc.bodyHeight, 0.8 * (arc.bottom - arc.top));
+export const likelyHeight = (arc: JumpArc): number => Math.max(arc.bodyHeight, 0.8 * (arc.bottom - arc.top));

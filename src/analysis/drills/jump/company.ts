@@ -7,7 +7,7 @@ import { type Body, bodyNear, cropAround } from '../../vision/athlete/body';
 import { peopleIn, prominenceOf } from '../../vision/athlete/find';
 import { outlineOf, stanceOf } from '../../vision/athlete/track';
 import type { Watch } from '../../vision/watch';
-import { type Arc, likelyHeight } from './arcs';
+import { type JumpArc, likelyHeight } from './arcs';
 import type { JumpMiss } from './refusals';
 import { POSE_MODEL, type Still } from './stance';
 
@@ -26,12 +26,12 @@ const MAX_REACH = 2;
 
 /** Who made an arc, seen at its top, and everyone else in view. */
 export interface Company {
-  arc: Arc;
+  arc: JumpArc;
   jumper: Body;
   others: Box[];
 }
 
-function isSameSpot(earlier: Arc, arc: Arc): boolean {
+function isSameSpot(earlier: JumpArc, arc: JumpArc): boolean {
   const shifts = [arc.x - earlier.x, arc.bottom - earlier.bottom, likelyHeight(arc) - likelyHeight(earlier)];
   return shifts.every((shift) => Math.abs(shift) <= SAME_SPOT * likelyHeight(earlier));
 }
@@ -39,7 +39,7 @@ function isSameSpot(earlier: Arc, arc: Arc): boolean {
 /** The athlete's `earlier` company serves again for a jump from the same spot, which spares the detector. */
 export async function companyAt(
   loadModel: ModelLoader,
-  arc: Arc,
+  arc: JumpArc,
   { picture }: Still,
   earlier?: Company,
 ): Promise<Company | undefined> {

@@ -7,7 +7,7 @@ export interface Lift {
   lift: number;
 }
 
-export interface Contact {
+export interface FloorContact {
   fromApexSec: number;
   /** One standard deviation of that time, as far as the lifts show. */
   errorSec: number;
@@ -53,7 +53,12 @@ function costOf(lifts: Lift[], contactSec: number, floor: number): number {
   return best;
 }
 
-function search(lifts: Lift[], centreSec: number, reachSec: number, plantedSec: number): Contact | undefined {
+function search(
+  lifts: Lift[],
+  centreSec: number,
+  reachSec: number,
+  plantedSec: number,
+): FloorContact | undefined {
   const outside = lifts.filter(({ fromApexSec }) => fromApexSec > centreSec);
   const planted = outside.filter(({ fromApexSec }, i) => i < 2 || fromApexSec < centreSec + plantedSec);
   const floor = median(planted, ({ lift }) => lift);
@@ -79,7 +84,7 @@ function search(lifts: Lift[], centreSec: number, reachSec: number, plantedSec: 
  * When the foot met the floor, between frames: the corner of a path that is level while the foot is down
  * and falls under gravity while it is up. The lifts run outward from the apex.
  */
-export function fitContact(lifts: Lift[], roughSec: number): Contact | undefined {
+export function fitContact(lifts: Lift[], roughSec: number): FloorContact | undefined {
   const coarse = search(lifts, roughSec, NEAR_SEC, Infinity);
   return coarse && search(lifts, coarse.fromApexSec, NEAR_SEC / 4, TIPTOE_SEC);
 }

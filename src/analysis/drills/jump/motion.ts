@@ -31,7 +31,7 @@ const STILL: Point = { x: 0, y: 0 };
 const NEIGHBOURS = cross([0, -1, 1], [0, -1, 1], (x, y) => ({ x, y }));
 
 /** A block that moved up or down. Its centre is in upright pixels, and its speed in upright pixels a second. */
-export interface Mover extends Point {
+export interface MovingBlock extends Point {
   upSpeed: number;
 }
 
@@ -39,7 +39,7 @@ export interface MotionStep {
   /** Midway between the two frames compared. */
   timeSec: number;
   durationSec: number;
-  movers: Mover[];
+  movers: MovingBlock[];
 }
 
 export interface Motion {
@@ -136,7 +136,7 @@ export class MotionScan implements Motion {
     this.steps.push({ timeSec: timeSec - durationSec / 2, durationSec, movers });
   }
 
-  private moversBetween(before: Plane, now: Plane, durationSec: number): Mover[] {
+  private moversBetween(before: Plane, now: Plane, durationSec: number): MovingBlock[] {
     const { blocks, grid } = this;
     const changes = blocks.map((block) => mismatch(now, before, block, STILL));
     // Most of the picture is scenery, which changes only by its noise.

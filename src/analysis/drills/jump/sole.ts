@@ -3,7 +3,7 @@ import type { Picture } from '../../frames/types';
 import { clamp } from '../../maths/geometry';
 import { middleOf } from '../../maths/series';
 import { gridOver, viewOf } from '../../vision/view';
-import { type Contact, fitContact, type Lift } from './contact';
+import { type FloorContact, fitContact, type Lift } from './contact';
 import { emptyFloorOf, floorLevels, hueContrasts, rowContrasts } from './floor';
 import { dropIn } from './gravity';
 
@@ -47,7 +47,7 @@ export interface SoleScene {
   roughSec: number;
 }
 
-export interface SoleContact extends Contact {
+export interface SoleContact extends FloorContact {
   /** How far another reading of the same stills puts it, discounted by how much worse that one fits. */
   disputeSec: number;
   /** The planted sole's level, in upright pixels. */

@@ -3,7 +3,7 @@ import type { Box, Picture } from '../../frames/types';
 import { nearestInTime } from '../../maths/series';
 import type { ModelLoader } from '../../models/types';
 import { type Body, type BodyLeg, bodyNear, type PoseModel } from '../../vision/athlete/body';
-import type { Arc } from './arcs';
+import type { JumpArc } from './arcs';
 import { dropIn, fallSec } from './gravity';
 
 export const POSE_MODEL: PoseModel = 'poseFull';
@@ -20,7 +20,7 @@ export interface Still {
 
 /** An athlete seen at the top of an arc, and the means to look at the rest of it. */
 export interface Leap {
-  arc: Arc;
+  arc: JumpArc;
   stills: Still[];
   top: Still;
   apex: Body;

@@ -2,7 +2,7 @@ import { during, nearestInTime, type Span, spanAround } from '../../maths/series
 import { Recent } from '../../vision/recent';
 import type { Watch } from '../../vision/watch';
 import type { DrillContext } from '../types';
-import { type Arc, ArcFinder } from './arcs';
+import { type JumpArc, ArcFinder } from './arcs';
 import { type Company, companyAt, rivalryOf } from './company';
 import { examine, type Jump, type MissedJump } from './examine';
 import { type Motion, MotionScan } from './motion';
@@ -35,7 +35,7 @@ export async function surveyJumps({ clip, loadModel }: DrillContext, watch: Watc
   /** The athlete's last jump whose stances were seen, and not borrowed. */
   let posed: Jump | undefined;
 
-  async function visit(arc: Arc): Promise<void> {
+  async function visit(arc: JumpArc): Promise<void> {
     const span = spanAround(arc.apexSec, REACH_SEC);
     const stills = watch.log.withoutRepeats(during(recent.kept, span));
     const top = nearestInTime(stills, arc.apexSec);

@@ -6,7 +6,7 @@ import { OPENING_SEC, type PictureLog } from '../../vision/watch/pictureLog';
 import type { Trouble } from '../../vision/watch/troubles';
 import { flightSecOf, type Jump } from './examine';
 import { GRAVITY } from './gravity';
-import type { Motion, Mover } from './motion';
+import type { Motion, MovingBlock } from './motion';
 import type { JumpSurvey } from './survey';
 
 /** The stills this near a contact decide its time. */
@@ -30,7 +30,7 @@ const JUMP_MISSED: Evidence = {
 function stirsAround(
   { fromSec, toSec }: Span,
   { steps }: Motion,
-  counts: (mover: Mover) => boolean,
+  counts: (mover: MovingBlock) => boolean,
 ): boolean {
   const near = during(steps, { fromSec: fromSec - STIR_WITHIN_SEC, toSec: toSec + STIR_WITHIN_SEC });
   return near.some(
