@@ -79,7 +79,8 @@ function agreedOn(readings: SoleContact[]): SoleContact | undefined {
   const middle = inOrder.at(cumsum(inOrder, weightOf).findIndex((weight) => weight >= total / 2));
   if (!middle) return undefined;
   const disputeOf = (one: SoleContact): number =>
-    Math.sqrt(Math.min(1, weightOf(one) / weightOf(middle)) / 2) *
+    Math.SQRT1_2 *
+    Math.min(1, weightOf(one) / weightOf(middle)) *
     Math.abs(one.fromApexSec - middle.fromApexSec);
   return { ...middle, disputeSec: max(inOrder, disputeOf) ?? 0 };
 }
