@@ -8,7 +8,7 @@ import { lengthOf, spanOf } from '../../maths/series';
 import { Refusal } from '../../refusal';
 import { isThrown } from './approach';
 import { type Arc, lastOf } from './arcs';
-import { BALL_WIDTH, GRAVITY, isCloseUp } from './hoop';
+import { BALL_WIDTH, GRAVITY, isCloseUp, RIM_WIDTH_M } from './hoop';
 import type { Rim } from './rim';
 import type { Session } from './watchShots';
 
@@ -22,6 +22,8 @@ const USUAL = { width: 1.15 * BALL_WIDTH, gravity: 0.85 * GRAVITY };
 const ARRIVING_SEC = 0.5;
 /** Perspective alone does not put both the ball's size and its fall out by these ratios. */
 const SCALE = { least: 1 / 1.5, most: 1.8 };
+/** In rim widths: a child's size 3, the smallest basketball made. */
+const SMALLEST_BALL = 0.178 / RIM_WIDTH_M;
 
 const MARK_AGAIN = 'Check the marks: tap the two ends of the rim itself, and not the backboard.';
 const TOO_CLOSE = {
@@ -40,12 +42,13 @@ function gravityIn(flight: Arc): number | undefined {
   return fall && 2 * fall.coefficients[2];
 }
 
-/** A ball's width and its fall are both rulers. Either may mislead, so the rim's width is wrong only when both say so. */
+/** A ball's width and its fall are both rulers. Either may mislead, so both must disagree with the rim, unless no ball is so small. */
 function isOutOfScale(approaches: readonly Arc[]): boolean {
   const arrivals = approaches.map(arrivalOf);
   // The edge of the frame or the board can only take from a ball's width.
   const bySize = (quantile(arrivals.flat(), 0.75, ({ width }) => width) ?? USUAL.width) / USUAL.width;
   const byFall = (median(arrivals, gravityIn) ?? USUAL.gravity) / USUAL.gravity;
+  if (bySize * USUAL.width < SMALLEST_BALL) return true;
   return Math.min(bySize, byFall) > SCALE.most || Math.max(bySize, byFall) < SCALE.least;
 }
 
