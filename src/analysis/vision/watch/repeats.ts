@@ -49,7 +49,10 @@ export function markRepeatsBefore(frames: FrameHealth[], index: number): void {
   const before = movementFrom(frames, last, -1);
   const stoppedDead = before >= MOVEMENT && resting.every(({ change }) => change < REPEAT_SHARE * before);
   const isBrief = frame.timeSec - frames[last].timeSec <= STALL_SEC;
-  const leap = frame.change / changeBeyond(frames, index, 1);
+  // A dropped frame lengthens a step too, and its timestamps say so.
+  const gapBefore = (i: number): number => frames[i].timeSec - frames[i - 1].timeSec;
+  const steps = Math.max(1, gapBefore(index) / gapBefore(index + 1));
+  const leap = frame.change / steps / changeBeyond(frames, index, 1);
   if (stoppedDead && (isBrief || leap >= LEAP.afterDeadStop))
     resting.forEach((each) => (each.repeated = true));
   else frame.leaps = !isBrief && leap >= LEAP.afterRest && frame.change >= LEAP_CHANGE;

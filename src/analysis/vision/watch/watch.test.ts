@@ -217,6 +217,13 @@ describe('frames that repeat or are missing', () => {
     expect(log.troubles(spanAround(0.55, 0.01))).toMatchObject([{ kind: 'stalled' }]);
   });
 
+  it('does not take a frame dropped just after a start for a freeze', async () => {
+    const times = steadyTimes(1.2, 30).filter((_, index) => index !== 17);
+    expect(
+      (await watched({ times, walkerX: (t) => 40 + 45 * Math.max(0, t - 0.53) })).log.troubles(),
+    ).toEqual([]);
+  });
+
   it('counts a stall only against the moments that it touches, and names it', async () => {
     const { log } = await watched({ sec: 1.2, shows: frozen });
     const own = new Refusal('no_still_start', 'Hold still.');
