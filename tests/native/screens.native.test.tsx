@@ -133,7 +133,8 @@ test('a minor goes through consent to every tab and log form', async () => {
   expect(cache.getAll()).not.toEqual([]);
   await tap('Delete everything');
   expect(await labelled('Sign in')).toBeOnTheScreen();
-  expect(cache.getAll()).toEqual([]);
+  // Only Welcome's own query is left.
+  expect(cache.getAll().map(({ queryKey }) => queryKey)).toEqual([['account', 'athletesOnPhone']]);
 });
 
 test('a dash is marked, filmed, retaken, saved with its clip, and found in History', async () => {
