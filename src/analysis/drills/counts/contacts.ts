@@ -66,8 +66,13 @@ class Onward {
   }
 }
 
-const isSeen = ({ moments }: Arc): boolean =>
-  moments.length > CHANCE_POINTS || moments.filter(({ odds }) => odds > 0).length > moments.length / 2;
+function isSeen({ moments }: Arc): boolean {
+  const stepsSec = pairs(moments, (before, after) => after.timeSec - before.timeSec);
+  const seenSec = sum(stepsSec.filter((sec) => sec <= USUAL_FLIGHT_SEC));
+  // Some parabola joins any two glimpses, so a gap that could hide a whole flight needs more than that beside it.
+  if (seenSec < MAX_CARRY_SEC && stepsSec.some((sec) => sec > USUAL_FLIGHT_SEC)) return false;
+  return moments.length > CHANCE_POINTS || moments.filter(({ odds }) => odds > 0).length > moments.length / 2;
+}
 
 interface Rhythm {
   gravity: number;

@@ -119,6 +119,12 @@ describe('countJuggles', () => {
     );
   });
 
+  it('does not join two glimpses across a blocked view into one high flight', async () => {
+    const [seed, trouble] = [2147483108, { kind: 'blocked', fromSec: 1.2, toSec: 2.9 } as const];
+    const result = await count(jugglingScript([14, 6], seed), { seed, sizeError: 0.88, trouble });
+    expect(result.confidence).toBe('low');
+  });
+
   it('ends a streak where the ball is lost, and gives the cause', async () => {
     const script = jugglingScript([20], 2);
     const [fromSec, toSec] = [script.eventsSec[11] + 0.2, script.eventsSec[15] - 0.2];

@@ -11,6 +11,8 @@ const FRAME_RATE = { high: 18, medium: 13 };
 const FEET_UNSEEN = { high: 0.25, medium: 0.5 };
 /** In body heights: soles this far past the frame's edge are still placed well. */
 const FEET_MARGIN = 0.03;
+/** One more touch or bounce would come within this of the first or the last that was counted. */
+const NEXT_EVENT_SEC = 1;
 /** How far a count may be out, as a share of it: what each confidence promises. */
 export const COUNT_ERROR = { high: 0, medium: 0.1 };
 
@@ -33,12 +35,13 @@ export function filmingEvidence({ trace, stances, frameHeight, log }: Play, even
   const feetUnseen = mean(eventsSec, (timeSec) =>
     Number(valueAt(stances, timeSec, ({ floorY, height }) => floorY - FEET_MARGIN * height) > frameHeight),
   );
-  const counted = { fromSec: eventsSec[0], toSec: eventsSec[eventsSec.length - 1] };
+  const counted = {
+    fromSec: eventsSec[0] - NEXT_EVENT_SEC,
+    toSec: eventsSec[eventsSec.length - 1] + NEXT_EVENT_SEC,
+  };
   return [
     // What a trouble hid is weighed by the drill. It may also have bent what was seen.
-    ...log
-      .evidenceAt([counted], { blocked: 'high' })
-      .map((piece): Evidence => ({ ...piece, confidence: 'medium' })),
+    ...log.evidenceAt([counted]).map((piece): Evidence => ({ ...piece, confidence: 'medium' })),
     ...doubtAbout(feetUnseen ?? 0, FEET_UNSEEN, {
       finding: 'Your feet were out of the picture, so the floor was hard to place.',
       advice: 'Move the phone back until it sees the floor around your feet.',

@@ -29,6 +29,8 @@ interface Setting {
   isWithin: boolean;
   /** Whether the picture had a trouble that can hide a ball. */
   isHidden: boolean;
+  /** The same of the contact after it. */
+  isNextHidden: boolean;
 }
 
 /** Log odds against an account that is about as likely as not, and against one that is only possible. */
@@ -54,8 +56,14 @@ const MAX_REACH = 5;
 const END = { touches: 0, ends: true };
 const going = (touches: number): Account => ({ touches, ends: false });
 
-function ofRebound({ fall, lift, room, heldSec }: Contact, odds: number, { goesOn }: Setting): Accounts {
-  if (odds > 0) return { ...END, doubts: [{ ...going(1), against: odds }] };
+function ofRebound(
+  { fall, lift, room, heldSec }: Contact,
+  odds: number,
+  { goesOn, isNextHidden }: Setting,
+): Accounts {
+  // A bounce is told partly by the ball dying out after it, which cannot be judged across a hidden stretch.
+  const against = isNextHidden ? Math.min(odds, AGAINST.even) : odds;
+  if (odds > 0) return { ...END, doubts: [{ ...going(1), against }] };
   // A touch that deadens the ball keeps it up only if another follows.
   const touches = lift >= MIN_LIFT || goesOn ? 1 : 0;
   const doubts = [{ ...END, against: heldSec < MAX_CARRY_SEC ? -odds : Math.min(-odds, AGAINST.slight) }];
@@ -92,12 +100,18 @@ function ofLoss(contact: Contact, { run, isWithin, isHidden }: Setting): Account
   }
   const mayGoOn = isHidden || lengthOf(contact) < BREAK_SEC;
   const against = isHidden || (mayGoOn && isWithin) ? AGAINST.even : AGAINST.slight;
-  return { ...END, doubts: [{ ...(mayGoOn ? going(touches) : { ...END, touches: 1 }), against }] };
+  // Touches higher than the flights beside the gap leave room for one more.
+  const most = touches + (isHidden ? 1 : 0);
+  return { ...END, doubts: [{ ...(mayGoOn ? going(most) : { ...END, touches: 1 }), against }] };
 }
 
 /** Says what each contact does to a streak, and what else it might do. */
 export function judged(contacts: Contact[], play: Play): JudgedContact[] {
   const odds = groundOdds(contacts);
+  const hidden = contacts.map(
+    (contact) =>
+      contact.kind !== 'rebound' && play.log.troubles(contact).some((one) => one.kind !== 'shaken'),
+  );
   let run = 0;
   return contacts.map((contact, index) => {
     const { kind, height } = contact;
@@ -105,7 +119,8 @@ export function judged(contacts: Contact[], play: Play): JudgedContact[] {
       run,
       goesOn: contacts[index + 1]?.kind === 'rebound' && odds[index + 1] <= 0,
       isWithin: contact.fromSec > play.fromSec && contact.toSec < play.toSec,
-      isHidden: kind !== 'rebound' && play.log.troubles(contact).some((one) => one.kind !== 'shaken'),
+      isHidden: hidden[index],
+      isNextHidden: hidden[index + 1] ?? false,
     };
     const accounts =
       kind === 'rebound'
