@@ -31,12 +31,32 @@ test('a database that will not open offers a retry, and loses nothing', async ({
   await expect(savedJump(page)).toBeVisible();
 });
 
-test('an unexpected error offers a retry, and loses nothing', async ({ page }) => {
+test('a failed read offers a retry, and loses nothing', async ({ page }) => {
   await runSql(page, 'alter table drill_results rename to mislaid');
   await runSql(page, 'update mislaid set value = value');
-  await expect(shown(page, 'Something went wrong')).toBeVisible();
+  await expect(shown(page, 'This could not be read')).toBeVisible();
 
   await runSql(page, 'alter table mislaid rename to drill_results');
+  await button(page, 'Try again').click();
+  await expect(savedJump(page)).toBeVisible();
+});
+
+test('an unexpected error offers a retry, and loses nothing', async ({ page }) => {
+  await savedJump(page).waitFor();
+  await page.evaluate(() => {
+    const { toFixed } = Number.prototype;
+    Object.assign(globalThis, { mend: () => Object.assign(Number.prototype, { toFixed }) });
+    // Only the drawing of the jump's value fails.
+    function failing(this: number, digits: number) {
+      if (this.valueOf() === 17.4) throw new Error('A fault in a screen');
+      return toFixed.call(this, digits);
+    }
+    Object.assign(Number.prototype, { toFixed: failing });
+  });
+  await runSql(page, "update drill_results set confidence = 'medium'");
+  await expect(shown(page, 'Something went wrong')).toBeVisible();
+
+  await page.evaluate('mend()');
   await button(page, 'Try again').click();
   await expect(savedJump(page)).toBeVisible();
 });

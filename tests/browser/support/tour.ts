@@ -94,10 +94,10 @@ async function logs(page: Page, stop: Stop) {
   })) {
     await openSegment(page, segment);
     await button(page, `Add ${noun}`).click();
-    await shown(page, `New ${noun}`).waitFor();
+    await shown(page, noun === 'sleep' ? 'What to log' : `New ${noun}`).waitFor();
     // Saving it blank shows the errors too.
     await saveForm(page);
-    await stop(`${noun}-form`, `New ${noun}`);
+    await stop(`${noun}-form`, noun === 'sleep' ? 'What to log' : `New ${noun}`);
     await goBack(page);
   }
   await logLastNight(page);
