@@ -38,6 +38,18 @@ it('finds one arc, at the apex, for any jump by an athlete of any usable size', 
   );
 });
 
+it('finds a jump in video that skips a frame on the way down', () => {
+  const apexSec = 1.47;
+  const speedAt = (sec) => (Math.abs(sec - apexSec) <= 0.3 ? GRAVITY * (apexSec - sec) : 0);
+  const motion = motionOf(100, speedAt);
+  const skipped = motion.steps[25];
+  // The faster a body moves, the more blocks show it.
+  skipped.movers = [44, 52, 60].flatMap((x) =>
+    skipped.movers.map(({ y, upSpeed }) => ({ x, y, upSpeed: 1.5 * upSpeed })),
+  );
+  expect(findArcs(motion, FRAME).map((arc) => arc.apexSec)).toEqual([expect.closeTo(apexSec, 1)]);
+});
+
 it.each([
   ['the bob of a walk', (sec) => 0.15 * Math.sin(4 * Math.PI * sec)],
   ['standing up', (sec) => (sec > 1 && sec < 1.5 ? 0.8 : 0)],

@@ -44,6 +44,8 @@ const MIN_VOTES_EACH_WAY = 3;
 const MIN_VOTES_PER_BLOCK = 0.7;
 /** Of all that moves near the arc, the share that has to follow it. */
 const MIN_FOLLOWING = 0.3;
+/** Where converted video skips a frame, a step holds three frames' movement in the time of two. */
+const SKIP_SPEED = 1.5;
 /** In body heights: how far to each side of its centre a jumping body reaches. */
 const HALF_WIDTH = 0.2;
 /** In body heights: a whole body in flight sweeps more than this, and a lone hand less. */
@@ -105,18 +107,19 @@ function arcFrom(guess: Guess, { steps, blockSide }: Motion): JumpArc | undefine
 
   const columnWithin = (
     withinSec: number,
-  ): { movers: MovingBlock[]; following: MovingBlock[]; offsetSec: number }[] =>
+  ): (Record<'movers' | 'following' | 'skipping', MovingBlock[]> & { offsetSec: number })[] =>
     around(steps, apexSec, withinSec).map((step) => ({
       movers: near(step.movers, x),
       following: near(followers(step, guess, blockSide), x),
+      skipping: near(followers(step, { ...guess, bodyHeight: SKIP_SPEED * bodyHeight }, blockSide), x),
       offsetSec: step.timeSec - apexSec,
     }));
   const core = columnWithin(CORE_SEC);
   for (const side of [-1, 1]) {
     const half = core.filter(({ offsetSec }) => side * offsetSec > HANG_SEC);
-    const needed = MIN_FOLLOWING * sum(half, ({ movers }) => movers.length);
-    if (sum(half, ({ following }) => following.length) < Math.max(needed, minVotesFor(bodyHeight, blockSide)))
-      return undefined;
+    const explained = sum(half, ({ following, skipping }) => Math.max(following.length, skipping.length));
+    if (explained < MIN_FOLLOWING * sum(half, ({ movers }) => movers.length)) return undefined;
+    if (sum(half, ({ following }) => following.length) < minVotesFor(bodyHeight, blockSide)) return undefined;
   }
   const flight = columnWithin(MAX_RISE_SEC).filter(
     ({ following, movers }) => following.length > Math.max(1, MIN_FOLLOWING * movers.length),

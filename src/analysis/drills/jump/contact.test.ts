@@ -50,3 +50,22 @@ it('finds the floor’s level, and is less sure of the time across a gap in the 
   expect(whole.floor).toBeCloseTo(-0.03, 3);
   expect(gapped.errorSec).toBeGreaterThan(2 * whole.errorSec);
 });
+
+it('allows for an unknown speed when the frame before the contact was dropped', () => {
+  const lifts = liftsOf(0.37, 30, 0.3).filter(({ fromApexSec }) => Math.abs(fromApexSec - 0.343) > 0.01);
+  const faster = fitContact(
+    lifts.map((one) => ({ ...one, lift: 1.25 * one.lift })),
+    0.37,
+  )!;
+  expect(faster.errorSec).toBeGreaterThan(0.007);
+  expect(Math.abs(faster.fromApexSec - 0.37)).toBeLessThan(1.65 * faster.errorSec);
+});
+
+it('says that a contact may be early when the foot merges with its shadow just above the floor', () => {
+  const lifts = liftsOf(0.232, 30, 0.4);
+  const merged = lifts.map((one) => ({ ...one, lift: one.lift < 0.03 ? 0 : one.lift }));
+  const { fromApexSec, earlySec } = fitContact(merged, 0.232)!;
+  expect(fitContact(lifts, 0.232)!.earlySec).toBe(0);
+  expect(fromApexSec).toBeLessThan(0.227);
+  expect(Math.abs(fromApexSec + earlySec - 0.232)).toBeLessThan(0.005);
+});

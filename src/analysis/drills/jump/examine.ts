@@ -42,6 +42,8 @@ const MAX_FLIGHT_SEC = 1.05;
 const MIN_GRAVITY_SHARE = 0.5;
 /** In body heights: drifting toward the camera moves the floor by less, so this is a box or a step. */
 const MAX_FLOOR_CHANGE = 0.2;
+/** A jumper's size in the picture changes by less than this factor. That of someone who walks up to the phone does not. */
+const MAX_GROWTH = 1.5;
 /** In body heights: an earlier jump's stances serve for this one if its soles stop this near their levels. */
 const SAME_FLOOR = 0.025;
 
@@ -75,8 +77,11 @@ function judged(leap: Leap, stances: Body[], timing: FlightTiming): Jump | Misse
   const { apexSec, contacts, fall } = timing;
   const roughSecs = stances.map((stance) => fallSecTo(apex, stance));
   const roughSec = sum(roughSecs);
+  const isWalk = stances.some(
+    ({ height }) => Math.max(height / apex.height, apex.height / height) > MAX_GROWTH,
+  );
   const missed = (miss: JumpMiss): MissedJump | undefined =>
-    roughSec < MIN_UNSEEN_FLIGHT_SEC ? undefined : { miss, roughSec };
+    roughSec < MIN_UNSEEN_FLIGHT_SEC || isWalk ? undefined : { miss, roughSec };
   if (fall && fall.gravityShare < MIN_GRAVITY_SHARE) return missed('not_free_flight');
   if (SIDES.some((side, i) => !isFilmed(leap, side, contacts[i]?.fromApexSec ?? roughSecs[i])))
     return missed('cut_off');

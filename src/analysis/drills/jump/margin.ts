@@ -2,7 +2,6 @@ import { sum } from 'd3-array';
 import { GRAVITY_IN_PER_SEC2 } from '@/lib/jumpHeight';
 import type { WeakestEvidence } from '../../contract';
 import { doubtAbout, type Evidence } from '../../evidence';
-import { roundTo } from '../../maths/geometry';
 import { flightSecOf, floorChangeOf, type Jump } from './examine';
 
 /** What each confidence promises: high of the flight, and medium of the height. */
@@ -73,7 +72,8 @@ export function appraise(jump: Jump): { margin: number; doubts: Evidence[] } {
   const gravityShare = fall?.gravityShare ?? 1;
   const words = lopsided > unclearSec / 2 ? WORDS.tuck : WORDS.unclear;
   return {
-    margin: roundTo(marginSec / secPerInch, 1),
+    // Upward, to the tenth that is shown: a margin that was rounded down would promise too much.
+    margin: Math.ceil((10 * marginSec) / secPerInch) / 10,
     doubts: [
       // In body heights. A kerb is 0.08, and changes the height by about 3 in.
       ...doubtAbout(floorChange, { high: 0.05, medium: 0.08 }, WORDS.floor),

@@ -48,7 +48,7 @@ export interface SoleScene {
 }
 
 export interface SoleContact extends FloorContact {
-  /** How far another reading of the same stills puts it, discounted by how much worse that one fits. */
+  /** How far gravity or another reading of the same stills puts it, discounted by how much worse that reading fits. */
   disputeSec: number;
   /** The planted sole's level, in upright pixels. */
   floorY: number;
@@ -82,7 +82,7 @@ function agreedOn(readings: SoleContact[]): SoleContact | undefined {
     Math.SQRT1_2 *
     Math.min(1, weightOf(one) / weightOf(middle)) *
     Math.abs(one.fromApexSec - middle.fromApexSec);
-  return { ...middle, disputeSec: max(inOrder, disputeOf) ?? 0 };
+  return { ...middle, disputeSec: Math.max(Math.SQRT1_2 * middle.earlySec, ...inOrder.map(disputeOf)) };
 }
 
 /** Follows the lowest edge of one foot against the floor that it leaves, and times its contact. */

@@ -86,6 +86,11 @@ export async function findStance(leap: Leap, side: FlightSide, roughSec: number)
     const still = stillAt(leap, side, riseSec + PLANTED_SEC.aim);
     if (still === last) break;
     const seen = await bodyBelow(leap, still, riseSec);
+    // An arc can overstate its rise, and the model loses a body that is deep in its crouch.
+    if (!seen && tries === 0) {
+      riseSec /= 2;
+      continue;
+    }
     // Toes that are higher than at the last try are in the air, and the last try was the stance.
     if (!seen || (stance && toeRise(seen, stance) > MIN_TOE_RISE)) break;
     stance = seen;
