@@ -17,7 +17,7 @@ const { appId, apiUrl, operatorContact } = readSettings(process.env);
 const config: ExpoConfig = {
   name: APP_NAME,
   slug: 'athlete-drill-tracking',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: APP_SCHEME,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'dark',
