@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { APP_PORT, APP_URL, TEST_BUILD_FOLDER, TEST_OUTPUT_FOLDER } from './tests/browser/support/addresses';
 import { SMALL_CAMERA } from './tests/browser/support/camera';
@@ -10,7 +11,8 @@ export default defineConfig({
   reporter: 'list',
   globalSetup: require.resolve('./tests/browser/support/camera'),
   fullyParallel: true,
-  workers: '100%',
+  // A percentage would count the machine's cores, not those that this process may use.
+  workers: availableParallelism(),
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
