@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { byDepth } from './tests/support/depth';
 
 /** Each builds something first: the native projects, the server's package, or databases that it then kills. */
 const FULL_DEPTH_ONLY = ['tests/phoneBuild/nativeProjects.test.ts', 'server/tests/{packed,ownFiles}.test.ts'];
@@ -9,7 +8,11 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
     include: ['{src,server,scripts,tests}/**/*.test.ts'],
-    exclude: ['**/node_modules/**', '**/*.native.test.ts', ...byDepth(FULL_DEPTH_ONLY, [])],
+    exclude: [
+      '**/node_modules/**',
+      '**/*.native.test.ts',
+      ...(process.env.TEST_DEPTH === 'full' ? [] : FULL_DEPTH_ONLY),
+    ],
     maxWorkers: '100%',
     // These only catch a hang. A busy machine must not reach them.
     testTimeout: 600_000,
