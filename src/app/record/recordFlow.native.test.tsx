@@ -135,7 +135,9 @@ beforeEach(async () => {
 
 test('films silent, unstabilised 16:9 within the limit, mirrored only for the front camera', async () => {
   await open('vertical_jump');
-  expect((await screen.findByTestId('camera', {}, WAIT)).props).toMatchObject({
+  // iOS mounts the camera muted, and only then turns it to video.
+  await waitFor(() => expect(screen.getByTestId('camera').props.mode).toBe('video'), WAIT);
+  expect(screen.getByTestId('camera').props).toMatchObject({
     mode: 'video',
     mute: true,
     mirror: false,
