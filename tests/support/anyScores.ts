@@ -1,4 +1,6 @@
+import { sort } from 'd3-array';
 import fc from 'fast-check';
+import type { DatedScore } from '@/features/progress/rules/score';
 import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
 import { shootingPercent } from '@/lib/shootingPercent';
 import { sampleResult } from './sampleResults';
@@ -46,3 +48,13 @@ export const anyHistory = fc.constantFrom(...DRILL_CODES).chain((drill) => {
   });
   return fc.record({ drill: fc.constant(drill), results });
 });
+
+/** First by value, then by shots, then by date, among trusted results of 10 shots or more. */
+export function bestOf(drill: DrillCode, scores: DatedScore[]): DatedScore | undefined {
+  return sort(
+    scores.filter(({ confidence, attempts }) => confidence !== 'low' && (attempts ?? 10) >= 10),
+    ({ value }) => (DRILLS[drill].betterIs === 'lower' ? value : -value),
+    ({ attempts }) => -(attempts ?? 0),
+    ({ recordedAt }) => recordedAt,
+  )[0];
+}

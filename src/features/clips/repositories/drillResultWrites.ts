@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { drillResults, type NewDrillResult } from '@/db/schema/drillResults';
 import { writeRecord } from '@/db/writeRecord';
@@ -35,8 +35,9 @@ export async function removeResult(db: Database, scope: Required<ResultScope>): 
 /** The clips that saved results name: one user's, or everyone's. */
 export async function keptClipNames(db: Database, userId?: string): Promise<string[]> {
   const rows = await db
-    .select({ name: drillResults.clipName })
+    .select({ name: drillResults.clipName, owner: drillResults.userId })
     .from(drillResults)
-    .where(and(isNotNull(drillResults.clipName), userId === undefined ? undefined : within({ userId })));
-  return rows.flatMap(({ name }) => name ?? []);
+    // Given `is not null` or a user, SQLite would read every result to find the few that have a clip.
+    .where(gt(drillResults.clipName, ''));
+  return rows.flatMap(({ name, owner }) => (name && owner === (userId ?? owner) ? name : []));
 }

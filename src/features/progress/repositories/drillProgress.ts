@@ -1,8 +1,9 @@
-import { and, asc, desc, eq, gte, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import { rollup } from 'd3-array';
+import { and, asc, desc, eq, gte, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { drillResults, type DrillResult } from '@/db/schema/drillResults';
 import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
-import { bestOf, UNTRUSTED } from '../rules/bests';
+import { FEWEST_SHOTS, UNTRUSTED } from '../rules/bests';
 import { dailyLine, spanStart, type ChartSpan, type DayValue } from '../rules/dailyLine';
 import type { DatedScore } from '../rules/score';
 
@@ -31,17 +32,69 @@ const SUMMARY = {
   makes: detail('makes'),
   attempts: sql<number | null>`coalesce(${detail('attempts')}, ${detail('makes')} + ${detail('misses')})`,
 };
+const SUMMARY_BY_DRILL = { drill: drillResults.drillCode, summary: SUMMARY };
+const ROW = sql`rowid`;
+
+const TRUSTED = ne(confidence, UNTRUSTED);
+const CAN_BE_BEST = and(TRUSTED, or(isNull(SUMMARY.attempts), gte(SUMMARY.attempts, FEWEST_SHOTS)));
+
+type Order = (drill: DrillCode) => SQL[];
+const newestFirst: Order = () => [desc(recordedAt)];
+/** Of equal percentages, the one from more shots. Of other equal results, the first. */
+const bestFirst: Order = (drill) => [
+  (DRILLS[drill].betterIs === 'higher' ? desc : asc)(value),
+  desc(SUMMARY.attempts),
+  asc(recordedAt),
+];
 
 const ofDrill = (userId: string, drill: DrillCode, also?: SQL): SQL | undefined =>
   and(eq(drillResults.userId, userId), eq(drillResults.drillCode, drill), also);
 
-function firstResults(
+/** One statement serves every drill, since a trip to the database costs more than a search of its index. */
+async function firstOfEach(
   db: Database,
-  which: SQL | undefined,
-  order: SQL,
-  limit: number,
-): Promise<AttemptSummary[]> {
-  return db.select(SUMMARY).from(drillResults).where(which).orderBy(order).limit(limit);
+  userId: string,
+  drills: readonly DrillCode[],
+  order: Order,
+  among?: SQL,
+): Promise<Map<DrillCode, AttemptSummary>> {
+  const firstRows = drills.map((drill) =>
+    db
+      .select({ ROW })
+      .from(drillResults)
+      .where(ofDrill(userId, drill, among))
+      .orderBy(...order(drill))
+      .limit(1),
+  );
+  const rows = await db.select(SUMMARY_BY_DRILL).from(drillResults).where(inArray(ROW, firstRows));
+  return new Map(rows.map(({ drill, summary }) => [drill, summary]));
+}
+
+async function lineOfEach(
+  db: Database,
+  userId: string,
+  drills: readonly DrillCode[],
+  span: ChartSpan,
+): Promise<Map<DrillCode, DayValue[]>> {
+  const spans = [...(await firstOfEach(db, userId, drills, newestFirst, TRUSTED))].map(([drill, latest]) =>
+    ofDrill(userId, drill, gte(recordedAt, spanStart(span, latest.recordedAt))),
+  );
+  const rows =
+    spans.length > 0
+      ? await db
+          .select(SUMMARY_BY_DRILL)
+          .from(drillResults)
+          .where(or(...spans))
+      : [];
+  return rollup(
+    rows,
+    (ofOne) =>
+      dailyLine(
+        ofOne[0].drill,
+        ofOne.map(({ summary }) => summary),
+      ),
+    ({ drill }) => drill,
+  );
 }
 
 /** Newest first. */
@@ -51,21 +104,20 @@ export function listAttempts(
   drill: DrillCode,
   limit: number,
 ): Promise<AttemptSummary[]> {
-  return firstResults(db, ofDrill(userId, drill), desc(recordedAt), limit);
+  return db
+    .select(SUMMARY)
+    .from(drillResults)
+    .where(ofDrill(userId, drill))
+    .orderBy(desc(recordedAt))
+    .limit(limit);
 }
 
-/** Reads from the top value down until it has passed the best, so that the rules need no copy in SQL. */
 export async function findBest(
   db: Database,
   userId: string,
   drill: DrillCode,
 ): Promise<AttemptSummary | null> {
-  const order = (DRILLS[drill].betterIs === 'higher' ? desc : asc)(value);
-  for (let limit = 8; ; limit *= 8) {
-    const top = await firstResults(db, ofDrill(userId, drill), order, limit);
-    const best = bestOf(drill, top) ?? null;
-    if (top.length < limit || (best && best.value !== top[limit - 1].value)) return best;
-  }
+  return (await firstOfEach(db, userId, [drill], bestFirst, CAN_BE_BEST)).get(drill) ?? null;
 }
 
 export async function readLine(
@@ -74,27 +126,18 @@ export async function readLine(
   drill: DrillCode,
   span: ChartSpan,
 ): Promise<DayValue[]> {
-  const [latest] = await firstResults(
-    db,
-    ofDrill(userId, drill, ne(confidence, UNTRUSTED)),
-    desc(recordedAt),
-    1,
-  );
-  if (!latest) return [];
-  const inSpan = ofDrill(userId, drill, gte(recordedAt, spanStart(span, latest.recordedAt)));
-  return dailyLine(drill, await db.select(SUMMARY).from(drillResults).where(inSpan));
+  return (await lineOfEach(db, userId, [drill], span)).get(drill) ?? [];
 }
 
 /** The drills that have a result, in the catalogue's order. */
 export async function listProgress(db: Database, userId: string): Promise<DrillProgress[]> {
-  const progress: DrillProgress[] = [];
-  for (const drill of DRILL_CODES) {
-    const [latest] = await listAttempts(db, userId, drill, 1);
-    if (!latest) continue;
-    const best = await findBest(db, userId, drill);
-    progress.push({ drill, latest, best, month: await readLine(db, userId, drill, 'month') });
-  }
-  return progress;
+  const latests = await firstOfEach(db, userId, DRILL_CODES, newestFirst);
+  const bests = await firstOfEach(db, userId, DRILL_CODES, bestFirst, CAN_BE_BEST);
+  const months = await lineOfEach(db, userId, DRILL_CODES, 'month');
+  return DRILL_CODES.flatMap((drill) => {
+    const latest = latests.get(drill);
+    return latest ? { drill, latest, best: bests.get(drill) ?? null, month: months.get(drill) ?? [] } : [];
+  });
 }
 
 /** Null when the user has no such result. */

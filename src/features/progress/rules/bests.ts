@@ -1,9 +1,8 @@
-// Every rule about personal bests. docs/progress.md states them.
-import { greatest } from 'd3-array';
+// What can be a personal best, and how a new result compares with it. docs/progress.md states the rules.
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { formatGap } from '@/lib/formatDrillValue';
 import type { Units } from '@/lib/units';
-import type { DatedScore, Score } from './score';
+import type { Score } from './score';
 
 /** With fewer, one lucky run would be a percentage that nothing can beat. */
 export const FEWEST_SHOTS = 10;
@@ -13,7 +12,7 @@ export const UNTRUSTED = 'low';
 
 export const isTrusted = ({ confidence }: Score): boolean => confidence !== UNTRUSTED;
 
-export function canBeBest(score: Score): boolean {
+function canBeBest(score: Score): boolean {
   return isTrusted(score) && (score.attempts === null || score.attempts >= FEWEST_SHOTS);
 }
 
@@ -28,18 +27,6 @@ export function gainOver(drill: DrillCode, value: number, other: number): number
   // Rounding removes the dust of subtracting decimals, which could tip a gap over its margin.
   const rise = Number((value - other).toFixed(6));
   return DRILLS[drill].betterIs === 'higher' ? rise : 0 - rise;
-}
-
-function leadOver(drill: DrillCode, score: Score, other: Score): number {
-  return gainOver(drill, score.value, other.value) || (score.attempts ?? 0) - (other.attempts ?? 0);
-}
-
-/** Of equal percentages, the one from more shots. Of other equal results, the first. */
-export function bestOf<Result extends DatedScore>(drill: DrillCode, results: Result[]): Result | undefined {
-  return greatest(
-    results.filter(canBeBest),
-    (a, b) => leadOver(drill, a, b) || b.recordedAt.getTime() - a.recordedAt.getTime(),
-  );
 }
 
 export interface Comparison {
@@ -58,7 +45,7 @@ export function compareWithBest(
   if (!canBeBest(score)) return { standing: 'barred', message: whatSetsABest(drill) };
   if (!best) return { standing: 'first', message: 'Your first best' };
   const gain = gainOver(drill, score.value, best.value);
-  if (gain === 0 && leadOver(drill, score, best) > 0) {
+  if (gain === 0 && (score.attempts ?? 0) > (best.attempts ?? 0)) {
     return { standing: 'newBest', message: 'New best, from more shots' };
   }
   if (Math.abs(gain) <= Math.max(score.margin ?? 0, best.margin ?? 0)) {
