@@ -125,6 +125,17 @@ test('measuring again and going again write nothing more, and every way out dele
     expect(await storedFiles(page)).toMatchObject(filmed);
   });
 
+  await test.step('marks that fail do not cost the result', async () => {
+    await refuseClips(page);
+    for (const wayBack of ['Back to that result', 'Back']) {
+      await button(page, 'Move marks').click();
+      await button(page, 'Measure again').click();
+      await expect(shown(page, 'Your earlier marks gave 70.0%.')).toBeVisible();
+      await button(page, wayBack).click();
+      await expect(shown(page, '70.0%')).toBeVisible();
+    }
+  });
+
   await test.step('Save and go again', async () => {
     await button(page, 'Save and go again').click();
     await expect(shown(page, 'Result saved. Clip deleted')).toBeVisible();

@@ -16,8 +16,12 @@ const CONFIRM_LABELS = {
   cancel: 'Discard and retake',
 };
 
-const holdsWork = ({ step }: Stage): boolean =>
-  step === 'analysing' || step === 'result' || step === 'marking';
+/** Back leads from these to the measurement before. */
+const isDetour = (stage: Stage): boolean =>
+  stage.step === 'marking' || (stage.step === 'failed' && stage.earlier !== undefined);
+
+const holdsWork = (stage: Stage): boolean =>
+  stage.step === 'analysing' || stage.step === 'result' || isDetour(stage);
 
 /** One route for every attempt, so that the navigation history can never hold a screen whose clip is gone. */
 export function RecordFlowScreen({ navigation, route }: ScreenProps<'RecordFlow'>): ReactElement | null {
@@ -31,7 +35,7 @@ export function RecordFlowScreen({ navigation, route }: ScreenProps<'RecordFlow'
   if (asking && (!unsaved || (asking === 'cancel' && stage.step !== 'analysing'))) setAsking(undefined);
 
   usePreventRemove(unsaved, () => {
-    if (stage?.step === 'marking') flow?.send({ type: 'cancel' });
+    if (stage && isDetour(stage)) flow?.send({ type: 'cancel' });
     else if (stage?.step !== 'result' || stage.save !== 'saving') setAsking('leave');
   });
   useClosingWarning(unsaved || stage?.step === 'recording');

@@ -274,7 +274,11 @@ test('an interrupted session is measured, spoken and replayed in private, then g
 
   const view = screen.UNSAFE_getByType('VideoView' as never).props;
   expect(view).toMatchObject({
-    player: { source: { uri: 'file:///camera/a.mp4', useCaching: false }, allowsExternalPlayback: false },
+    player: {
+      source: { uri: 'file:///camera/a.mp4', useCaching: false },
+      allowsExternalPlayback: false,
+      keepScreenOnWhilePlaying: false,
+    },
     allowsVideoFrameAnalysis: false,
     allowsPictureInPicture: false,
     fullscreenOptions: { enable: false },

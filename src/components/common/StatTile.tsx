@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { cn } from '@/lib/cn';
+import { useLargeText } from '@/lib/react/useLargeText';
 import { CARD_CLASSES } from '../ui/card';
-import { Text } from '../ui/text';
+import { LIMITED_GROWTH, Text } from '../ui/text';
 
 interface StatTileProps {
   label: string;
@@ -10,7 +11,7 @@ interface StatTileProps {
   value: ReactNode;
   /** Marks the tile that matters most. */
   accent?: boolean;
-  /** Makes it one of two equal columns. Otherwise its width follows its text. */
+  /** Makes it one of two equal columns, or a row under large text. Otherwise its width follows its text. */
   half?: boolean;
   onPress?: () => void;
   /** Goes under the value. */
@@ -18,10 +19,11 @@ interface StatTileProps {
 }
 
 export function StatTile({ label, value, accent, half, onPress, children }: StatTileProps): ReactElement {
+  const largeText = useLargeText();
   const classes = cn(
     CARD_CLASSES,
     'min-w-[30%] max-w-full grow gap-1 py-3 pr-2',
-    half && 'basis-[45%]',
+    half && (largeText ? 'basis-full' : 'basis-[45%]'),
     accent && 'border-lime/40',
   );
   const content = (
@@ -29,7 +31,7 @@ export function StatTile({ label, value, accent, half, onPress, children }: Stat
       <Text variant="overline" className={cn(accent && 'text-lime')}>
         {label}
       </Text>
-      <Text variant="figure" className="text-xl" maxFontSizeMultiplier={1.4}>
+      <Text variant="figure" className="text-xl" maxFontSizeMultiplier={LIMITED_GROWTH}>
         {value}
       </Text>
       {children}

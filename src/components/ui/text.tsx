@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ComponentProps, ReactElement } from 'react';
+import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import { cn } from '@/lib/cn';
 
@@ -26,18 +26,30 @@ const textStyle = cva('font-normal text-ink', {
 type Variant = NonNullable<VariantProps<typeof textStyle>['variant']>;
 type TextProps = ComponentProps<typeof NativeText> & { variant?: Variant };
 
-// Type that is already large grows less, so that a word or a number still fits on one line.
-const LARGE_TYPE_GROWTH = 1.4;
+/** For type that is already large, or that cannot scroll, so that a word or a number still fits. */
+export const LIMITED_GROWTH = 1.4;
+
+const MostGrowth = createContext<number | undefined>(undefined);
+
+/** Limits the growth of text in a bar that does not scroll, since it takes its room from the page. */
+export function PinnedText({ children }: { children: ReactNode }): ReactElement {
+  return <MostGrowth value={LIMITED_GROWTH}>{children}</MostGrowth>;
+}
 
 const VARIANT_PROPS: Partial<Record<Variant, TextProps & { 'aria-level'?: number }>> = {
-  title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: LARGE_TYPE_GROWTH },
+  title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: LIMITED_GROWTH },
   heading: { role: 'heading', 'aria-level': 2 },
   error: { role: 'alert' },
-  value: { maxFontSizeMultiplier: LARGE_TYPE_GROWTH },
+  value: { maxFontSizeMultiplier: LIMITED_GROWTH },
 };
 
 export function Text({ variant = 'plain', className, ...props }: TextProps): ReactElement {
   return (
-    <NativeText className={cn(textStyle({ variant }), className)} {...VARIANT_PROPS[variant]} {...props} />
+    <NativeText
+      className={cn(textStyle({ variant }), className)}
+      maxFontSizeMultiplier={use(MostGrowth)}
+      {...VARIANT_PROPS[variant]}
+      {...props}
+    />
   );
 }

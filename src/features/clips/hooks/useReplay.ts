@@ -30,7 +30,9 @@ const TICK_SEC = 0.1;
 /** A seek can land this far before its target, and must not be repeated for that. */
 const SEEK_SLACK_SEC = 0.5;
 
-function configure(player: VideoPlayer): void {
+function configure(player: VideoPlayer, repeats: boolean): void {
+  // A repeat has no end, so it would keep the screen on for ever.
+  player.keepScreenOnWhilePlaying = !repeats;
   player.allowsExternalPlayback = false;
   player.muted = true;
   player.audioMixingMode = 'mixWithOthers';
@@ -43,7 +45,7 @@ function drive(player: VideoPlayer, changes: Partial<Pick<VideoPlayer, 'currentT
 
 /** Plays one clip, frame by frame if need be. For another clip, mount another component. */
 export function useReplay({ uri, frameSec = USUAL_FRAME_SEC, openAtSec, repeat }: ReplayPlan): Replay {
-  const player = useVideoPlayer({ uri, useCaching: false }, configure);
+  const player = useVideoPlayer({ uri, useCaching: false }, (made) => configure(made, repeat !== undefined));
   const [status, setStatus] = useState<Replay['status']>('opening');
   const [playing, setPlaying] = useState(false);
   const [repeating, setRepeating] = useState<Stretch>();

@@ -40,8 +40,8 @@ function Summary({ title, when, facts = [], note, whole }: SummaryProps): ReactE
           {note}
         </Text>
       ) : null}
-      <View className="mt-1 flex-row items-center justify-between gap-2">
-        <Text variant="help" className="flex-1">
+      <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text variant="help" className="shrink">
           {when}
         </Text>
         <SourceBadge source="manual" />

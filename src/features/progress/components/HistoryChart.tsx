@@ -1,7 +1,7 @@
 import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
 import { useFont } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CartesianChart, Line, Scatter } from 'victory-native';
 import { useUnits } from '@/features/settings/hooks/UnitsContext';
 import { formatDayOfYear, formatMonth } from '@/lib/calendar';
@@ -14,6 +14,8 @@ import { axisDays, placedByDay, valueAxis, type DayValue } from '../rules/dailyL
 const MOST_DOTS = 32;
 /** As many dates as fit a small phone. */
 const MOST_DATES = 3;
+/** They still fit with this much growth. */
+const LABEL_GROWTH = 1.25;
 /** Past this, a date needs its year more than its day. */
 const YEAR_DAYS = 365;
 
@@ -25,7 +27,8 @@ interface HistoryChartProps {
 
 export function HistoryChart({ drill, line }: HistoryChartProps): ReactElement {
   const { units } = useUnits();
-  const font = useFont(IBMPlexMono_500Medium, 11);
+  const growth = Math.min(useWindowDimensions().fontScale, LABEL_GROWTH);
+  const font = useFont(IBMPlexMono_500Medium, 11 * growth);
   const data = placedByDay(line).map(({ place, value }) => ({
     place,
     value: shownValue(drill, value, units),
@@ -55,7 +58,7 @@ export function HistoryChart({ drill, line }: HistoryChartProps): ReactElement {
         yKeys={['value']}
         domain={{ y: range, x: days > 0 ? [0, days] : [-1, 1] }}
         // Room for half of the first and the last date.
-        domainPadding={{ left: 34, right: 34 }}
+        domainPadding={{ left: 34 * growth, right: 34 * growth }}
         padding={{ top: 8, bottom: 4 }}
         xAxis={{
           ...axis,

@@ -42,7 +42,7 @@ export function AnalyzingScreen({ drill, stage, onCancel }: AnalyzingScreenProps
             unfilledColor={COLORS.line}
           />
         </View>
-        <View className="flex-row justify-between">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="figure">{percent}%</Text>
           {stage.secondsLeft !== undefined && <Text variant="help">{formatTimeLeft(stage.secondsLeft)}</Text>}
         </View>

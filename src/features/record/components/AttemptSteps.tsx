@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useIsWide } from '@/lib/react/useIsWide';
@@ -13,6 +12,7 @@ import { CameraGate } from './camera/CameraGate';
 import { MoveMarksScreen } from './marks/MoveMarksScreen';
 import { FailedScreen } from './review/FailedScreen';
 import { ResultScreen } from './review/ResultScreen';
+import { StayAwake } from './StayAwake';
 
 interface AttemptStepsProps {
   flow: LiveFlow;
@@ -26,7 +26,7 @@ interface AttemptStepsProps {
 function Step({ flow, filming, onBack, onRetake, onCancelAnalysis }: AttemptStepsProps): ReactElement | null {
   const { setup, stage, send } = flow;
   const { drill } = setup;
-  const framing = useFraming(filming);
+  const framing = useFraming(filming, flow);
   const oriented = useOrientationLock(drill);
   const comparison = useComparison(drill, stage.step === 'result' ? stage.measurement : undefined);
   useAnnouncer(flow, filming.speaks, comparison);
@@ -49,7 +49,7 @@ function Step({ flow, filming, onBack, onRetake, onCancelAnalysis }: AttemptStep
     case 'marking': {
       const { uri } = stage.take;
       return uri && aspect ? (
-        <MoveMarksScreen drill={drill} uri={uri} aspect={aspect} framing={framing} send={send} />
+        <MoveMarksScreen drill={drill} uri={uri} aspect={aspect} placed={framing.draft} send={send} />
       ) : null;
     }
     case 'closed':
@@ -59,11 +59,10 @@ function Step({ flow, filming, onBack, onRetake, onCancelAnalysis }: AttemptStep
 
 /** Every attempt from one set-up. */
 export function AttemptSteps(props: AttemptStepsProps): ReactElement {
-  // A phone that locks has to be picked up, and its marks then no longer fit.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <>
       <StatusBar style="light" hidden={useIsWide()} />
+      <StayAwake step={props.flow.stage.step} />
       <Step {...props} />
     </>
   );

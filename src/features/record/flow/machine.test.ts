@@ -190,9 +190,25 @@ describe('after recording', () => {
     expect(stage).toMatchObject({ step: 'result', take: { keep: true } });
   });
 
-  test('a failure cannot be saved, nor can the result that it replaced', () => {
+  test('a failure cannot be saved', () => {
+    const save: RecordEvent = { type: 'save', goAgain: false };
+    expect(after(REFUSED, save, CANCEL)).toEqual(after(REFUSED));
     const refused = [MEASURED, MOVE, AGAIN, REFUSED];
-    expect(after(...refused, { type: 'save', goAgain: false }, CANCEL)).toEqual(after(...refused));
+    expect(after(...refused, save)).toEqual(after(...refused));
+  });
+
+  test('a result outlives any number of failures with moved marks', () => {
+    const detours = [
+      [MOVE, AGAIN, REFUSED],
+      [MOVE, CANCEL],
+      [MOVE, AGAIN, CANCEL],
+    ];
+    fc.assert(
+      fc.property(fc.array(fc.constantFrom(...detours)), (more) => {
+        expect(after(MEASURED, ...detours[0], ...more.flat(), CANCEL)).toEqual(after(MEASURED));
+      }),
+      { seed: 1 },
+    );
   });
 
   test('marks cannot be moved in a drill that has none, or once Save has been pressed', () => {

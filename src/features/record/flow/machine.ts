@@ -122,8 +122,14 @@ function duringAnalysis(stage: Analysing, event: RecordEvent): Stage {
       return { ...stage, progress: event.progress, secondsLeft: event.secondsLeft };
     case 'analysed': {
       const { outcome } = event;
-      if (outcome.status === 'failed') return { step: 'failed', take: stage.take, failure: outcome };
-      return { step: 'result', take: stage.take, measurement: outcome, save: 'unsaved' };
+      const { take, earlier } = stage;
+      if (outcome.status === 'ready') return { step: 'result', take, measurement: outcome, save: 'unsaved' };
+      return {
+        step: 'failed',
+        take,
+        failure: outcome,
+        earlier: earlier?.step === 'failed' ? earlier.earlier : earlier,
+      };
     }
     case 'cancel':
       return stage.earlier ?? FRAMING;
@@ -178,7 +184,7 @@ function nextStage(stage: Stage, setup: Setup, event: RecordEvent): Stage {
     case 'result':
       return duringReview(stage, setup, event);
     case 'failed':
-      return duringVerdict(stage, setup, event);
+      return event.type === 'cancel' ? (stage.earlier ?? stage) : duringVerdict(stage, setup, event);
     case 'marking':
       return duringMarking(stage, event);
   }

@@ -55,6 +55,8 @@ export interface Refused {
   step: 'failed';
   take: Take;
   failure: Failure;
+  /** What the clip gave before its marks were moved, which Cancel returns to. */
+  earlier?: Reviewing;
 }
 
 export type Verdict = Reviewing | Refused;

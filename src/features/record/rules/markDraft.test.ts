@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { marksProblem } from '@/analysis/marks';
 import { DRILL_CODES, type DrillCode } from '@/lib/drills';
 import {
+  draftOf,
   moveMark,
   NO_MARKS,
   reviewMarks,
@@ -148,4 +149,14 @@ test('a shootaround needs 3 to 7 points on the line, or word that there is none'
   const noLine = withoutThreePointLine(tapped('shootaround', RIM));
   expect(Object.keys(reviewMarks('shootaround', noLine).marks)).toEqual(['rim']);
   expect(undoMark(noLine)).toEqual(tapped('shootaround', RIM));
+});
+
+test.each([
+  ['dash_10m', tapped('dash_10m', [LINE[2], LINE[0]])],
+  ['free_throws', tapped('free_throws', RIM.toReversed())],
+  ['shootaround', tapped('shootaround', [...RIM.toReversed(), ...LINE])],
+  ['shootaround', withoutThreePointLine(tapped('shootaround', RIM.toReversed()))],
+  ['juggles', NO_MARKS],
+] as const)('the marks that measured %s give their draft back', (drill, draft) => {
+  expect(draftOf(drill, reviewMarks(drill, draft).marks)).toEqual(draft);
 });

@@ -89,6 +89,14 @@ export function withoutThreePointLine(draft: MarkDraft): MarkDraft {
   return { points: draft.points.slice(0, PAIR), noThreePointLine: true };
 }
 
+/** The draft that gives these marks. */
+export function draftOf(drill: DrillCode, { markers, rim, arc }: Marks): MarkDraft {
+  return {
+    points: [...(markers ?? rim ?? []), ...(arc ?? [])],
+    noThreePointLine: DRILLS[drill].marks === 'rimAndArc' && !arc,
+  };
+}
+
 export function markName(drill: DrillCode, index: number): string {
   if (index >= PAIR) return `Line ${index - PAIR + 1}`;
   return DRILLS[drill].markers?.[index].name ?? `Rim ${index + 1}`;

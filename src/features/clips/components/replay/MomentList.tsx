@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, Pressable, ScrollView } from 'react-native';
-import { Text } from '@/components/ui/text';
+import { LIMITED_GROWTH, Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import type { Replay } from '../../hooks/useReplay';
 import { formatFrameTime } from '../../rules/frameSteps';
@@ -32,10 +32,18 @@ function MomentKey({
       )}
       {...press}
     >
-      <Text variant="overline" maxFontSizeMultiplier={1.4} className={cn(!within && 'tracking-normal')}>
+      <Text
+        variant="overline"
+        maxFontSizeMultiplier={LIMITED_GROWTH}
+        className={cn(!within && 'tracking-normal')}
+      >
         {within ?? formatFrameTime(atSec)}
       </Text>
-      <Text variant="label" maxFontSizeMultiplier={1.4} className={cn((lit || made) && 'text-lime')}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={LIMITED_GROWTH}
+        className={cn((lit || made) && 'text-lime')}
+      >
         {doubt ? `${label} · ${doubt}` : label}
       </Text>
     </Pressable>

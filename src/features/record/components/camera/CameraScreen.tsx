@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Text } from '@/components/ui/text';
+import { LIMITED_GROWTH, Text } from '@/components/ui/text';
 import { FittedPicture } from '@/features/clips/components/FittedPicture';
 import { cn } from '@/lib/cn';
 import { DRILLS } from '@/lib/drills';
@@ -88,7 +88,7 @@ export function CameraScreen({ flow, framing, filming, oriented, onBack }: Camer
         <View className={cn('items-center justify-between gap-2 p-2', !wide && 'flex-row')}>
           <CameraButton label="Close camera" icon={X} onPress={onBack} />
           {!wide && (
-            <Text variant="strong" className="shrink text-white">
+            <Text variant="strong" className="shrink text-white" maxFontSizeMultiplier={LIMITED_GROWTH}>
               {drill.name}
             </Text>
           )}

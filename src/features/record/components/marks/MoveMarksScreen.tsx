@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FootBar } from '@/components/common/FootBar';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { PinnedText, Text } from '@/components/ui/text';
 import { ClipPlayer } from '@/features/clips/components/ClipPlayer';
 import { FittedPicture } from '@/features/clips/components/FittedPicture';
 import { Transport } from '@/features/clips/components/replay/Transport';
@@ -12,9 +12,8 @@ import { useReplay } from '@/features/clips/hooks/useReplay';
 import type { DrillCode } from '@/lib/drills';
 import { useIsWide } from '@/lib/react/useIsWide';
 import type { RecordAction } from '../../flow/state';
-import type { Framing } from '../../hooks/useFraming';
 import { useMarkEditor } from '../../hooks/useMarkEditor';
-import { reviewMarks } from '../../rules/markDraft';
+import { reviewMarks, type MarkDraft } from '../../rules/markDraft';
 import { MarkControls } from './MarkControls';
 import { MarkedPicture } from './MarkedPicture';
 
@@ -22,24 +21,19 @@ interface MoveMarksScreenProps {
   drill: DrillCode;
   uri: string;
   aspect: number;
-  framing: Framing;
+  placed: MarkDraft;
   send: (action: RecordAction) => void;
 }
 
 /** Marks belong to the clip's first frame, so it opens there. Another can be shown if someone is in the way. */
-export function MoveMarksScreen({ drill, uri, aspect, framing, send }: MoveMarksScreenProps): ReactElement {
+export function MoveMarksScreen({ drill, uri, aspect, placed, send }: MoveMarksScreenProps): ReactElement {
   const wide = useIsWide();
   const replay = useReplay({ uri, openAtSec: 0 });
-  const [draft, setDraft] = useState(framing.draft);
+  const [draft, setDraft] = useState(placed);
   const editor = useMarkEditor({ drill, draft, aspect }, setDraft);
   const { marks, prompt, wrong } = reviewMarks(drill, draft);
 
-  const measure = (): void => {
-    if (!marks) return;
-    // The phone has not moved, so the next attempt starts from the better marks too.
-    framing.setDraft(draft);
-    send({ type: 'measureAgain', marks });
-  };
+  const measure = (): void => marks && send({ type: 'measureAgain', marks });
   const measureButton = (
     <Button label="Measure again" className="min-h-12" disabled={!marks} onPress={measure} />
   );
@@ -48,10 +42,13 @@ export function MoveMarksScreen({ drill, uri, aspect, framing, send }: MoveMarks
     <SafeAreaView className="flex-1 bg-page">
       <View className="flex-row items-center gap-2 px-2 py-1">
         <Button label="Cancel" icon={X} iconOnly variant="ghost" onPress={() => send({ type: 'cancel' })} />
-        <View className="flex-1">
-          {wide ? <Transport replay={replay} /> : <Text variant="heading">Move marks</Text>}
-        </View>
-        {wide && measureButton}
+        <PinnedText>
+          {' '}
+          <View className="flex-1">
+            {wide ? <Transport replay={replay} /> : <Text variant="heading">Move marks</Text>}
+          </View>
+          {wide && measureButton}
+        </PinnedText>
       </View>
       <FittedPicture aspect={aspect}>
         {(size) => (

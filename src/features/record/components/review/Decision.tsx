@@ -23,10 +23,8 @@ export function Decision({ stage, send }: DecisionProps): ReactElement {
     <>
       <View className="-my-1.5 flex-row items-center gap-3">
         <View className="flex-1">
-          <Text className="font-medium leading-5" maxFontSizeMultiplier={1.4}>
-            Keep clip
-          </Text>
-          <Text variant="help" className="text-[13px]" maxFontSizeMultiplier={1.4}>
+          <Text className="font-medium leading-5">Keep clip</Text>
+          <Text variant="help" className="text-[13px]">
             {keep ? 'The clip stays on this phone when you save.' : 'The clip is deleted when you save.'}
           </Text>
         </View>

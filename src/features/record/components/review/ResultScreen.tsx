@@ -14,6 +14,7 @@ import { isTrusted, type Comparison } from '@/features/progress/rules/bests';
 import { CONFIDENCE_LABELS } from '@/features/progress/rules/confidenceLabels';
 import { scoreOf } from '@/features/progress/rules/score';
 import { useIsWide } from '@/lib/react/useIsWide';
+import { useLargeText } from '@/lib/react/useLargeText';
 import type { Reviewing } from '../../flow/state';
 import { Decision } from './Decision';
 import { ReviewPage, type ReviewProps } from './ReviewPage';
@@ -39,6 +40,7 @@ export function ResultScreen({ comparison, onRetake, ...review }: ResultScreenPr
   const { value, confidence, details } = stage.measurement;
   const score = scoreOf(stage.measurement);
   const wide = useIsWide();
+  const largeText = useLargeText();
   return (
     <ReviewPage
       {...review}
@@ -46,6 +48,7 @@ export function ResultScreen({ comparison, onRetake, ...review }: ResultScreenPr
         <Button
           label="Retake"
           icon={RotateCcw}
+          iconOnly={largeText}
           variant="ghost"
           className="px-3"
           disabled={stage.save === 'saving'}

@@ -5,11 +5,12 @@ import { Platform, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FootBar } from '@/components/common/FootBar';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { LIMITED_GROWTH, PinnedText, Text } from '@/components/ui/text';
 import { ClipReplay } from '@/features/clips/components/replay/ClipReplay';
 import { cn } from '@/lib/cn';
 import { DRILLS, type DrillCode } from '@/lib/drills';
 import { useIsWide } from '@/lib/react/useIsWide';
+import { useLargeText } from '@/lib/react/useLargeText';
 import { canMoveMarks } from '../../flow/machine';
 import type { RecordAction, Verdict } from '../../flow/state';
 import { stoppedEarlyMessage } from '../../rules/interruptions';
@@ -36,7 +37,10 @@ interface ReviewPageProps extends ReviewProps<Verdict> {
 export function ReviewPage(props: ReviewPageProps): ReactElement {
   const { drill, stage, aspect, send, onBack, aside, headline, footer, children } = props;
   const { uri, stillUri, marks } = stage.take;
-  const beside = useIsWide() && uri !== undefined;
+  const wide = useIsWide();
+  const beside = wide && uri !== undefined;
+  // Pinned, it would leave no room for the number.
+  const footerScrolls = useLargeText() && wide;
   const saving = stage.step === 'result' && stage.save === 'saving';
   const stoppedEarly = stoppedEarlyMessage(stage.take);
   const replay = uri && (
@@ -57,7 +61,7 @@ export function ReviewPage(props: ReviewPageProps): ReactElement {
       <View className={cn('max-w-xl', beside ? 'w-[46%] min-w-[304px]' : 'flex-1')}>
         <View className="flex-row items-center px-1">
           <Button label="Back" icon={ArrowLeft} iconOnly variant="ghost" disabled={saving} onPress={onBack} />
-          <Text variant="heading" className="flex-1" maxFontSizeMultiplier={1.4}>
+          <Text variant="heading" className="flex-1" maxFontSizeMultiplier={LIMITED_GROWTH}>
             {DRILLS[drill].name}
           </Text>
           {aside}
@@ -69,6 +73,7 @@ export function ReviewPage(props: ReviewPageProps): ReactElement {
         >
           {headline}
           {stoppedEarly && <Text variant="label">{stoppedEarly}</Text>}
+          {footerScrolls && <PinnedText>{footer}</PinnedText>}
           {!beside && replay}
           {canMoveMarks(drill, stage) && (
             <Button
@@ -80,7 +85,7 @@ export function ReviewPage(props: ReviewPageProps): ReactElement {
           )}
           {children}
         </ScrollView>
-        <FootBar>{footer}</FootBar>
+        {!footerScrolls && <FootBar>{footer}</FootBar>}
       </View>
     </SafeAreaView>
   );
