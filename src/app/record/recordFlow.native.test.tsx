@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { PortalHost } from '@rn-primitives/portal';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import * as ScreenCapture from 'expo-screen-capture';
 import { lockAsync } from 'expo-screen-orientation';
 import { speak } from 'expo-speech';
-import { AppState, Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, Platform, ScrollView } from 'react-native';
 import { toast } from 'sonner-native';
 import { DatabaseProvider } from '@/db/DatabaseContext';
 import { UnitsProvider } from '@/features/settings/hooks/UnitsContext';
@@ -258,6 +258,20 @@ test('a refused camera links to Settings, and opens on return once it is allowed
   expect(await screen.findByTestId('camera', {}, WAIT)).toBeTruthy();
 });
 
+test('sideways under large text, Save scrolls with the number, which it would otherwise hide', async () => {
+  mockAnalyse.mockResolvedValue({ status: 'ready', ...sampleResult('juggles') });
+  await open('juggles');
+  const deliver = await startRecording();
+  await tap('Stop');
+  await deliver();
+  await screen.findByLabelText('Save', {}, WAIT);
+  const scrolls = (fontScale: number) => {
+    act(() => Dimensions.set({ window: { width: 667, height: 375, scale: 2, fontScale } }));
+    return screen.UNSAFE_getAllByType(ScrollView).some((view) => within(view).queryByLabelText('Save'));
+  };
+  expect([scrolls(1), scrolls(2)]).toEqual([false, true]);
+});
+
 test('an interrupted session is measured, spoken and replayed in private, then goes again with no turn', async () => {
   mockAnalyse.mockResolvedValue({ status: 'ready', ...sampleResult('juggles') });
   await open('juggles');
@@ -283,6 +297,13 @@ test('an interrupted session is measured, spoken and replayed in private, then g
     allowsPictureInPicture: false,
     fullscreenOptions: { enable: false },
   });
+  const keyProps = () => screen.getByLabelText('Show Streak 1, Ends at 8').props;
+  await waitFor(() => expect(view.player.play).toHaveBeenCalled(), WAIT);
+  const beforePlaying = keyProps();
+  view.player.currentTime = 3;
+  await screen.findByText('0:03.00', {}, WAIT);
+  // A long session has hundreds of moments, which playing must not draw again.
+  expect(keyProps()).toBe(beforePlaying);
   await tap('Show Streak 1, Ends at 8');
   expect(view.player.play).toHaveBeenCalledTimes(1);
   expect(view.player.pause).toHaveBeenCalled();

@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { frameNear, seekTimeFor, USUAL_FRAME_SEC } from '../rules/frameSteps';
 import type { Stretch } from '../rules/moments';
 
@@ -52,22 +52,28 @@ export function useReplay({ uri, frameSec = USUAL_FRAME_SEC, openAtSec, repeat }
   const [atSec, setAtSec] = useState(openAtSec);
   const [durationSec, setDurationSec] = useState(Infinity);
 
-  const seek = (toSec: number, steps?: number): void => {
-    const frameAtSec = frameNear(toSec, { frameSec, durationSec: player.duration || Infinity }, steps);
-    drive(player, { currentTime: seekTimeFor(frameAtSec, frameSec) });
-    setAtSec(frameAtSec);
-  };
+  const seek = useCallback(
+    (toSec: number, steps?: number): void => {
+      const frameAtSec = frameNear(toSec, { frameSec, durationSec: player.duration || Infinity }, steps);
+      drive(player, { currentTime: seekTimeFor(frameAtSec, frameSec) });
+      setAtSec(frameAtSec);
+    },
+    [player, frameSec],
+  );
   const play = (): void => {
     player.play();
     setPlaying(true);
   };
-  const show = (toSec: number, steps?: number): void => {
-    player.pause();
-    drive(player, { loop: false });
-    setPlaying(false);
-    setRepeating(undefined);
-    seek(toSec, steps);
-  };
+  const show = useCallback(
+    (toSec: number, steps?: number): void => {
+      player.pause();
+      drive(player, { loop: false });
+      setPlaying(false);
+      setRepeating(undefined);
+      seek(toSec, steps);
+    },
+    [player, seek],
+  );
 
   const hear = (playerStatus: VideoPlayer['status']): void => {
     if (playerStatus === 'error') setStatus('failed');

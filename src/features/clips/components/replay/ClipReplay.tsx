@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { DrillDetails, Marks } from '@/analysis/contract';
 import { cn } from '@/lib/cn';
@@ -40,7 +40,8 @@ export function ClipReplay(props: ClipReplayProps): ReactElement {
     openAtSec: details?.highlightSec ?? 0,
     repeat: autoPlay ? (details ? actionOf(details) : WHOLE_CLIP) : undefined,
   });
-  const moments = details ? momentsOf(drill, details) : [];
+  // Playing renders this ten times a second, and a long session's hundreds of moments must sit that out.
+  const moments = useMemo(() => (details ? momentsOf(drill, details) : []), [drill, details]);
   const marks = { ...placedMarks, ...details?.foundMarks };
   const shape = aspect ?? (DRILLS[drill].marks === 'none' ? 9 / 16 : 16 / 9);
   const upright = shape < 1;

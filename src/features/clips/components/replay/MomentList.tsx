@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, Pressable, ScrollView } from 'react-native';
 import { LIMITED_GROWTH, Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
@@ -60,9 +60,26 @@ interface MomentListProps {
 /** It scrolls by itself, so that the picture stays in view however many moments there are. */
 export function MomentList({ replay, moments, column }: MomentListProps): ReactElement | null {
   const [chosen, setChosen] = useState<number>();
+  const { atSec, frameSec, playing, show, status } = replay;
+  const isShown =
+    chosen !== undefined && !playing && Math.abs(atSec - moments[chosen].atSec) < NEARBY_FRAMES * frameSec;
+  const keys = useMemo(
+    () =>
+      moments.map((moment, index) => (
+        <MomentKey
+          key={index}
+          moment={moment}
+          lit={isShown && index === chosen}
+          disabled={status !== 'open'}
+          onPress={() => {
+            setChosen(index);
+            show(moment.atSec);
+          }}
+        />
+      )),
+    [moments, chosen, isShown, status, show],
+  );
   if (moments.length === 0) return null;
-  const isShown = ({ atSec }: Moment): boolean =>
-    !replay.playing && Math.abs(replay.atSec - atSec) < NEARBY_FRAMES * replay.frameSec;
   return (
     <ScrollView
       horizontal={!column}
@@ -72,18 +89,7 @@ export function MomentList({ replay, moments, column }: MomentListProps): ReactE
       className={column ? 'flex-1' : 'shrink-0 grow-0'}
       contentContainerClassName="gap-1.5"
     >
-      {moments.map((moment, index) => (
-        <MomentKey
-          key={index}
-          moment={moment}
-          lit={index === chosen && isShown(moment)}
-          disabled={replay.status !== 'open'}
-          onPress={() => {
-            setChosen(index);
-            replay.show(moment.atSec);
-          }}
-        />
-      ))}
+      {keys}
     </ScrollView>
   );
 }
