@@ -13,6 +13,10 @@ import { describeByDate, maskEmail } from '@/features/account/rules/wording';
 const nameOf = ({ email, createdAt }: AthleteOnPhone): string =>
   email ? maskEmail(email) : describeByDate(createdAt);
 
+/** Two masked addresses can be alike. */
+const noteOf = ({ email, createdAt }: AthleteOnPhone): string | undefined =>
+  email && describeByDate(createdAt);
+
 export function RemoveDataScreen(): ReactElement {
   const removal = useAthleteRemoval();
   const [chosen, setChosen] = useState<AthleteOnPhone>();
@@ -35,7 +39,7 @@ export function RemoveDataScreen(): ReactElement {
                   <SettingsRow
                     key={athlete.authSubject}
                     label={nameOf(athlete)}
-                    help={athlete.email && describeByDate(athlete.createdAt)}
+                    help={noteOf(athlete)}
                     onPress={() => setChosen(athlete)}
                   />
                 ))}
@@ -48,7 +52,7 @@ export function RemoveDataScreen(): ReactElement {
         <ConfirmDialog
           open
           title="Remove this athlete’s data?"
-          subject={nameOf(chosen)}
+          subject={[nameOf(chosen), noteOf(chosen)].join('\n').trim()}
           message="Their results, logs, kept clips and details are deleted from this phone. This cannot be undone. Their account stays, if they still have one."
           confirmLabel="Remove"
           busy={removal.isPending}

@@ -25,6 +25,7 @@ test('check 12: Delete all returns to Welcome, and signing in again shows empty 
 
   await confirmDeleteAll(page);
 
+  await expect(shown(page, /^Delete all has finished/)).toBeVisible();
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await backend.rows()).toEqual(others);
   expect(await storedFolders(page)).toEqual([]);

@@ -47,6 +47,7 @@ export class Deletions {
       await eraseAthlete(this.parts.db, authSubject);
       await this.parts.clips.dropAttempts();
       await this.session.end();
+      this.parts.onNews('deletionFinished');
     } catch (error) {
       this.parts.onChange({ step: 'broken', error });
     }
@@ -84,9 +85,10 @@ export class Deletions {
         return;
       }
       const signedIn = (await readSession())?.authSubject;
-      await (signedIn === authSubject ? this.wipe(authSubject) : this.erase(authSubject));
+      if (signedIn === authSubject) return this.wipe(authSubject);
+      await this.erase(authSubject);
       // Another athlete would take the news for their own.
-      if (signedIn === undefined || signedIn === authSubject) this.parts.onNews('deletionFinished');
+      if (signedIn === undefined) this.parts.onNews('deletionFinished');
     });
   }
 

@@ -1,5 +1,5 @@
 import { isRefusal, ServerRefusal } from '@/lib/accountSchemas';
-import { formatDay, dayAt } from '@/lib/calendar';
+import { formatMoment } from '@/lib/formatMoment';
 import { NoAnswer, ServerFault } from '@/services/account/types';
 import type { AccountNews } from '../flow/types';
 
@@ -21,9 +21,9 @@ export function describeSignUpFailure(error: unknown): string {
   return isRefusal(error, 'sign_in_required') ? NEWS.signUpEnded : describeFailure(error);
 }
 
-/** For an account whose address this phone does not know. */
+/** For an account whose address this phone does not know. The time tells apart siblings who signed up together. */
 export function describeByDate(createdAt: Date): string {
-  return `Account made on ${formatDay(dayAt(createdAt))}`;
+  return `Account made on ${formatMoment(createdAt)}`;
 }
 
 /** Enough for its owner to recognise: "a•••@example.com". */
