@@ -5,7 +5,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { DoubleTapShield } from './DoubleTapShield';
 import { FadingIn } from './FadingIn';
 import { Button } from '../ui/button';
-import { Text } from '../ui/text';
+import { PinnedText, Text } from '../ui/text';
 
 // On iOS, a screen presented as a modal would otherwise cover the dialog.
 const AboveScreens = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
@@ -64,16 +64,18 @@ export function ConfirmDialog({
                     <Text className="text-ink-soft">{message}</Text>
                   </AlertDialog.Description>
                   <View className="mt-3 gap-2">
-                    <Button
-                      label={confirmLabel}
-                      variant={destructive ? 'destructive' : 'primary'}
-                      busy={busy}
-                      onPress={onConfirm}
-                    />
-                    {children}
-                    <AlertDialog.Cancel asChild disabled={busy}>
-                      <Button label={cancelLabel} variant="secondary" />
-                    </AlertDialog.Cancel>
+                    <PinnedText>
+                      <Button
+                        label={confirmLabel}
+                        variant={destructive ? 'destructive' : 'primary'}
+                        busy={busy}
+                        onPress={onConfirm}
+                      />
+                      {children}
+                      <AlertDialog.Cancel asChild disabled={busy}>
+                        <Button label={cancelLabel} variant="secondary" />
+                      </AlertDialog.Cancel>
+                    </PinnedText>
                   </View>
                 </ScrollView>
               </AlertDialog.Content>

@@ -31,7 +31,7 @@ export const LIMITED_GROWTH = 1.4;
 
 const MostGrowth = createContext<number | undefined>(undefined);
 
-/** Limits the growth of text in a bar that does not scroll, since it takes its room from the page. */
+/** Limits the growth of text that must stay in sight, as a bar's or a dialog's buttons must. */
 export function PinnedText({ children }: { children: ReactNode }): ReactElement {
   return <MostGrowth value={LIMITED_GROWTH}>{children}</MostGrowth>;
 }

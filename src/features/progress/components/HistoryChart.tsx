@@ -36,7 +36,7 @@ export function HistoryChart({ drill, line }: HistoryChartProps): ReactElement {
   const days = data[data.length - 1].place;
   const dates = new Map(axisDays(line, MOST_DATES).map(({ place, day }) => [place, day]));
   const formatDate = days >= YEAR_DAYS ? formatMonth : formatDayOfYear;
-  const { range, ticks } = valueAxis(
+  const { range, ticks, decimals } = valueAxis(
     drill,
     data.map(({ value }) => value),
   );
@@ -67,7 +67,7 @@ export function HistoryChart({ drill, line }: HistoryChartProps): ReactElement {
           tickValues: [...dates.keys()],
           formatXLabel: (place) => formatDate(dates.get(place) ?? line[0].day),
         }}
-        yAxis={[{ ...axis, lineWidth: 1, tickValues: ticks }]}
+        yAxis={[{ ...axis, lineWidth: 1, tickValues: ticks, formatYLabel: (tick) => tick.toFixed(decimals) }]}
       >
         {({ points }) => (
           <>

@@ -54,3 +54,8 @@ test('the value axis has no tick that the drill cannot give', () => {
   expect(valueAxis('free_throws', [0, 100]).ticks).toEqual([0, 20, 40, 60, 80, 100]);
   expect(valueAxis('juggles', [3, 4]).ticks).toEqual([3, 4]);
 });
+
+test('an axis reads 2.0 beside 2.1, and 20 beside 25', () => {
+  expect(valueAxis('dash_10m', [2.16])).toMatchObject({ ticks: [2, 2.1, 2.2, 2.3], decimals: 1 });
+  expect(valueAxis('vertical_jump', [15, 30]).decimals).toBe(0);
+});

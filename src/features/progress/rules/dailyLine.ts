@@ -1,5 +1,5 @@
 // What a chart draws. docs/progress.md states the rules.
-import { greatest, groups, sort, sum, ticks } from 'd3-array';
+import { greatest, groups, max, sort, sum, ticks } from 'd3-array';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -57,13 +57,18 @@ export function axisDays(line: DayValue[], most: number): { day: string; place: 
   });
 }
 
-/** The value axis: a range with room around the values, and round ticks that the drill can give. */
-export function valueAxis(drill: DrillCode, values: number[]): { range: [number, number]; ticks: number[] } {
+/** The value axis: a range with room around the values, and round ticks that the drill can give, all with the same decimals. */
+export function valueAxis(
+  drill: DrillCode,
+  values: number[],
+): { range: [number, number]; ticks: number[]; decimals: number } {
   const { unit } = DRILLS[drill];
   const [low, padded] = paddedRange(values);
   // Just enough room above 100% for a dot.
   const high = unit === 'percent' ? Math.min(padded, 101) : padded;
   const isPossible = (tick: number): boolean =>
     tick >= 0 && (unit !== 'count' || Number.isInteger(tick)) && (unit !== 'percent' || tick <= 100);
-  return { range: [low, high], ticks: ticks(low, high, 4).filter(isPossible) };
+  const shown = ticks(low, high, 4).filter(isPossible);
+  const decimals = max(shown, (tick) => String(tick).split('.')[1]?.length) ?? 0;
+  return { range: [low, high], ticks: shown, decimals };
 }

@@ -27,7 +27,7 @@ test.each([
   ['freestyle_dribble', 'Dribbles a minute: 120; Time: 1:13; 148 dribbles found'],
   [
     'juggles',
-    'All touches: 31; Mean streak: 15.5; 2 streaks found; Streak 1: 8 touches, over 4 s; Streak 2: 23 touches, over 13 s (best)',
+    'All touches: 31; Mean streak: 15.5; 2 streaks found; Streak 1: 8 touches, lasted 4 s; Streak 2: 23 touches, lasted 13 s (best)',
   ],
 ])('%s gives its training numbers', (drill, expected) => {
   expect(described(drill)).toBe(expected);

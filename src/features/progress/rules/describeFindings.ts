@@ -143,7 +143,7 @@ export function describeFindings(
   const tries = found.streaks.map(({ touches, startSec, endSec }, index) => ({
     best: index === longest,
     value: touches,
-    note: `over ${Math.max(1, Math.round(endSec - startSec))} s`,
+    note: `lasted ${Math.max(1, Math.round(endSec - startSec))} s`,
   }));
   const summary = describeTries(drill, units, 'streak', tries);
   const total = tally(

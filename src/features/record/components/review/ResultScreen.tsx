@@ -13,7 +13,6 @@ import { Findings } from '@/features/progress/components/Findings';
 import { isTrusted, type Comparison } from '@/features/progress/rules/bests';
 import { CONFIDENCE_LABELS } from '@/features/progress/rules/confidenceLabels';
 import { scoreOf } from '@/features/progress/rules/score';
-import { useIsWide } from '@/lib/react/useIsWide';
 import { useLargeText } from '@/lib/react/useLargeText';
 import type { Reviewing } from '../../flow/state';
 import { Decision } from './Decision';
@@ -39,7 +38,6 @@ export function ResultScreen({ comparison, onRetake, ...review }: ResultScreenPr
   const { drill, stage, send } = review;
   const { value, confidence, details } = stage.measurement;
   const score = scoreOf(stage.measurement);
-  const wide = useIsWide();
   const largeText = useLargeText();
   return (
     <ReviewPage
@@ -59,8 +57,8 @@ export function ResultScreen({ comparison, onRetake, ...review }: ResultScreenPr
         <View className="gap-2">
           <DrillValue drill={drill} value={value} details={details} />
           <View className="-mt-1 min-h-6 flex-row flex-wrap gap-1.5">
-            {/* Sideways, the card that says this is out of sight. */}
-            {wide && isTrusted(score) && <Pill label={CONFIDENCE_LABELS[confidence]} />}
+            {/* The card that says why is often out of sight. */}
+            {isTrusted(score) && <Pill label={CONFIDENCE_LABELS[confidence]} />}
             <DoubtPill score={score} />
             {comparison && <Pill label={comparison.message} {...STANDINGS[comparison.standing]} />}
           </View>
