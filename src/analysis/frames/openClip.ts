@@ -32,7 +32,7 @@ export interface DecodedClip extends Omit<Clip, 'frames'> {
 }
 
 /** The source keeps its own blocks, and packets that are held here too pile up between collections. */
-const PACKET_CACHE_BYTES = 1 << 18;
+const PACKET_CACHE_BYTES = 1 << 20;
 const MAX_DURATION_SEC = 20 * 60;
 const MAX_PIXELS = 4096 * 2304;
 /** A container's stated length also covers the last frame's duration and the encoder's delay. */

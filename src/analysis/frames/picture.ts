@@ -13,6 +13,8 @@ export interface YuvFrame extends Size {
   u: Channel;
   v: Channel;
   fullRange: boolean;
+  /** For a frame whose memory is lent: what the lender gets back after the frame's turn. */
+  loan?: { owed: Uint8Array };
 }
 
 /** What the app records. A few seconds of such frames fit in memory. */
@@ -30,18 +32,27 @@ function levelTable(from: number, to: number, gain: number): Uint8ClampedArray {
 export class YuvPicture implements Picture {
   readonly width: number;
   readonly height: number;
-  private readonly lumaLevels: Uint8ClampedArray;
-  private readonly chromaLevels: Uint8ClampedArray;
+  private lumaTable?: Uint8ClampedArray;
+  private chromaTable?: Uint8ClampedArray;
 
   constructor(
     readonly frame: YuvFrame,
     private readonly correction = UNCORRECTED,
   ) {
-    const { gain, colourGain } = correction;
     this.width = frame.width;
     this.height = frame.height;
-    this.lumaLevels = frame.fullRange ? levelTable(0, 0, gain) : levelTable(16, 0, (gain * 255) / 219);
-    this.chromaLevels = levelTable(128, 128, colourGain * (frame.fullRange ? 1 : 255 / 224));
+  }
+
+  private get lumaLevels(): Uint8ClampedArray {
+    const { gain } = this.correction;
+    return (this.lumaTable ??= this.frame.fullRange
+      ? levelTable(0, 0, gain)
+      : levelTable(16, 0, (gain * 255) / 219));
+  }
+
+  private get chromaLevels(): Uint8ClampedArray {
+    const { colourGain } = this.correction;
+    return (this.chromaTable ??= levelTable(128, 128, colourGain * (this.frame.fullRange ? 1 : 255 / 224)));
   }
 
   corrected(correction: Correction): Picture {
@@ -104,6 +115,11 @@ export class YuvPicture implements Picture {
       const size = { width: Math.floor(shrink * frame.y.width), height: Math.floor(shrink * frame.y.height) };
       const shrunk = cutOut(new YuvPicture(frame), wholeFrame(this), size, spareBytes).frame;
       return new YuvPicture({ ...shrunk, width: this.width, height: this.height }, this.correction);
+    }
+    if (frame.loan?.owed === frame.bytes) {
+      // Paying with the spare keeps the frame without moving a pixel.
+      frame.loan.owed = spareBytes ?? new Uint8Array(0);
+      return new YuvPicture(frame, this.correction);
     }
     const bytes = bytesFrom(spareBytes, frame.bytes.length);
     bytes.set(frame.bytes);

@@ -1,4 +1,5 @@
 import { type LiteRt, loadLiteRt, Tensor } from '@litertjs/core';
+import { discard } from '../frames/memory';
 import type { Model, ModelKey, ModelLoader } from './types';
 
 export type AssetKey = ModelKey | 'runtime';
@@ -6,7 +7,7 @@ export type AssetKey = ModelKey | 'runtime';
 /** Every model takes a 256 px square of red, green and blue. */
 export const MODEL_INPUT_LENGTH = 3 * 256 * 256;
 
-function startRuntime(wasmBinary: Uint8Array): Promise<LiteRt> {
+async function startRuntime(wasmBinary: Uint8Array): Promise<LiteRt> {
   // LiteRT would fetch its glue script and WASM. The build has put the glue ahead of this bundle.
   Object.assign(globalThis, {
     importScripts: (): void => undefined,
@@ -14,11 +15,14 @@ function startRuntime(wasmBinary: Uint8Array): Promise<LiteRt> {
   });
   // It would also open a WebGPU device, which these models never use.
   Object.defineProperty(navigator, 'gpu', { value: undefined });
-  return loadLiteRt('bundled.js');
+  const runtime = await loadLiteRt('bundled.js');
+  discard(wasmBinary);
+  return runtime;
 }
 
 async function compile(runtime: LiteRt, bytes: Uint8Array): Promise<Model> {
   const model = await runtime.loadAndCompile(bytes, { accelerator: 'wasm' });
+  discard(bytes);
   const [{ shape }] = model.getInputDetails();
   return async (values) => {
     const input = new Tensor(values, shape);

@@ -7,14 +7,16 @@ import type { Clip, Frame, Size } from '../frames/types';
 import { clamp } from '../maths/geometry';
 import { Refusal } from '../refusal';
 
-/** Twelve 720p frames take about as long to decode as a model takes to run, and hold 17 MB. */
-const PIXELS_AHEAD = 12 * 1280 * 720;
-const FRAMES_AHEAD = { min: 2, max: 12 };
+/** A drill gets through 24 frames of 720p in about the time that a key frame takes to decode, and they hold 33 MB. */
+const PIXELS_AHEAD = 24 * 1280 * 720;
+const FRAMES_AHEAD = { min: 2, max: 24 };
+/** Frames that a drill keeps come out of those ahead, until this share of them is left. */
+const LEAST_AHEAD_SHARE = 1 / 4;
 
 const framesAhead = ({ width, height }: Size): number =>
   clamp(Math.floor(PIXELS_AHEAD / (width * height)), FRAMES_AHEAD.min, FRAMES_AHEAD.max);
 
-/** The reader hands back each frame's bytes, which lets one more be decoded, or says that it has finished. */
+/** The reader hands back each frame's bytes or others in their place, which lets one more be decoded, or says that it has finished. */
 type Receipt = Uint8Array | 'finished';
 type Delivery = { frame: YuvFrame } | { failure: Failure } | { crash: string };
 
@@ -61,15 +63,19 @@ export async function remoteClip(decoder: MessagePort): Promise<Clip> {
     const { port1: port, port2 } = new MessageChannel();
     const nextDelivery = inboxOf<Delivery>(port);
     decoder.postMessage(indices, [port2]);
+    let allowed = framesAhead(outline);
+    const leastAhead = Math.max(FRAMES_AHEAD.min, LEAST_AHEAD_SHARE * allowed);
     try {
       for (const [position, index] of indices.entries()) {
         const delivery = await nextDelivery();
         if ('crash' in delivery) throw new Error(delivery.crash);
         if ('failure' in delivery) throw new Refusal(delivery.failure.code, delivery.failure.reason);
-        yield { index, timeSec: outline.times[index], picture: new YuvPicture(delivery.frame) };
-        const { bytes } = delivery.frame;
-        const isNeeded = position + framesAhead(outline) < indices.length;
-        if (isNeeded) port.postMessage(bytes satisfies Receipt, [bytes.buffer]);
+        const loan = { owed: delivery.frame.bytes };
+        yield { index, timeSec: outline.times[index], picture: new YuvPicture({ ...delivery.frame, loan }) };
+        const isWrittenOff = loan.owed.length === 0 && allowed - position > leastAhead;
+        if (isWrittenOff || allowed >= indices.length) continue;
+        allowed++;
+        port.postMessage(loan.owed satisfies Receipt, [loan.owed.buffer]);
       }
     } finally {
       port.postMessage('finished' satisfies Receipt);

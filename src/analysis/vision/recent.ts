@@ -5,6 +5,7 @@ import { nearestInTime, type Timed } from '../maths/series';
 export class Recent<Kept extends Timed> {
   /** Oldest first. */
   readonly kept: Kept[] = [];
+  private readonly spares: Kept[] = [];
   private readonly isDue: (timeSec: number) => boolean;
 
   constructor(
@@ -14,12 +15,16 @@ export class Recent<Kept extends Timed> {
     this.isDue = keepsPace(maxHz);
   }
 
-  /** Calls `make` if this moment is to be kept. It may take over the memory of the one that has aged out. */
-  add(timeSec: number, make: (spare?: Kept) => Kept): void {
+  /**
+   * Calls `make` if this moment is to be kept. It may take over the memory of one that has aged out. Those from
+   * `inUseFromSec` on do not age out.
+   */
+  add(timeSec: number, make: (spare?: Kept) => Kept, inUseFromSec = Infinity): void {
     if (!this.isDue(timeSec)) return;
-    let spare: Kept | undefined;
-    while (this.kept.length > 0 && timeSec - this.kept[0].timeSec > this.keptSec) spare = this.kept.shift();
-    this.kept.push(make(spare));
+    const stays = (one: Kept): boolean =>
+      timeSec - one.timeSec <= this.keptSec || one.timeSec >= inUseFromSec;
+    while (this.kept.length > 0 && !stays(this.kept[0])) this.spares.push(...this.kept.splice(0, 1));
+    this.kept.push(make(this.spares.pop()));
   }
 
   nearest(timeSec: number): Kept | undefined {

@@ -50,6 +50,18 @@ export function viewOf(picture: Picture, grid: Grid, spare?: View): View {
   return { width: grid.width, height: grid.height, step: grid.step, box: grid.box, y, u: u.data, v: v.data };
 }
 
+/** The mean of each square of four cells. */
+export function halved({ data, width: fineWidth, height: fineHeight }: Plane, into?: Uint8Array): Plane {
+  const [width, height] = [fineWidth >> 1, fineHeight >> 1];
+  const means = into ?? new Uint8Array(width * height);
+  for (let row = 0, cell = 0; row < height; row++) {
+    for (let at = 2 * row * fineWidth, end = cell + width; cell < end; cell++, at += 2) {
+      means[cell] = (data[at] + data[at + 1] + data[at + fineWidth] + data[at + fineWidth + 1] + 2) >> 2;
+    }
+  }
+  return { width, height, data: means };
+}
+
 /** Brightness alone, at a third of a view's cost. */
 export const brightnessOf = (picture: Picture, grid: Grid, spare?: Plane): Plane =>
   picture.luma(grid.box, grid, bytesFrom(spare?.data, grid.width * grid.height));

@@ -88,7 +88,7 @@ export class Scout {
     if (timeSec >= this.lastSec.pose + POSE_WAIT_SEC) await this.finishPose();
     if (this.stance && tracker.latest) this.stance = leashed(this.stance, tracker.latest);
     if (tracker.knowsBall && timeSec >= this.lastSec.pose + POSE_GAP_SEC) {
-      this.posed = frame.picture.copy(this.posed);
+      this.posed = frame.picture.copy(this.posed, Infinity);
       this.startPose({ ...frame, picture: this.posed });
     }
     const body = !tracker.knowsBall && timeSec >= this.follower.dueSec ? await this.poseIn(frame) : undefined;

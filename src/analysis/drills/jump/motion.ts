@@ -14,6 +14,7 @@ const MIN_STEP_SEC = 0.055;
 const MAX_SEARCHED_SEC = 0.133;
 /** An athlete a quarter as tall as the frame still covers several blocks. */
 const THUMBNAIL_HEIGHT = 192;
+/** Two words. */
 const BLOCK_SIDE = 8;
 /** In frame heights a second: an elite take-off by someone who fills the frame. */
 const MAX_RISE_SPEED = 2;
@@ -48,29 +49,44 @@ export interface Motion {
   steps: MotionStep[];
 }
 
+/** A picture that is read four levels at a time, which halves the scan's cost. */
+type Thumbnail = Plane & { words: DataView };
+
+const EVEN_BYTES = 0x00ff00ff;
+
+/** The differences of two pairs of levels, each pair in one half of a word. A ninth bit takes the borrow, and gives the sign. */
+function gapsOf(a: number, b: number): number {
+  const steps = ((a & EVEN_BYTES) | 0x01000100) - (b & EVEN_BYTES);
+  const negative = (~steps >>> 8) & 0x00010001;
+  return ((steps & EVEN_BYTES) ^ Math.imul(negative, 255)) + negative;
+}
+
+const fourGapsOf = (a: number, b: number): number => gapsOf(a, b) + gapsOf(a >> 8, b >> 8);
+
 /** Summed differences between a block and the earlier picture, given up once they pass `limit`. */
-function mismatch(now: Plane, before: Plane, block: Point, shift: Point, limit = Infinity): number {
-  const { width, height, data } = now;
+function mismatch(now: Thumbnail, before: Thumbnail, block: Point, shift: Point, limit = Infinity): number {
+  const { width, height, words } = now;
   const left = block.x - shift.x;
   const top = block.y - shift.y;
   if (left < 0 || top < 0 || left + BLOCK_SIDE > width || top + BLOCK_SIDE > height) return Infinity;
-  const earlier = before.data;
+  const earlier = before.words;
   // Points hold doubles, which would make every index below one.
-  const back = (shift.y * width + shift.x) | 0;
-  const first = (block.y * width + block.x) | 0;
+  let at = (block.y * width + block.x) | 0;
+  let from = (top * width + left) | 0;
   let total = 0;
-  for (let row = 0; row < BLOCK_SIDE && total < limit; row++) {
-    for (let at = (first + row * width) | 0, end = at + BLOCK_SIDE; at < end; at++) {
-      total += Math.abs(data[at] - earlier[at - back]);
-    }
+  for (let row = 0; row < BLOCK_SIDE && total < limit; row++, at += width, from += width) {
+    const gaps =
+      fourGapsOf(words.getInt32(at, true), earlier.getInt32(from, true)) +
+      fourGapsOf(words.getInt32(at + 4, true), earlier.getInt32(from + 4, true));
+    total += (gaps & 0xffff) + (gaps >> 16);
   }
   return total;
 }
 
 /** Tries every other shift, then the ones around the best. Undefined when none gets under `limit`. */
 function bestShift(
-  now: Plane,
-  before: Plane,
+  now: Thumbnail,
+  before: Thumbnail,
   block: Point,
   shifts: Point[],
   limit: number,
@@ -116,7 +132,7 @@ export class MotionScan implements Motion {
   private readonly grid: Grid;
   private readonly blocks: Point[];
   private readonly shifts: Point[][] = [];
-  private last?: { plane: Plane; timeSec: number };
+  private last?: { plane: Thumbnail; timeSec: number };
   private spare?: Plane;
 
   constructor(frame: Size) {
@@ -129,27 +145,30 @@ export class MotionScan implements Motion {
     const { last } = this;
     const durationSec = timeSec - (last?.timeSec ?? -Infinity);
     if (durationSec < MIN_STEP_SEC) return;
-    const plane = brightnessOf(picture, this.grid, this.spare);
+    const { width, height, data } = brightnessOf(picture, this.grid, this.spare);
+    const plane = { width, height, data, words: new DataView(data.buffer) };
     [this.last, this.spare] = [{ plane, timeSec }, last?.plane];
     if (!last) return;
     const movers = this.moversBetween(last.plane, plane, durationSec);
     this.steps.push({ timeSec: timeSec - durationSec / 2, durationSec, movers });
   }
 
-  private moversBetween(before: Plane, now: Plane, durationSec: number): MovingBlock[] {
+  private moversBetween(before: Thumbnail, now: Thumbnail, durationSec: number): MovingBlock[] {
     const { blocks, grid } = this;
     const changes = blocks.map((block) => mismatch(now, before, block, STILL));
     // Most of the picture is scenery, which changes only by its noise.
     const noise = middleOf(changes);
     const reach = Math.floor((MAX_RISE_SPEED * now.height * Math.min(durationSec, MAX_SEARCHED_SEC)) / 2);
     const shifts = (this.shifts[reach] ??= shiftsWithin(reach));
-    return blocks.flatMap((block, i) => {
+    const movers: MovingBlock[] = [];
+    blocks.forEach((block, i) => {
       const change = changes[i] - noise;
-      if (change <= Math.max(noise, MIN_CHANGE * BLOCK_SIDE ** 2)) return [];
+      if (change <= Math.max(noise, MIN_CHANGE * BLOCK_SIDE ** 2)) return;
       const shift = bestShift(now, before, block, shifts, noise + MAX_UNEXPLAINED * change);
-      if (!shift?.y) return [];
-      const centre = toPixel(grid, { x: block.x + BLOCK_SIDE / 2, y: block.y + BLOCK_SIDE / 2 });
-      return { ...centre, upSpeed: (-shift.y * grid.step) / durationSec };
+      if (!shift?.y) return;
+      const { x, y } = toPixel(grid, { x: block.x + BLOCK_SIDE / 2, y: block.y + BLOCK_SIDE / 2 });
+      movers.push({ x, y, upSpeed: (-shift.y * grid.step) / durationSec });
     });
+    return movers;
   }
 }

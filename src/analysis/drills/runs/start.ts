@@ -64,11 +64,16 @@ export async function watchStart(
 
   const all: StartLook[] = [];
   const setPictures: [at: number, Picture][] = [];
+  const setBodyIn = (picture: Picture): Promise<Body | undefined> =>
+    bodyIn(loadModel, picture, cropOver(course, alongM, topM, standingM), 'poseFull');
+  let firstPick: Promise<Body | undefined> | undefined;
   const indices = [...new Set([...watchedSec, ...emptySec])].map((timeSec) =>
     bisectLeft(clip.times, timeSec),
   );
   for await (const { timeSec, picture } of watch.revisit(indices)) {
     if (setAts.includes(all.length)) setPictures.unshift([all.length, picture.copy()]);
+    // The model works on it while the rest is decoded.
+    if (all.length === setAts[0]) firstPick = setBodyIn(setPictures[0][1]);
     all.push({ timeSec, view: viewOf(picture, grid) });
   }
   const empty = backgroundOf(all.filter(({ timeSec }) => emptySec.includes(timeSec)).map(({ view }) => view));
@@ -82,7 +87,7 @@ export async function watchStart(
     pass: cone && { heightM: cone.heightM, hidden: wasHidden(cone, course, empty, passing) },
   };
   for (const [setAt, picture] of setPictures) {
-    const body = await bodyIn(loadModel, picture, cropOver(course, alongM, topM, standingM), 'poseFull');
+    const body = await (setAt === setAts[0] ? firstPick : setBodyIn(picture));
     const { head, hips } = body ?? {
       head: course.pixelOf({ alongM, upM: topM }),
       hips: course.pixelOf({ alongM, upM: topM / 2 }),

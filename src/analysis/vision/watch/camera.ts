@@ -1,10 +1,10 @@
-import { extent, max, quantile, sort, sum } from 'd3-array';
+import { ascending, extent, max, quantileSorted, sort, sum } from 'd3-array';
 import type { Point } from '../../contract';
 import { wholeFrame } from '../../frames/select';
 import type { Box, Picture, Plane } from '../../frames/types';
 import { centreOf, clamp, distance, minus, plus, shifted, times } from '../../maths/geometry';
 import { matchPatch } from '../match';
-import { brightnessOf, gridOver } from '../view';
+import { brightnessOf, gridOver, halved } from '../view';
 import { cornersIn, type Landmark, landmarksIn, matchLandmark } from './landmarks';
 
 /** Samples along the frame's longer side, and parts to a side, for placing the view finely. */
@@ -59,19 +59,8 @@ function fitMotion(witnesses: Witness[]): Motion {
 }
 
 /** Averages four samples into one, since a plain resampling this coarse would alias. */
-function coarsely(picture: Picture, box: Box, step: number): Plane {
-  const fine = brightnessOf(picture, gridOver(box, step / 2));
-  const [width, height] = [fine.width >> 1, fine.height >> 1];
-  const data = new Uint8Array(width * height);
-  for (let row = 0, i = 0; row < height; row++) {
-    for (let column = 0, at = 2 * row * fine.width; column < width; column++, at += 2) {
-      data[i++] =
-        (fine.data[at] + fine.data[at + 1] + fine.data[at + fine.width] + fine.data[at + fine.width + 1]) >>
-        2;
-    }
-  }
-  return { width, height, data };
-}
+const coarsely = (picture: Picture, box: Box, step: number): Plane =>
+  halved(brightnessOf(picture, gridOver(box, step / 2)));
 
 /** The first picture, coarse enough to search in. */
 interface Chart {
@@ -151,7 +140,7 @@ export class CameraFollower {
       witnesses.push({ place, miss: minus(shift, expected) });
       if (distance(shift, expected) <= STILL_WITHIN * this.fineStep && ++inPlace === ENOUGH_IN_PLACE) break;
     }
-    this.sharpness = quantile(sharpnesses, SHARPEST_SHARE) ?? 1;
+    this.sharpness = quantileSorted(sharpnesses.sort(ascending), SHARPEST_SHARE) ?? 1;
     const isStill = inPlace >= Math.max(MIN_WITNESSES, Math.min(ENOUGH_IN_PLACE, 0.6 * witnesses.length));
     return { witnesses, isStill };
   }

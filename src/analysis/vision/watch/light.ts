@@ -1,7 +1,8 @@
-import { mean, quantile, quickselect } from 'd3-array';
+import { mean, quantile } from 'd3-array';
 import { wholeFrame } from '../../frames/select';
 import type { Box, Picture, Plane, Size } from '../../frames/types';
 import { clamp } from '../../maths/geometry';
+import { middleOf } from '../../maths/series';
 
 /** The picture is compared in this many tiles along its longer side, each of this many samples to a side. */
 const TILES = 32;
@@ -46,8 +47,6 @@ interface KnownTile extends Omit<Tile, 'likeness'> {
   hidden: boolean;
   hiddenSec: number;
 }
-
-const middleOf = (values: number[]): number => quickselect(values, values.length >> 1)[values.length >> 1];
 
 /** The gain that makes a picture a well-lit one. */
 export function brighteningOf(picture: Picture): number {

@@ -4,7 +4,7 @@ import { clamp } from '../../../maths/geometry';
 import type { Stance } from '../../../vision/athlete/track';
 import { type Background, backgroundOf, foregroundOf } from '../../../vision/background';
 import { Recent } from '../../../vision/recent';
-import { cellAt, type Grid, gridOver, toCell, toPixel, type View } from '../../../vision/view';
+import { cellAt, type Grid, gridOver, halved, toCell, toPixel, type View } from '../../../vision/view';
 
 /** In cells of a view. A ball is then about 12 wide: the least at which its outline reads as round. */
 const BODY_HEIGHT = 88;
@@ -71,15 +71,23 @@ function planesOf(
   const roomy = spare && spare.motion.buffer.byteLength >= 8 * area;
   const memory = new Uint8Array(roomy ? spare.motion.buffer : new ArrayBuffer(8 * area));
   const fine = gridOver(box, grid.step / 2);
-  const { data } = picture.luma(box, fine, memory.subarray(0, 4 * area));
+  const plane = picture.luma(box, fine, memory.subarray(0, 4 * area));
   const [y, u, v, motion] = range(4, 8).map((plane) => memory.subarray(plane * area, (plane + 1) * area));
   picture.chroma(box, grid, memory.subarray(5 * area, 7 * area));
-  for (let row = 0, cell = 0; row < height; row++) {
-    for (let at = 4 * row * width, end = cell + width; cell < end; cell++, at += 2) {
-      y[cell] = (data[at] + data[at + 1] + data[at + 2 * width] + data[at + 2 * width + 1] + 2) >> 2;
-    }
-  }
-  return { view: { ...fine, data }, coarse: { ...grid, y, u, v }, motion };
+  halved(plane, y);
+  return { view: { ...fine, data: plane.data }, coarse: { ...grid, y, u, v }, motion };
+}
+
+const motionByChange = new Uint8Array(256);
+
+function rateMotion(change: Uint8Array, motion: Uint8Array): void {
+  const most = 2 * EVEN_CHANGE.levels;
+  let total = 0;
+  for (let cell = 0; cell < change.length; cell++) total += Math.min(change[cell], most);
+  const even = Math.max(EVEN_CHANGE.levels, (EVEN_CHANGE.usual * total) / change.length) ** 2;
+  for (let levels = 0; levels < 256; levels++)
+    motionByChange[levels] = (255 * levels * levels) / (levels * levels + even);
+  for (let cell = 0; cell < change.length; cell++) motion[cell] = motionByChange[change[cell]];
 }
 
 /** The last few seconds around the athlete. */
@@ -116,14 +124,7 @@ export class Glimpses {
     const { background: last, recent } = this;
     const isStale = !last || last.box !== coarse.box || Math.abs(timeSec - last.timeSec) > BACKGROUND.keptSec;
     const background = isStale ? this.backgroundAt(timeSec, coarse, recent.kept) : last;
-    const { change } = foregroundOf(coarse, background);
-    let total = 0;
-    for (let cell = 0; cell < change.length; cell++) total += Math.min(change[cell], 2 * EVEN_CHANGE.levels);
-    const even = Math.max(EVEN_CHANGE.levels, (EVEN_CHANGE.usual * total) / change.length) ** 2;
-    for (let cell = 0; cell < change.length; cell++) {
-      const squared = change[cell] * change[cell];
-      motion[cell] = (255 * squared) / (squared + even);
-    }
+    rateMotion(foregroundOf(coarse, background).change, motion);
   }
 
   private backgroundAt(timeSec: number, grid: Grid, kept: Glimpse[]): Background {
