@@ -34,6 +34,8 @@ export function AnalyzingScreen({ drill, stage, onCancel }: AnalyzingScreenProps
         >
           <Bar
             progress={stage.progress}
+            // Its spring redraws on every frame, on the thread that also feeds the clip to the analysis.
+            animated={false}
             width={null}
             height={8}
             borderRadius={4}
