@@ -52,7 +52,7 @@ export function storedFiles(page: Page): Promise<Record<string, number>> {
         if (handle.kind === 'directory') pending.push([`${prefix}${name}/`, handle]);
         else
           found[prefix + name] = await handle.getFile().then(
-            (file) => file.size,
+            (file: File) => file.size,
             () => 0,
           );
       }

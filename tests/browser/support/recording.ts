@@ -17,8 +17,8 @@ async function replaceCamera(base64: string) {
   };
   (globalThis as any).MediaRecorder = class {
     static isTypeSupported = () => true;
-    ondataavailable;
-    onstop;
+    ondataavailable?: (event: { data: Blob }) => void;
+    onstop?: () => void;
     state = 'inactive';
     start() {
       this.state = 'recording';
