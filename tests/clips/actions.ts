@@ -154,7 +154,7 @@ function nextOnTheWay(world: World): ActionName[] {
         ? [...SAVING, ...SAVING, 'moveMarks']
         : [...SAVING, 'toggleKeep', 'toggleKeep', 'toggleKeep', 'moveMarks'];
     case 'failed':
-      return ['retake', 'moveMarks', 'moveMarks'];
+      return ['retake', 'moveMarks', 'moveMarks', 'cancel'];
     case 'marking':
       return ['measureAgain', 'measureAgain', 'cancel'];
     default:

@@ -1,9 +1,15 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { DrillDetails } from '@/analysis/contract';
 
 import { DRILL_CODES } from '../../lib/drills';
 import { users } from './users';
+
+/** Null unless the drill is shooting. An index holds it, and serves only queries that spell it the same. */
+export const shotsTaken = sql<
+  number | null
+>`(case drill_code when 'shootaround' then (details ->> 'makes') + (details ->> 'misses') else details ->> 'attempts' end)`;
 
 /** Saved, camera-verified results. An attempt that is analysing, failed or unsaved has no row. */
 export const drillResults = sqliteTable(
@@ -26,7 +32,15 @@ export const drillResults = sqliteTable(
   },
   (table) => [
     index('drill_results_by_drill').on(table.userId, table.drillCode, table.recordedAt, table.value),
-    index('drill_results_by_value').on(table.userId, table.drillCode, table.value, table.recordedAt),
+    // It holds all that decides a best, so that passing ties and misreadings reads no rows.
+    index('drill_results_by_rank').on(
+      table.userId,
+      table.drillCode,
+      table.value,
+      shotsTaken,
+      sql`recorded_at desc`,
+      table.confidence,
+    ),
   ],
 );
 

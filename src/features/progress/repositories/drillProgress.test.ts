@@ -104,7 +104,8 @@ test('Home, History and Settings make a few searches, each within one drill or t
     .flat()
     .map(({ detail }) => detail)
     .join('\n');
-  expect(plan).toMatch(/INDEX drill_results_by_value/);
-  // Only results that tie for the best are sorted, which reads "FOR RIGHT PART OF" or "FOR LAST 2 TERMS OF".
+  expect(plan).toMatch(/INDEX drill_results_by_rank/);
+  expect(plan.match(/TEMP B-TREE/g)).toHaveLength(2);
+  // Only times that tie for the best are sorted, which reads "FOR RIGHT PART OF" or "FOR LAST 2 TERMS OF".
   expect(plan).not.toMatch(/SCAN|TEMP B-TREE FOR ORDER BY|\(user_id=\?\)/);
 });

@@ -1,7 +1,7 @@
 import { rollup } from 'd3-array';
 import { and, asc, desc, eq, gte, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/db/database';
-import { drillResults, type DrillResult } from '@/db/schema/drillResults';
+import { drillResults, shotsTaken, type DrillResult } from '@/db/schema/drillResults';
 import { DRILL_CODES, DRILLS, type DrillCode } from '@/lib/drills';
 import { FEWEST_SHOTS, UNTRUSTED } from '../rules/bests';
 import { dailyLine, spanStart, type ChartSpan, type DayValue } from '../rules/dailyLine';
@@ -30,20 +30,20 @@ const SUMMARY = {
   hasClip: isNotNull(clipName).mapWith(Boolean),
   margin: detail('margin'),
   makes: detail('makes'),
-  attempts: sql<number | null>`coalesce(${detail('attempts')}, ${detail('makes')} + ${detail('misses')})`,
+  attempts: shotsTaken,
 };
 const SUMMARY_BY_DRILL = { drill: drillResults.drillCode, summary: SUMMARY };
 const ROW = sql`rowid`;
 
 const TRUSTED = ne(confidence, UNTRUSTED);
-const CAN_BE_BEST = and(TRUSTED, or(isNull(SUMMARY.attempts), gte(SUMMARY.attempts, FEWEST_SHOTS)));
+const CAN_BE_BEST = and(TRUSTED, or(isNull(shotsTaken), gte(shotsTaken, FEWEST_SHOTS)));
 
 type Order = (drill: DrillCode) => SQL[];
 const newestFirst: Order = () => [desc(recordedAt)];
 /** Of equal percentages, the one from more shots. Of other equal results, the first. */
 const bestFirst: Order = (drill) => [
   (DRILLS[drill].betterIs === 'higher' ? desc : asc)(value),
-  desc(SUMMARY.attempts),
+  desc(shotsTaken),
   asc(recordedAt),
 ];
 

@@ -1,0 +1,2 @@
+DROP INDEX `drill_results_by_value`;--> statement-breakpoint
+CREATE INDEX `drill_results_by_rank` ON `drill_results` (`user_id`,`drill_code`,`value`,(case drill_code when 'shootaround' then (details ->> 'makes') + (details ->> 'misses') else details ->> 'attempts' end),recorded_at desc,`confidence`);
