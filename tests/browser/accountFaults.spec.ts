@@ -123,6 +123,8 @@ test('Welcome removes a signed-out athlete unseen, and a failed sign-in is not c
   await button(page, 'Remove data').click();
   await page.getByRole('button', { name: `${person.email[0]}•••@example.com` }).click();
   await dialogButton(page, 'Remove').click();
+  // The dialog stays until the clips have followed the rows.
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
   await expect(shown(page, 'No data on this phone')).toBeVisible();
   expect([await storedFolders(page), await storedSettings(page)]).toEqual([[], []]);
   await page.context().setOffline(false);
