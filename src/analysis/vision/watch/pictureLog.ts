@@ -135,7 +135,7 @@ export class PictureLog {
 
   private markRepeatsUntil(timeSec: number): void {
     for (; this.frames[this.marked]?.timeSec <= timeSec; this.marked++)
-      markRepeatsBefore(this.frames, this.marked);
+      markRepeatsBefore(this.frames, this.marked, this.longerSide);
   }
 }
 
