@@ -1,15 +1,16 @@
 import { frameIndices } from '../../frames/select';
-import { lengthOf, type Span } from '../../maths/series';
+import { during, lengthOf, type Span } from '../../maths/series';
 import { Refusal } from '../../refusal';
 import { outlineOf, type Stance } from '../../vision/athlete/track';
 import { Watch } from '../../vision/watch';
 import type { PictureLog } from '../../vision/watch/pictureLog';
 import { refusalOfTrouble } from '../../vision/watch/troubles';
 import type { DrillContext } from '../types';
+import { movingOn } from './ball/path';
 import { BallTracker, HISTORY_SEC } from './ball/tracker';
 import { type ReachFinder, reachFinder } from './reach';
 import { Scout } from './scout';
-import { type Moment, traceOf } from './trace';
+import { type BallFix, type Moment, traceOf } from './trace';
 
 /** What both drills are counted from. */
 export interface Play extends Span {
@@ -32,6 +33,14 @@ const BLAMED_SHARE = 0.25;
 export function nothingFound(play: Pick<Play, 'log' | keyof Span>, code: string, reason: string): Refusal {
   const trouble = play.log.troubles().find((one) => lengthOf(one) >= BLAMED_SHARE * lengthOf(play));
   return trouble ? refusalOfTrouble(trouble.kind) : new Refusal(code, reason);
+}
+
+/** While the view is blocked the path settles on the scenery, so only what moves as a ball does is believed. */
+export function believable(fixes: BallFix[], log: Pick<PictureLog, 'troubles'>): BallFix[] {
+  const blocked = log.troubles().filter(({ kind }) => kind === 'blocked');
+  const doubtful = new Set(blocked.flatMap((spell) => during(fixes, spell)));
+  const moving = new Set(movingOn(fixes));
+  return fixes.filter((fix) => moving.has(fix) || !doubtful.has(fix));
 }
 
 export async function followBall(context: DrillContext): Promise<Play> {
@@ -67,7 +76,9 @@ export async function followBall(context: DrillContext): Promise<Play> {
       'No athlete was found. Stand where the camera sees you from head to feet.',
     );
   }
-  const [fixes, otherFixes] = [tracker.fixes, tracker.otherFixes].map((some) => log.withoutRepeats(some));
+  const [fixes, otherFixes] = [tracker.fixes, tracker.otherFixes].map((some) =>
+    believable(log.withoutRepeats(some), log),
+  );
   if (fixes.length === 0) {
     throw nothingFound(
       watched,
