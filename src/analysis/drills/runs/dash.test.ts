@@ -168,7 +168,6 @@ describe('a dash with weaker evidence is still near, and says why', () => {
     ['a knock during the run', dash({ slide: knockAt(2, 32) }), /phone moved/],
     ['taped lines', dash({ taped: true }), /no cone/],
     ['frames that freeze at the finish', dash({ shownSec: frozenAt(2.95, 0.3) }), /camera stalled/],
-    ['focus lost at the finish', dash({ blurred: (t) => Math.abs(t - 3.1) < 0.4 }), /lost focus/],
   ];
   const moreCases: typeof cases = [
     ['no pose at the finish', dash({ poseFails: (t) => t > 2 }), /hard to see at the finish/],
@@ -184,6 +183,13 @@ describe('a dash with weaker evidence is still near, and says why', () => {
     expect(error).toBeLessThanOrEqual(Math.min(0.06, details.margin! + 0.005));
     expect(confidence).not.toBe('high');
     expect(details.weakest.finding).toMatch(finding);
+  });
+
+  it('focus lost at the finish, for which no margin can be promised', async () => {
+    const { error, confidence, details } = await errorOf(dash({ blurred: (t) => Math.abs(t - 3.1) < 0.4 }));
+    expect(error).toBeLessThanOrEqual(Math.min(0.06, details.margin! + 0.005));
+    expect(confidence).toBe('low');
+    expect(details.weakest.finding).toMatch(/lost focus/);
   });
 });
 

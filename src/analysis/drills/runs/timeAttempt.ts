@@ -120,14 +120,9 @@ export async function timeAttempt(scene: RunScene, attempt: Attempt, raced: bool
     turnsSec: attempt.turns.map((turn) => roundTo(turn.timeSec, 3)),
     finishSec: roundTo(atSec, 3),
     evidence: [
-      // A finish is fitted across its trouble, and the margin carries that.
       ...watch.log.evidenceAt([atStart], { shaken: 'medium', dark: 'medium' }),
-      ...watch.log.evidenceAt([atFinish], {
-        stalled: 'medium',
-        shaken: 'medium',
-        unfocused: 'medium',
-        dark: 'medium',
-      }),
+      // A finish is fitted across a stall, and the margin carries that. Blur moves the outline without showing it.
+      ...watch.log.evidenceAt([atFinish], { stalled: 'medium', shaken: 'medium', dark: 'medium' }),
       ...evidenceOfDoubts({
         unmarked: lines.footing === 'nothing' || lines.missedCone,
         coneless: lines.footing === 'paint',
