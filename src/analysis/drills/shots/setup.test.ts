@@ -1,6 +1,7 @@
 import { range } from 'd3-array';
 import { expect, test } from 'vitest';
 import { ballAt } from '../../../../tests/support/paintedCourt';
+import { PictureLog } from '../../vision/watch/pictureLog';
 import { checkSetup, evidenceOfSetup } from './setup';
 
 const FRAME = { width: 1280, height: 720 };
@@ -48,4 +49,15 @@ test('a hoop filmed from close underneath is never trusted, and the advice is to
   const near = { ...RIM, width: 260 };
   expect(evidenceOfSetup(near, FRAME, sessionOf())).toEqual(lowFor(/Move it back/));
   expect(() => checkSetup(near, FRAME, { ...sessionOf(), shots: [] })).toThrow(/Move it back/);
+});
+
+test.each([
+  [1.8, 'no_shots'],
+  [2.6, 'too_dark'],
+])('with no shot found in a picture brightened %f times, the cause is %s', (gain, code) => {
+  const log = new PictureLog(FRAME.width);
+  log.add({ timeSec: 0, scene: 0, correction: { gain, shift: { x: 0, y: 0 } } } as any);
+  expect(() => checkSetup(RIM, FRAME, { ...sessionOf(), shots: [], log })).toThrow(
+    expect.objectContaining({ code }),
+  );
 });

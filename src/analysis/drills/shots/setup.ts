@@ -6,6 +6,7 @@ import type { Size } from '../../frames/types';
 import { fitPolynomial } from '../../maths/fit';
 import { lengthOf, spanOf } from '../../maths/series';
 import { Refusal } from '../../refusal';
+import { refusalOfTrouble } from '../../vision/watch/troubles';
 import { isThrown } from './approach';
 import { type Arc, lastOf } from './arcs';
 import { BALL_WIDTH, GRAVITY, isCloseUp, RIM_WIDTH_M } from './hoop';
@@ -24,6 +25,9 @@ const ARRIVING_SEC = 0.5;
 const SCALE = { least: 1 / 1.5, most: 1.8 };
 /** In rim widths: a child's size 3, the smallest basketball made. */
 const SMALLEST_BALL = 0.178 / RIM_WIDTH_M;
+
+/** A far ball is lost in the grain of a picture that is brightened this much, sooner than an athlete is. */
+const DUSK_GAIN = 2.2;
 
 const MARK_AGAIN = 'Check the marks: tap the two ends of the rim itself, and not the backboard.';
 const TOO_CLOSE = {
@@ -64,9 +68,9 @@ export function checkSetup(rim: Rim, frame: Size, { shots, approaches, log }: Se
     });
   }
   if (shots.length > 0) return;
-  throw isCloseUp(rim, frame)
-    ? refusalOf('too_close', TOO_CLOSE)
-    : log.blame(new Refusal('no_shots', 'No shots detected'));
+  if (isCloseUp(rim, frame)) throw refusalOf('too_close', TOO_CLOSE);
+  const isDusk = (median(log.frames, ({ correction }) => correction.gain) ?? 1) > DUSK_GAIN;
+  throw log.blame(isDusk ? refusalOfTrouble('dark') : new Refusal('no_shots', 'No shots detected'));
 }
 
 export function evidenceOfSetup(rim: Rim, frame: Size, { shots, approaches }: Session): Evidence[] {
