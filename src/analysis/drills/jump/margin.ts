@@ -8,8 +8,8 @@ import { flightSecOf, floorChangeOf, type Jump } from './examine';
 const PROMISE = { highSec: 0.02, mediumIn: 2 };
 /** Nine errors in ten are within this many standard deviations. */
 const DEVIATIONS = 1.65;
-/** What no fit shows: where a blurred, rounded toe ends, and which part of the sole is nearest the lens. */
-const UNSEEN_ERROR_SEC = 0.003;
+/** However well the readings agree, no fit shows where a blurred, rounded toe ends, or which part of the sole is nearest the lens. */
+const LEAST_DISPUTE_SEC = 0.0035;
 /** An end that only mirrors the other is off by whatever the legs did in the air. */
 const MIRRORED_ERROR_SEC = 0.02;
 
@@ -57,14 +57,16 @@ export function appraise(jump: Jump): { margin: number; doubts: Evidence[] } {
     Math.hypot(contact?.errorSec ?? MIRRORED_ERROR_SEC, fall?.jitterSec ?? 0),
   );
   // One shadow misleads both ends alike, so what the readings dispute adds up.
-  const disputeSec = sum(contacts, (contact) => contact?.disputeSec);
+  const disputeSec = Math.max(
+    LEAST_DISPUTE_SEC,
+    sum(contacts, (contact) => contact?.disputeSec),
+  );
   // The less sure the apex, the larger a tuck that could go unnoticed.
   const unnoticedSec = (fall?.errorSec ?? MIRRORED_ERROR_SEC) / 2;
   const lopsided = lopsidedSec(jump, errorsSec);
   // A fall that is shorter than the rise is no tuck, but says that one end may be misread.
   const unclearSec =
-    DEVIATIONS *
-    Math.hypot(UNSEEN_ERROR_SEC, disputeSec, unnoticedSec, Math.min(0, lopsided) / 2, ...errorsSec);
+    DEVIATIONS * Math.hypot(disputeSec, unnoticedSec, Math.min(0, lopsided) / 2, ...errorsSec);
   const marginSec = unclearSec + Math.max(0, lopsided);
   const secPerInch = 4 / (GRAVITY_IN_PER_SEC2 * flightSec);
   const mediumSec = PROMISE.mediumIn * secPerInch;
