@@ -1,7 +1,7 @@
-import { least, median, sort } from 'd3-array';
+import { greatest, least, median, sort } from 'd3-array';
 import type { Point } from '../../contract';
 import type { Box, Frame, Picture } from '../../frames/types';
-import { centreOf, clamp, distance, squareAround } from '../../maths/geometry';
+import { centreOf, clamp, distance, overlapOf, squareAround } from '../../maths/geometry';
 import { type Detection, findObjects, type Objects } from '../../models/objects';
 import type { ModelLoader } from '../../models/types';
 import { type Body, cropAround } from '../../vision/athlete/body';
@@ -27,6 +27,8 @@ const LOOK_GAP_SEC = { eager: 0.19, hunting: 1, lost: 2, following: 15 };
 const EAGER_LOOKS = 36;
 /** After this many looks without a ball in play, the athlete may be someone else. */
 const LOOKS_PER_PERSON = 5;
+/** The ball has changed hands once a neighbour leads by this many sightings. The athlete's own lead counts up to the same. */
+const DECIDING_LEAD = 2;
 /** Once the ball shows where the athlete goes, the pose is needed only for the floor and the scale. */
 const POSE_GAP_SEC = 1.4;
 /** The frames go on while the model works. Its answer is taken after a set time, so that a busy device gives the same result. */
@@ -70,7 +72,7 @@ export class Scout {
   private pending?: Promise<Body | undefined>;
   private posed?: Picture;
   private readonly lastSec = { pose: -Infinity, look: -Infinity };
-  private readonly tally = { looks: 0, inPlay: 0, misses: 0, withOther: 0, searches: 0 };
+  private readonly tally = { looks: 0, inPlay: 0, misses: 0, otherLead: 0, wasWithOther: false, searches: 0 };
 
   constructor(private readonly loadModel: ModelLoader) {
     this.follower = new AthleteFollower(loadModel, 'poseLite');
@@ -117,8 +119,8 @@ export class Scout {
   }
 
   private lookGapSec({ knowsBall, isFollowing }: BallTracker): number {
-    const { looks, inPlay, withOther } = this.tally;
-    if (withOther > 0 || (looks < EAGER_LOOKS && inPlay < EXAMPLES.enough)) return LOOK_GAP_SEC.eager;
+    const { looks, inPlay, wasWithOther } = this.tally;
+    if (wasWithOther || (looks < EAGER_LOOKS && inPlay < EXAMPLES.enough)) return LOOK_GAP_SEC.eager;
     return LOOK_GAP_SEC[isFollowing ? 'following' : knowsBall ? 'lost' : 'hunting'];
   }
 
@@ -155,7 +157,7 @@ export class Scout {
     tally.misses = inPlay || tracker.isFollowing ? 0 : tally.misses + 1;
     const isStuck = tally.misses % LOOKS_PER_PERSON === LOOKS_PER_PERSON - 1;
     const other = inPlay
-      ? this.holderOf(inPlay, people.filter(isPerson), stance)
+      ? await this.holderOf(frame, inPlay, people.filter(isPerson), stance)
       : isStuck && (await this.otherPlayer(frame, stance));
     if (!other) return seen;
     if (!tracker.knowsBall) {
@@ -168,14 +170,29 @@ export class Scout {
     return inPlay ? seen : [];
   }
 
-  /** A neighbour who is nearer the ball twice running: once may be a stray touch. */
-  private holderOf(ball: Box, people: Detection[], stance: Stance): Box | undefined {
-    const nearestTo = (x: number): Box | undefined =>
-      least(people, (one) => Math.abs(centreOf(one).x - x) + Math.abs(one.height - stance.height) / 2);
-    const holder = nearestTo(centreOf(ball).x);
-    const isOther = holder !== nearestTo(stance.x);
-    this.tally.withOther = isOther ? (this.tally.withOther + 1) % 2 : 0;
-    return isOther && this.tally.withOther === 0 ? holder : undefined;
+  /** A neighbour who has been nearer the ball more often of late. It strays towards a bystander now and then. */
+  private async holderOf(
+    frame: Frame,
+    ball: Box,
+    people: Detection[],
+    stance: Stance,
+  ): Promise<Box | undefined> {
+    const nearestTo = (x: number, some: Detection[]): Box | undefined =>
+      least(some, (one) => Math.abs(centreOf(one).x - x) + Math.abs(one.height - stance.height) / 2);
+    const holder = nearestTo(centreOf(ball).x, people);
+    const { tally } = this;
+    tally.wasWithOther = holder !== nearestTo(stance.x, people);
+    tally.otherLead = Math.max(-DECIDING_LEAD, tally.otherLead + (tally.wasWithOther ? 1 : -1));
+    if (!holder || tally.otherLead < DECIDING_LEAD) return undefined;
+    Object.assign(tally, { otherLead: 0, wasWithOther: false });
+    // A crop made for the ball cuts people short, and a pose from such an outline is too small.
+    const whole = await peopleIn(this.loadModel, frame.picture);
+    return (
+      greatest(
+        whole.filter((one) => overlapOf(one, holder) > 0),
+        (one) => overlapOf(one, holder),
+      ) ?? holder
+    );
   }
 
   /** Looks around one other person, taking them in turn, for a ball in play. */
