@@ -10,6 +10,7 @@ import { AthleteFollower } from '../../vision/athlete/follow';
 import { outlineOf, type Stance } from '../../vision/athlete/track';
 import { EXAMPLES, type SeenBall } from './ball/lessons';
 import type { BallTracker } from './ball/tracker';
+import { Possession } from './possession';
 
 /** Which crop shows the detector a ball best differs by scene, so looks take these in turn: body heights wide, and up from the floor. */
 const BALL_CROPS = [
@@ -27,8 +28,6 @@ const LOOK_GAP_SEC = { eager: 0.19, hunting: 1, lost: 2, following: 15 };
 const EAGER_LOOKS = 36;
 /** After this many looks without a ball in play, the athlete may be someone else. */
 const LOOKS_PER_PERSON = 5;
-/** The ball has changed hands once a neighbour leads by this many sightings. The athlete's own lead counts up to the same. */
-const DECIDING_LEAD = 2;
 /** Once the ball shows where the athlete goes, the pose is needed only for the floor and the scale. */
 const POSE_GAP_SEC = 1.4;
 /** The frames go on while the model works. Its answer is taken after a set time, so that a busy device gives the same result. */
@@ -72,7 +71,8 @@ export class Scout {
   private pending?: Promise<Body | undefined>;
   private posed?: Picture;
   private readonly lastSec = { pose: -Infinity, look: -Infinity };
-  private readonly tally = { looks: 0, inPlay: 0, misses: 0, otherLead: 0, wasWithOther: false, searches: 0 };
+  private readonly possession = new Possession();
+  private readonly tally = { looks: 0, inPlay: 0, misses: 0, searches: 0 };
 
   constructor(private readonly loadModel: ModelLoader) {
     this.follower = new AthleteFollower(loadModel, 'poseLite');
@@ -119,8 +119,9 @@ export class Scout {
   }
 
   private lookGapSec({ knowsBall, isFollowing }: BallTracker): number {
-    const { looks, inPlay, wasWithOther } = this.tally;
-    if (wasWithOther || (looks < EAGER_LOOKS && inPlay < EXAMPLES.enough)) return LOOK_GAP_SEC.eager;
+    const { looks, inPlay } = this.tally;
+    if (this.possession.isInDoubt || (looks < EAGER_LOOKS && inPlay < EXAMPLES.enough))
+      return LOOK_GAP_SEC.eager;
     return LOOK_GAP_SEC[isFollowing ? 'following' : knowsBall ? 'lost' : 'hunting'];
   }
 
@@ -170,21 +171,17 @@ export class Scout {
     return inPlay ? seen : [];
   }
 
-  /** A neighbour who has been nearer the ball more often of late. It strays towards a bystander now and then. */
+  /** A neighbour who has taken over the ball. */
   private async holderOf(
     frame: Frame,
     ball: Box,
     people: Detection[],
     stance: Stance,
   ): Promise<Box | undefined> {
-    const nearestTo = (x: number, some: Detection[]): Box | undefined =>
-      least(some, (one) => Math.abs(centreOf(one).x - x) + Math.abs(one.height - stance.height) / 2);
-    const holder = nearestTo(centreOf(ball).x, people);
-    const { tally } = this;
-    tally.wasWithOther = holder !== nearestTo(stance.x, people);
-    tally.otherLead = Math.max(-DECIDING_LEAD, tally.otherLead + (tally.wasWithOther ? 1 : -1));
-    if (!holder || tally.otherLead < DECIDING_LEAD) return undefined;
-    Object.assign(tally, { otherLead: 0, wasWithOther: false });
+    const nearestTo = (x: number): Box | undefined =>
+      least(people, (one) => Math.abs(centreOf(one).x - x) + Math.abs(one.height - stance.height) / 2);
+    const holder = nearestTo(centreOf(ball).x);
+    if (!holder || !this.possession.changesHands(holder !== nearestTo(stance.x))) return undefined;
     // A crop made for the ball cuts people short, and a pose from such an outline is too small.
     const whole = await peopleIn(this.loadModel, frame.picture);
     return (
