@@ -30,6 +30,14 @@ const SOLE_ERROR_M = { set: 0.025, running: 0.03 };
 const UNSTEADIED_SHARE = 0.25;
 /** The hold and the push decide the start, and about a step to each side of the line decides the finish. */
 const DECISIVE_SEC = 0.25;
+/** The athlete is asked to hold still for this long. */
+const HOLD_SEC = 1;
+
+/** Trouble in the picture here is a better reason for seeing no still start than the athlete is. */
+export const holdSpan = ({ fromSec }: Span): Span => ({
+  fromSec: fromSec - HOLD_SEC,
+  toSec: fromSec + DECISIVE_SEC,
+});
 
 export const decisiveSpans = ({ fromSec, toSec }: Span): Span[] =>
   [fromSec, toSec].map((timeSec) => spanAround(timeSec, DECISIVE_SEC));
@@ -66,7 +74,7 @@ export async function timeAttempt(scene: RunScene, attempt: Attempt, raced: bool
   const heightPx = median([set, ...(finish?.bodies ?? [])], (body) => body?.height);
   if (!heightPx) throw watch.log.blame(refusal('no_athlete'), [startSpan, finishSpan]);
   if (rival) throw watch.log.blame(refusal('not_alone'), [startSpan]);
-  if (!onset) throw watch.log.blame(refusal('no_still_start'), [startSpan]);
+  if (!onset) throw watch.log.blame(refusal('no_still_start'), [holdSpan(attempt)]);
   // A start is a matter of millimetres, so none can be carried across a stall.
   if (watch.log.troubles(spanAround(onset.startSec, DECISIVE_SEC)).some(({ kind }) => kind === 'stalled'))
     throw refusalOfTrouble('stalled');

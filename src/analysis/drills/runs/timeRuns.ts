@@ -17,7 +17,7 @@ import { refusal } from './refusals';
 import { type RunRules, startLineM } from './rules';
 import { insideM, type RunScene } from './scene';
 import { surveyCourse } from './survey';
-import { decisiveSpans, timeAttempt, type TimedRun } from './timeAttempt';
+import { decisiveSpans, holdSpan, timeAttempt, type TimedRun } from './timeAttempt';
 
 /** The survey's share of the time spent. */
 const SURVEY_SHARE = 0.8;
@@ -48,12 +48,17 @@ async function whyNoRun({ context: { clip, loadModel }, watch, rules, lines }: R
 }
 
 /** What the survey took for the athlete's fault may have been the picture's, or the markers'. */
-function faultOf(scene: RunScene, attempt: Attempt): Refusal | undefined {
+export function faultOf(scene: RunScene, attempt: Attempt): Refusal | undefined {
   const { fault, toSec } = attempt;
   const { course, footing, missedCone } = scene.lines;
   if (course.markers.some((marker) => insideM(scene, marker, toSec) < 0)) return refusalOfTrouble('moved');
   const cause = missedCone && footing === 'nothing' && fault !== 'no_still_start' ? 'marker_off_cone' : fault;
-  return cause && scene.watch.log.blame(refusal(cause), [attempt, ...decisiveSpans(attempt)]);
+  const spans = [
+    attempt,
+    ...decisiveSpans(attempt),
+    ...(cause === 'no_still_start' ? [holdSpan(attempt)] : []),
+  ];
+  return cause && scene.watch.log.blame(refusal(cause), spans);
 }
 
 /** A rival's path breaks wherever the two outlines merge, so its pieces count together. */
