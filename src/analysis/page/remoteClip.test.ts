@@ -53,7 +53,7 @@ async function levels(clip, indices, stopAt = Infinity) {
   return seen;
 }
 
-it.each([0, 1, 23, 24, 25, 100])('carries a pass of %i frames whole, and ends it', async (count) => {
+it.each([0, 1, 11, 12, 13, 100])('carries a pass of %i frames whole, and ends it', async (count) => {
   const { clip, decoder } = await served();
   expect(await levels(clip, everyFrame.slice(0, count))).toEqual(everyFrame.slice(0, count));
   await expect.poll(() => decoder).toEqual({ frames: count, openPasses: 0 });
@@ -62,7 +62,7 @@ it.each([0, 1, 23, 24, 25, 100])('carries a pass of %i frames whole, and ends it
 it('decodes only a little way ahead, and stops when the reader does', async () => {
   const { clip, decoder } = await served();
   await levels(clip, everyFrame, 5);
-  await expect.poll(() => decoder).toEqual({ frames: 30, openPasses: 0 });
+  await expect.poll(() => decoder).toEqual({ frames: 18, openPasses: 0 });
 });
 
 it('reports damage only to a reader that reaches it', async () => {
@@ -72,7 +72,7 @@ it('reports damage only to a reader that reaches it', async () => {
 });
 
 it.each([
-  [1, 24],
+  [0.4, 12],
   [3, 37],
 ])('lets a reader keep %i s of frames whole, in the memory of %i', async (keptSec, buffers) => {
   const { clip, fresh } = await served();

@@ -7,11 +7,11 @@ import type { Clip, Frame, Size } from '../frames/types';
 import { clamp } from '../maths/geometry';
 import { Refusal } from '../refusal';
 
-/** A drill gets through 24 frames of 720p in about the time that a key frame takes to decode, and they hold 33 MB. */
-const PIXELS_AHEAD = 24 * 1280 * 720;
-const FRAMES_AHEAD = { min: 2, max: 24 };
+/** Twelve 720p frames take about as long to decode as a model takes to run, and hold 17 MB. */
+const PIXELS_AHEAD = 12 * 1280 * 720;
+const FRAMES_AHEAD = { min: 2, max: 12 };
 /** Frames that a drill keeps come out of those ahead, until this share of them is left. */
-const LEAST_AHEAD_SHARE = 1 / 4;
+const LEAST_AHEAD_SHARE = 1 / 2;
 
 const framesAhead = ({ width, height }: Size): number =>
   clamp(Math.floor(PIXELS_AHEAD / (width * height)), FRAMES_AHEAD.min, FRAMES_AHEAD.max);
