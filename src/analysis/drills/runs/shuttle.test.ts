@@ -74,6 +74,11 @@ it('lists two shuttles, and gives the faster', async () => {
 describe('a shuttle is refused', () => {
   const cases: [string, string, RunScene][] = [
     ['short_turn', 'a short first turn', alone(shuttle({ gapsM: [1.6, 0.6] }))],
+    [
+      'marker_off_cone',
+      'markers with no cone or runner near them',
+      run({ figures: [], bare: true, durationSec: 2 }),
+    ],
   ];
   const moreCases: typeof cases = [
     ['short_turn', 'a short second turn', alone(shuttle({ gapsM: [0.6, 2.5] }))],

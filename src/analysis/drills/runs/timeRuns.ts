@@ -44,7 +44,8 @@ async function whyNoRun({ context: { clip, loadModel }, watch, rules, lines }: R
       if (await bodyIn(loadModel, picture, crop, 'poseFull')) return refusal('finish_not_reached');
     }
   }
-  return refusal('no_athlete');
+  // Only the ground between the markers is watched, so markers that stand on nothing are the likelier fault.
+  return refusal(lines.footing === 'nothing' ? 'marker_off_cone' : 'no_athlete');
 }
 
 /** What the survey took for the athlete's fault may have been the picture's, or the markers'. */
