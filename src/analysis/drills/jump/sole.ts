@@ -5,7 +5,7 @@ import { middleOf } from '../../maths/series';
 import { gridOver, viewOf } from '../../vision/view';
 import { type FloorContact, fitContact, type Lift } from './contact';
 import { emptyFloorOf, floorLevels, hueContrasts, rowContrasts } from './floor';
-import { dropIn } from './gravity';
+import { dropIn, fallSec } from './gravity';
 
 /** A cell is then 6 mm, which a foot leaving the floor covers in about 2 ms. */
 const CELLS_PER_BODY = 300;
@@ -27,6 +27,8 @@ const FLOOR_STILL_STRIDE = 3;
 const SHADES = [0.85, 0.7, 0.56, 0.44];
 /** A planted foot with less than this contrast over the empty floor's noise is not seen by its edge. */
 const MIN_CLARITY = 1.5;
+/** A clear foot's path fits better than this. */
+const POOR_MISFIT = 0.6;
 /** Past this, the edges are not a foot's path at all. */
 const MAX_MISFIT = 1.2;
 /** In body heights: a level this far above the pose model's sole is a sock's edge, and this far below it a shadow's. */
@@ -85,8 +87,7 @@ function agreedOn(readings: SoleContact[]): SoleContact | undefined {
   return { ...middle, disputeSec: Math.max(Math.SQRT1_2 * middle.earlySec, ...inOrder.map(disputeOf)) };
 }
 
-/** Follows the lowest edge of one foot against the floor that it leaves, and times its contact. */
-export function timeSole(scene: SoleScene): SoleContact | undefined {
+function readSole(scene: SoleScene): SoleContact | undefined {
   const { stills, bodyHeight, floorY, roughSec } = scene;
   const [left = 0, right = 0] = extent(scene.toesX);
   const top = Math.max(scene.apexY, floorY - STRIP.above * bodyHeight);
@@ -130,4 +131,14 @@ export function timeSole(scene: SoleScene): SoleContact | undefined {
     return transpose<number[]>(near.map(({ view }, i) => rowContrasts(view, hues[i], levels, inCells(TOE))));
   });
   return agreedOn(readings.flatMap(read));
+}
+
+/** Follows the lowest edge of one foot against the floor that it leaves, and times its contact. */
+export function timeSole(scene: SoleScene): SoleContact | undefined {
+  const first = readSole(scene);
+  if (!first || first.misfit < POOR_MISFIT || first.floor > -FLOOR_ERROR / 2) return first;
+  // A floor that was expected too high has had the foot taken for a part of it, so it is read again where it was found.
+  const roughSec = fallSec(dropIn(scene.roughSec) - first.floor);
+  const second = readSole({ ...scene, floorY: first.floorY, roughSec });
+  return second && second.misfit < first.misfit ? second : first;
 }
