@@ -124,21 +124,17 @@ export const chromiumHost = (
   open: (onMessage) => openTab(browser, transport, onMessage),
 });
 
-export interface TaskOptions extends Partial<Pick<Supervision, 'signal' | 'onProgress'>> {
-  /** Runs between opening the page and giving it the clip, as the countdown and the recording do. */
-  beforeClip?: () => Promise<unknown>;
-}
+export type TaskOptions = Partial<Pick<Supervision, 'signal' | 'onProgress'>>;
 
 /** Runs a task on a page of its own, on a computer, where nothing is ever backgrounded. */
 export async function runTask<Task extends PageTask>(
   host: LocalHost,
   task: Task,
-  { signal = new AbortController().signal, onProgress = () => undefined, beforeClip }: TaskOptions = {},
+  { signal = new AbortController().signal, onProgress = () => undefined }: TaskOptions = {},
 ): Promise<PageResult<Task>> {
   const page = new AttemptPage(host, 'probe' in task ? task.probe : task.drill, signal);
   const foreground = { isActive: () => true, onChange: () => () => undefined };
   try {
-    await beforeClip?.();
     return await supervise(page, task, { clip: host.clip, signal, onProgress, foreground });
   } finally {
     page.close();
