@@ -37,8 +37,12 @@ export const measureJump: Drill<'vertical_jump'> = async (context) => {
   if (!best) {
     const misses = missed.map(({ miss }) => miss);
     if (misses.length > 0) throw log.blame(refusalFor(misses), missed);
-    const refusal = refusalFor([await explainNoJump(loadModel, clip, watch)]);
-    throw log.blame(refusal, troublesHidingAny(survey.motion, log));
+    const miss = await explainNoJump(loadModel, clip, watch);
+    // A stall can hide a jump, but not a person from frames all through the clip.
+    const troubles = troublesHidingAny(survey.motion, log).filter(
+      ({ kind }) => miss === 'no_jump' || kind !== 'stalled',
+    );
+    throw log.blame(refusalFor([miss]), troubles);
   }
 
   const { margin, doubts } = appraise(best);
