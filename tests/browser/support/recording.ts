@@ -5,7 +5,14 @@ async function replaceCamera(base64: string) {
   const clip = new Blob([Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0))]);
   const video = Object.assign(document.createElement('video'), { src: URL.createObjectURL(clip) });
   await new Promise((onseeked, onerror) => Object.assign(video, { onseeked, onerror, currentTime: 0.001 }));
-  const firstFrame = await createImageBitmap(video);
+  // Now and then the seek ends a moment before its frame can be read.
+  const readFrame = (tries: number): Promise<ImageBitmap> =>
+    createImageBitmap(video).catch(async (error) => {
+      if (tries === 1) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      return readFrame(tries - 1);
+    });
+  const firstFrame = await readFrame(50);
   URL.revokeObjectURL(video.src);
 
   navigator.mediaDevices.getUserMedia = async () => {
