@@ -137,7 +137,7 @@ function readSole(scene: SoleScene): SoleContact | undefined {
 export function timeSole(scene: SoleScene): SoleContact | undefined {
   const first = readSole(scene);
   if (!first || first.misfit < POOR_MISFIT || first.floor > -FLOOR_ERROR / 2) return first;
-  // A floor that was expected too high has had the foot taken for a part of it, so it is read again where it was found.
+  // The pose put the floor too high and so the contact too early, and the reading starts from both.
   const roughSec = fallSec(dropIn(scene.roughSec) - first.floor);
   const second = readSole({ ...scene, floorY: first.floorY, roughSec });
   return second && second.misfit < first.misfit ? second : first;
