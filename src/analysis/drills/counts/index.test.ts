@@ -1,4 +1,5 @@
 // The whole drill, with the real models, on painted clips.
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { BallScript, jugglingScript } from '../../../../tests/support/ballScript';
 import { byDepth } from '../../../../tests/support/depth';
@@ -63,6 +64,31 @@ describe('counting from pixels', () => {
       onProgress: () => undefined,
     });
     expect(outcome.value).toBe(8);
+  });
+
+  it('goes on through the frames while it looks for a lost ball, and answers the same however late the look is', async () => {
+    const script = new BallScript(2).dribble(8, 0.5, 0.7).carry(6).dribble(4, 0.5, 0.7);
+    const painting = ballDrillPainting(script, 'basketball', SIZE);
+    let [frames, overlapped] = [0, 0];
+    const paint = (canvas, timeSec) => {
+      frames++;
+      painting.paint(canvas, timeSec);
+    };
+    const detector = await loadModel('objectDetector');
+    const late = async (input) => {
+      const [calledAt, outputs] = [frames, await detector(input)];
+      await setTimeout(1);
+      if (frames > calledAt + 30) overlapped++;
+      return outputs;
+    };
+    const outcome = await measureClip(DRIBBLE, {
+      clip: paintedClip({ ...painting, paint }),
+      loadModel: async (key) => (key === 'objectDetector' ? late : loadModel(key)),
+      onProgress: () => undefined,
+    });
+    expect(overlapped).toBeGreaterThan(0);
+    expect(outcome.value).toBe(12);
+    expect(outcome).toEqual(await measureInNode(paintedClip(painting), DRIBBLE));
   });
 
   it('says so when two balls are dribbled', async () => {

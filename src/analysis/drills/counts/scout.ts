@@ -1,7 +1,7 @@
-import { greatest, least, median, sort } from 'd3-array';
+import { greatest, least, median } from 'd3-array';
 import type { Point } from '../../contract';
 import type { Box, Frame, Picture } from '../../frames/types';
-import { centreOf, clamp, distance, overlapOf, squareAround } from '../../maths/geometry';
+import { centreOf, clamp, overlapOf } from '../../maths/geometry';
 import { type Detection, findObjects, type Objects } from '../../models/objects';
 import type { ModelLoader } from '../../models/types';
 import { type Body, cropAround } from '../../vision/athlete/body';
@@ -10,19 +10,9 @@ import { AthleteFollower } from '../../vision/athlete/follow';
 import { outlineOf, type Stance } from '../../vision/athlete/track';
 import { EXAMPLES, type SeenBall } from './ball/lessons';
 import type { BallTracker } from './ball/tracker';
+import { ballsBeside, cropForLook, isBallSized, isInPlay } from './ballLook';
 import { Possession } from './possession';
 
-/** Which crop shows the detector a ball best differs by scene, so looks take these in turn: body heights wide, and up from the floor. */
-const BALL_CROPS = [
-  { side: 1.3, centre: 0.45 },
-  { side: 0.8, centre: 0.3 },
-  { side: 1.8, centre: 0.5 },
-  { side: 0.9, centre: 0.95 },
-];
-/** Ball widths in body heights, from a football by a tall adult to a basketball held near the lens by a child. */
-const BALL_SIZE = { min: 0.085, max: 0.26 };
-/** In body heights. A box on a foot that is any larger is a ball in front of it. */
-const MAX_SHOE_SIZE = 0.115;
 /** Looks for the ball come thick and fast at first, and seldom once it is followed. */
 const LOOK_GAP_SEC = { eager: 0.19, hunting: 1, lost: 2, following: 15 };
 const EAGER_LOOKS = 36;
@@ -47,16 +37,13 @@ const usualHeightOf = (stances: readonly Stance[]): number => median(stances, ({
 const fitsAmong = ({ height }: Stance, others: readonly Stance[]): boolean =>
   Math.abs(Math.log(height / usualHeightOf(others))) < Math.log(MISFIT);
 
-/** Off the floor by half its width. A ball on the floor may be a spare, so it says nothing about who is playing. */
-const isInPlay = (ball: Box, floorY: number): boolean => ball.y + 1.5 * ball.height < floorY;
-
-function isPartOf({ head, legs, height }: Body, ball: Box): boolean {
-  const size = Math.min(ball.width, ball.height);
-  const covers = (point: Point): boolean => distance(point, centreOf(ball)) < size / 2;
-  return (
-    covers(head) ||
-    (size < MAX_SHOE_SIZE * height && legs.some(({ heel, toe }) => covers(heel) || covers(toe)))
-  );
+/** A look for the ball, around where the athlete was. */
+interface Look {
+  frame: Frame;
+  stance: Stance;
+  found: Promise<Objects>;
+  /** In the same frame, if it has been asked for. */
+  pose?: Promise<Body | undefined>;
 }
 
 /** Follows whoever has the ball, and shows it to the tracker, running the models as seldom as it can. */
@@ -70,6 +57,7 @@ export class Scout {
   private follower: AthleteFollower;
   private pending?: Promise<Body | undefined>;
   private posed?: Picture;
+  private waiting?: Look;
   private readonly lastSec = { pose: -Infinity, look: -Infinity };
   private readonly possession = new Possession();
   private readonly tally = { looks: 0, inPlay: 0, misses: 0, searches: 0 };
@@ -84,19 +72,17 @@ export class Scout {
     );
   }
 
-  /** Returns the balls that this frame showed, if it was looked at: the one in play first. */
+  /** Returns the balls of any look that has just ended, the one in play first. */
   async visit(frame: Frame, tracker: BallTracker): Promise<SeenBall[]> {
     const { timeSec } = frame;
+    const { knowsBall, latest } = tracker;
     if (timeSec >= this.lastSec.pose + POSE_WAIT_SEC) await this.finishPose();
-    if (this.stance && tracker.latest) this.stance = leashed(this.stance, tracker.latest);
-    if (tracker.knowsBall && timeSec >= this.lastSec.pose + POSE_GAP_SEC) {
-      this.posed = frame.picture.copy(this.posed, Infinity);
-      this.startPose({ ...frame, picture: this.posed });
-    }
-    const body = !tracker.knowsBall && timeSec >= this.follower.dueSec ? await this.poseIn(frame) : undefined;
-    const lookIsDue = timeSec >= this.lastSec.look + this.lookGapSec(tracker);
-    const isInView = this.stance?.timeSec === this.lastSec.pose;
-    return this.stance && isInView && lookIsDue ? this.look(frame, this.stance, tracker, body) : [];
+    if (this.stance && latest) this.stance = leashed(this.stance, latest);
+    if (knowsBall) return timeSec >= this.lastSec.pose + POSE_GAP_SEC ? this.checkOn(frame, tracker) : [];
+    const pose = timeSec >= this.follower.dueSec ? this.poseIn(frame) : undefined;
+    const body = await pose;
+    const look = this.lookIfDue(frame, this.stanceInView, tracker);
+    return look ? this.weigh({ ...look, pose: body && pose }, tracker) : [];
   }
 
   /** Waits for the pose that is being worked out, if there is one. */
@@ -118,11 +104,27 @@ export class Scout {
     this.pending = follower.look(frame);
   }
 
+  private get stanceInView(): Stance | undefined {
+    return this.stance?.timeSec === this.lastSec.pose ? this.stance : undefined;
+  }
+
   private lookGapSec({ knowsBall, isFollowing }: BallTracker): number {
     const { looks, inPlay } = this.tally;
     if (this.possession.isInDoubt || (looks < EAGER_LOOKS && inPlay < EXAMPLES.enough))
       return LOOK_GAP_SEC.eager;
     return LOOK_GAP_SEC[isFollowing ? 'following' : knowsBall ? 'lost' : 'hunting'];
+  }
+
+  /** Once the ball is known, a look goes with a pose, and the frames go on until the next one. */
+  private async checkOn(frame: Frame, tracker: BallTracker): Promise<SeenBall[]> {
+    const seen = this.waiting ? await this.weigh(this.waiting, tracker) : [];
+    const { stanceInView } = this;
+    this.posed = frame.picture.copy(this.posed, Infinity);
+    const held = { ...frame, picture: this.posed };
+    this.startPose(held);
+    const look = this.lookIfDue(held, stanceInView, tracker);
+    this.waiting = look && { ...look, pose: this.pending };
+    return seen;
   }
 
   private poseIn(frame: Frame): Promise<Body | undefined> {
@@ -134,25 +136,18 @@ export class Scout {
     return findObjects(await this.loadModel('objectDetector'), picture, crop);
   }
 
-  private async look(frame: Frame, stance: Stance, tracker: BallTracker, posed?: Body): Promise<SeenBall[]> {
-    const { tally } = this;
-    const { x, floorY, height } = stance;
+  private lookIfDue(frame: Frame, stance: Stance | undefined, tracker: BallTracker): Look | undefined {
+    if (!stance || frame.timeSec < this.lastSec.look + this.lookGapSec(tracker)) return undefined;
     this.lastSec.look = frame.timeSec;
-    const { side, centre } = BALL_CROPS[tally.looks++ % BALL_CROPS.length];
-    const { people, balls } = await this.detect(
-      frame,
-      squareAround({ x, y: floorY - centre * height }, side * height),
-    );
-    const sized = balls.filter((one) => {
-      const size = Math.min(one.width, one.height) / height;
-      return size >= BALL_SIZE.min && size <= BALL_SIZE.max;
-    });
-    const body = posed ?? (sized.length > 0 ? await this.poseIn(frame) : undefined);
-    const plausible = sized.filter((one) => body && !isPartOf(body, one));
-    const seen = sort(
-      plausible.map((one) => ({ ...one, isInPlay: isInPlay(one, floorY) })),
-      (one) => !one.isInPlay,
-    );
+    return { frame, stance, found: this.detect(frame, cropForLook(this.tally.looks++, stance)) };
+  }
+
+  private async weigh({ frame, stance, found, pose }: Look, tracker: BallTracker): Promise<SeenBall[]> {
+    const { tally } = this;
+    const { people, balls } = await found;
+    const sized = balls.filter((one) => isBallSized(one, stance));
+    const body = sized.length > 0 && (await (pose ?? this.poseIn(frame)));
+    const seen = body ? ballsBeside(body, sized, stance.floorY, frame.timeSec) : [];
     const inPlay = seen.find((one) => one.isInPlay);
     tally.inPlay += inPlay ? 1 : 0;
     tally.misses = inPlay || tracker.isFollowing ? 0 : tally.misses + 1;

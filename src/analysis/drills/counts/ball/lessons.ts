@@ -1,6 +1,6 @@
 import { median } from 'd3-array';
 import { centreOf, distance } from '../../../maths/geometry';
-import { evenlyChosen, lengthOf } from '../../../maths/series';
+import { evenlyChosen, lengthOf, type Timed } from '../../../maths/series';
 import type { Detection } from '../../../models/objects';
 import { toCell, toPixel } from '../../../vision/view';
 import { arcsOf } from '../flights';
@@ -23,7 +23,7 @@ const PLAIN_FLIGHTS = { count: 4, minSec: 0.35, gravityError: 0.35 };
 /** In log odds: what a candidate earns for being there, for its looks at the most, and for moving; and the least worth keeping. */
 const REWARD = { base: 0.3, maxOdds: 3, moving: 4, least: -1 };
 
-export interface SeenBall extends Detection {
+export interface SeenBall extends Detection, Timed {
   /** A ball on the floor may be a spare, of another colour. */
   isInPlay: boolean;
 }

@@ -43,7 +43,7 @@ export class BallTracker {
     return this.learnedSec !== undefined;
   }
 
-  /** `seen` is what the detector took for balls in this frame. */
+  /** `seen` is what the detector took for balls in this frame, or in one of the last. */
   add(timeSec: number, picture: Picture, stance: Omit<Stance, 'timeSec'>, seen: SeenBall[] = []): void {
     const glimpse = this.glimpses.add(timeSec, picture, stance);
     if (this.knowsBall) {
@@ -55,7 +55,8 @@ export class BallTracker {
         ({ reward }) => reward,
       );
     }
-    if (seen.length > 0) this.lessons.sight(glimpse, seen);
+    const sighted = seen.length > 0 && nearestInTime(this.glimpses.kept, seen[0].timeSec);
+    if (sighted) this.lessons.sight(sighted, seen);
     const isReady = this.knowsBall || this.lessons.sightings.length >= EXAMPLES.enough;
     if (timeSec - (this.settledSec ??= timeSec) >= (isReady ? STRETCH_SEC : HISTORY_SEC)) this.settle();
   }
