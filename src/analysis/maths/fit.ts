@@ -1,4 +1,4 @@
-import { mean, median, range, sum } from 'd3-array';
+import { mean, range, sum } from 'd3-array';
 import { Matrix, solve } from 'ml-matrix';
 
 export interface Sample {
@@ -34,28 +34,4 @@ export function fitPolynomial(samples: readonly Sample[], degree: number): Polyn
     sum(coefficients.slice(1), (c, power) => c * (power + 1) * (x - origin) ** power);
   const rms = Math.sqrt(sum(used, (s) => weightOf(s) * (s.y - at(s.x)) ** 2) / sum(used, weightOf));
   return { coefficients, origin, at, slopeAt, rms };
-}
-
-const REWEIGHTING_ROUNDS = 5;
-/** Tukey's cut-off of 4.685 deviations, where a deviation is 1.4826 median residuals. */
-const OUTLIER_MEDIANS = 4.685 * 1.4826;
-
-/** A fit that sheds outliers. No residual under `noise` (in units of y) counts as one. */
-export function fitRobustly(
-  samples: readonly Sample[],
-  degree: number,
-  noise: number,
-): Polynomial | undefined {
-  let fit = fitPolynomial(samples, degree);
-  for (let round = 0; fit && round < REWEIGHTING_ROUNDS; round++) {
-    const { at } = fit;
-    const residuals = samples.map(({ x, y }) => Math.abs(y - at(x)));
-    const cutoff = Math.max(2 * noise, OUTLIER_MEDIANS * (median(residuals) ?? 0));
-    const reweighted = samples.map((sample, i) => ({
-      ...sample,
-      weight: (sample.weight ?? 1) * Math.max(0, 1 - (residuals[i] / cutoff) ** 2) ** 2,
-    }));
-    fit = fitPolynomial(reweighted, degree) ?? fit;
-  }
-  return fit;
 }

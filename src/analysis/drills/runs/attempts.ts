@@ -2,7 +2,6 @@ import { max, sum } from 'd3-array';
 import type { Span } from '../../maths/series';
 import { effortOf, type Leg, passingSec, speedAt, turnBetween } from './legs';
 import type { Mover } from './movers';
-import { RUNNING_MPS } from './paths';
 import type { RunRefusalCode } from './refusals';
 import { MAX_TURN_GAP_M, type RunRules, startLineM } from './rules';
 
@@ -14,8 +13,6 @@ const PERSPECTIVE_SLACK_M = 0.6;
 const CARRY_SEC = 0.15;
 /** Anyone on their way this soon after coming into view, or after the clip opens, was not seen to be still. */
 const MIN_WAIT_SEC = 0.15;
-/** From any fair set position, the line is reached sooner than this. */
-const MIN_APPROACH_SEC = 0.5;
 /** A longer stop than this at a line ends the attempt. */
 const MAX_TURN_SEC = 1.5;
 
@@ -37,17 +34,6 @@ const FAULTS: Attempt['fault'][] = [
   undefined,
 ];
 
-/**
- * Someone who walks behind a waiting athlete merges with them, so the survey sees a walk up to the line.
- * Such a leg is cut at the line, and the close look decides whether the start was still.
- */
-function withoutApproach(rules: RunRules, leg: Leg): Leg {
-  const lineSec = passingSec(leg, startLineM(rules, leg.direction));
-  if (lineSec === undefined || lineSec - leg.from.timeSec < MIN_APPROACH_SEC) return leg;
-  if (Math.abs(speedAt(leg.path, lineSec)) > RUNNING_MPS) return leg;
-  return { ...leg, from: leg.path.findLast(({ timeSec }) => timeSec <= lineSec) ?? leg.from };
-}
-
 function startFault(rules: RunRules, { path, from, direction }: Leg, openingSec: number): Attempt['fault'] {
   if (from.timeSec - openingSec < MIN_WAIT_SEC) return 'no_still_start';
   const aheadM = direction * (from.alongM - startLineM(rules, direction));
@@ -68,7 +54,7 @@ export const turnGapOf = ({ legs, turns }: Pick<Attempt, 'legs' | 'turns'>, [nea
   max(turns, ({ alongM }, i) => (legs[i].direction > 0 ? far - alongM : alongM - near)) ?? 0;
 
 function attemptFrom(rules: RunRules, following: Leg[], openingSec: number): Attempt {
-  const legs = [withoutApproach(rules, following[0])];
+  const legs = [following[0]];
   for (const leg of following.slice(1, rules.turns + 1)) {
     const last = legs[legs.length - 1];
     if (leg.direction === last.direction || leg.from.timeSec - last.to.timeSec > MAX_TURN_SEC) break;

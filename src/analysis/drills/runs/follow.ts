@@ -4,8 +4,6 @@ import type { View } from '../../vision/view';
 
 /** A cell this unlike its original has been covered or has changed shape, and counts no further. */
 const MAX_SQUARED_LEVELS = 60 ** 2;
-/** The patch is lost when this share of its cells is that unlike. */
-const LOST_SHARE = 0.5;
 const MAX_CLIMB_STEPS = 12;
 
 /** Any set of cells in one view. Leaving the scenery out keeps it from holding a slow start back. */
@@ -14,17 +12,11 @@ interface Patch {
   cells: Point[];
 }
 
-export interface Subject {
+interface Subject {
   /** The subject's cells in a view, given how far it has moved. */
   cellsIn(view: View, shift: Point): Point[];
   /** After this many cells of travel its shape has changed, and it is cut out afresh. */
   recutAfter: number;
-}
-
-export interface Followed {
-  shift: Point;
-  /** False when the best place looks little like the subject. */
-  found: boolean;
 }
 
 function mismatch(
@@ -48,7 +40,7 @@ function mismatch(
 }
 
 /** Walks downhill from a guess, looking two cells around so that stripes and noise do not trap it. */
-function findPatch(patch: Patch, view: View, guess: Point): Followed {
+function findPatch(patch: Patch, view: View, guess: Point): Point {
   const known = new Map<string, number>();
   function fitAt(x: number, y: number): number {
     const fit = known.get(`${x},${y}`) ?? -mismatch(patch, view, { x, y });
@@ -64,24 +56,23 @@ function findPatch(patch: Patch, view: View, guess: Point): Followed {
     }
   }
   const { x, y } = best;
-  const shift = {
+  return {
     x: x + peakOffset(fitAt(x - 1, y), fitAt(x, y), fitAt(x + 1, y)),
     y: y + peakOffset(fitAt(x, y - 1), fitAt(x, y), fitAt(x, y + 1)),
   };
-  return { shift, found: -fitAt(x, y) < LOST_SHARE * MAX_SQUARED_LEVELS * patch.cells.length };
 }
 
 /** Where a subject is in each of a sequence of views, in cells from where it is in the first. */
-export function follow({ cellsIn, recutAfter }: Subject, views: View[]): Followed[] {
+export function follow({ cellsIn, recutAfter }: Subject, views: View[]): Point[] {
   const cutFrom = (view: View, shift: Point): Patch => ({ view, cells: cellsIn(view, shift) });
   const none = { x: 0, y: 0 };
   let [patch, cutAt, guess] = [cutFrom(views[0], none), none, none];
   return views.map((view) => {
-    const { shift: sinceCut, found } = findPatch(patch, view, guess);
+    const sinceCut = findPatch(patch, view, guess);
     const shift = { x: cutAt.x + sinceCut.x, y: cutAt.y + sinceCut.y };
     guess = sinceCut;
     if (Math.hypot(sinceCut.x, sinceCut.y) > recutAfter)
       [patch, cutAt, guess] = [cutFrom(view, shift), shift, none];
-    return { shift, found };
+    return shift;
   });
 }

@@ -99,15 +99,13 @@ export function linesOn(ground: View, marked: Course, rules: RunRules, frame: Si
   const [one, other] = ends;
   const onCones = one && other && (middle || rules.turns === 0);
   const footing = onCones ? 'cone' : first && second ? 'paint' : 'nothing';
-  // Cones come in sets, so one of another size is partly hidden, or is something else.
-  const unlikeM = one && other ? Math.hypot(one.widthM - other.widthM, one.heightM - other.heightM) : 0;
   const isStray = (cone: Cone): boolean =>
     Math.abs(course.placeOf(cone.foot).upM) <= ON_COURSE_M &&
     cones.every(({ foot }) => distance(foot, cone.foot) > SLIP_M.along * course.pixelsPerM);
   return {
     course,
     footing,
-    slackM: Math.hypot(SLACK_M[footing], unlikeM),
+    slackM: SLACK_M[footing],
     cones,
     middleM: middle && course.placeOf(middle.foot).alongM,
     missedCone: !(one && other) && vivid.some(isStray),

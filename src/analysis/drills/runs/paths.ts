@@ -12,7 +12,7 @@ const MISSED_LOOK_COST = 0.25;
 /** Above any sprinter, with room for a course that was laid out short. */
 const MAX_SPEED_MPS = 16;
 /** Above a brisk walk. */
-export const RUNNING_MPS = 2;
+const RUNNING_MPS = 2;
 /** Under the slowest walk. */
 const STANDING_MPS = 0.35;
 /** How far the speed between sightings wavers as limbs swing, and how hard a person can change it. */

@@ -1,5 +1,4 @@
 import { bisectCenter, bisectLeft } from 'd3-array';
-import type { Picture } from '../../frames/types';
 import { during } from '../../maths/series';
 import { type Body, bodyIn } from '../../vision/athlete/body';
 import { backgroundOf } from '../../vision/background';
@@ -23,10 +22,8 @@ const CLEAR = 0.8;
 const EMPTY_AFTER_SEC = [0, 0.3, 0.6];
 /** The survey's start is rough, so frames are read from this long before it. */
 const LEAD_IN_SEC = 1.1;
-/** The athlete is picked out this long before it; earlier still if a passer-by was in the way. */
-const SET_BEFORE_SEC = [0.15, 0.5, 0.9];
-/** This long into a push, a body is still in its set shape. */
-const LATE_PICK_SEC = 0.25;
+/** The athlete is picked out this long before it. */
+const SET_BEFORE_SEC = 0.15;
 
 export interface Start {
   /** Undefined when the athlete was not seen to be still. */
@@ -53,7 +50,7 @@ export async function watchStart(
     during(frames, { fromSec, toSec }).map(({ timeSec }) => timeSec);
   const [watchedSec, laterSec] = [timesIn(roughSec - LEAD_IN_SEC, clearSec), timesIn(clearSec, Infinity)];
   const emptySec = EMPTY_AFTER_SEC.map((afterSec) => laterSec[bisectCenter(laterSec, clearSec + afterSec)]);
-  const setAts = SET_BEFORE_SEC.map((beforeSec) => bisectCenter(watchedSec, roughSec - beforeSec));
+  const setAt = bisectCenter(watchedSec, roughSec - SET_BEFORE_SEC);
   const grid = gridOver(
     course.boxOf(
       { alongM: alongM - VIEW.reach * standingM, upM: VIEW.bottom * standingM },
@@ -63,17 +60,14 @@ export async function watchStart(
   );
 
   const all: StartLook[] = [];
-  const setPictures: [at: number, Picture][] = [];
-  const setBodyIn = (picture: Picture): Promise<Body | undefined> =>
-    bodyIn(loadModel, picture, cropOver(course, alongM, topM, standingM), 'poseFull');
-  let firstPick: Promise<Body | undefined> | undefined;
+  let pose: Promise<Body | undefined> | undefined;
   const indices = [...new Set([...watchedSec, ...emptySec])].map((timeSec) =>
     bisectLeft(clip.times, timeSec),
   );
   for await (const { timeSec, picture } of watch.revisit(indices)) {
-    if (setAts.includes(all.length)) setPictures.unshift([all.length, picture.copy()]);
     // The model works on it while the rest is decoded.
-    if (all.length === setAts[0]) firstPick = setBodyIn(setPictures[0][1]);
+    if (all.length === setAt)
+      pose = bodyIn(loadModel, picture.copy(), cropOver(course, alongM, topM, standingM), 'poseFull');
     all.push({ timeSec, view: viewOf(picture, grid) });
   }
   const empty = backgroundOf(all.filter(({ timeSec }) => emptySec.includes(timeSec)).map(({ view }) => view));
@@ -83,22 +77,16 @@ export async function watchStart(
     ({ foot }) => Math.abs(course.placeOf(foot).alongM - alongM) < VIEW.reach * standingM,
   );
   const passing = during(all, { fromSec: roughSec, toSec: clearSec }).map(({ view }) => view);
-  let start: Start = {
+  const body = await pose;
+  const { head, hips } = body ?? {
+    head: course.pixelOf({ alongM, upM: topM }),
+    hips: course.pixelOf({ alongM, upM: topM / 2 }),
+  };
+  const seen = { cellsPerHeight: CELLS_PER_HEIGHT, looks, setAt, empty };
+  return {
+    onset: onsetOf(trunkTravel(seen, [head, hips], leg.direction * course.direction), watchedSec[setAt]),
+    body,
+    rival: body && hasRival(seen, body),
     pass: cone && { heightM: cone.heightM, hidden: wasHidden(cone, course, empty, passing) },
   };
-  for (const [setAt, picture] of setPictures) {
-    const body = await (setAt === setAts[0] ? firstPick : setBodyIn(picture));
-    const { head, hips } = body ?? {
-      head: course.pixelOf({ alongM, upM: topM }),
-      hips: course.pixelOf({ alongM, upM: topM / 2 }),
-    };
-    const seen = { cellsPerHeight: CELLS_PER_HEIGHT, looks, setAt, empty };
-    const travel = trunkTravel(seen, [head, hips], leg.direction * course.direction);
-    const onset = onsetOf(travel, watchedSec[setAts[0]]);
-    if (onset || !start.onset)
-      start = { ...start, onset, body: body ?? start.body, rival: body && hasRival(seen, body) };
-    // A pick made well after the start was not of the set position, so an earlier one is better.
-    if (onset && onset.startSec > watchedSec[setAt] - LATE_PICK_SEC) break;
-  }
-  return start;
 }

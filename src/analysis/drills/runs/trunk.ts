@@ -1,4 +1,3 @@
-import { deviation, pairs } from 'd3-array';
 import type { Point } from '../../contract';
 import type { Size } from '../../frames/types';
 import { distanceToSegment } from '../../maths/geometry';
@@ -7,7 +6,7 @@ import type { Body } from '../../vision/athlete/body';
 import type { Background } from '../../vision/background';
 import { toCell, type View } from '../../vision/view';
 import { figuresIn } from './figures';
-import { follow, type Followed, type Subject } from './follow';
+import { follow } from './follow';
 import type { Travel } from './onset';
 
 /** In body heights: half the width of the head and trunk with some margin, and the travel that bends them. */
@@ -17,8 +16,6 @@ const RECUT_AFTER = 0.025;
 const MIN_SEEN_SHARE = 0.4;
 /** Half of a head and trunk, in square body heights: more than loose clothes, a misplaced arm or slipped scenery. */
 const RIVAL_AREA = 0.035;
-/** A step in brightness that noise does not make. */
-const EDGE_LEVELS = 16;
 
 export interface StartLook {
   timeSec: number;
@@ -49,31 +46,6 @@ function cellsWhere(
   return cells;
 }
 
-/** A subject's place in every look, followed both ways from the set one. */
-function placesOf(subject: Subject, { looks, setAt }: StartFrames): Followed[] {
-  const views = looks.map(({ view }) => view);
-  const before = follow(subject, views.slice(0, setAt + 1).reverse()).reverse();
-  return [...before.slice(0, -1), ...follow(subject, views.slice(setAt))];
-}
-
-/** Steadying holds the whole picture, but a phone that rolls still moves its edges. The scenery at hand shows that. */
-function againstScenery(shifts: number[], frames: StartFrames, spine: Bone): number[] {
-  const { cellsPerHeight, looks, setAt, empty } = frames;
-  const { y: levels } = looks[setAt].view;
-  const edges = cellsWhere(
-    empty,
-    (cell, x, y) =>
-      y % 2 === 0 &&
-      [levels, empty.y].every((each) => Math.abs(each[cell + 1] - each[cell - 1]) > EDGE_LEVELS) &&
-      distanceToSegment({ x, y }, spine) > 2 * TRUNK_RADIUS * cellsPerHeight,
-  );
-  const scenery = placesOf({ cellsIn: () => edges, recutAfter: Infinity }, frames);
-  const relative = shifts.map((shift, i) => shift - scenery[i].shift.x);
-  const jitterOf = (some: number[]): number =>
-    deviation(pairs(some.slice(0, setAt), (before, after) => after - before)) ?? 0;
-  return jitterOf(relative) < jitterOf(shifts) ? relative : shifts;
-}
-
 /** The travel of the head and trunk in body heights, from as far back as it can be followed. `forwards` is 1 to the right. */
 export function trunkTravel(frames: StartFrames, [head, hips]: Bone, forwards: number): Travel[] {
   const { cellsPerHeight, looks, setAt, empty } = frames;
@@ -88,16 +60,16 @@ export function trunkTravel(frames: StartFrames, [head, hips]: Bone, forwards: n
           TRUNK_RADIUS * cellsPerHeight,
     );
   }
-  const places = placesOf({ cellsIn, recutAfter: RECUT_AFTER * cellsPerHeight }, frames);
-  const sizes = places.map(({ shift }, i) => cellsIn(looks[i].view, shift).length);
+  const views = looks.map(({ view }) => view);
+  const [before, after] = [views.slice(0, setAt + 1).reverse(), views.slice(setAt)].map((some) =>
+    follow({ cellsIn, recutAfter: RECUT_AFTER * cellsPerHeight }, some),
+  );
+  const shifts = [...before.slice(1).reverse(), ...after];
+  const sizes = shifts.map((shift, i) => cellsIn(views[i], shift).length);
   const minSize = MIN_SEEN_SHARE * Math.max(...sizes.slice(setAt));
-  const lastLost = places.findLastIndex(({ found }, i) => i <= setAt && !(found && sizes[i] > minSize));
-  return againstScenery(
-    places.map(({ shift }) => shift.x),
-    frames,
-    spine,
-  )
-    .map((shift, i) => ({ timeSec: looks[i].timeSec, ahead: (forwards * shift) / cellsPerHeight }))
+  const lastLost = sizes.findLastIndex((size, i) => i <= setAt && size <= minSize);
+  return shifts
+    .map(({ x }, i) => ({ timeSec: looks[i].timeSec, ahead: (forwards * x) / cellsPerHeight }))
     .slice(lastLost + 1);
 }
 
