@@ -48,9 +48,7 @@ const MIN_FOLLOWING = 0.3;
 const SKIP_SPEED = 1.5;
 /** In body heights: how far to each side of its centre a jumping body reaches. */
 const HALF_WIDTH = 0.2;
-/** In body heights: a whole body in flight sweeps more than this, and a lone hand less. */
-const MIN_SWEEP = 0.4;
-/** Something that sweeps more than this falls too slowly for its size. */
+/** In body heights: something that sweeps more than this falls too slowly for its size. */
 const MAX_SWEEP = 2;
 /** A slow arc that is over sooner is the bob of a walk. A longer one may be a jump in slow motion. */
 export const MIN_SLOW_RISE_SEC = 0.3;
@@ -125,7 +123,7 @@ function arcFrom(guess: Guess, { steps, blockSide }: Motion): JumpArc | undefine
     ({ following, movers }) => following.length > Math.max(1, MIN_FOLLOWING * movers.length),
   );
   const [top = 0, bottom = 0] = extent(flight.flatMap(({ following }) => following.map(({ y }) => y)));
-  if (bottom - top < MIN_SWEEP * bodyHeight) return undefined;
+  if (flight.length === 0) return undefined;
   const riseSec = Math.max(...flight.map(({ offsetSec }) => Math.abs(offsetSec)));
   if (bottom - top > MAX_SWEEP * bodyHeight && riseSec < MIN_SLOW_RISE_SEC) return undefined;
   return { apexSec, riseSec, bodyHeight, x, top, bottom };

@@ -33,8 +33,6 @@ const NEAR_FOOT_SCALE = 1.1;
 const ERROR_PER_LIFT = 0.08;
 /** Beyond this, bending knees take the foot off the path that it left the floor on. */
 const NEAR_SEC = 0.12;
-/** A flat foot's near edge is lower in the picture than the tip that it leaves from, so the floor is read this near the contact. */
-const TIPTOE_SEC = 0.07;
 /** Knees and ankles make the foot faster or slower than the body, typically by this factor's logarithm. */
 const SPEED_SPREAD = 0.25;
 /** The foot's speed at the floor, over the speed that gravity gives the body there: from a half to double. */
@@ -63,9 +61,8 @@ function costOf(lifts: Lift[], contactSec: number, floor: number): number {
   return best;
 }
 
-function search(lifts: Lift[], centreSec: number, reachSec: number, plantedSec: number): Corner | undefined {
-  const outside = lifts.filter(({ fromApexSec }) => fromApexSec > centreSec);
-  const planted = outside.filter(({ fromApexSec }, i) => i < 2 || fromApexSec < centreSec + plantedSec);
+function search(lifts: Lift[], centreSec: number, reachSec: number): Corner | undefined {
+  const planted = lifts.filter(({ fromApexSec }) => fromApexSec > centreSec);
   const floor = median(planted, ({ lift }) => lift);
   const near = lifts.filter(
     ({ fromApexSec }) => Math.abs(fromApexSec - centreSec) <= NEAR_SEC + reachSec / 2,
@@ -102,7 +99,7 @@ function withLastStretch(contact: Corner, lifts: Lift[]): FloorContact {
  * and falls under gravity while it is up. The lifts run outward from the apex.
  */
 export function fitContact(lifts: Lift[], roughSec: number): FloorContact | undefined {
-  const coarse = search(lifts, roughSec, NEAR_SEC, Infinity);
-  const fine = coarse && search(lifts, coarse.fromApexSec, NEAR_SEC / 4, TIPTOE_SEC);
+  const coarse = search(lifts, roughSec, NEAR_SEC);
+  const fine = coarse && search(lifts, coarse.fromApexSec, NEAR_SEC / 4);
   return fine && withLastStretch(fine, lifts);
 }

@@ -53,9 +53,7 @@ function lopsidedSec({ fall, takeoffSec, landingSec }: Jump, errorsSec: number[]
 export function appraise(jump: Jump): { margin: number; doubts: Evidence[] } {
   const { contacts, fall, apex } = jump;
   const flightSec = flightSecOf(jump);
-  const errorsSec = contacts.map((contact) =>
-    Math.hypot(contact?.errorSec ?? MIRRORED_ERROR_SEC, fall?.jitterSec ?? 0),
-  );
+  const errorsSec = contacts.map((contact) => contact?.errorSec ?? MIRRORED_ERROR_SEC);
   // One shadow misleads both ends alike, so what the readings dispute adds up.
   const disputeSec = Math.max(
     LEAST_DISPUTE_SEC,

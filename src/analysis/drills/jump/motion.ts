@@ -26,8 +26,6 @@ const MIN_CHANGE = 3;
 const MAX_UNEXPLAINED = 0.5;
 /** A shift that is a pixel off explains less, so the rough search allows this much more. */
 const ROUGH_SLACK = 2.1;
-/** A longer shift has to be clearly better, or plain cloth and floor would match anywhere. */
-const LONGER_SHIFT_GAIN = 0.9;
 const STILL: Point = { x: 0, y: 0 };
 const NEIGHBOURS = cross([0, -1, 1], [0, -1, 1], (x, y) => ({ x, y }));
 
@@ -97,7 +95,7 @@ function bestShift(
     const total = mismatch(now, before, block, shift, least);
     if (total >= least) continue;
     rough = shift;
-    least = LONGER_SHIFT_GAIN * total;
+    least = total;
   }
   if (!rough) return undefined;
 

@@ -91,8 +91,7 @@ export async function findStance(leap: Leap, side: FlightSide, roughSec: number)
       riseSec /= 2;
       continue;
     }
-    // Toes that are higher than at the last try are in the air, and the last try was the stance.
-    if (!seen || (stance && toeRise(seen, stance) > MIN_TOE_RISE)) break;
+    if (!seen) break;
     stance = seen;
     last = still;
     if (toeRise(leap.apex, stance) < MIN_TOE_RISE) break;

@@ -1,4 +1,4 @@
-import { least, max, mean, min, sort, sum } from 'd3-array';
+import { least, max, sort, sum } from 'd3-array';
 import type { Point } from '../../contract';
 import type { Plane } from '../../frames/types';
 import { fitPolynomial } from '../../maths/fit';
@@ -20,8 +20,6 @@ export interface Fall {
   apexSec: number;
   /** How far the body's parts differ about that time. */
   errorSec: number;
-  /** How early or late the frames seem, from how far the body is off its parabola in them. */
-  jitterSec: number;
   /** How fast the body fell, over how fast gravity would take an athlete of typical height. */
   gravityShare: number;
 }
@@ -85,13 +83,7 @@ export function fallOf(paths: TrunkLevel[][]): Fall | undefined {
     if (!fit || fit.coefficients[2] <= 0) return [];
     const [, slope, bend] = fit.coefficients;
     const weight = 1 / (fit.rms ** 2 + LEVEL_NOISE ** 2);
-    const jitterSec = fit.rms / (mean(samples, ({ x }) => Math.abs(fit.slopeAt(x))) ?? 1);
-    return {
-      apexSec: fit.origin - slope / (2 * bend),
-      gravityShare: (2 * bend) / GRAVITY,
-      jitterSec,
-      weight,
-    };
+    return { apexSec: fit.origin - slope / (2 * bend), gravityShare: (2 * bend) / GRAVITY, weight };
   });
   const freest = least(fits, ({ gravityShare }) => Math.abs(gravityShare - 1))?.gravityShare ?? 1;
   const free = fits.filter(({ gravityShare }) => Math.abs(gravityShare / freest - 1) <= MAX_STRAY);
@@ -100,6 +92,5 @@ export function fallOf(paths: TrunkLevel[][]): Fall | undefined {
     sum(free, (fit) => fit.weight * value(fit)) / sum(free, ({ weight }) => weight);
   const apexSec = meanOf((fit) => fit.apexSec);
   const errorSec = Math.sqrt(meanOf((fit) => (fit.apexSec - apexSec) ** 2));
-  const jitterSec = min(free, (fit) => fit.jitterSec) ?? 0;
-  return { apexSec, errorSec, jitterSec, gravityShare: meanOf((fit) => fit.gravityShare) };
+  return { apexSec, errorSec, gravityShare: meanOf((fit) => fit.gravityShare) };
 }
