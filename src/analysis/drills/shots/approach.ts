@@ -76,8 +76,6 @@ function approachFromBelow(arc: Arc): Arc | undefined {
 
 /** The part of an arc that is a shot coming in, if it is one. Dribbles and passes stay under the rim. */
 export function approachIn(arc: Arc, closeUp: boolean): Arc | undefined {
-  // Only a shot puts a ball on the rim, although the top of the frame may hide its coming.
-  if (!closeUp && startsOnRim(arc) && isThrown(arc) && looksLikeBall(arc)) return arc.slice(0, 2);
   const at = arc.findIndex((_, i) => arrivesAt(arc, i));
   if (at >= 0) return arc.slice(0, at + 1);
   return closeUp ? approachFromBelow(arc) : undefined;

@@ -22,8 +22,6 @@ const GRAVITY_SLACK = 0.7;
 const MAX_WIDTH_RATIO = 1.8;
 /** Fewer sightings, or less travel in rim widths, can line up by chance. */
 const MIN_ARC = { sightings: 4, travel: 0.6 };
-/** A slow camera may catch a shot only three times, which is enough when each is this plainly round. */
-const PLAINLY_ROUND = 0.65;
 /** A ball crosses the watched area in less than this. */
 const LONGEST_ARC_SEC = 2;
 const SEARCH_EVERY_SEC = 0.4;
@@ -85,11 +83,9 @@ function extend(path: Sighting[], frames: Sighting[][], from: number, step: 1 | 
   return path;
 }
 
-function isArc(path: Arc): boolean {
-  const needed = MIN_ARC.sightings - (path.every(({ roundness }) => roundness >= PLAINLY_ROUND) ? 1 : 0);
-  if (path.length < needed) return false;
-  return path.some((sighting) => distance(sighting, firstOf(path)) >= MIN_ARC.travel);
-}
+const isArc = (path: Arc): boolean =>
+  path.length >= MIN_ARC.sightings &&
+  path.some((sighting) => distance(sighting, firstOf(path)) >= MIN_ARC.travel);
 
 function candidateArcs(frames: Sighting[][]): Arc[] {
   const arcs: Arc[] = [];

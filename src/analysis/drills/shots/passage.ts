@@ -6,9 +6,8 @@ import { BELOW_NET_Y, GRAVITY, RIM_TOUCH_Y, type Sighting } from './hoop';
 
 /** How the ball came down past the rim and the net. Places are in rim widths. */
 export interface Passage {
-  /** Its distance to the side of the rim's centre, at the rim's level and at the net's mouth. */
+  /** Its distance to the side of the rim's centre, at the rim's level. */
   offRim: number;
-  offNet: number;
   /** How much longer it took to pass the net than falling freely would. */
   delaySec: number;
   /** When it was clear of the net. */
@@ -83,7 +82,6 @@ export function passageOf(path: Arc, approach: Arc): Passage | undefined {
   const beside = descent.filter(({ y }) => y > NET_TOP_Y && y < NET_MOUTH_Y);
   return {
     offRim: Math.abs(crossing(descent, NET_TOP_Y).x),
-    offNet: Math.abs(crossing(descent, NET_MOUTH_Y).x),
     delaySec: delayOf(descent),
     clearSec: crossing(descent, BELOW_NET_Y).timeSec,
     clarity: roundnessOf(beside) / roundnessOf(approach.slice(-4)),

@@ -5,22 +5,19 @@ import { GRAVITY, HOOP_REACH, RIM_CENTRE } from './hoop';
 
 /** Two arcs of one ball may share this long around a bounce, or leave twice as long between them. */
 const BOUNCE_SEC = 0.15;
-/** The longest that a ball rolls on the rim or hangs in the net unseen, and that a rebound stays in the air. */
-const MAX_HIDDEN_SEC = 1.2;
+/** The longest that a rebound stays in the air. */
 export const MAX_REBOUND_SEC = 2.2;
 
 const atHoop = (place: Point): boolean => distance(place, RIM_CENTRE) <= HOOP_REACH;
 
-/** Whether a ball flying for this long gets from one place to the other. Errors grow with the time unseen. */
-function fliesTo(from: Point, velocity: Point, sec: number, to: Point): boolean {
-  const expected = flown(from, velocity, sec);
+/** Whether a ball flying for this long gets from a place to the hoop. Errors grow with the time unseen. */
+function fliesToHoop(from: Point, velocity: Point, sec: number): boolean {
+  const { x, y } = flown(from, velocity, sec);
   const slack = 1 + 2 * Math.abs(sec);
-  return (
-    Math.abs(expected.x - to.x) <= slack && Math.abs(expected.y - to.y) <= slack + 0.2 * GRAVITY * sec ** 2
-  );
+  return Math.abs(x) <= slack && Math.abs(y) <= slack + 0.2 * GRAVITY * sec ** 2;
 }
 
-/** Whether `next` can be the same ball as `arc`: after a bounce, a spell in the hoop, or a flight out of sight. */
+/** Whether `next` can be the same ball as `arc`: after a bounce, or after a spell in the hoop. */
 export function follows(arc: Arc, next: Arc): boolean {
   const end = lastOf(arc);
   const start = next.find(({ timeSec }) => timeSec > end.timeSec);
@@ -31,12 +28,9 @@ export function follows(arc: Arc, next: Arc): boolean {
   const velocity = velocityAtEnd(arc);
   const reach = end.width + Math.hypot(velocity.x, velocity.y) * gapSec;
   if (gapSec <= 2 * BOUNCE_SEC && distance(end, start) <= reach) return true;
-  if (end.y < 0 && fliesTo(end, velocity, gapSec, start)) return true;
 
   const reachedHoop = [0, 1, 2].some((step) =>
     atHoop(flown(end, velocity, Math.min(gapSec, step * BOUNCE_SEC))),
   );
-  if (!reachedHoop) return false;
-  const wasHidden = gapSec <= MAX_HIDDEN_SEC && distance(start, RIM_CENTRE) <= 1.5 * HOOP_REACH;
-  return wasHidden || fliesTo(start, velocityAtStart(next), -gapSec, RIM_CENTRE);
+  return reachedHoop && fliesToHoop(start, velocityAtStart(next), -gapSec);
 }

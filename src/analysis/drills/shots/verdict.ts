@@ -29,8 +29,6 @@ interface Cue {
 const CUES = {
   /** A ball fits through the ring within 0.24 rim widths of its centre; the rest allows for the athlete's taps. */
   offRim: { even: 0.4, step: -0.08, limits: [-8, 0.5] },
-  /** A loose net lets the ball out well to one side. */
-  offNet: { even: 0.7, step: -0.1, limits: [-8, 0] },
   /** Even a swish loses about a fifteenth of a second to the net. */
   delaySec: { even: 0.035, step: 0.025, limits: [-1.5, 2] },
   /** From underneath every fall looks slow, so only a ball that hangs in the net stands out. */
@@ -55,14 +53,13 @@ const vote = (value: number, { even, step, limits }: Cue): number => clamp((valu
 const byTime = bisector((sample: NetSample) => sample.timeSec);
 
 /** From how much more the net moved just after this moment than it does at rest. */
-function stirVote(net: readonly NetSample[], timeSec: number, closeUp: boolean): number {
+function stirVote(net: readonly NetSample[], timeSec: number): number {
   const between = (fromSec: number, toSec: number): number[] =>
     net.slice(byTime.right(net, fromSec), byTime.right(net, toSec)).map(({ netStir }) => netStir);
   const after = mean(between(timeSec, timeSec + NET_WATCH_SEC));
   const atRest = quantile(between(timeSec - NET_REST_SEC, timeSec + NET_REST_SEC), 0.25);
   if (after === undefined || atRest === undefined) return 0;
-  // Close up, a knock on the rim moves the cords as far as a make does.
-  return vote(after - atRest, CUES.netStir) * (closeUp ? 0.25 : 1);
+  return vote(after - atRest, CUES.netStir);
 }
 
 interface Votes {
@@ -74,41 +71,41 @@ interface Votes {
 
 function votesFor(passage: Passage, net: readonly NetSample[], closeUp: boolean): Votes {
   return {
-    place: vote(passage.offRim, CUES.offRim) + vote(passage.offNet, CUES.offNet),
+    place: vote(passage.offRim, CUES.offRim),
     net:
       vote(passage.delaySec, closeUp ? CUES.closeUpDelaySec : CUES.delaySec) +
-      stirVote(net, passage.clearSec, closeUp) +
+      stirVote(net, passage.clearSec) +
       vote(passage.clarity, CUES.clarity),
   };
 }
 
 /** For a ball that was not seen coming down past the net: it bounced away, or was lost in the hoop. */
-function votesWithoutPassage(path: Arc, net: readonly NetSample[], closeUp: boolean): Votes {
+function votesWithoutPassage(path: Arc, net: readonly NetSample[]): Votes {
   const end = lastOf(path);
   const velocity = velocityAtEnd(path);
   const landing = landingOf(path);
   const isLeaving = velocity.y < 0 || (Math.abs(end.x) > CUES.offRim.even && end.x * velocity.x > 0);
   const isBoundForHoop = end.y <= LOST_IN_HOOP && Math.abs(landing.x) <= LOST_IN_HOOP && !isLeaving;
   if (!isBoundForHoop) return { place: CUES.offRim.limits[0], net: 0 };
-  return votesOfNetAlone(net, end.timeSec + landing.inSec + NET_WATCH_SEC / 2, closeUp);
+  return votesOfNetAlone(net, end.timeSec + landing.inSec + NET_WATCH_SEC / 2);
 }
 
 /** The net alone is never enough to be sure. */
-function votesOfNetAlone(net: readonly NetSample[], timeSec: number, closeUp: boolean): Votes {
-  return { place: 0, net: clamp(stirVote(net, timeSec, closeUp) - 1, -1, 1) };
+function votesOfNetAlone(net: readonly NetSample[], timeSec: number): Votes {
+  return { place: 0, net: clamp(stirVote(net, timeSec) - 1, -1, 1) };
 }
 
 function votesOn(attempt: Attempt, net: readonly NetSample[], closeUp: boolean): Votes | undefined {
   const { approach, atSec } = attempt;
   if (!approach) {
     // A ball seen only under a still net just happened to be in line with it.
-    const votes = votesOfNetAlone(net, atSec + NET_WATCH_SEC / 2, closeUp);
+    const votes = votesOfNetAlone(net, atSec + NET_WATCH_SEC / 2);
     return votes.net > 0 ? votes : undefined;
   }
   const path = pathOf(attempt);
   const passage = passageOf(path, approach);
   if (passage) return votesFor(passage, net, closeUp);
-  const votes = votesWithoutPassage(path, net, closeUp);
+  const votes = votesWithoutPassage(path, net);
   const isCutOff = votes.place === 0 && (net.at(-1)?.timeSec ?? 0) - atSec < NET_WATCH_SEC;
   return isCutOff ? undefined : votes;
 }
