@@ -19,54 +19,30 @@ interface Step<One> {
   isJoined: boolean;
 }
 
-/** Takes each frame's candidates as they stream past, and remembers only those that some path still runs through. */
-export class PathSearch<One extends { timeSec: number }> {
-  private recent: Step<One>[][] = [];
-  private best: Step<One> | undefined;
-
-  constructor(private readonly rules: PathRules<One>) {}
-
-  add(candidates: readonly One[]): void {
-    if (candidates.length === 0) return;
-    const oldestSec = candidates[0].timeSec - this.rules.maxGapSec;
-    this.recent = this.recent.filter(([{ candidate }]) => candidate.timeSec >= oldestSec);
-    const arrivals = candidates.map((candidate) => this.waysInto(candidate));
-    for (const [step] of arrivals) if (step.total > (this.best?.total ?? 0)) this.best = step;
-    this.recent.push(...arrivals);
-  }
-
-  /** The most rewarding path so far, from this time on. Later frames may still change its end. */
-  path(fromSec = -Infinity): One[] {
-    const path: One[] = [];
-    for (let step = this.best; step && step.candidate.timeSec >= fromSec; step = step.previous) {
-      path.push(step.candidate);
+/** Best first. `recent` holds the ways into each earlier candidate within reach, and `best` ends the best path so far. */
+function waysInto<One>(
+  candidate: One,
+  recent: Step<One>[][],
+  best: Step<One> | undefined,
+  { rewardOf, stepCost, restartCost = Infinity, ways = 1 }: PathRules<One>,
+): Step<One>[] {
+  const reward = rewardOf(candidate);
+  const carried = (best?.total ?? 0) - restartCost;
+  const previous = carried > 0 ? best : undefined;
+  const steps: Step<One>[] = [{ candidate, previous, total: reward + Math.max(0, carried), isJoined: false }];
+  for (const arrivals of recent) {
+    let [via, total] = [arrivals[0], -Infinity];
+    for (const arrival of arrivals) {
+      const before = arrival.isJoined ? arrival.previous?.candidate : undefined;
+      const through = arrival.total + reward - stepCost(arrival.candidate, candidate, before);
+      if (through > total) [via, total] = [arrival, through];
     }
-    return path.reverse();
+    if (total <= (steps[ways - 1]?.total ?? -Infinity)) continue;
+    const at = steps.findIndex((step) => step.total < total);
+    steps.splice(at < 0 ? steps.length : at, 0, { candidate, previous: via, total, isJoined: true });
+    if (steps.length > ways) steps.pop();
   }
-
-  /** Best first. */
-  private waysInto(candidate: One): Step<One>[] {
-    const { rewardOf, stepCost, restartCost = Infinity, ways = 1 } = this.rules;
-    const reward = rewardOf(candidate);
-    const carried = (this.best?.total ?? 0) - restartCost;
-    const previous = carried > 0 ? this.best : undefined;
-    const steps: Step<One>[] = [
-      { candidate, previous, total: reward + Math.max(0, carried), isJoined: false },
-    ];
-    for (const arrivals of this.recent) {
-      let [via, total] = [arrivals[0], -Infinity];
-      for (const arrival of arrivals) {
-        const before = arrival.isJoined ? arrival.previous?.candidate : undefined;
-        const through = arrival.total + reward - stepCost(arrival.candidate, candidate, before);
-        if (through > total) [via, total] = [arrival, through];
-      }
-      if (total <= (steps[ways - 1]?.total ?? -Infinity)) continue;
-      const at = steps.findIndex((step) => step.total < total);
-      steps.splice(at < 0 ? steps.length : at, 0, { candidate, previous: via, total, isJoined: true });
-      if (steps.length > ways) steps.pop();
-    }
-    return steps;
-  }
+  return steps;
 }
 
 /** The most rewarding way through each frame's candidates, with gaps where none is worth its cost. */
@@ -74,7 +50,16 @@ export function bestPath<One extends { timeSec: number }>(
   frames: readonly (readonly One[])[],
   rules: PathRules<One>,
 ): One[] {
-  const search = new PathSearch(rules);
-  for (const candidates of frames) search.add(candidates);
-  return search.path();
+  let recent: Step<One>[][] = [];
+  let best: Step<One> | undefined;
+  for (const candidates of frames.filter(({ length }) => length > 0)) {
+    const oldestSec = candidates[0].timeSec - rules.maxGapSec;
+    recent = recent.filter(([{ candidate }]) => candidate.timeSec >= oldestSec);
+    const arrivals = candidates.map((candidate) => waysInto(candidate, recent, best, rules));
+    for (const [step] of arrivals) if (step.total > (best?.total ?? 0)) best = step;
+    recent.push(...arrivals);
+  }
+  const path: One[] = [];
+  for (let step = best; step; step = step.previous) path.push(step.candidate);
+  return path.reverse();
 }
