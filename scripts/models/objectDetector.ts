@@ -47,8 +47,21 @@ function takingRgb(filter: Filter): Filter {
   return { ...filter, kernels: filter.kernels.map(swap) };
 }
 
-/** One byte a weight, with a scale for each output channel, halves the model's size. */
-function quantised({ kernels, side }: Filter): Tensor {
+const shapeOf = ({ kernels, side }: Filter): number[] => [
+  kernels.length,
+  side,
+  side,
+  kernels[0].length / side ** 2,
+];
+
+const exact = (filter: Filter): Tensor => ({
+  ...floats(filter.kernels.flatMap((kernel) => [...kernel])),
+  shape: shapeOf(filter),
+});
+
+/** One byte a weight, with a scale for each output channel. LiteRT then multiplies in integers, at twice the speed. */
+function quantised(filter: Filter): Tensor {
+  const { kernels } = filter;
   const { length } = kernels[0];
   const scales = Float32Array.from(kernels, (kernel) => Math.max(1e-9, ...kernel.map(Math.abs)) / 127);
   const data = new Int8Array(kernels.length * length);
@@ -58,7 +71,7 @@ function quantised({ kernels, side }: Filter): Tensor {
       channel * length,
     ),
   );
-  return { shape: [kernels.length, side, side, length / side ** 2], type: 'int8', data, scales };
+  return { shape: shapeOf(filter), type: 'int8', data, scales };
 }
 
 /** Collects channels-last operators, working out each output's shape. */
@@ -82,9 +95,9 @@ class Network {
   }
 
   convolve(input: Tensor, filter: Filter, stride: number): Tensor {
-    const packed = quantised(filter);
-    const weights = this.emit('dequantize', [packed], packed.shape);
     const side = input.shape[1] / stride;
+    // Integers would round the picture itself, which moves the boxes.
+    const weights = input.shape[3] === MEAN.length ? exact(filter) : quantised(filter);
     return this.emit(
       'convolve',
       [stride === 1 ? input : this.padded(input), weights, floats(filter.bias)],

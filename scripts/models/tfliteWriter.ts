@@ -6,7 +6,6 @@ const OPERATORS = {
   add: { code: 0, optionsType: 11 },
   concatenate: { code: 2, optionsType: 10 },
   convolve: { code: 3, optionsType: 1 },
-  dequantize: { code: 6, optionsType: 38 },
   maxPool: { code: 17, optionsType: 5 },
   reshape: { code: 22, optionsType: 17 },
   resizeBilinear: { code: 23, optionsType: 15 },
