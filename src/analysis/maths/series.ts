@@ -1,5 +1,5 @@
 // Helpers for samples in time. Each takes them in ascending order.
-import { bisector, median, pairs, quickselect, range } from 'd3-array';
+import { bisector, median, pairs, range } from 'd3-array';
 import { clamp, lerp } from './geometry';
 
 export interface Timed {
@@ -82,5 +82,5 @@ export const evenlyChosen = <Item>(items: readonly Item[], most: number): Item[]
     : range(most).map((i) => items[Math.floor(((i + 0.5) * items.length) / most)]);
 
 /** The median, or NaN of nothing. In pixel loops, it is several times faster than d3's. */
-export const middleOf = (values: readonly number[]): number =>
-  quickselect([...values], values.length >> 1)[values.length >> 1] ?? NaN;
+export const middleOf = (values: ArrayLike<number>): number =>
+  new Float32Array(values).sort()[values.length >> 1] ?? NaN;
