@@ -60,6 +60,11 @@ describe('countJuggles', () => {
     expect((await count(start().juggle(1).keepUp(20, 0.2, 0.12).endStreak('catch'))).value).toBe(21);
   });
 
+  it('takes one soft touch that is kicked up again for no ball dying out', async () => {
+    const script = start().juggle(1).keepUp(3, 0.12, 0.35).keepUp(1, 0.12, 0.09).keepUp(3, 0.12, 0.35);
+    expect(lengthsOf(await count(script.endStreak('catch')))).toEqual([8]);
+  });
+
   it('says so when headers are too small to count', async () => {
     const script = start().juggle(1);
     for (let run = 0; run < 6; run++) script.keepUp(3, 1.75, 0.2).keepUp(6, 1.75, 0.01);

@@ -28,6 +28,9 @@ const areLevel = (a: Contact, b: Contact): boolean => Math.abs(a.rise - b.rise) 
 
 /** Whether the ball goes on from here as one left alone does: dead bounces on one level, until it all but rests. */
 function fadesOut(contacts: Contact[], index: number): boolean {
+  // One soft touch, with the ball sent up again straight after, is play going on.
+  const after = contacts.at(index + 1);
+  if (after && isKicked(after) && after.lift >= FADED_LIFT) return false;
   for (let at = index; contacts[at].lift >= FADED_LIFT; at++) {
     const next = contacts[at + 1];
     if (isKicked(contacts[at]) || !next || next.kind === 'loss' || !areLevel(contacts[at], next))
