@@ -13,7 +13,7 @@ const MAX_HZ = 60;
 /** To each side of an apex: half of the longest flight, and time to see the feet planted. */
 const REACH_SEC = 0.7;
 /** The pass goes on for this many frames, about one run of a model, while an arc is examined. */
-const FRAMES_MEANWHILE = 16;
+const FRAMES_MEANWHILE = 24;
 /** Someone who stands out this much more than the jumper is the athlete, and the jumper a bystander. */
 const BYSTANDER_RIVALRY = 1.3;
 
