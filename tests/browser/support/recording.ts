@@ -13,6 +13,8 @@ async function replaceCamera(base64: string) {
       return readFrame(tries - 1);
     });
   const firstFrame = await readFrame(50);
+  // A recorder hands over each second as it goes, so only the last is left at Stop.
+  const lastSecondAt = Math.round(clip.size * Math.max(0, 1 - 1 / video.duration));
   URL.revokeObjectURL(video.src);
 
   navigator.mediaDevices.getUserMedia = async () => {
@@ -29,11 +31,12 @@ async function replaceCamera(base64: string) {
     state = 'inactive';
     start() {
       this.state = 'recording';
+      this.ondataavailable?.({ data: clip.slice(0, lastSecondAt) });
     }
     stop() {
       if (this.state === 'inactive') return;
       this.state = 'inactive';
-      this.ondataavailable?.({ data: clip });
+      this.ondataavailable?.({ data: clip.slice(lastSecondAt) });
       this.onstop?.();
     }
   };
