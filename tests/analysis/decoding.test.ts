@@ -164,6 +164,25 @@ describe('on Android', () => {
     expect(redraws > 0).toBe(version === 'before 127');
   });
 
+  function loseAFrame() {
+    let decoders = 0;
+    globalThis.VideoDecoder = class extends VideoDecoder {
+      constructor({ output, error }) {
+        const isFirst = decoders++ === 0;
+        super({
+          error,
+          output: (frame) => (isFirst && frame.timestamp === 5e5 ? frame.close() : output(frame)),
+        });
+      }
+    };
+  }
+
+  it('a frame that the read-back loses comes from mediabunny’s decoder, with the rest', async () => {
+    const page = await pageWith({ userAgent }, countCopies, loseAFrame);
+    expectScene(await watch(clips.path('plain.mp4'), 1, page), 60);
+    expect(await page.evaluate('counts.redraws')).toBeGreaterThanOrEqual(45);
+  });
+
   it('only the frames that are asked for are read back', async () => {
     await pages.current.evaluate('counts.rgbCopies = 0');
     await watch(clips.path('plain.mp4'), 5, pages.current);

@@ -19,6 +19,15 @@ export function wantFrames(times: readonly number[]): () => void {
   return () => void passes.delete(wanted);
 }
 
+let isRetired = false;
+
+export const mayReadBack = (): boolean => !isRetired && /Android.*Chrome/.test(navigator.userAgent);
+
+/** Leaves every later pass to mediabunny. */
+export function retireReadBack(): void {
+  isRetired = true;
+}
+
 /** From WebView 127. Chromium does it before `copyTo` returns, which is what makes it safe here. */
 function copiesAsRgb(): boolean {
   const frame = blankFrame();
@@ -48,8 +57,7 @@ const hasFourByteLengths = (description: AllowSharedBufferSource | undefined): b
 /** For H.264 in MP4, which is what the camera records. Anything else is left to mediabunny. */
 export class AndroidDecoder extends CustomVideoDecoder {
   static override supports(codec: VideoCodec, { description }: VideoDecoderConfig): boolean {
-    const isAndroid = /Android.*Chrome/.test(navigator.userAgent);
-    return isAndroid && codec === 'avc' && hasFourByteLengths(description) && copiesAsRgb();
+    return mayReadBack() && codec === 'avc' && hasFourByteLengths(description) && copiesAsRgb();
   }
 
   private readonly decoder = new VideoDecoder({

@@ -12,7 +12,7 @@ import {
   WEBM,
 } from 'mediabunny';
 import { Refusal } from '../refusal';
-import { AndroidDecoder, wantFrames } from './androidDecoder';
+import { AndroidDecoder, mayReadBack, retireReadBack, wantFrames } from './androidDecoder';
 import { CANNOT_DECODE, codecName, OTHER_CONTAINER } from './codecName';
 import { type PacedPass, pacer } from './pacing';
 import type { YuvPicture } from './picture';
@@ -111,6 +111,24 @@ async function* decode(
   }
 }
 
+/** mediabunny's own decoder mends faults that ours does not, such as frames that are reordered without notice. */
+async function* decodeEitherWay(
+  ...[track, clip, indices, memory]: Parameters<typeof decode>
+): ReturnType<typeof decode> {
+  const hasOtherWay = mayReadBack();
+  let given = 0;
+  try {
+    for await (const frame of decode(track, clip, indices, memory)) {
+      given++;
+      yield frame;
+    }
+  } catch (error) {
+    if (!hasOtherWay) throw error;
+    retireReadBack();
+    yield* decode(track, clip, indices.slice(given), memory);
+  }
+}
+
 async function inspect(source: ByteSource): Promise<DecodedClip> {
   const track = await findTrack(source);
   const size = { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() };
@@ -120,7 +138,7 @@ async function inspect(source: ByteSource): Promise<DecodedClip> {
     throw unreadable(`${CANNOT_DECODE} (${await codecName(track)}).`);
   }
   const clip = { ...size, times, pace: pacer() };
-  return { ...size, times, frames: (...pass) => decode(track, clip, ...pass) };
+  return { ...size, times, frames: (...pass) => decodeEitherWay(track, clip, ...pass) };
 }
 
 /** Opens an MP4, MOV or WebM file, or refuses it with the cause before decoding anything. */

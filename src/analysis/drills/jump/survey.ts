@@ -12,7 +12,7 @@ import type { Still } from './stance';
 const MAX_HZ = 60;
 /** To each side of an apex: half of the longest flight, and time to see the feet planted. */
 const REACH_SEC = 0.7;
-/** The pass goes on for this many frames, about one run of a model, while an arc is examined. */
+/** The pass goes on for this many frames, a little over one run of a model, while an arc is examined. */
 const FRAMES_MEANWHILE = 24;
 /** Someone who stands out this much more than the jumper is the athlete, and the jumper a bystander. */
 const BYSTANDER_RIVALRY = 1.3;
