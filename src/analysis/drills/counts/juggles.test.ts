@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { BallScript, jugglingScript } from '../../../../tests/support/ballScript';
 import { byDepth } from '../../../../tests/support/depth';
 import { type Filming, filmingsWithin, scriptedPlay } from '../../../../tests/support/scriptedPlay';
+import { contactsOf } from './contacts';
 import { countJuggles } from './juggles';
+import { judged, longestOf } from './streaks';
 
 const start = (seed = 1) => new BallScript(seed).carry(1);
 const count = (script: BallScript, filming?: Filming) => countJuggles(scriptedPlay(script, filming));
@@ -63,6 +65,16 @@ describe('countJuggles', () => {
   it('takes one soft touch that is kicked up again for no ball dying out', async () => {
     const script = start().juggle(1).keepUp(3, 0.12, 0.35).keepUp(1, 0.12, 0.09).keepUp(3, 0.12, 0.35);
     expect(lengthsOf(await count(script.endStreak('catch')))).toEqual([8]);
+  });
+
+  it.each([
+    [0.12, 6],
+    [0.3, 7],
+  ])('a ball that is deadened %f s before a touch makes a streak of %i', (earlySec, touches) => {
+    const play = scriptedPlay(start().juggle(1).keepUp(5, 0.7, 0.4).endStreak('catch'));
+    const contacts = contactsOf(play.trace, play);
+    const deadened = { ...contacts[3], timeSec: contacts[3].timeSec - earlySec, lift: 0.5 };
+    expect(longestOf(judged(contacts.toSpliced(3, 0, deadened), play))).toBe(touches);
   });
 
   it('says so when headers are too small to count', async () => {

@@ -25,6 +25,8 @@ interface Setting {
   run: number;
   /** Whether a touch comes next. */
   goesOn: boolean;
+  /** Whether that is soon enough to be the same foot or thigh, still on the ball. */
+  isCarried: boolean;
   /** False at the clip's two ends. */
   isWithin: boolean;
   /** Whether the picture had a trouble that can hide a ball. */
@@ -59,13 +61,13 @@ const going = (touches: number): Account => ({ touches, ends: false });
 function ofRebound(
   { fall, lift, room, heldSec }: Contact,
   odds: number,
-  { goesOn, isNextHidden }: Setting,
+  { goesOn, isCarried, isNextHidden }: Setting,
 ): Accounts {
   // A bounce is told partly by the ball dying out after it, which cannot be judged across a hidden stretch.
   const against = isNextHidden ? Math.min(odds, AGAINST.even) : odds;
   if (odds > 0) return { ...END, doubts: [{ ...going(1), against }] };
-  // A touch that deadens the ball keeps it up only if another follows.
-  const touches = lift >= MIN_LIFT || goesOn ? 1 : 0;
+  // A touch that deadens the ball keeps it up only if another follows, and may be only the start of that one.
+  const touches = lift >= MIN_LIFT || (goesOn && !isCarried) ? 1 : 0;
   const doubts = [{ ...END, against: heldSec < MAX_CARRY_SEC ? -odds : Math.min(-odds, AGAINST.slight) }];
   if (room > MIN_ROOM) doubts.push({ ...going(1 + Math.round(room)), against: AGAINST.slight });
   if (lift < MIN_LIFT || fall + lift < 1.5 * MIN_KICK)
@@ -118,6 +120,7 @@ export function judged(contacts: Contact[], play: Play): JudgedContact[] {
     const setting = {
       run,
       goesOn: contacts[index + 1]?.kind === 'rebound' && odds[index + 1] <= 0,
+      isCarried: contacts[index + 1]?.timeSec - contact.timeSec < MAX_CARRY_SEC,
       isWithin: contact.fromSec > play.fromSec && contact.toSec < play.toSec,
       isHidden: hidden[index],
       isNextHidden: hidden[index + 1] ?? false,

@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 import { describe, expect, it } from 'vitest';
-import { ballPath } from './path';
+import { ballPath, plainBall } from './path';
 
 const at = (frame: number, x: number, y: number, reward: number) => ({
   timeSec: frame / 30,
@@ -40,5 +40,17 @@ describe('ballPath', () => {
 
   it('is empty when nothing looks like a ball', () => {
     expect(ballPath(range(30).map((frame) => [at(frame, 160, 210, -0.5)]))).toEqual([]);
+  });
+});
+
+describe('plainBall', () => {
+  const [before, ball, stray] = [at(0, 100, 200, 5), at(1, 100, 185, 5), at(1, 220, 40, 7)];
+
+  it('is the one that came on from the frame before, and not a better match far off', () => {
+    expect(plainBall([stray, ball], [before])).toBe(ball);
+  });
+
+  it('is none while only a stray match is plain', () => {
+    expect(plainBall([stray, { ...ball, reward: 1 }], [before])).toBeUndefined();
   });
 });

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { distance } from '../../../maths/geometry';
 import { nearestInTime, splitWhere } from '../../../maths/series';
 import { bestPath } from '../../../vision/bestPath';
@@ -17,6 +18,8 @@ const PLAYING_SPEED = 3;
 const SLOW_REWARD = 1;
 /** A stretch of path is the ball's if it looks like it in this share of its frames, or in this many. */
 const PLAIN = { share: 0.3, frames: 6 };
+/** A reward that little but the ball in play earns. */
+const PLAIN_REWARD = 4;
 /** A ball hidden for longer than this is looked for afresh. */
 const MAX_HIDDEN_SEC = 0.4;
 /** About two clear frames' worth, so that a stray match does not start a stretch. */
@@ -79,6 +82,13 @@ export const movingOn = <One extends BallFix>(path: One[]): One[] =>
 function breaks(from: BallFix, to: BallFix): boolean {
   const elapsedSec = to.timeSec - from.timeSec;
   return elapsedSec > MOVE_SEC || distance(from, to) / to.width > 3 * BRISK_SPEED * elapsedSec;
+}
+
+/** The ball in a frame, if it is plain there and was in the frame before. One stray match would lead the view off it. */
+export function plainBall<One extends Candidate>(now: One[], before: One[]): One | undefined {
+  const isPlain = ({ reward }: One): boolean => reward > PLAIN_REWARD;
+  const cameOn = (one: One): boolean => before.some((was) => isPlain(was) && !breaks(was, one));
+  return greatest(now.filter(isPlain).filter(cameOn), ({ reward }) => reward);
 }
 
 /**

@@ -1,4 +1,3 @@
-import { greatest } from 'd3-array';
 import type { Picture } from '../../../frames/types';
 import { distance } from '../../../maths/geometry';
 import { nearestInTime } from '../../../maths/series';
@@ -7,7 +6,7 @@ import type { PictureLog } from '../../../vision/watch/pictureLog';
 import type { BallFix } from '../trace';
 import { type Glimpse, Glimpses } from './glimpses';
 import { EXAMPLES, Lessons, type SeenBall, type Spot } from './lessons';
-import { ballPath, MOVE_SEC, movingOn } from './path';
+import { ballPath, MOVE_SEC, movingOn, plainBall } from './path';
 
 /** The path is settled this often. */
 const STRETCH_SEC = 4;
@@ -17,8 +16,6 @@ export const HISTORY_SEC = 8;
 const LESSON_SEC = 15;
 /** A stretch in which the ball is found, or moving, for less than this share is searched again with what it has taught. */
 const SHARE = { found: 0.75, moving: 0.25 };
-/** A reward that only the ball in play earns. */
-const PLAIN_REWARD = 4;
 
 const fixOf = ({ timeSec, x, y, width, odds }: Spot): BallFix => ({ timeSec, x, y, width, odds });
 
@@ -50,10 +47,7 @@ export class BallTracker {
       this.glimpses.findMotion(glimpse);
       const spots = this.spotsIn(glimpse);
       this.stretch.push({ timeSec, glimpse, spots });
-      this.latest = greatest(
-        spots.filter(({ reward }) => reward > PLAIN_REWARD),
-        ({ reward }) => reward,
-      );
+      this.latest = plainBall(spots, this.stretch.at(-2)?.spots ?? []);
     }
     const sighted = seen.length > 0 && nearestInTime(this.glimpses.kept, seen[0].timeSec);
     if (sighted) this.lessons.sight(sighted, seen);
