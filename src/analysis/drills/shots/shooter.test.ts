@@ -62,6 +62,14 @@ test.each([
   expect(await place(courtWithLineAt(-8.9), [personAt(SHOOTER_X)], toesX)).toEqual(placing);
 });
 
+test('feet that seem to be past half court make no three', async () => {
+  const court = courtWithLineAt(-8.9);
+  const beyondTheHorizon = (feet) => (feet.x < -9.5 ? 65 : court.behindLineM(feet));
+  const misread = { ...court, behindLineM: beyondTheHorizon };
+  expect(await place(misread, [personAt(SHOOTER_X)], [-9.6, -9.7])).toMatchObject({ onLine: true });
+  expect(await place({ ...court, behindLineM: () => 65 }, [personAt(SHOOTER_X)])).toBeUndefined();
+});
+
 test('a call is in doubt where the line was not marked', async () => {
   expect(await place(courtWithLineAt(-7, 1.5), [personAt(SHOOTER_X)], [-9.3, -9.3])).toMatchObject({
     onLine: true,

@@ -41,6 +41,11 @@ const SEARCH_M = { side: 6, below: 1.1 };
 const HEAD_M = { belowBall: 0.5, maxOffset: 1.8 };
 /** How far the feet may be from the bottom of a person's box, and from the pose model's toes. */
 const SLACK_M = { box: { x: 0.45, y: 0.15 }, toes: { x: 0.06, y: 0.025 } };
+/** Past half court. Feet that seem further are in the air, or above a horizon that the marks put too low. */
+const MAX_BEHIND_LINE_M = 9;
+
+const isOnCourt = ({ court, hoop }: Floor, foot: Point): boolean =>
+  court.behindLineM(toRimWidths(hoop, foot)) <= MAX_BEHIND_LINE_M;
 
 const pixelsPerM = ({ height }: Box): number => height / HUMAN_HEIGHT_M.typical;
 
@@ -86,6 +91,7 @@ export async function findShooter(
   if (!outline) return undefined;
   const soles = { x: centreOf(outline).x, y: outline.y + outline.height };
   if (soles.y > inView.y + inView.height - SLACK_M.toes.y * pixelsPerM(outline)) return undefined;
+  if (!isOnCourt(floor, soles)) return undefined;
   const plantedSec = [...new Set(planted.map(({ timeSec }) => timeSec))];
   return { ...placingOf(floor, outline, [soles], SLACK_M.box), outline, plantedSec };
 }
@@ -101,6 +107,7 @@ export async function placeToes(
   for (const picture of pictures) {
     const body = await bodyIn(floor.loadModel, picture, cropAround(outline), 'poseLite');
     const toes = body?.legs.map(({ toe }) => toe) ?? [];
+    if (!toes.every((toe) => isOnCourt(floor, toe))) continue;
     const toesY = max(toes, ({ y }) => y);
     // Feet in the air look further from the camera than they are, so only a lower stance replaces a later one.
     if (toesY === undefined || toesY < lowestY + SLACK_M.toes.y * pixelsPerM(outline)) continue;
