@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { PausedWhileHidden } from './PausedWhileHidden';
 import { WhenRead } from './WhenRead';
@@ -22,11 +22,13 @@ export function LongList<Row extends { id: string | number }>({
   empty,
   renderRow,
 }: LongListProps<Row>): ReactElement {
+  const drawn = useRef<FlashListRef<Row>>(null);
   return (
-    <PausedWhileHidden>
+    <PausedWhileHidden list={drawn}>
       <WhenRead query={list.query} padded>
         {(rows) => (
           <FlashList
+            ref={drawn}
             data={rows}
             keyExtractor={({ id }) => String(id)}
             renderItem={({ item, index }) => (
